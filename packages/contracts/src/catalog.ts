@@ -1,0 +1,46 @@
+import { accountEndpoints } from './account';
+import { assistantEndpoints } from './assistant';
+import { authEndpoints } from './auth';
+import { billingEndpoints } from './billing';
+import { chatEndpoints, chatClientEvents, chatServerEvents } from './chat';
+import { cityEndpoints } from './cities';
+import { dogEndpoints } from './dogs';
+import { feedEndpoints, feedServerEvents } from './feed';
+import { matchEndpoints, matchServerEvents } from './match';
+import { mediaEndpoints } from './media';
+import { memberEndpoints } from './members';
+import { reportEndpoints } from './reports';
+import { systemEndpoints } from './system';
+import { venueDetailEndpoints } from './venue-details';
+import { venueEndpoints } from './venues';
+import { walkEndpoints } from './walks';
+import type { ClientEvent, Endpoint, ServerEvent } from './declare';
+
+// Everything that is declared, for checks that must leave nothing out.
+
+export const ALL_ENDPOINTS: Endpoint[] = [
+  systemEndpoints,
+  authEndpoints,
+  accountEndpoints,
+  memberEndpoints,
+  dogEndpoints,
+  mediaEndpoints,
+  cityEndpoints,
+  venueEndpoints,
+  venueDetailEndpoints,
+  matchEndpoints,
+  chatEndpoints,
+  feedEndpoints,
+  reportEndpoints,
+  walkEndpoints,
+  assistantEndpoints,
+  billingEndpoints,
+].flatMap((feature) => Object.values<Endpoint>(feature));
+
+export const ALL_CLIENT_EVENTS: ClientEvent[] = Object.values(chatClientEvents);
+
+export const ALL_SERVER_EVENTS: ServerEvent[] = [
+  matchServerEvents,
+  chatServerEvents,
+  feedServerEvents,
+].flatMap((feature) => Object.values<ServerEvent>(feature));

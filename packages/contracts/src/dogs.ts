@@ -1,0 +1,77 @@
+import { LIMITS } from '@pet-friends/core/limits';
+import { DAY_MS } from '@pet-friends/core/time';
+import { z } from 'zod';
+import type { Endpoint } from './declare';
+import { done, idParams, mediaKey, requiredText, typedText } from './fields';
+
+export const DOG_SIZES = ['small', 'medium', 'large'] as const;
+export const DOG_ENERGIES = ['low', 'medium', 'high'] as const;
+
+/** A dog as every member may see it. */
+export const publicDog = z.object({
+  id: z.string(),
+  name: z.string(),
+  breed: z.string(),
+  birthDate: z.string(),
+  size: z.enum(DOG_SIZES),
+  energy: z.enum(DOG_ENERGIES),
+  bio: z.string(),
+  photoKeys: z.array(z.string()),
+});
+export type PublicDog = z.output<typeof publicDog>;
+
+export const ownDog = publicDog.extend({ isMatchActive: z.boolean() });
+export type OwnDog = z.output<typeof ownDog>;
+
+const birthDate = z.iso
+  .date({ error: 'Choose a real day, month and year.', abort: true })
+  // A day's grace, since it is already tomorrow somewhere.
+  .refine((date) => Date.parse(date) <= Date.now() + DAY_MS, 'This day has not come yet.')
+  .refine((date) => date >= '1980', 'That is too long ago for a dog.');
+
+export const dogFields = z.object({
+  name: requiredText(LIMITS.dogName),
+  breed: requiredText(LIMITS.dogBreed),
+  birthDate,
+  size: z.enum(DOG_SIZES),
+  energy: z.enum(DOG_ENERGIES),
+  bio: typedText(LIMITS.dogBio),
+  photoKeys: z.array(mediaKey).max(LIMITS.dogPhotos, `Choose at most ${LIMITS.dogPhotos} photos.`),
+});
+export type DogFields = z.output<typeof dogFields>;
+
+const dogChanges = dogFields.extend({ isMatchActive: z.boolean() }).partial();
+export type DogChanges = z.output<typeof dogChanges>;
+
+export const dogRecords = z.object({ dogs: z.array(ownDog) });
+
+export const dogEndpoints = {
+  create: {
+    method: 'POST',
+    path: '/dogs',
+    summary: 'Add a dog',
+    access: 'active',
+    body: dogFields.extend({
+      bio: dogFields.shape.bio.default(''),
+      photoKeys: dogFields.shape.photoKeys.default([]),
+    }),
+    output: ownDog,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/dogs/:id',
+    summary: 'Change one of your dogs',
+    access: 'active',
+    params: idParams,
+    body: dogChanges,
+    output: ownDog,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/dogs/:id',
+    summary: 'Delete one of your dogs; chats and walks stay',
+    access: 'member',
+    params: idParams,
+    output: done,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,62 @@
+import { LIMITS } from '@pet-friends/core/limits';
+import { z } from 'zod';
+
+// Messages are whole sentences: the server sends them, and the app shows them beside the field.
+
+export const uuid = z.uuid('This is not a valid id.').toLowerCase();
+export const idParams = z.object({ id: uuid });
+export const mediaKey = z.string().regex(/^[\w-]{22}\.(jpg|mp4)$/, 'This is not an uploaded file.');
+
+/** An ISO 8601 instant in a reply. */
+export const instant = z.string().meta({ format: 'date-time' });
+export const instantInput = z.iso.datetime({
+  offset: true,
+  error: 'Give an ISO 8601 date and time.',
+});
+
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+/** The reply to a write that has nothing to tell. */
+export const done = z.object({});
+
+// PostgreSQL stores no NUL, and UTF-8 no half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+/** Typed text, trimmed. An emoji counts as one character. */
+export function typedText(maxCharacters: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => text.length <= 2 * maxCharacters && [...text].length <= maxCharacters,
+      `Use at most ${maxCharacters} characters.`,
+    )
+    .refine((text) => !UNSTORABLE.test(text), 'Remove the characters that are not text.')
+    .meta({ maxLength: maxCharacters });
+}
+
+export function requiredText(maxCharacters: number): z.ZodString {
+  return typedText(maxCharacters).min(1, 'Fill this in.');
+}
+
+/** A number in a query string. Plain coercion would read an empty value as 0. */
+export function queryNumber(
+  rule: z.ZodNumber,
+): z.ZodPipe<z.ZodTransform<unknown, number>, z.ZodNumber> {
+  const toNumber = (value: unknown): unknown =>
+    typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
+  return z.pipe(
+    z.transform<number, unknown>(toNumber),
+    rule as z.ZodNumber & z.ZodType<number, unknown>,
+  );
+}
+
+export const pageQuery = z.object({
+  limit: queryNumber(z.number().int().min(1).max(LIMITS.page.max)).default(LIMITS.page.usual),
+  cursor: z.string().max(400).optional(),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+/** `null` at the end of a list. */
+export const nextCursor = z.string().nullable();

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import type { Endpoint } from './declare';
+
+export const systemEndpoints = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers 200 once searches can be answered',
+    access: 'public',
+    output: z.object({ status: z.literal('ok') }),
+  },
+  appSettings: {
+    method: 'GET',
+    path: '/settings',
+    summary: 'What the operator has set for the app',
+    access: 'signedIn',
+    output: z.object({ mapTileUrl: z.string().nullable() }),
+  },
+} as const satisfies Record<string, Endpoint>;

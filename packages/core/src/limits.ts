@@ -1,0 +1,20 @@
+/** Sizes that the app and the server both hold input to. Text lengths are in characters. */
+export const LIMITS = {
+  username: { min: 3, max: 20 },
+  password: { min: 10, max: 200 },
+  dogName: 40,
+  dogBreed: 60,
+  dogBio: 300,
+  dogPhotos: 6,
+  dogAgeYears: 30,
+  message: 2000,
+  caption: 500,
+  comment: 300,
+  reportReason: 500,
+  postPhotos: 10,
+  photoEdgePx: 2048,
+  photoBytes: 30 * 1024 * 1024,
+  videoSeconds: 60,
+  videoBytes: 100 * 1024 * 1024,
+  page: { usual: 50, max: 200 },
+} as const;
