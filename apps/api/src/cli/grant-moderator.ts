@@ -1,0 +1,1 @@
+export async function grantModerator(_username: string): Promise<void> {}

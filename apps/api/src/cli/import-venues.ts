@@ -1,0 +1,1 @@
+export async function importVenues(_files: string[]): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function resetPassword(_username: string): Promise<void> {}

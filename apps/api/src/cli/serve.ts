@@ -1,0 +1,24 @@
+import { fileURLToPath } from 'node:url';
+import { openDatabase } from '@/db/database';
+import { loadSamplePlaces } from '@/import/samples/load-samples';
+import { createLog } from '@/log';
+import { assembleServer } from '@/server';
+import { readSettings } from '@/settings';
+
+// This code runs from dist/server, beside dist/web.
+const WEB_FOLDER = fileURLToPath(new URL('../web', import.meta.url));
+
+export async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const database = await openDatabase(settings);
+  await loadSamplePlaces(database.db, Date.now());
+  const server = await assembleServer({
+    settings,
+    database,
+    log: createLog(),
+    webFolder: WEB_FOLDER,
+  });
+  const address = await server.app.listen({ port: settings.port, host: settings.host });
+  console.log(`Pet Friends Map is serving at ${address}`);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+}

@@ -1,0 +1,31 @@
+import { PostgresAdapter, sql, type Kysely, type Transaction } from 'kysely';
+
+// Both databases hold instants as epoch milliseconds, flags as 0 or 1, and JSON as text.
+// What still differs between them is in this file.
+
+export type Flag = 0 | 1;
+
+export function toFlag(value: boolean): Flag {
+  return value ? 1 : 0;
+}
+
+export function isPostgres<T>(db: Kysely<T>): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+/**
+ * Makes transactions that name the same thing take turns, so that a check and the write that
+ * rests on it are atomic. Name all things in one call: they are taken in an order that cannot
+ * deadlock. SQLite's transactions take turns as it is.
+ */
+export async function takeTurn<T>(trx: Transaction<T>, ...things: string[]): Promise<void> {
+  if (!isPostgres(trx)) return;
+  for (const thing of things.toSorted()) {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${thing}, 0))`.execute(trx);
+  }
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+  return ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);
+}

@@ -1,0 +1,39 @@
+import { Migrator, type Kysely, type Migration } from 'kysely';
+import * as members from './migrations/2027-01-06-01-members';
+import * as media from './migrations/2027-01-06-02-media';
+import * as dogs from './migrations/2027-01-06-03-dogs';
+import * as sockets from './migrations/2027-01-06-04-sockets';
+import * as account from './migrations/2027-01-06-05-account';
+import * as venue from './migrations/2027-01-06-06-venues';
+import * as venueDetail from './migrations/2027-01-06-07-venue-details';
+import * as usage from './migrations/2027-01-06-08-usage';
+import * as match from './migrations/2027-01-06-09-match';
+import * as chat from './migrations/2027-01-06-10-chat';
+import * as feed from './migrations/2027-01-06-11-feed';
+import * as report from './migrations/2027-01-06-12-reports';
+import * as walk from './migrations/2027-01-06-13-walks';
+import * as assistant from './migrations/2027-01-06-14-assistant';
+
+// A released migration is never edited: a change of format is a new one at the end.
+const MIGRATIONS: Record<string, Migration> = {
+  '2027-01-06-01-members': members,
+  '2027-01-06-02-media': media,
+  '2027-01-06-03-dogs': dogs,
+  '2027-01-06-04-sockets': sockets,
+  '2027-01-06-05-account': account,
+  '2027-01-06-06-venues': venue,
+  '2027-01-06-07-venue-details': venueDetail,
+  '2027-01-06-08-usage': usage,
+  '2027-01-06-09-match': match,
+  '2027-01-06-10-chat': chat,
+  '2027-01-06-11-feed': feed,
+  '2027-01-06-12-reports': report,
+  '2027-01-06-13-walks': walk,
+  '2027-01-06-14-assistant': assistant,
+};
+
+export async function migrate<T>(db: Kysely<T>): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,14 @@
+import type { MediaType } from '@pet-friends/contracts/media';
+
+export interface MediaTables {
+  media: {
+    key: string;
+    ownerId: string;
+    type: MediaType;
+    /** A `deleted` file is no longer served, and waits to be taken off the disk. */
+    state: 'unused' | 'used' | 'deleted';
+    createdAt: number;
+  };
+  /** The holder is whatever shows the file: a dog, a post, a venue photo. */
+  mediaUses: { holderId: string; key: string };
+}

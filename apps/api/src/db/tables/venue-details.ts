@@ -1,0 +1,1 @@
+export type VenueDetailTables = Record<never, never>;

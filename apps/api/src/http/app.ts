@@ -1,0 +1,62 @@
+import multipart from '@fastify/multipart';
+import fastifyStatic from '@fastify/static';
+import { LIMITS } from '@pet-friends/core/limits';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { FEATURE_ROUTES } from '@/routes/features';
+import { notFound } from '@/services/app-error';
+import type { Context } from '@/services/context';
+import { createBinder } from './bind';
+import { createErrorHandler, sendRefusal } from './errors';
+import { serveOpenApi } from './openapi';
+import { serveWebApp } from './web-app';
+
+const API_HEADERS = {
+  'cache-control': 'private, no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+/** Builds the HTTP app, without listening. */
+export async function buildApp(context: Context, webFolder: string): Promise<FastifyInstance> {
+  const { settings, log } = context;
+  const handleError = createErrorHandler(log);
+  const app = Fastify({
+    // Fastify's request log would hold search text and coordinates.
+    logger: false,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_request, reply) =>
+    sendRefusal(reply.headers(API_HEADERS), notFound('address')),
+  );
+  app.decorateRequest('caller', null);
+  acceptEmptyJsonBodies(app);
+
+  await app.register(fastifyStatic, { serve: false, preCompressed: true });
+  await app.register(multipart, { limits: { fileSize: LIMITS.videoBytes, files: 1, fields: 0 } });
+  await serveOpenApi(app);
+  await app.register(serveWebApp, { folder: webFolder, mapTileUrl: settings.mapTileUrl });
+  await app.register(async (api) => {
+    api.addHook('onRequest', (_request, reply, next) => {
+      reply.headers(API_HEADERS);
+      next();
+    });
+    const bind = createBinder(api, context);
+    for (const bindFeature of FEATURE_ROUTES) bindFeature(bind, context);
+  });
+  return app;
+}
+
+/** Many clients name JSON on every call, also on those that have no body. */
+function acceptEmptyJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, next) => (text === '' ? next(null, undefined) : parseJson(request, text, next)),
+  );
+}

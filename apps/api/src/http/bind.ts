@@ -1,0 +1,67 @@
+import type { Readable } from 'node:stream';
+import {
+  DEFAULT_MAX_BODY_BYTES,
+  type CheckedInput,
+  type Endpoint,
+  type OutputOf,
+} from '@pet-friends/contracts/declare';
+import type { FastifyInstance } from 'fastify';
+import type { Caller } from '@/services/auth/access';
+import type { Context } from '@/services/context';
+import { createGate } from './gate';
+import { routeSchema } from './openapi';
+import { PreparedJson, type FileReply } from './replies';
+import { receiveUpload } from './upload';
+
+type Call<E extends Endpoint> = CheckedInput<E> &
+  (E['access'] extends 'public' | 'signedIn' ? unknown : { caller: Caller }) &
+  (E extends { upload: true } ? { content: Readable } : unknown) & {
+    /** The client's IP address. */
+    client: string;
+  };
+
+type Answer<E extends Endpoint> = E['output'] extends 'file'
+  ? FileReply
+  : OutputOf<E> extends Record<string, never>
+    ? void
+    : OutputOf<E> | (E['access'] extends 'signedIn' ? PreparedJson : never);
+
+export type Bind = <E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+) => void;
+
+/** Serves declared endpoints: access, rate and input are checked before, and the allow-list after. */
+export function createBinder(app: FastifyInstance, context: Context): Bind {
+  return <E extends Endpoint>(
+    endpoint: E,
+    handle: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+  ): void => {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: routeSchema(endpoint),
+      bodyLimit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
+      onRequest: createGate(context, endpoint),
+      async handler(request, reply) {
+        const { params, query, body, caller } = request;
+        const content = endpoint.upload && (await receiveUpload(request));
+        const answer = await handle({
+          params,
+          query,
+          body,
+          caller,
+          content,
+          client: request.ip,
+        } as unknown as Call<E>);
+        if (answer instanceof PreparedJson)
+          return reply.type('application/json; charset=utf-8').send(answer.body);
+        if (endpoint.output !== 'file') return answer ?? {};
+        const { name, folder } = answer as FileReply;
+        return reply
+          .header('cache-control', 'private, max-age=3600')
+          .sendFile(name, folder, { cacheControl: false });
+      },
+    });
+  };
+}

@@ -1,0 +1,46 @@
+import {
+  DEFAULT_READS_PER_MINUTE,
+  DEFAULT_WRITES_PER_MINUTE,
+  type Endpoint,
+} from '@pet-friends/contracts/declare';
+import type { FastifyRequest } from 'fastify';
+import { admit, bearerToken, sessionFromToken, type Caller } from '@/services/auth/access';
+import type { Context } from '@/services/context';
+import { createRateLimit } from '@/services/rate-limit';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+export function ratePerMinuteOf(endpoint: Endpoint): number {
+  return (
+    endpoint.ratePerMinute ??
+    (endpoint.method === 'GET' ? DEFAULT_READS_PER_MINUTE : DEFAULT_WRITES_PER_MINUTE)
+  );
+}
+
+/** Holds a request to its endpoint's access level and rate, before its body is read. */
+export function createGate(
+  context: Context,
+  endpoint: Endpoint,
+): (request: FastifyRequest) => Promise<void> {
+  const { access } = endpoint;
+  const limitRate = createRateLimit(context.settings, ratePerMinuteOf(endpoint));
+  const { knownSessions } = context;
+
+  return async (request) => {
+    if (access === 'public') {
+      await limitRate?.(request.ip);
+      return;
+    }
+    const sessionId = sessionFromToken(bearerToken(request.headers.authorization));
+    if (access !== 'signedIn') {
+      request.caller = await admit(context, sessionId, access);
+    } else if (!knownSessions.has(sessionId)) {
+      await knownSessions.learn(sessionId, () => admit(context, sessionId, access));
+    }
+    if (limitRate) await limitRate(request.caller?.id ?? sessionId);
+  };
+}

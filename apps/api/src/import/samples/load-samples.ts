@@ -1,0 +1,3 @@
+import type { Db } from '@/db/database';
+
+export async function loadSamplePlaces(_db: Db, _now: number): Promise<void> {}

@@ -1,0 +1,35 @@
+import { accountRoutes } from './account';
+import { assistantRoutes } from './assistant';
+import { authRoutes } from './auth';
+import { billingRoutes } from './billing';
+import { chatRoutes } from './chat';
+import { cityRoutes } from './cities';
+import { dogRoutes } from './dogs';
+import { feedRoutes } from './feed';
+import { matchRoutes } from './match';
+import { mediaRoutes } from './media';
+import { memberRoutes } from './members';
+import { reportRoutes } from './reports';
+import { systemRoutes } from './system';
+import { venueDetailRoutes } from './venue-details';
+import { venueRoutes } from './venues';
+import { walkRoutes } from './walks';
+
+export const FEATURE_ROUTES = [
+  systemRoutes,
+  authRoutes,
+  accountRoutes,
+  memberRoutes,
+  dogRoutes,
+  mediaRoutes,
+  cityRoutes,
+  venueRoutes,
+  venueDetailRoutes,
+  matchRoutes,
+  chatRoutes,
+  feedRoutes,
+  reportRoutes,
+  walkRoutes,
+  assistantRoutes,
+  billingRoutes,
+];

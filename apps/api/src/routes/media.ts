@@ -1,0 +1,13 @@
+import { mediaEndpoints } from '@pet-friends/contracts/media';
+import type { Bind } from '@/http/bind';
+import type { Context } from '@/services/context';
+import { mediaFolder } from '@/services/media/paths';
+import { locateMedia, storeUpload } from '@/services/media/uploads';
+
+export function mediaRoutes(bind: Bind, context: Context): void {
+  bind(mediaEndpoints.upload, ({ caller, content }) => storeUpload(context, caller, content));
+  bind(mediaEndpoints.download, async ({ params, query }) => ({
+    folder: mediaFolder(context.settings.dataDir),
+    name: await locateMedia(context, params.key, query.size),
+  }));
+}

@@ -1,0 +1,10 @@
+import { memberEndpoints } from '@pet-friends/contracts/members';
+import type { Bind } from '@/http/bind';
+import type { Context } from '@/services/context';
+import { readOwnProfile, readPublicProfile, updateOwnProfile } from '@/services/members/profiles';
+
+export function memberRoutes(bind: Bind, context: Context): void {
+  bind(memberEndpoints.readOwn, ({ caller }) => readOwnProfile(context, caller.id));
+  bind(memberEndpoints.updateOwn, ({ caller, body }) => updateOwnProfile(context, caller, body));
+  bind(memberEndpoints.readPublic, ({ params }) => readPublicProfile(context, params.id));
+}

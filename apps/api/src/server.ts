@@ -1,0 +1,57 @@
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import type { Database } from '@/db/database';
+import { buildApp } from '@/http/app';
+import { createEventBinder } from '@/realtime/bind-events';
+import { bindChatEvents } from '@/realtime/chat';
+import { createLive } from '@/realtime/live';
+import { createSocketServer } from '@/realtime/sockets';
+import { openVenueSearch } from '@/search/venue-search';
+import { KnownSessions } from '@/services/auth/known-sessions';
+import { startChores } from '@/services/chores';
+import type { Context } from '@/services/context';
+import type { Settings } from '@/settings';
+
+interface ServerParts {
+  settings: Settings;
+  database: Database;
+  log: Logger;
+  /** The folder of the app's browser build. */
+  webFolder: string;
+  now?: () => number;
+}
+
+export interface AssembledServer {
+  app: FastifyInstance;
+  context: Context;
+  /** Finishes the calls in progress, then closes everything, the database included. */
+  close(): Promise<void>;
+}
+
+/** Wires the server's parts together, without listening. */
+export async function assembleServer(parts: ServerParts): Promise<AssembledServer> {
+  const { settings, log, webFolder, now = Date.now } = parts;
+  const { db, pool } = parts.database;
+  const io = createSocketServer(pool, log);
+  const knownSessions = new KnownSessions();
+  const live = createLive(io, knownSessions, { hasPeers: pool !== undefined });
+  const venueSearch = await openVenueSearch({ db, log, now });
+  const context: Context = { db, settings, log, now, live, knownSessions, venueSearch };
+
+  const app = await buildApp(context, webFolder);
+  bindChatEvents(createEventBinder(io, context), context);
+  io.attach(app.server);
+  const stopChores = startChores(context);
+
+  return {
+    app,
+    context,
+    async close() {
+      // Closing the transports, unlike disconnecting, tells phones to reconnect.
+      io.engine.close();
+      await app.close();
+      await Promise.all([io.of('/').adapter.close(), venueSearch.close(), stopChores()]);
+      await db.destroy();
+    },
+  };
+}

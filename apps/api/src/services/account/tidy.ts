@@ -1,0 +1,3 @@
+import type { Context } from '@/services/context';
+
+export async function tidyAccounts(_context: Context): Promise<void> {}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import type { DogChanges, DogFields, OwnDog } from '@pet-friends/contracts/dogs';
+import { TIER_LIMITS } from '@pet-friends/core/tiers';
+import type { Trx } from '@/db/database';
+import { takeTurn, toFlag } from '@/db/dialect';
+import { AppError, notFound } from '@/services/app-error';
+import type { Caller } from '@/services/auth/access';
+import type { Context } from '@/services/context';
+import { purgeDeletedMedia } from '@/services/media/purge';
+import { holdMedia, releaseMedia } from '@/services/media/uses';
+import { dogsInMatch, listDogs, readDogRows, type DogRow } from './read-dogs';
+
+/** Runs a change to a member's dogs, which take turns so that the dog limit is exact. */
+async function changeDogs<Result>(
+  context: Context,
+  caller: Caller,
+  change: (trx: Trx, dogs: DogRow[]) => Promise<Result>,
+): Promise<Result> {
+  const result = await context.db.transaction().execute(async (trx) => {
+    await takeTurn(trx, `member:${caller.id}`);
+    return change(trx, await readDogRows(trx, caller.id));
+  });
+  await purgeDeletedMedia(context);
+  return result;
+}
+
+function requireDog<Found extends { id: string }>(dogs: Found[], id: string): Found {
+  const dog = dogs.find((candidate) => candidate.id === id);
+  if (!dog) throw notFound('dog');
+  return dog;
+}
+
+function holdPhotos(trx: Trx, caller: Caller, dogId: string, keys: string[]): Promise<void> {
+  return holdMedia(trx, {
+    holderId: dogId,
+    ownerId: caller.id,
+    keys,
+    type: 'photo',
+    field: 'photoKeys',
+  });
+}
+
+export function addDog(context: Context, caller: Caller, fields: DogFields): Promise<OwnDog> {
+  return changeDogs(context, caller, async (trx, dogs) => {
+    const limit = TIER_LIMITS[caller.tier].dogs;
+    if (dogs.length >= limit) {
+      throw new AppError('dog_limit', `Your plan allows ${limit} ${limit === 1 ? 'dog' : 'dogs'}.`);
+    }
+    const id = randomUUID();
+    await holdPhotos(trx, caller, id, fields.photoKeys);
+    await trx
+      .insertInto('dogs')
+      .values({
+        ...fields,
+        id,
+        ownerId: caller.id,
+        photoKeys: JSON.stringify(fields.photoKeys),
+        isMatchActive: 1,
+        createdAt: context.now(),
+      })
+      .execute();
+    return { ...fields, id, isMatchActive: true };
+  });
+}
+
+export function updateDog(
+  context: Context,
+  caller: Caller,
+  id: string,
+  changes: DogChanges,
+): Promise<OwnDog> {
+  return changeDogs(context, caller, async (trx, dogs) => {
+    const dog = requireDog(dogs, id);
+    const { photoKeys, isMatchActive, ...plain } = changes;
+    if (photoKeys) await holdPhotos(trx, caller, id, photoKeys);
+    if (isMatchActive) await makeRoomInMatch(trx, caller, dogs, dog);
+    await trx
+      .updateTable('dogs')
+      .set({
+        ...plain,
+        photoKeys: photoKeys ? JSON.stringify(photoKeys) : dog.photoKeys,
+        isMatchActive: isMatchActive === undefined ? dog.isMatchActive : toFlag(isMatchActive),
+      })
+      .where('id', '=', id)
+      .execute();
+    return requireDog(await listDogs(trx, caller.id, caller.tier), id);
+  });
+}
+
+/** Picking a dog for Match takes out the others that the tier has no room for. */
+async function makeRoomInMatch(
+  trx: Trx,
+  caller: Caller,
+  dogs: DogRow[],
+  picked: DogRow,
+): Promise<void> {
+  const others = dogs.filter((dog) => dog !== picked);
+  const staying = dogsInMatch([{ ...picked, isMatchActive: 1 }, ...others], caller.tier);
+  await trx
+    .updateTable('dogs')
+    .set({ isMatchActive: 0 })
+    .where('ownerId', '=', caller.id)
+    .where(
+      'id',
+      'not in',
+      staying.map((dog) => dog.id),
+    )
+    .execute();
+}
+
+export function removeDog(context: Context, caller: Caller, id: string): Promise<void> {
+  return changeDogs(context, caller, (trx, dogs) => eraseDog(trx, requireDog(dogs, id).id));
+}
+
+/** Other tables say by their foreign keys what becomes of their rows. */
+export async function eraseDog(trx: Trx, id: string): Promise<void> {
+  await releaseMedia(trx, id);
+  await trx.deleteFrom('dogs').where('id', '=', id).execute();
+}

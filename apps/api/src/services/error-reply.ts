@@ -1,0 +1,21 @@
+import type { ErrorReply, FieldProblems } from '@pet-friends/contracts/errors';
+import type { Logger } from 'pino';
+import { AppError } from './app-error';
+
+export function invalidInput(problems: { field: string; message: string }[]): AppError {
+  const fields: FieldProblems = {};
+  for (const { field, message } of problems.slice(0, 20)) fields[field || 'body'] ??= message;
+  const summary = Object.entries(fields).map(([field, message]) => `${field}: ${message}`);
+  return new AppError('invalid', summary.join(' '), { fields });
+}
+
+/** Anything but a deliberate refusal is logged, and the caller learns nothing of it. */
+export function toAppError(error: unknown, log: Logger, where: string): AppError {
+  if (error instanceof AppError) return error;
+  log.error({ err: error, where }, 'A call failed');
+  return new AppError('internal', 'Something went wrong on our side. Try again.');
+}
+
+export function toErrorReply({ code, message, fields }: AppError): ErrorReply {
+  return { error: { code, message, fields } };
+}

@@ -1,0 +1,22 @@
+import { rm } from 'node:fs/promises';
+import type { Context } from '@/services/context';
+import { mediaPath, SMALLER_SIZES } from './paths';
+
+export async function removeFiles(dataDir: string, key: string): Promise<void> {
+  await Promise.all(
+    [undefined, ...SMALLER_SIZES].map((size) => rm(mediaPath(dataDir, key, size), { force: true })),
+  );
+}
+
+/** Rows go after their files, so that a crash in between leaves work to redo and no stray file. */
+export async function purgeDeletedMedia({ db, settings }: Context): Promise<void> {
+  const deleted = await db
+    .selectFrom('media')
+    .select('key')
+    .where('state', '=', 'deleted')
+    .execute();
+  for (const { key } of deleted) {
+    await removeFiles(settings.dataDir, key);
+    await db.deleteFrom('media').where('key', '=', key).execute();
+  }
+}

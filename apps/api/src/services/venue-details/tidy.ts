@@ -1,0 +1,3 @@
+import type { Context } from '@/services/context';
+
+export async function tidyVenueFacts(_context: Context): Promise<void> {}

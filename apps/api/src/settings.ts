@@ -1,0 +1,64 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const PORT_RULE = 'must be a whole number from 0 to 65535';
+
+const environment = z.object({
+  PORT: z.coerce
+    .number(PORT_RULE)
+    .int(PORT_RULE)
+    .min(0, PORT_RULE)
+    .max(65_535, PORT_RULE)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
+    .optional(),
+  RATE_LIMITS: z.stringbool('must be on or off').default(true),
+  MAP_TILE_URL: z
+    .string()
+    .regex(
+      /^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})/,
+      'must be an http(s) address with {z}, {x} and {y}',
+    )
+    .optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges'),
+      ),
+    )
+    .default([]),
+});
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  rateLimits: boolean;
+  mapTileUrl: string | undefined;
+  trustedProxies: string[];
+}
+
+export function readSettings(variables: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(variables).filter(([, value]) => value?.trim());
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new Error(
+      error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('; '),
+    );
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    rateLimits: data.RATE_LIMITS,
+    mapTileUrl: data.MAP_TILE_URL,
+    trustedProxies: data.TRUSTED_PROXIES,
+  };
+}

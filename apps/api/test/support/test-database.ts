@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { connect, openDatabase, type Database } from '@/db/database';
+import { sqliteDialect } from '@/db/sqlite';
+
+const postgresUrl = process.env.TEST_DATABASE_URL;
+
+async function administer(statement: string) {
+  const client = new pg.Client(postgresUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** In-memory SQLite or, with TEST_DATABASE_URL, a new database on that PostgreSQL. */
+export async function openTestDatabase(
+  dataDir: string,
+): Promise<Database & { drop(): Promise<void> }> {
+  if (!postgresUrl)
+    return { db: await connect(sqliteDialect(':memory:')), drop: async () => undefined };
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  const database = await openDatabase({
+    dataDir,
+    databaseUrl: new URL(`/${name}`, postgresUrl).href,
+  });
+  return { ...database, drop: () => administer(`drop database ${name} with (force)`) };
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from 'tsdown';
+
+export default defineConfig({
+  entry: { cli: 'src/cli/main.ts' },
+  outDir: '../../dist/server',
+  platform: 'node',
+  target: 'node20',
+  logLevel: 'warn',
+  // Only our own workspaces are bundled. opening_hours, under the LGPL, must stay replaceable.
+  external: [/^(?!@\/|@pet-friends\/|[./\0]|[A-Z]:)/],
+  noExternal: [/^@pet-friends\//],
+});
