@@ -1,7 +1,7 @@
 import type { MemberData } from '@/services/account/member-data';
 
-export const reportData: MemberData<Record<never, never>> = {
+export const reportData: MemberData<{ reports: [] }> = {
   tables: [],
-  export: async () => ({}),
+  export: async () => ({ reports: [] }),
   erase: async () => undefined,
 };
