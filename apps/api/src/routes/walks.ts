@@ -1,4 +1,16 @@
+import { walkEndpoints } from '@pet-friends/contracts/walks';
 import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
+import { readGoal, setGoal } from '@/services/walks/goal';
+import { listWalks, readWalk } from '@/services/walks/history';
+import { saveWalk } from '@/services/walks/save-walk';
 
-export function walkRoutes(_bind: Bind, _context: Context): void {}
+export function walkRoutes(bind: Bind, context: Context): void {
+  bind(walkEndpoints.save, ({ caller, params, body }) =>
+    saveWalk(context, caller, params.id, body),
+  );
+  bind(walkEndpoints.list, ({ caller, query }) => listWalks(context, caller, query));
+  bind(walkEndpoints.read, ({ caller, params }) => readWalk(context, caller, params.id));
+  bind(walkEndpoints.readGoal, ({ caller }) => readGoal(context, caller.id));
+  bind(walkEndpoints.setGoal, ({ caller, body }) => setGoal(context, caller, body));
+}

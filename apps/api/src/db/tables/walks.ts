@@ -1,1 +1,17 @@
-export type WalkTables = Record<never, never>;
+export interface WalkTables {
+  walks: {
+    id: string;
+    userId: string;
+    /** JSON list, with no foreign key: a walk outlives its dogs. */
+    dogIds: string;
+    startedAt: number;
+    endedAt: number;
+    durationSec: number;
+    distanceM: number;
+    /** JSON. */
+    sketch: string;
+    /** JSON of the fixes that passed the filter. */
+    route: string;
+  };
+  walkGoals: { userId: string; dailyMinutes: number; dailyKm: number };
+}

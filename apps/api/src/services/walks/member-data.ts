@@ -1,7 +1,23 @@
+import type { walkRecords } from '@pet-friends/contracts/walks';
+import type { z } from 'zod';
 import type { MemberData } from '@/services/account/member-data';
+import { readGoal } from './goal';
+import { ROUTED_COLUMNS, toRoutedWalk } from './walk-rows';
 
-export const walkData: MemberData<Record<never, never>> = {
-  tables: [],
-  export: async () => ({}),
-  erase: async () => undefined,
+export const walkData: MemberData<z.output<typeof walkRecords>> = {
+  tables: ['walks', 'walkGoals'],
+  /** Holds the walks that the member's tier hides, too. */
+  async export(context, memberId) {
+    const rows = await context.db
+      .selectFrom('walks')
+      .select(ROUTED_COLUMNS)
+      .where('userId', '=', memberId)
+      .orderBy('startedAt')
+      .execute();
+    return { walkGoal: await readGoal(context, memberId), walks: rows.map(toRoutedWalk) };
+  },
+  async erase(trx, memberId) {
+    await trx.deleteFrom('walks').where('userId', '=', memberId).execute();
+    await trx.deleteFrom('walkGoals').where('userId', '=', memberId).execute();
+  },
 };

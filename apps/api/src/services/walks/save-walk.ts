@@ -1,0 +1,55 @@
+import type { ListedWalk, RecordedWalk } from '@pet-friends/contracts/walks';
+import { measureWalk, SHORTEST_WALK_SEC, sketchOf } from '@pet-friends/core/walk-measure';
+import type { Tables } from '@/db/schema';
+import { takeTurn } from '@/db/dialect';
+import { fieldError, notFound } from '@/services/app-error';
+import type { Caller } from '@/services/auth/access';
+import type { Context } from '@/services/context';
+import { readDogRows } from '@/services/dogs/read-dogs';
+import { LISTED_COLUMNS, toListedWalk } from './walk-rows';
+
+function toRow(id: string, userId: string, { dogIds, segments }: RecordedWalk): Tables['walks'] {
+  const { route, ...totals } = measureWalk(
+    segments.map(({ startedAt, endedAt, points }) => ({
+      startedAt: Date.parse(startedAt),
+      endedAt: Date.parse(endedAt),
+      points,
+    })),
+  );
+  return {
+    ...totals,
+    id,
+    userId,
+    dogIds: JSON.stringify([...new Set(dogIds)]),
+    sketch: JSON.stringify(sketchOf(route)),
+    route: JSON.stringify(route),
+  };
+}
+
+/** The server measures the walk itself. A replay returns the first result. */
+export function saveWalk(
+  { db }: Context,
+  caller: Caller,
+  id: string,
+  walk: RecordedWalk,
+): Promise<ListedWalk> {
+  const row = toRow(id, caller.id, walk);
+  return db.transaction().execute(async (trx) => {
+    await takeTurn(trx, `member:${caller.id}`, `walk:${id}`);
+    const saved = await trx
+      .selectFrom('walks')
+      .select(['userId', ...LISTED_COLUMNS])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (saved?.userId === caller.id) return toListedWalk(saved);
+    if (saved) throw notFound('walk');
+
+    if (row.durationSec < SHORTEST_WALK_SEC) {
+      throw fieldError('segments', `A walk under ${SHORTEST_WALK_SEC} seconds is not saved.`);
+    }
+    const ownDogIds = (await readDogRows(trx, caller.id)).map((dog) => dog.id);
+    if (!walk.dogIds.every((dogId) => ownDogIds.includes(dogId))) throw notFound('dog');
+    await trx.insertInto('walks').values(row).execute();
+    return toListedWalk(row);
+  });
+}
