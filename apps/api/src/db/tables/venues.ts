@@ -1,1 +1,31 @@
-export type VenueTables = Record<never, never>;
+interface VenueVersion {
+  /** The number in the venue's id. */
+  number: number;
+  /** The import that wrote this version, or 0 for a moderator. */
+  addedBy: number;
+  /** JSON: see services/venues/place-format.ts. */
+  place: string;
+  /** JSON: what each file said of the venue. Only the importer reads it. */
+  listings: string;
+}
+
+export interface VenueTables {
+  /** One row. */
+  venueState: {
+    /** Rises with every change. The row's lock makes revisions commit in order. */
+    revision: number;
+    /** Versions written by later imports than this are not visible yet. */
+    liveImport: number;
+    lastImport: number;
+    lastNumber: number;
+    /** The last sign of life from the running import, or null when none runs. */
+    importSeenAt: number | null;
+  };
+  /** The imports that have gone live. */
+  venueImports: { id: number; kind: 'samples' | 'files'; revision: number; changes: number };
+  venueVersions: VenueVersion & { replacedBy: number | null };
+  /** A view: the live version of each venue. */
+  venues: VenueVersion;
+  /** What members and moderators added, as JSON. Imports never write here. */
+  venueEdits: { number: number; revision: number; edits: string };
+}

@@ -1,0 +1,25 @@
+import { applyMemberWord } from '@pet-friends/core/member-word';
+import type { DogFact, DogFacts } from '@pet-friends/core/venue-kinds';
+import type { FactOrigin, StoredVenue } from './stored-venue';
+
+/** The imported facts, with members' word wherever it stands. */
+export function standingFacts(venue: Pick<StoredVenue, 'facts' | 'community'>): DogFacts {
+  return applyMemberWord(venue.facts, venue.community.facts);
+}
+
+/** The mean to one decimal, in which an imported rating counts as one member's. */
+export function standingRating({ rating, community }: Pick<StoredVenue, 'rating' | 'community'>): {
+  rating: number | null;
+  ratingCount: number;
+} {
+  const ratingCount = community.ratingCount + (rating === null ? 0 : 1);
+  if (ratingCount === 0) return { rating: null, ratingCount };
+  const mean = (community.ratingSum + (rating ?? 0)) / ratingCount;
+  return { rating: Math.round(mean * 10) / 10, ratingCount };
+}
+
+/** Where `venue.facts[fact]` comes from, and its date. */
+export function originOfFact(venue: StoredVenue, fact: DogFact): FactOrigin {
+  const at = venue.factsCheckedAt[fact] ?? venue.fetchedAt;
+  return venue.factOrigins[fact] ?? { source: venue.source, at };
+}
