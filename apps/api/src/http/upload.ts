@@ -1,10 +1,29 @@
 import type { Readable } from 'node:stream';
+import { LIMITS } from '@pet-friends/core/limits';
 import type { FastifyRequest } from 'fastify';
-import { fieldError } from '@/services/app-error';
+import { AppError, fieldError } from '@/services/app-error';
+import { fileTooLarge } from '@/services/media/refusals';
+
+/** Room for the multipart framing around a file of the largest size. */
+const FRAMING_BYTES = 64 * 1024;
+const PART_LIMITS = { fileSize: LIMITS.videoBytes, files: 1, fields: 10, fieldSize: 1024 };
 
 /** The content of the part named `file`. Its name and its claimed type go no further. */
 export async function receiveUpload(request: FastifyRequest): Promise<Readable> {
-  const part = await request.file();
-  if (part?.fieldname !== 'file') throw fieldError('file', 'Send one multipart part named "file".');
-  return part.file;
+  if (!request.isMultipart()) {
+    throw new AppError('unsupported_media', 'Send the file as multipart/form-data.');
+  }
+  if (Number(request.headers['content-length']) > LIMITS.videoBytes + FRAMING_BYTES) {
+    throw fileTooLarge();
+  }
+  // Most clients read the reply only once they have sent everything, so the rest is let through.
+  const discardRest = (): unknown => request.raw.unpipe().resume();
+
+  const part = await request.file({ limits: PART_LIMITS }).catch(() => undefined);
+  if (part?.fieldname !== 'file') {
+    discardRest();
+    throw fieldError('file', 'Send one multipart part named "file".');
+  }
+  const { file } = part;
+  return file.once('limit', () => file.destroy(fileTooLarge())).once('close', discardRest);
 }

@@ -1,8 +1,9 @@
 import { mediaEndpoints } from '@pet-friends/contracts/media';
 import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
+import { locateMedia } from '@/services/media/locate';
 import { mediaFolder } from '@/services/media/paths';
-import { locateMedia, storeUpload } from '@/services/media/uploads';
+import { storeUpload } from '@/services/media/uploads';
 
 export function mediaRoutes(bind: Bind, context: Context): void {
   bind(mediaEndpoints.upload, ({ caller, content }) => storeUpload(context, caller, content));

@@ -6,6 +6,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('key', 'text', (column) => column.primaryKey())
     .addColumn('owner_id', 'text', (column) => column.notNull().references('users.id'))
     .addColumn('type', 'text', (column) => column.notNull())
+    .addColumn('aspect_ratio', 'double precision', (column) => column.notNull().defaultTo(1))
     .addColumn('state', 'text', (column) => column.notNull())
     .addColumn('created_at', 'bigint', (column) => column.notNull())
     .execute();

@@ -1,10 +1,13 @@
 import type { MediaType } from '@pet-friends/contracts/media';
+import type { Generated } from 'kysely';
 
 export interface MediaTables {
   media: {
     key: string;
     ownerId: string;
     type: MediaType;
+    /** Width over height, as it is shown. */
+    aspectRatio: Generated<number>;
     /** A `deleted` file is no longer served, and waits to be taken off the disk. */
     state: 'unused' | 'used' | 'deleted';
     createdAt: number;

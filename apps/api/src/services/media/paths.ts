@@ -15,3 +15,8 @@ export function mediaFileName(key: string, size?: PhotoSize): string {
 export function mediaPath(dataDir: string, key: string, size?: PhotoSize): string {
   return join(mediaFolder(dataDir), mediaFileName(key, size));
 }
+
+/** Holds uploads until they are checked. It is on the media's disk, so that a rename moves them. */
+export function incomingFolder(dataDir: string): string {
+  return join(dataDir, 'incoming');
+}

@@ -1,19 +1,52 @@
-import { PHOTO_SIZES, type PhotoSize } from '@pet-friends/contracts/media';
+import { stat, writeFile } from 'node:fs/promises';
+import { PHOTO_SIZES } from '@pet-friends/contracts/media';
 import { LIMITS } from '@pet-friends/core/limits';
+import pLimit from 'p-limit';
+import type { OutputInfo } from 'sharp';
 import { AppError } from '@/services/app-error';
+import type { CleanedMedia } from './cleaned-media';
+import { SMALLER_SIZES } from './paths';
 
-/** An upright JPEG that fits the size. sharp writes no metadata unless it is asked to. */
-export async function renderPhoto(source: Buffer, size?: PhotoSize): Promise<Buffer> {
+const MAX_MEGAPIXELS = 70;
+// sharp shares Node's four worker threads with file reads and password hashing.
+const inTurn = pLimit(2);
+
+/** An upright JPEG that fits the edge. sharp writes no metadata unless it is asked to. */
+async function render(
+  source: string | Buffer,
+  edge: number,
+): Promise<{ data: Buffer; info: OutputInfo }> {
   const { default: sharp } = await import('sharp');
-  const edge = size ? PHOTO_SIZES[size] : LIMITS.photoEdgePx;
+  // Its cache would keep uploads open after they are deleted.
+  sharp.cache(false);
   try {
-    return await sharp(source)
+    return await sharp(source, { limitInputPixels: MAX_MEGAPIXELS * 1e6 })
+      .timeout({ seconds: 30 })
       .autoOrient()
       .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#ffffff' })
       .jpeg({ quality: 82 })
-      .toBuffer();
-  } catch {
-    throw new AppError('unsupported_media', 'This file is not a photo that we can read.');
+      .toBuffer({ resolveWithObject: true });
+  } catch (error) {
+    throw String(error).includes('pixel limit')
+      ? new AppError('too_large', `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`)
+      : new AppError('unsupported_media', 'This photo is damaged or incomplete.');
   }
+}
+
+/** Writes the photo and its smaller copies beside the upload. */
+export async function cleanPhoto(upload: string): Promise<CleanedMedia> {
+  if ((await stat(upload)).size > LIMITS.photoBytes) {
+    throw new AppError('too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
+  }
+  return inTurn(async () => {
+    const { data, info } = await render(upload, LIMITS.photoEdgePx);
+    const full = { path: `${upload}-full` };
+    await writeFile(full.path, data, { flush: true });
+    const copies = SMALLER_SIZES.map((size) => ({ size, path: `${upload}-${size}` }));
+    for (const { size, path } of copies) {
+      await writeFile(path, (await render(data, PHOTO_SIZES[size])).data, { flush: true });
+    }
+    return { aspectRatio: info.width / info.height, files: [full, ...copies] };
+  });
 }
