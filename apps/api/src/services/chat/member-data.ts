@@ -1,7 +1,60 @@
+import type { chatRecords } from '@pet-friends/contracts/chat';
+import { toIso } from '@pet-friends/core/time';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import type { z } from 'zod';
+import type { Tables } from '@/db/schema';
 import type { MemberData } from '@/services/account/member-data';
+import { toMessage } from './message-rows';
 
-export const chatData: MemberData<Record<never, never>> = {
-  tables: [],
-  export: async () => ({}),
-  erase: async () => undefined,
+function includes(
+  memberId: string,
+): (
+  eb: ExpressionBuilder<Tables, 'friendships'>,
+) => ExpressionWrapper<Tables, 'friendships', SqlBool> {
+  return (eb) => eb.or([eb('userAId', '=', memberId), eb('userBId', '=', memberId)]);
+}
+
+export const chatData: MemberData<z.output<typeof chatRecords>> = {
+  tables: ['friendships', 'chats', 'messages'],
+  async export({ db }, memberId) {
+    const friendships = await db
+      .selectFrom('friendships')
+      .selectAll()
+      .where(includes(memberId))
+      .orderBy('createdAt')
+      .execute();
+    const messages = await db
+      .selectFrom('messages')
+      .selectAll()
+      .where('senderId', '=', memberId)
+      .orderBy('friendshipId')
+      .orderBy('seq')
+      .execute();
+    return {
+      friendships: friendships.map(({ id, userAId, userBId, status, createdAt }) => ({
+        id,
+        friendId: userAId === memberId ? userBId : userAId,
+        status,
+        createdAt: toIso(createdAt),
+      })),
+      sentMessages: messages.map((row) => ({ ...toMessage(row), body: row.body })),
+    };
+  },
+  /** Friends keep their side of each chat. A chat goes once both of its members have. */
+  async erase(trx, memberId) {
+    await trx.deleteFrom('chats').where('userId', '=', memberId).execute();
+    await trx
+      .deleteFrom('friendships')
+      .where(includes(memberId))
+      .where(({ exists, selectFrom }) =>
+        exists(
+          selectFrom('users')
+            .select('users.id')
+            .where((eb) => eb('users.id', 'in', [eb.ref('userAId'), eb.ref('userBId')]))
+            .where('users.id', '!=', memberId)
+            .where('users.status', '=', 'deleted'),
+        ),
+      )
+      .execute();
+  },
 };

@@ -1,0 +1,99 @@
+import type { Friendship, FriendshipPage, MatchedDog } from '@pet-friends/contracts/chat';
+import type { PageQuery } from '@pet-friends/contracts/fields';
+import { toIso } from '@pet-friends/core/time';
+import type { Db } from '@/db/database';
+import { notFound } from '@/services/app-error';
+import type { Context } from '@/services/context';
+import { toPublicDog } from '@/services/dogs/read-dogs';
+import { cutPage, readCursor } from '@/services/paging';
+import { openChats } from './chats';
+import { toMessage } from './message-rows';
+
+/** Describes a member's friendships, in the order of `ids`, with three queries for any number. */
+async function describe(db: Db, memberId: string, ids: string[]): Promise<Friendship[]> {
+  if (ids.length === 0) return [];
+  const rows = await openChats(db, memberId)
+    .innerJoin('friendships', 'friendships.id', 'chats.friendshipId')
+    .innerJoin('users', 'users.id', 'chats.friendId')
+    .leftJoin('chats as theirs', (join) =>
+      join
+        .onRef('theirs.friendshipId', '=', 'chats.friendshipId')
+        .onRef('theirs.userId', '=', 'chats.friendId'),
+    )
+    .select(['friendships.id', 'friendships.createdAt', 'userAId', 'dogAId', 'dogBId', 'username'])
+    .select(['chats.friendId', 'chats.readSeq', 'chats.unread', 'theirs.readSeq as friendReadSeq'])
+    .where('chats.friendshipId', 'in', ids)
+    .execute();
+  if (rows.length === 0) return [];
+  const dogs = await db
+    .selectFrom('dogs')
+    .selectAll()
+    .where(
+      'id',
+      'in',
+      rows.flatMap((row) => [row.dogAId ?? '', row.dogBId ?? '']),
+    )
+    .execute();
+  const lastMessages = await db
+    .selectFrom('friendships')
+    .innerJoin('messages', (join) =>
+      join.onRef('friendshipId', '=', 'friendships.id').onRef('seq', '=', 'lastSeq'),
+    )
+    .selectAll('messages')
+    .where('friendships.id', 'in', ids)
+    .execute();
+
+  const dogsById = new Map<string | null, MatchedDog>(
+    dogs.map((dog) => [dog.id, toPublicDog(dog)]),
+  );
+  const lastById = new Map(lastMessages.map((row) => [row.friendshipId, toMessage(row)]));
+  return rows
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map((row) => {
+      const isA = row.userAId === memberId;
+      return {
+        id: row.id,
+        friend: { id: row.friendId, username: row.username },
+        friendDog: dogsById.get(isA ? row.dogBId : row.dogAId) ?? null,
+        ownDog: dogsById.get(isA ? row.dogAId : row.dogBId) ?? null,
+        createdAt: toIso(row.createdAt),
+        isNew: row.readSeq === null,
+        lastMessage: lastById.get(row.id) ?? null,
+        unread: row.unread,
+        friendReadSeq: row.friendReadSeq ?? 0,
+      };
+    });
+}
+
+export async function readFriendship(db: Db, memberId: string, id: string): Promise<Friendship> {
+  const [friendship] = await describe(db, memberId, [id]);
+  if (!friendship) throw notFound('friendship');
+  return friendship;
+}
+
+export async function listFriendships(
+  { db }: Context,
+  memberId: string,
+  { limit, cursor }: PageQuery,
+): Promise<FriendshipPage> {
+  const from = readCursor(cursor);
+  let query = openChats(db, memberId)
+    .select(['friendshipId', 'activeAt'])
+    .orderBy('activeAt', 'desc')
+    .orderBy('friendshipId', 'desc')
+    .limit(limit + 1);
+  if (from)
+    query = query.where((eb) =>
+      eb(eb.refTuple('activeAt', 'friendshipId'), '<', eb.tuple(...from)),
+    );
+  const { rows, nextCursor } = cutPage(await query.execute(), limit, (row) => [
+    row.activeAt,
+    row.friendshipId,
+  ]);
+  const { unread } = await openChats(db, memberId)
+    .select((eb) => eb.fn.sum<number | null>('unread').as('unread'))
+    .where('unread', '>', 0)
+    .executeTakeFirstOrThrow();
+  const ids = rows.map((row) => row.friendshipId);
+  return { friendships: await describe(db, memberId, ids), unread: unread ?? 0, nextCursor };
+}

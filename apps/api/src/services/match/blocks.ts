@@ -1,0 +1,91 @@
+import { chatServerEvents } from '@pet-friends/contracts/chat';
+import type { PageQuery } from '@pet-friends/contracts/fields';
+import type { Block } from '@pet-friends/contracts/match';
+import type { PublicMember } from '@pet-friends/contracts/members';
+import { toIso } from '@pet-friends/core/time';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db } from '@/db/database';
+import type { Tables } from '@/db/schema';
+import { fieldError, notFound } from '@/services/app-error';
+import { findOpenFriendshipId } from '@/services/chat/chats';
+import type { Context } from '@/services/context';
+import { cutPage, readCursor } from '@/services/paging';
+import { betweenMembers } from './pair-turn';
+
+type BlockRow = PublicMember & { createdAt: number };
+
+export function blocksBy(
+  db: Db,
+  blockerId: string,
+): SelectQueryBuilder<Tables, 'blocks' | 'users', BlockRow> {
+  return db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select(['users.id', 'users.username', 'blocks.createdAt'])
+    .where('blockerId', '=', blockerId)
+    .orderBy('blocks.createdAt', 'desc')
+    .orderBy('blockedId', 'desc');
+}
+
+export function toBlock({ id, username, createdAt }: BlockRow): Block {
+  return { member: { id, username }, createdAt: toIso(createdAt) };
+}
+
+export async function listBlocks(
+  { db }: Context,
+  blockerId: string,
+  { limit, cursor }: PageQuery,
+): Promise<{ blocks: Block[]; nextCursor: string | null }> {
+  const from = readCursor(cursor);
+  let query = blocksBy(db, blockerId).limit(limit + 1);
+  if (from)
+    query = query.where((eb) =>
+      eb(eb.refTuple('blocks.createdAt', 'blockedId'), '<', eb.tuple(...from)),
+    );
+  const { rows, nextCursor } = cutPage(await query.execute(), limit, (row) => [
+    row.createdAt,
+    row.id,
+  ]);
+  return { blocks: rows.map(toBlock), nextCursor };
+}
+
+/** A friendship is hidden, not ended: to phones it looks ended until the block is lifted. */
+export async function blockMember(
+  { db, live, now }: Context,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  if (blockerId === blockedId) throw fieldError('id', 'You cannot block yourself.');
+  const friendshipId = await betweenMembers(db, [blockerId, blockedId], async (trx) => {
+    await trx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', blockedId)
+      .where('status', '!=', 'deleted')
+      .executeTakeFirstOrThrow(() => notFound('member'));
+    const hidden = await findOpenFriendshipId(trx, blockerId, blockedId);
+    await trx
+      .insertInto('blocks')
+      .values({ blockerId, blockedId, createdAt: now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return hidden;
+  });
+  if (friendshipId)
+    live.send([blockerId, blockedId], chatServerEvents.friendshipEnded, { friendshipId });
+}
+
+export async function unblockMember(
+  { db, live }: Context,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('blocks')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .execute();
+  const friendshipId = await findOpenFriendshipId(db, blockerId, blockedId);
+  if (friendshipId)
+    live.send([blockerId, blockedId], chatServerEvents.friendshipChanged, { friendshipId });
+}
