@@ -1,8 +1,9 @@
 import type { LatLon } from '@pet-friends/core/distance';
+import { localeAt } from '@/services/venues/locale';
 import type { PlaceDetails } from '@/services/venues/stored-venue';
 import { readFacts } from './facts';
 import type { Kind } from './kinds';
-import { textOf, wordOf, type Tags } from './tags';
+import { numberOf, textOf, wordOf, type Tags } from './tags';
 
 const OTHER_NAME_KEY =
   /^(name:[a-z]{2,3}([-_][A-Za-z]+)*|(alt|short|old|official|int|loc)_name(:[a-z]{2,3})?)$/;
@@ -11,11 +12,11 @@ const MAX_OTHER_NAMES = 30;
 /** Countries that write the house number before the street. */
 const NUMBER_FIRST = new Set('US CA GB IE FR LU AU NZ ZA IN SG MY PH TH VN IL'.split(' '));
 
-function namesOf(tags: Tags): string[] {
+function otherNamesOf(tags: Tags, name: string): string[] {
   const keys = Object.keys(tags).filter((key) => OTHER_NAME_KEY.test(key));
   // Sorted, so that the order of a file's tags makes no difference.
   const others = keys.sort().flatMap((key) => textOf(tags, key)?.split(/ ?; ?/) ?? []);
-  return [...new Set([textOf(tags, 'name', 'name:en') ?? '', ...others])].filter(Boolean);
+  return [...new Set(others)].filter((other) => other && other !== name).slice(0, MAX_OTHER_NAMES);
 }
 
 function nameOfKind({ category, isDogPark }: Kind): string | undefined {
@@ -23,7 +24,7 @@ function nameOfKind({ category, isDogPark }: Kind): string | undefined {
   return category === 'vet' ? 'Vet' : undefined;
 }
 
-function addressOf(tags: Tags, countryOf: () => string | null): string {
+function addressOf(tags: Tags, position: LatLon): string {
   const whole = textOf(tags, 'address', 'addr:full');
   // Exports that join empty parts leave "Main Street , 10623 Town", or commas alone.
   if (whole) return whole.replace(/ ?,[ ,]*(?= |$)/g, ',').replace(/^[, ]+|,$/g, '');
@@ -31,7 +32,7 @@ function addressOf(tags: Tags, countryOf: () => string | null): string {
   const number = street && textOf(tags, 'addr:housenumber');
   const line = [street, number];
   const town = [textOf(tags, 'addr:postcode'), textOf(tags, 'addr:city')];
-  if (number && NUMBER_FIRST.has(countryOf() ?? '')) line.reverse();
+  if (number && NUMBER_FIRST.has(localeAt(position).country ?? '')) line.reverse();
   return [line, town]
     .map((parts) => parts.filter(Boolean).join(' '))
     .filter(Boolean)
@@ -50,30 +51,34 @@ function phoneOf(tags: Tags): string | null {
   return first && /(\d\D*){3}/.test(first) ? first.trim() : null;
 }
 
+function ratingOf(tags: Tags): number | null {
+  const rating = numberOf(tags, 'rating');
+  return rating !== undefined && rating >= 1 && rating <= 5 ? rating : null;
+}
+
 /** Undefined for a place that needs a name and has none. */
 export function readDetails(
   tags: Tags,
   kind: Kind,
   { lat, lon }: LatLon,
-  { rating, countryOf }: { rating: number | null; countryOf: () => string | null },
 ): PlaceDetails | undefined {
-  const [name = nameOfKind(kind), ...otherNames] = namesOf(tags);
+  const name = textOf(tags, 'name') ?? nameOfKind(kind);
   if (!name) return undefined;
   const takesEmergencies = [wordOf(tags, 'emergency'), wordOf(tags, 'veterinary:emergency')];
   return {
     name,
-    otherNames: otherNames.slice(0, MAX_OTHER_NAMES),
+    otherNames: otherNamesOf(tags, name),
     category: kind.category,
     isDogPark: kind.isDogPark,
     lat,
     lon,
-    address: addressOf(tags, countryOf),
+    address: addressOf(tags, { lat, lon }),
     phone: phoneOf(tags),
     website: websiteOf(tags),
     cuisine: textOf(tags, 'cuisine') ?? null,
     openingHours: textOf(tags, 'opening_hours') ?? null,
     ...readFacts(tags, kind.isDogPark),
-    rating,
+    rating: ratingOf(tags),
     emergency: kind.category === 'vet' && takesEmergencies.includes('yes'),
   };
 }

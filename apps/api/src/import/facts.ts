@@ -69,8 +69,11 @@ export function readFacts(
   const factsCheckedAt: PlaceDetails['factsCheckedAt'] = {};
   for (const [fact, readings] of FACT_READINGS) {
     for (const [key, values] of readings) {
-      const word = tags[key] && wordOf(tags, key);
-      if (!word || !Object.hasOwn(values, word)) continue;
+      // Of a list such as `designated;leashed`, the first value that bears on this fact counts.
+      const word = wordOf(tags, key)
+        ?.split(/_?;_?/)
+        .find((part) => Object.hasOwn(values, part));
+      if (!word) continue;
       facts[fact] = values[word];
       const checkedAt = checkDateOf(tags, key);
       if (checkedAt !== undefined) factsCheckedAt[fact] = checkedAt;

@@ -4,7 +4,7 @@ export type Tags = Readonly<Record<string, string | undefined>>;
 // Line breaks and other controls, which include the NUL that PostgreSQL cannot store.
 const BLANKS = /[\s\p{Control}\p{Surrogate}]+/gu;
 
-export function tidyText(text: string): string {
+function tidyText(text: string): string {
   return text.replace(BLANKS, ' ').trim().normalize();
 }
 
@@ -22,4 +22,24 @@ export function wordOf(tags: Tags, ...keys: string[]): string | undefined {
   return textOf(tags, ...keys)
     ?.toLowerCase()
     .replace(/[ -]/g, '_');
+}
+
+/** A decimal number, written with a point or a comma. */
+export function numberOf(tags: Tags, key: string): number | undefined {
+  const text = textOf(tags, key)?.replace(',', '.').replace('−', '-');
+  return text && /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : undefined;
+}
+
+const COLUMN_ALIASES = new Map([
+  ['latitude', 'lat'],
+  ['longitude', 'lon'],
+  ['lng', 'lon'],
+  ['long', 'lon'],
+  ['openinghours', 'opening_hours'],
+]);
+
+/** The tag that a column's heading stands for: "Opening Hours" is `opening_hours`. */
+export function keyOfHeading(heading: string): string {
+  const key = wordOf({ heading }, 'heading') ?? '';
+  return COLUMN_ALIASES.get(key) ?? key;
 }

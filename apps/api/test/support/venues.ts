@@ -1,45 +1,59 @@
-import { readDetails } from '@/import/details';
-import { kindOfCategory, kindOfTags } from '@/import/kinds';
-import { localeAt } from '@/services/venues/locale';
-import { encodePlace } from '@/services/venues/place-format';
-import { addVenue } from '@/services/venues/write-venues';
+import { readEntry } from '@/import/read-entry';
+import { runImport } from '@/import/run-import';
+import { stageSamples } from '@/import/samples/load-samples';
+import { readAllVersions } from '@/import/staging/live-versions';
+import { stageImport } from '@/import/staging/stage';
+import { venueIdOf } from '@/services/venues/stored-venue';
 import type { TestServer } from './test-server';
+
+type Server = Pick<TestServer, 'db' | 'context' | 'clock'>;
 
 export interface TestPlace {
   lat: number;
   lon: number;
-  /** OpenStreetMap tags, or the CSV's columns, such as `rating`. */
+  /** OpenStreetMap tags, or the CSV's columns. Give an `id` such as `node/1` to update a place. */
   tags: Record<string, string>;
 }
 
-/** Imports OpenStreetMap places into a running server. Returns their ids, '' for a skipped one. */
-export async function importPlaces(
-  server: Pick<TestServer, 'db' | 'context' | 'clock'>,
-  places: TestPlace[],
-  source: 'osm' | 'sample' = 'osm',
-): Promise<string[]> {
-  const ids: string[] = [];
-  await server.db.transaction().execute(async (trx) => {
-    for (const { tags, ...at } of places) {
-      const kind = kindOfTags(tags) ?? kindOfCategory(tags);
-      const extra = { rating: Number(tags.rating) || null, countryOf: () => localeAt(at).country };
-      const details = kind && tags.access !== 'private' && readDetails(tags, kind, at, extra);
-      const id = details ? await addVenue(trx, details, server.clock.now) : '';
-      ids.push(id);
-      if (!details) continue;
-      const state = { source, status: 'active', fetchedAt: server.clock.now } as const;
-      await trx
-        .updateTable('venueVersions')
-        .set({ place: encodePlace({ ...details, ...localeAt(at), ...state }) })
-        .where('number', '=', Number(id.slice(2)))
-        .execute();
-    }
-  });
-  await server.context.venueSearch.catchUp();
-  return ids;
+let lastNodeId = 1_000_000;
+
+async function allVersions({ db }: Server) {
+  const versions = [];
+  for await (const page of readAllVersions(db)) versions.push(...page);
+  return versions;
 }
 
-/** The same for places labelled as samples. */
-export function importSamples(server: Parameters<typeof importPlaces>[0], places: TestPlace[]) {
-  return importPlaces(server, places, 'sample');
+/** Imports OpenStreetMap places into a running server. Returns their ids, '' for a skipped one. */
+export async function importPlaces(server: Server, places: TestPlace[]): Promise<string[]> {
+  const entries = places.map(({ tags, ...position }) => {
+    const id = tags.id ?? `node/${++lastNodeId}`;
+    return { where: id, position, tags: { ...tags, id } };
+  });
+  await runImport(server.db, [{ name: 'test.osm', entries }], { now: server.clock.now });
+  await server.context.venueSearch.catchUp();
+
+  const ids = new Map<string, string>();
+  for (const { number, place, listings } of await allVersions(server)) {
+    ids.set(`${place.name}|${place.lat}|${place.lon}`, venueIdOf(number));
+    for (const { origin } of listings) ids.set(origin, venueIdOf(number));
+  }
+  return entries.map((entry) => {
+    const reading = readEntry(entry);
+    if ('skipped' in reading) return '';
+    const { name, lat, lon } = reading.details;
+    return ids.get(entry.where) ?? ids.get(`${name}|${lat}|${lon}`) ?? '';
+  });
+}
+
+/** Adds places labelled as samples. A later import retires those within 50 km. */
+export async function importSamples(server: Server, places: TestPlace[]): Promise<string[]> {
+  const samples = places.map(({ tags, ...position }) => {
+    const reading = readEntry({ where: 'sample', position, tags });
+    if ('skipped' in reading) throw new Error(`Not a valid sample: ${reading.skipped.cause}`);
+    return reading.details;
+  });
+  await stageImport(server.db, (stage) => stageSamples(stage, samples, server.clock.now));
+  await server.context.venueSearch.catchUp();
+  const numbers = (await allVersions(server)).map(({ number }) => number).sort((a, b) => a - b);
+  return numbers.slice(-places.length).map(venueIdOf);
 }

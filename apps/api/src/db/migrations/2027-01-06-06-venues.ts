@@ -15,7 +15,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('venue_imports')
     .addColumn('id', 'integer', (column) => column.primaryKey())
-    .addColumn('kind', 'text', (column) => column.notNull())
     .addColumn('revision', 'bigint', (column) => column.notNull())
     .addColumn('changes', 'integer', (column) => column.notNull())
     .execute();

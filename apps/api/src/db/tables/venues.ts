@@ -22,7 +22,7 @@ export interface VenueTables {
     importSeenAt: number | null;
   };
   /** The imports that have gone live. */
-  venueImports: { id: number; kind: 'samples' | 'files'; revision: number; changes: number };
+  venueImports: { id: number; revision: number; changes: number };
   venueVersions: VenueVersion & { replacedBy: number | null };
   /** A view: the live version of each venue. */
   venues: VenueVersion;

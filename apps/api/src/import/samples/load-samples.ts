@@ -1,3 +1,41 @@
 import type { Db } from '@/db/database';
+import { localeAt } from '@/services/venues/locale';
+import type { PlaceDetails } from '@/services/venues/stored-venue';
+import { stageImport, type Stage } from '../staging/stage';
+import { generateSamplePlaces } from './generate';
 
-export async function loadSamplePlaces(_db: Db, _now: number): Promise<void> {}
+async function hasImports(db: Db): Promise<boolean> {
+  const state = await db.selectFrom('venueState').select('liveImport').executeTakeFirstOrThrow();
+  return state.liveImport > 0;
+}
+
+export async function stageSamples(
+  stage: Stage,
+  samples: PlaceDetails[],
+  now: number,
+): Promise<void> {
+  const firstNumber = await stage.reserve(samples.length);
+  await stage.put(
+    samples.map((details, index) => ({
+      number: firstNumber + index,
+      place: {
+        ...details,
+        ...localeAt(details),
+        source: 'sample',
+        status: 'active',
+        fetchedAt: now,
+      },
+      listings: [{ origin: 'sample', details }],
+      isNew: true,
+    })),
+  );
+}
+
+/** Loads the samples as a database's first import, so that retired ones never come back. */
+export async function loadSamplePlaces(db: Db, now: number): Promise<void> {
+  if (await hasImports(db)) return;
+  await stageImport(db, async (stage) => {
+    // Another process may have loaded them while this one waited its turn.
+    if (!(await hasImports(db))) await stageSamples(stage, generateSamplePlaces(), now);
+  });
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { textOf } from '../tags';
+import { centreOf } from './centre';
+import { readJsonValues, textValuesOf } from './json';
+import type { OsmElement } from './osm';
+
+const point = z.object({ lat: z.number(), lon: z.number() });
+const element = point.partial().extend({
+  type: z.string(),
+  id: z.number(),
+  tags: z.record(z.string(), z.unknown()).optional(),
+  nodes: z.array(z.number()).optional(),
+  members: z.array(z.object({ type: z.string(), ref: z.number() })).optional(),
+  center: point.optional(),
+  bounds: z
+    .object({ minlat: z.number(), minlon: z.number(), maxlat: z.number(), maxlon: z.number() })
+    .optional(),
+  geometry: z.array(point.nullable()).optional(),
+});
+
+/** When a query times out, Overpass still answers well-formed, with part of the data and a remark. */
+export function refuseIncomplete(remark: string): void {
+  if (!/error/i.test(remark)) return;
+  throw new Error(`Overpass did not finish this answer ("${textOf({ remark }, 'remark')}")`);
+}
+
+function toElement(given: z.output<typeof element>): OsmElement {
+  const { tags, nodes, center, bounds, geometry = [], ...rest } = given;
+  const corners = bounds && [
+    { lat: bounds.minlat, lon: bounds.minlon },
+    { lat: bounds.maxlat, lon: bounds.maxlon },
+  ];
+  return {
+    ...rest,
+    ...(center ?? centreOf(corners ?? geometry.flatMap((inside) => inside ?? []))),
+    tags: tags && Object.fromEntries(textValuesOf(tags)),
+    refs: nodes,
+  };
+}
+
+export async function* scanOverpass(path: string): AsyncGenerator<OsmElement[]> {
+  let count = 0;
+  for await (const value of readJsonValues(path, /^(elements\.\d+|remark)$/)) {
+    if (typeof value === 'string') {
+      refuseIncomplete(value);
+      continue;
+    }
+    const { data } = element.safeParse(value);
+    count += 1;
+    if (!data) throw new Error(`element ${count} is not an OpenStreetMap element`);
+    yield [toElement(data)];
+  }
+}

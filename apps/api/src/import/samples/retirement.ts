@@ -1,0 +1,37 @@
+import { metresBetween, type LatLon } from '@pet-friends/core/distance';
+import type { Version } from '../staging/stage';
+
+const RETIRE_WITHIN_M = 50_000;
+const CLUSTER_RADIUS_M = 20_000;
+
+export interface SampleRetirement {
+  watch(sample: Version): void;
+  noticeRealPlace(place: LatLon): void;
+  /** The retired version of each sample that a real place has come near. */
+  versions(): Version[];
+}
+
+export function createSampleRetirement(): SampleRetirement {
+  // Samples huddle around a few cities, so most places are ruled out with one distance a city.
+  const clusters: { anchor: LatLon; samples: Set<Version> }[] = [];
+  const retired: Version[] = [];
+  return {
+    watch(sample) {
+      const { place } = sample;
+      const near = clusters.find(({ anchor }) => metresBetween(anchor, place) <= CLUSTER_RADIUS_M);
+      if (near) near.samples.add(sample);
+      else clusters.push({ anchor: place, samples: new Set([sample]) });
+    },
+    noticeRealPlace(place) {
+      for (const { anchor, samples } of clusters) {
+        if (metresBetween(anchor, place) > RETIRE_WITHIN_M + CLUSTER_RADIUS_M) continue;
+        for (const sample of samples) {
+          if (metresBetween(sample.place, place) > RETIRE_WITHIN_M) continue;
+          samples.delete(sample);
+          retired.push({ ...sample, place: { ...sample.place, status: 'retired' } });
+        }
+      }
+    },
+    versions: () => retired,
+  };
+}

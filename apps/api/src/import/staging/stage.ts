@@ -1,0 +1,79 @@
+import type { Db } from '@/db/database';
+import { encodePlace } from '@/services/venues/place-format';
+import type { Place } from '@/services/venues/stored-venue';
+import { nextRevision, reserveNumbers } from '@/services/venues/write-venues';
+import { encodeListings, type Listing } from '../listings';
+import { discardReplaced, discardUnfinished } from './leftovers';
+import { waitForImportTurn, type ImportTurn } from './turn';
+
+/** Rows in one transaction: few enough that a member's write waits only milliseconds. */
+export const STAGE_BATCH_SIZE = 500;
+
+export interface Version {
+  number: number;
+  place: Place;
+  listings: Listing[];
+  isNew: boolean;
+}
+
+export interface Stage {
+  /** Reserves numbers for new venues, and returns the first. */
+  reserve(count: number): Promise<number>;
+  put(versions: Version[]): Promise<void>;
+}
+
+async function putBatch(db: Db, turn: ImportTurn, versions: Version[]): Promise<void> {
+  const replaced = versions.filter(({ isNew }) => !isNew).map(({ number }) => number);
+  const rows = versions.map(({ number, place, listings }) => ({
+    number,
+    addedBy: turn.importId,
+    place: encodePlace(place),
+    listings: encodeListings(listings),
+  }));
+  const insert = db.insertInto('venueVersions').values(rows).compile();
+  await turn.write(async (trx) => {
+    if (replaced.length > 0) {
+      await trx
+        .updateTable('venueVersions')
+        .set({ replacedBy: turn.importId })
+        .where('number', 'in', replaced)
+        .where('replacedBy', 'is', null)
+        .execute();
+    }
+    await trx.executeQuery(insert);
+  });
+}
+
+function goLive(turn: ImportTurn, changes: number): Promise<void> {
+  return turn.write(async (trx) => {
+    const revision = await nextRevision(trx);
+    await trx.updateTable('venueState').set({ liveImport: turn.importId }).execute();
+    await trx.insertInto('venueImports').values({ id: turn.importId, revision, changes }).execute();
+  });
+}
+
+/** Runs an import. All that it stages goes live at once when `work` ends, or never if it throws. */
+export async function stageImport(
+  db: Db,
+  work: (stage: Stage) => Promise<void>,
+  onWait: () => void = () => undefined,
+): Promise<void> {
+  const turn = await waitForImportTurn(db, onWait);
+  try {
+    await discardUnfinished(turn);
+    let changes = 0;
+    await work({
+      reserve: (count) => turn.write((trx) => reserveNumbers(trx, count)),
+      async put(versions) {
+        for (let start = 0; start < versions.length; start += STAGE_BATCH_SIZE) {
+          await putBatch(db, turn, versions.slice(start, start + STAGE_BATCH_SIZE));
+        }
+        changes += versions.length;
+      },
+    });
+    if (changes > 0) await goLive(turn, changes);
+    await discardReplaced(turn);
+  } finally {
+    await turn.end();
+  }
+}
