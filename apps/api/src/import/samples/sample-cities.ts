@@ -46,7 +46,7 @@ export const SAMPLE_CITIES: SampleCity[] = [
   {
     name: 'San Francisco',
     centre: { lat: 37.7749, lon: -122.4194 },
-    inland: [165, 290],
+    inland: [165, 235],
     language: 'en',
     namesakes:
       'Foghorn, Poppy, Manzanita, Juniper, Pelican, Marisol, Redwood, Quail, Driftwood, Paloma, Sagebrush, Otter, Lupine, Cosmo, Tidepool, Madrone, Luna, Eucalyptus, Sandpiper, Mateo, Persimmon, Kelp, Willa, Cypress',
