@@ -1,6 +1,168 @@
+import { OPEN_STATES } from '@pet-friends/core/hours';
+import {
+  DEFAULT_RADIUS_M,
+  DOG_FILTERS,
+  MAX_RADIUS_M,
+  MAX_SEARCH_TEXT,
+} from '@pet-friends/core/venue-filters';
+import { DOG_POLICIES, VENUE_CATEGORIES, type VenueCategory } from '@pet-friends/core/venue-kinds';
+import { WAYS_OUT } from '@pet-friends/core/ways-out';
 import { z } from 'zod';
+import { city } from './cities';
 import type { Endpoint } from './declare';
+import {
+  instant,
+  instantInput,
+  latitude,
+  longitude,
+  nextCursor,
+  pageQuery,
+  queryNumber,
+  typedText,
+} from './fields';
 
-export const venuePending = z.object({});
+export const openStatus = z.object({
+  state: z.enum(OPEN_STATES),
+  until: instant.nullable().describe('The next change'),
+  late: z.literal(true).optional().describe('Open with no fixed closing time'),
+});
 
-export const venueEndpoints = {} as const satisfies Record<string, Endpoint>;
+export const weekHours = z.object({
+  firstDate: z.string().describe('The date of the first day, at the venue'),
+  days: z
+    .array(
+      z.array(
+        z.object({
+          from: z.number(),
+          to: z.number(),
+          note: z.enum(['late', 'unknown']).optional(),
+        }),
+      ),
+    )
+    .describe("Each day's spans, in minutes since its midnight"),
+  holidaysMayDiffer: z.boolean(),
+});
+
+/** What a card shows of a venue, wherever and whenever it is seen from. */
+export const venueSummary = z.object({
+  id: z.string(),
+  name: z.string(),
+  category: z.enum(VENUE_CATEGORIES),
+  lat: z.number(),
+  lon: z.number(),
+  address: z.string(),
+  rating: z.number().nullable(),
+  ratingCount: z.number(),
+  petFriendly: z.boolean().nullable(),
+  dogPolicy: z.enum(DOG_POLICIES),
+  photoRefs: z.array(z.string()).describe('Media keys; in a list, the cover photo only'),
+  sample: z.boolean(),
+  timeZone: z.string(),
+});
+export type VenueSummary = z.output<typeof venueSummary>;
+
+const sighting = { distanceM: z.number(), open: openStatus };
+
+export const listedVenue = venueSummary.extend(sighting);
+export type ListedVenue = z.output<typeof listedVenue>;
+
+/** A venue with all that the phone needs to search for it offline. */
+export const cachedPlace = venueSummary.extend({
+  otherNames: z.array(z.string()),
+  cuisine: z.string().nullable(),
+  phone: z.string().nullable(),
+  isDogPark: z.boolean(),
+  fenced: z.boolean(),
+  offLeash: z.boolean(),
+  callFirst: z.boolean().describe('A vet that takes emergencies at any hour'),
+  hours: weekHours.nullable(),
+});
+export type CachedPlace = z.output<typeof cachedPlace>;
+
+export const emergencyVet = cachedPlace.extend(sighting);
+export type EmergencyVet = z.output<typeof emergencyVet>;
+
+const metresByCategory = Object.fromEntries(
+  VENUE_CATEGORIES.map((category) => [category, z.number()]),
+) as Record<VenueCategory, z.ZodNumber>;
+
+export const venueArea = z.object({
+  centre: z.object({ lat: z.number(), lon: z.number() }),
+  reachM: z.object(metresByCategory).describe('Within this distance no place is missing'),
+  places: z.array(cachedPlace),
+});
+export type VenueArea = z.output<typeof venueArea>;
+
+const categoryList = z.pipe(
+  z.transform<readonly VenueCategory[] | string, unknown>((list) =>
+    typeof list === 'string' ? list.split(/ *, */).filter(Boolean) : list,
+  ),
+  z.array(z.enum(VENUE_CATEGORIES)) as z.ZodArray<z.ZodEnum<{ [C in VenueCategory]: C }>> &
+    z.ZodType<VenueCategory[], unknown>,
+);
+const queryFlag = z.union([z.stringbool(), z.boolean()], 'Use true or false.').optional();
+
+const position = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
+const at = instantInput.optional().describe('Within a year of now; now by default');
+
+const venueSearch = position.extend({
+  radius: queryNumber(z.number().positive().max(MAX_RADIUS_M)).default(DEFAULT_RADIUS_M),
+  q: typedText(MAX_SEARCH_TEXT).optional(),
+  category: categoryList.optional().describe('Comma-separated'),
+  openNow: queryFlag,
+  unknownHours: queryFlag.describe('Lets places with unknown hours pass openNow'),
+  minRating: queryNumber(z.number().min(0).max(5)).optional(),
+  dogs: z.enum(DOG_FILTERS).optional(),
+  fenced: queryFlag,
+  offLeash: queryFlag,
+  at,
+});
+export type VenueSearchInput = z.output<typeof venueSearch>;
+
+export const venueEndpoints = {
+  search: {
+    method: 'GET',
+    path: '/venues',
+    summary: 'Find places, nearest first',
+    access: 'signedIn',
+    query: venueSearch.extend(pageQuery.shape),
+    output: z.object({
+      venues: z.array(listedVenue),
+      closeMatches: z.boolean().describe('Nothing matched as typed, so slips were forgiven'),
+      nextCursor,
+    }),
+  },
+  waysOut: {
+    method: 'GET',
+    path: '/venues/ways-out',
+    summary: 'Count what each change to an empty search would find',
+    access: 'signedIn',
+    query: venueSearch,
+    output: z.object({
+      waysOut: z.array(z.object({ kind: z.enum(WAYS_OUT), count: z.number(), radius: z.number() })),
+      nearestCity: city
+        .extend({ distanceM: z.number() })
+        .nullable()
+        .describe('The nearest city with places, when there is no place within 50 km'),
+    }),
+    ratePerMinute: 300,
+  },
+  emergency: {
+    method: 'GET',
+    path: '/venues/emergency',
+    summary: 'Vets within 50 km: open first, then unknown hours, then closed',
+    access: 'signedIn',
+    query: position.extend({ at }),
+    output: z.object({ venues: z.array(emergencyVet) }),
+    ratePerMinute: 300,
+  },
+  area: {
+    method: 'GET',
+    path: '/venues/area',
+    summary: 'The nearest places of every category with a week of hours, to keep for offline use',
+    access: 'signedIn',
+    query: position,
+    output: venueArea,
+    ratePerMinute: 300,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,116 @@
+import { toIso } from './time';
+import { dayOfDate, instantAt, localTimeAt } from './zoned-time';
+
+export const OPEN_STATES = ['open', 'closed', 'unknown'] as const;
+export type OpenState = (typeof OPEN_STATES)[number];
+
+/** Minutes on the venue's clock since the day's midnight. Past the next midnight, `to` > 1440. */
+export interface Span {
+  from: number;
+  to: number;
+  /** `late` has no fixed closing time; `unknown` may or may not be open ("by appointment"). */
+  note?: 'late' | 'unknown';
+}
+
+/** Opening hours as plain intervals, from yesterday through the coming week. */
+export interface WeekHours {
+  /** The date of `days[0]` at the venue. */
+  firstDate: string;
+  days: Span[][];
+  /** The hours name holidays that could not be looked up. */
+  holidaysMayDiffer: boolean;
+}
+
+/** A venue's spans for any local day up to `lastDay`. */
+export interface Timetable {
+  timeZone: string;
+  lastDay: number;
+  spansOn(day: number): readonly Span[];
+}
+
+export interface OpenStatus {
+  state: OpenState;
+  /** The next change, or null when none is known. */
+  until: string | null;
+  /** Open "until late": `until` is then only the time up to which it counts as open. */
+  late?: true;
+}
+
+export const HOURS_UNKNOWN: OpenStatus = { state: 'unknown', until: null };
+
+interface Period {
+  start: number;
+  end: number;
+  note: Span['note'];
+}
+
+function periodsOn(timetable: Timetable, day: number): Period[] {
+  return timetable.spansOn(day).map(({ from, to, note }) => ({
+    start: instantAt({ day, minute: from }, timetable.timeZone),
+    end: instantAt({ day, minute: to }, timetable.timeZone),
+    note,
+  }));
+}
+
+function stateAmong(periods: Period[], at: number): OpenState {
+  let state: OpenState = 'closed';
+  for (const { start, end, note } of periods) {
+    if (at < start || at >= end) continue;
+    if (note !== 'unknown') return 'open';
+    state = 'unknown';
+  }
+  return state;
+}
+
+/** The one judge of open and closed, behind filter, card and detail, on server and phone. */
+export function judgeHours(timetable: Timetable, at: number): OpenStatus {
+  const { timeZone, lastDay } = timetable;
+  const today = localTimeAt(at, timeZone).day;
+  let earlier = periodsOn(timetable, today - 1);
+  let state: OpenState | undefined;
+  for (let day = today; day <= lastDay; day += 1) {
+    const own = periodsOn(timetable, day);
+    const periods = [...earlier, ...own];
+    state ??= stateAmong(periods, at);
+    const dayStart = instantAt({ day, minute: 0 }, timeZone);
+    const dayEnd = instantAt({ day: day + 1, minute: 0 }, timeZone);
+    let change = dayEnd;
+    for (const { start, end } of periods) {
+      for (const edge of [start, end]) {
+        const isAhead = edge > at && edge >= dayStart && edge < change;
+        if (isAhead && stateAmong(periods, edge) !== state) change = edge;
+      }
+    }
+    if (change < dayEnd) {
+      const isLate = periods.some(({ end, note }) => end === change && note === 'late');
+      return { state, until: toIso(change), ...(isLate && { late: true }) };
+    }
+    earlier = own;
+  }
+  return { state: state ?? 'unknown', until: null };
+}
+
+/** Outside the days that the hours cover, the state is unknown. */
+export function openStatusAt(
+  { hours, timeZone }: { hours: WeekHours | null; timeZone: string },
+  at: number,
+): OpenStatus {
+  if (!hours) return HOURS_UNKNOWN;
+  const firstDay = dayOfDate(hours.firstDate);
+  if (localTimeAt(at, timeZone).day <= firstDay) return HOURS_UNKNOWN;
+  const lastDay = firstDay + hours.days.length - 1;
+  return judgeHours({ timeZone, lastDay, spansOn: (day) => hours.days[day - firstDay] ?? [] }, at);
+}
+
+/** Up to seven days at the venue, starting with the one that holds `at`. */
+export function weekFrom(
+  hours: WeekHours,
+  timeZone: string,
+  at: number,
+): { day: number; spans: Span[] }[] {
+  const firstDay = dayOfDate(hours.firstDate);
+  const today = localTimeAt(at, timeZone).day;
+  return hours.days
+    .map((spans, index) => ({ day: firstDay + index, spans }))
+    .filter(({ day }) => day >= today && day < today + 7);
+}
