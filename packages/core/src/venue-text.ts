@@ -8,8 +8,8 @@ export type VenueKind = VenueCategory | 'dog_park';
 /** Words that find every place of a kind, as if they were part of its description. */
 export const KIND_WORDS: Record<VenueKind, string[]> = {
   cafe: 'cafes coffee coffeehouse coffeeshop shops'.split(' '),
-  restaurant: 'restaurants dinner'.split(' '),
-  park: 'parks'.split(' '),
+  restaurant: ['restaurants'],
+  park: ['parks'],
   dog_park: 'dogs parks dogpark runs'.split(' '),
   vet: 'vets veterinary veterinarians animal pet hospitals clinics'.split(' '),
   groomer: 'dogs pet groomers grooming'.split(' '),
