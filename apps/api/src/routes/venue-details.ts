@@ -1,4 +1,45 @@
+import { venueDetailEndpoints as endpoints } from '@pet-friends/contracts/venue-details';
 import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
+import { addPhoto, listPhotos, removeOwnPhoto } from '@/services/venue-details/photos';
+import { listTips, rateVenue, withdrawRating } from '@/services/venue-details/ratings';
+import { readVenueDetail } from '@/services/venue-details/read-detail';
+import { listSavedVenues, saveVenue, unsaveVenue } from '@/services/venue-details/saved';
+import { giveVoice, withdrawVoice } from '@/services/venue-details/voices';
 
-export function venueDetailRoutes(_bind: Bind, _context: Context): void {}
+export function venueDetailRoutes(bind: Bind, context: Context): void {
+  bind(endpoints.read, ({ caller, params, query }) =>
+    readVenueDetail(context, caller.id, params.id, query.at),
+  );
+
+  bind(endpoints.setFact, ({ caller, params, body }) =>
+    giveVoice(context, caller.id, params.id, params.fact, body.value),
+  );
+  bind(endpoints.withdrawFact, ({ caller, params }) =>
+    withdrawVoice(context, caller.id, params.id, params.fact),
+  );
+
+  bind(endpoints.listTips, ({ caller, params, query }) =>
+    listTips(context, caller.id, params.id, query),
+  );
+  bind(endpoints.rate, ({ caller, params, body }) =>
+    rateVenue(context, caller.id, params.id, body),
+  );
+  bind(endpoints.withdrawRating, ({ caller, params }) =>
+    withdrawRating(context, caller.id, params.id),
+  );
+
+  bind(endpoints.listPhotos, ({ caller, params, query }) =>
+    listPhotos(context, caller.id, params.id, query),
+  );
+  bind(endpoints.addPhoto, ({ caller, params, body }) =>
+    addPhoto(context, caller.id, params.id, body.key),
+  );
+  bind(endpoints.removePhoto, ({ caller, params }) =>
+    removeOwnPhoto(context, caller.id, params.id),
+  );
+
+  bind(endpoints.listSaved, ({ caller, query }) => listSavedVenues(context, caller.id, query));
+  bind(endpoints.save, ({ caller, params }) => saveVenue(context, caller.id, params.id));
+  bind(endpoints.unsave, ({ caller, params }) => unsaveVenue(context, caller.id, params.id));
+}
