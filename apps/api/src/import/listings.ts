@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { BLANK_DETAILS } from '@/services/venues/place-format';
 import type { Place, PlaceDetails, VenueSource } from '@/services/venues/stored-venue';
 
 // A venue keeps what each origin last said of it, oldest change first. So two files can each
@@ -19,10 +18,24 @@ export function isOsmId(text: string): boolean {
   return /^(node|way|relation)\/[1-9]\d*$/.test(text);
 }
 
-export function detailsOf(place: Place): PlaceDetails {
-  const { name, category, lat, lon } = place;
-  const others = Object.keys(BLANK_DETAILS).map((key) => [key, place[key as keyof PlaceDetails]]);
-  return { name, category, lat, lon, ...Object.fromEntries(others) } as PlaceDetails;
+function detailsOf(place: Place): PlaceDetails {
+  return {
+    name: place.name,
+    otherNames: place.otherNames,
+    category: place.category,
+    isDogPark: place.isDogPark,
+    lat: place.lat,
+    lon: place.lon,
+    address: place.address,
+    phone: place.phone,
+    website: place.website,
+    cuisine: place.cuisine,
+    openingHours: place.openingHours,
+    facts: place.facts,
+    factsCheckedAt: place.factsCheckedAt,
+    rating: place.rating,
+    emergency: place.emergency,
+  };
 }
 
 /** A venue's only listing says just what the venue does, so it is stored without its details. */
@@ -33,7 +46,9 @@ export function encodeListings(listings: Listing[]): string {
 
 export function decodeListings(json: string, place: Place): Listing[] {
   const stored = JSON.parse(json) as (Omit<Listing, 'details'> & Partial<Listing>)[];
-  return stored.map((listing) => ({ ...listing, details: listing.details ?? detailsOf(place) }));
+  return stored.map((listing) =>
+    Object.assign(listing, { details: listing.details ?? detailsOf(place) }),
+  );
 }
 
 /** The newer details, with their gaps filled from the older. */
@@ -79,6 +94,7 @@ export function combine(listings: Listing[]): PlaceDetails & Pick<Place, 'source
 /** A venue's listings after an import, or undefined if it tells nothing new. */
 export function updateListings(known: Listing[], incoming: Listing[]): Listing[] | undefined {
   const news = incoming.filter((listing) => !known.some((old) => isDeepStrictEqual(old, listing)));
+  if (news.length === 0) return undefined;
   const kept = known.filter((old) => !news.some(({ origin }) => origin === old.origin));
   const updated = [...kept, ...news];
   const isSame =

@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import type { Db } from '@/db/database';
 import type { Source } from './entry';
-import { createIntake, FIRST_NEW_NUMBER, type Intake } from './intake';
+import { createIntake, type Intake } from './intake';
 import { nextVersion } from './next-version';
 import { readSource } from './read-source';
 import { emptyReport, type ImportReport } from './report';
@@ -19,16 +19,20 @@ interface Run {
   now: number;
   progress: Progress;
   report: ImportReport;
-  matcher: VenueMatcher;
-  intake: Intake;
   retirement: SampleRetirement;
 }
 
-async function learnKnownVenues({ db, matcher, retirement, progress }: Run): Promise<void> {
+/** Returns the highest of their numbers. */
+async function learnKnownVenues(
+  { db, retirement, progress }: Run,
+  matcher: VenueMatcher,
+): Promise<number> {
   let count = 0;
+  let highest = 0;
   for await (const versions of readAllVersions(db)) {
     for (const version of versions) {
       const { number, place, listings } = version;
+      highest = Math.max(highest, number);
       if (place.source !== 'sample') {
         for (const listing of listings)
           matcher.remember(listing, { number, file: EARLIER_IMPORTS });
@@ -36,15 +40,17 @@ async function learnKnownVenues({ db, matcher, retirement, progress }: Run): Pro
     }
     progress('Reading the known places', (count += versions.length));
   }
+  return highest;
 }
 
-async function readSources(run: Run, sources: Source[]): Promise<void> {
+async function readSources(run: Run, intake: Intake, sources: Source[]): Promise<void> {
   for (const [file, source] of sources.entries()) {
     const step = `Reading ${source.name}`;
     let count = 0;
     run.progress(step);
     await readSource(source, {
-      ...run,
+      intake,
+      report: run.report,
       file,
       prefix: sources.length > 1 ? `${basename(source.name)} ` : '',
       onEntry(place) {
@@ -63,19 +69,20 @@ function outcomeOf(live: Version | undefined, next: Version): 'added' | 'updated
   return next.place.status === 'retired' && live.place.status === 'active' ? 'retired' : 'updated';
 }
 
-async function stageChanges(run: Run, stage: Stage): Promise<void> {
-  const { db, now, intake, report } = run;
+async function stageChanges(run: Run, intake: Intake, stage: Stage): Promise<void> {
+  const { db, now, report } = run;
+  const { firstNewNumber } = intake;
   const firstNumber = await stage.reserve(intake.newVenueCount());
   let count = 0;
   for (const page of intake.pages(STAGE_BATCH_SIZE)) {
     const known = await readVersions(
       db,
-      [...page.keys()].filter((key) => key < FIRST_NEW_NUMBER),
+      [...page.keys()].filter((key) => key < firstNewNumber),
     );
     const versions: Version[] = [];
     for (const [key, words] of page) {
       const live = known.get(key);
-      const next = nextVersion(live ? key : firstNumber + key - FIRST_NEW_NUMBER, live, words, now);
+      const next = nextVersion(live ? key : firstNumber + key - firstNewNumber, live, words, now);
       if (next) {
         versions.push(next);
         report[outcomeOf(live, next)] += 1;
@@ -97,15 +104,15 @@ export async function runImport(
   const scratch = openScratch();
   try {
     const matcher = createVenueMatcher(scratch);
-    const intake = createIntake(scratch, matcher);
     const retirement = createSampleRetirement();
-    const run: Run = { db, now, progress, report: emptyReport(), matcher, intake, retirement };
+    const run: Run = { db, now, progress, report: emptyReport(), retirement };
     await stageImport(
       db,
       async (stage) => {
-        await learnKnownVenues(run);
-        await readSources(run, sources);
-        await stageChanges(run, stage);
+        const highest = await learnKnownVenues(run, matcher);
+        const intake = createIntake(scratch, matcher, highest + 1);
+        await readSources(run, intake, sources);
+        await stageChanges(run, intake, stage);
       },
       () => progress('Waiting for another import to end'),
     );

@@ -4,7 +4,11 @@ export type Tags = Readonly<Record<string, string | undefined>>;
 // Line breaks and other controls, which include the NUL that PostgreSQL cannot store.
 const BLANKS = /[\s\p{Control}\p{Surrogate}]+/gu;
 
+const TIDY_ASCII = /^[!-~]+( [!-~]+)*$/;
+
 function tidyText(text: string): string {
+  // Most values need nothing done, and this test costs a fraction of doing it.
+  if (text.length < 256 && TIDY_ASCII.test(text)) return text;
   return text.replace(BLANKS, ' ').trim().normalize();
 }
 

@@ -25,6 +25,8 @@ export interface VenueMatcher {
   remember(listing: Listing, match: Match): void;
   /** The venues that a listing may be, the likeliest first. */
   matchesOf(listing: Listing): Match[];
+  /** Weaker evidence, for a listing that is none of those. */
+  matchesOfRowId(listing: Listing): Match[];
   matchesOfOsmId(osmId: string): Match[];
 }
 
@@ -82,8 +84,8 @@ export function createVenueMatcher(scratch: Sqlite.Database): VenueMatcher {
     matchesOf: (listing) => [
       ...(isOsmId(listing.origin) ? withId.all(listing.origin) : []),
       ...atSameSpot(listing),
-      ...withSameRowId(listing),
     ],
+    matchesOfRowId: withSameRowId,
     matchesOfOsmId: (osmId) => withId.all(osmId),
   };
 }
