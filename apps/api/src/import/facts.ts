@@ -1,6 +1,6 @@
 import type { DogFact, DogFacts } from '@pet-friends/core/venue-kinds';
 import type { PlaceDetails } from '@/services/venues/stored-venue';
-import { textOf, wordOf, type Tags } from './tags';
+import { textOf, wordsOf, type Tags } from './tags';
 
 type Reading<Fact extends DogFact> = [key: string, values: Record<string, DogFacts[Fact]>];
 
@@ -69,10 +69,7 @@ export function readFacts(
   const factsCheckedAt: PlaceDetails['factsCheckedAt'] = {};
   for (const [fact, readings] of FACT_READINGS) {
     for (const [key, values] of readings) {
-      // Of a list such as `designated;leashed`, the first value that bears on this fact counts.
-      const word = wordOf(tags, key)
-        ?.split(/_?;_?/)
-        .find((part) => Object.hasOwn(values, part));
+      const word = wordsOf(tags, key).find((part) => Object.hasOwn(values, part));
       if (!word) continue;
       facts[fact] = values[word];
       const checkedAt = checkDateOf(tags, key);

@@ -1,5 +1,5 @@
 import { VENUE_CATEGORIES, type VenueCategory } from '@pet-friends/core/venue-kinds';
-import { wordOf, type Tags } from './tags';
+import { wordOf, wordsOf, type Tags } from './tags';
 
 export interface Kind {
   category: VenueCategory;
@@ -40,8 +40,7 @@ export function kindOfCategory(tags: Tags): Kind | undefined {
 /** The kind that OpenStreetMap's tags give. With `disused:` as the prefix, the kind it once was. */
 export function kindOfTags(tags: Tags, prefix = ''): Kind | undefined {
   for (const [key, value, category] of OSM_KINDS) {
-    const given = tags[prefix + key];
-    if (given?.includes(value) && given.split(';').some((part) => part.trim() === value)) {
+    if (tags[prefix + key] && wordsOf(tags, prefix + key).includes(value)) {
       return { category, isDogPark: value === 'dog_park' };
     }
   }

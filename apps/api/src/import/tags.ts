@@ -28,9 +28,14 @@ export function wordOf(tags: Tags, ...keys: string[]): string | undefined {
     .replace(/[ -]/g, '_');
 }
 
+/** The same for a list, such as `designated;leashed`. */
+export function wordsOf(tags: Tags, key: string): string[] {
+  return wordOf(tags, key)?.split(/_?;_?/) ?? [];
+}
+
 /** A decimal number, written with a point or a comma. */
 export function numberOf(tags: Tags, key: string): number | undefined {
-  const text = textOf(tags, key)?.replace(',', '.').replace('−', '-');
+  const text = textOf(tags, key)?.normalize('NFKC').replace(',', '.').replace('−', '-');
   return text && /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : undefined;
 }
 

@@ -7,7 +7,8 @@ import { readText } from './text';
 const MAX_ROW_BYTES = 1024 * 1024;
 
 function toEntry(cells: string[], row: number, { width, columns }: CsvHeader): Entry {
-  if (cells.length > width && cells.slice(width).some(Boolean)) {
+  // Even where the extra cells are empty, the values before them may have shifted.
+  if (cells.length > width) {
     throw new Error(
       `row ${row} has ${cells.length} cells under ${width} headings (put quotes around a value that holds the separator)`,
     );

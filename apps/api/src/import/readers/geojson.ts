@@ -2,7 +2,7 @@ import type { LatLon } from '@pet-friends/core/distance';
 import { z } from 'zod';
 import type { Entry } from '../entry';
 import { isOsmId } from '../listings';
-import { keyOfHeading, type Tags } from '../tags';
+import { keyOfHeading, numberOf, type Tags } from '../tags';
 import { centreOf } from './centre';
 import { readJsonValues, textValuesOf } from './json';
 
@@ -18,10 +18,18 @@ type Feature = z.output<typeof feature>;
 /** A MultiPolygon's positions lie this deep, in a GeometryCollection. */
 const MAX_DEPTH = 4;
 
+/** Scripts often write coordinates as text. */
+function toDegrees(value: unknown): number {
+  return typeof value === 'number'
+    ? value
+    : (numberOf({ value: typeof value === 'string' ? value : '' }, 'value') ?? NaN);
+}
+
 function pointsIn(coordinates: unknown, depth = 0): LatLon[] {
   if (!Array.isArray(coordinates) || depth > MAX_DEPTH) return [];
   const [lon, lat] = coordinates as unknown[];
-  if (typeof lon === 'number' && typeof lat === 'number') return [{ lat, lon }];
+  if (typeof lon === 'number' || typeof lon === 'string')
+    return [{ lat: toDegrees(lat), lon: toDegrees(lon) }];
   return coordinates.flatMap((part) => pointsIn(part, depth + 1));
 }
 

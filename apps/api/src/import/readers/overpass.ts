@@ -45,9 +45,10 @@ export async function* scanOverpass(path: string): AsyncGenerator<OsmElement[]> 
       refuseIncomplete(value);
       continue;
     }
-    const { data } = element.safeParse(value);
+    const { data, error } = element.safeParse(value);
     count += 1;
-    if (!data) throw new Error(`element ${count} is not an OpenStreetMap element`);
+    if (error)
+      throw new Error(`element ${count} has no valid ${error.issues[0]?.path.join('.') || 'form'}`);
     yield [toElement(data)];
   }
 }
