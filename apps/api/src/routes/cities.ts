@@ -1,4 +1,7 @@
+import { cityEndpoints } from '@pet-friends/contracts/cities';
 import type { Bind } from '@/http/bind';
-import type { Context } from '@/services/context';
+import { searchCities } from '@/services/cities/search-cities';
 
-export function cityRoutes(_bind: Bind, _context: Context): void {}
+export function cityRoutes(bind: Bind): void {
+  bind(cityEndpoints.search, ({ query }) => searchCities(query.q));
+}

@@ -1,5 +1,5 @@
 import type { City } from '@pet-friends/contracts/cities';
-import { readCityLines, scanCities } from './city-file';
+import { readCityLines, scanCities, type CityLine } from './city-file';
 import { createRegionNamer, type RegionNamer } from './regions';
 
 /** All that stays in memory: a city's other columns are read from the file, by its row. */
@@ -24,13 +24,17 @@ async function loadDirectory(): Promise<Directory> {
 
 let directory: Promise<Directory> | undefined;
 
-/** The cities on these rows of the list. */
-export async function readCities(rows: number[]): Promise<City[]> {
+/** The cities on these rows of the list, less those that `keep` turns down. */
+export async function readCities(
+  rows: number[],
+  keep: (line: CityLine, region: string) => boolean = () => true,
+): Promise<City[]> {
   const { offsets, regions } = await (directory ??= loadDirectory());
   const lines = await readCityLines(rows.map((row) => [offsets[row] ?? 0, offsets[row + 1] ?? 0]));
-  return lines.map((line) => {
+  return lines.flatMap((line) => {
     const { id, name, country, lat, lon, timeZone } = line;
-    return { id, name, region: regions.nameOf(line), country, lat, lon, timeZone };
+    const region = regions.nameOf(line);
+    return keep(line, region) ? { id, name, region, country, lat, lon, timeZone } : [];
   });
 }
 
