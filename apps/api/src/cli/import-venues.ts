@@ -10,7 +10,7 @@ export function importVenues(files: string[]): Promise<void> {
     const now = Date.now();
     // Before a first `serve` too, so that the samples end up the same whichever runs first.
     await loadSamplePlaces(db, now);
-    const line = createProgressLine(process.stderr);
+    const line = createProgressLine(process.stdout);
     const running = runImport(db, files.map(openSource), { now, progress: line.show });
     console.log(describeReport(await running.finally(line.clear)));
   });

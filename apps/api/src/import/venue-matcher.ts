@@ -4,6 +4,7 @@ import {
   RADIANS_PER_DEGREE,
   type LatLon,
 } from '@pet-friends/core/distance';
+import { foldedForms } from '@pet-friends/core/fold-text';
 import type Sqlite from 'better-sqlite3';
 import { isOsmId, type Listing } from './listings';
 
@@ -31,7 +32,8 @@ export interface VenueMatcher {
 }
 
 function likenessOf({ details }: Listing): string {
-  return `${details.name.toLowerCase()}|${details.category}`;
+  // A name of symbols alone folds to nothing.
+  return `${foldedForms(details.name)[0] || details.name}|${details.category}`;
 }
 
 export function createVenueMatcher(scratch: Sqlite.Database): VenueMatcher {
