@@ -1,0 +1,115 @@
+import { expect, test } from 'vitest';
+import { readEntry } from './read-entry';
+import type { Tags } from './tags';
+
+const BONN = { lat: 50.73, lon: 7.1 };
+
+function read(tags: Tags, position = BONN) {
+  const reading = readEntry({ where: 'here', tags, position });
+  return 'skipped' in reading ? reading.skipped.cause : reading.details;
+}
+const cafe = (tags: Tags, position = BONN) =>
+  read({ amenity: 'cafe', name: 'Amber', ...tags }, position);
+
+test.each([
+  [{ amenity: 'pub' }, 'restaurant'],
+  [{ amenity: 'biergarten' }, 'restaurant'],
+  [{ amenity: 'ice_cream;cafe' }, 'cafe'],
+  [{ leisure: 'park' }, 'park'],
+  [{ amenity: 'veterinary', shop: 'pet' }, 'vet'],
+  [{ shop: 'pet_grooming' }, 'groomer'],
+  [{ amenity: 'animal_boarding' }, 'other'],
+  [{ category: 'Pet Shop' }, 'pet_shop'],
+  [{ amenity: 'bar', 'disused:amenity': 'cafe' }, 'restaurant'],
+])('%j is a %s', (tags, category) => {
+  expect(read({ name: 'Amber', ...tags })).toMatchObject({ category });
+});
+
+test.each([
+  [{ name: 'A', amenity: 'cafe', disused: 'yes' }, 'closed'],
+  [{ name: 'A', 'disused:amenity': 'cafe' }, 'closed'],
+  [{ name: 'A', 'abandoned:leisure': 'park' }, 'closed'],
+  [{ name: 'A', amenity: 'cafe', access: 'private' }, 'private'],
+  [{ leisure: 'dog_park', access: 'no' }, 'private'],
+  [{ name: ' ', amenity: 'cafe' }, 'unnamed'],
+  [{ leisure: 'park' }, 'unnamed'],
+  [{ name: 'A', amenity: 'internet_cafe' }, 'category'],
+])('%j is skipped as %s', (tags, cause) => {
+  expect(read(tags)).toBe(cause);
+});
+
+test('unnamed dog parks and vets take their kind as their name', () => {
+  expect(read({ leisure: 'dog_park' })).toMatchObject({
+    name: 'Dog park',
+    facts: { leash: 'off_leash' },
+  });
+  expect(read({ amenity: 'veterinary', 'veterinary:emergency': 'yes' })).toMatchObject({
+    name: 'Vet',
+    emergency: true,
+  });
+});
+
+test.each([
+  [{}, {}],
+  [{ dog: 'yes' }, { policy: 'welcome' }],
+  [{ dog: 'leashed' }, { policy: 'welcome', leash: 'required' }],
+  [{ dog: 'designated; unleashed' }, { policy: 'welcome', leash: 'off_leash' }],
+  [{ dog: 'Inside' }, { policy: 'inside' }],
+  [
+    { dog: 'outside', outdoor_seating: 'terrace' },
+    { policy: 'outside', outdoorSeating: 'yes' },
+  ],
+  [{ dog: 'no' }, { policy: 'no' }],
+  [{ dog: 'constructor' }, {}],
+  [
+    { 'dog:water_bowl': 'yes', 'dog:size': 'small' },
+    { waterBowl: 'yes', sizeLimit: 'small' },
+  ],
+  [{ barrier: 'fence', fenced: 'no' }, { fenced: 'no' }],
+])('%j gives the facts %j', (tags, facts) => {
+  expect(cafe(tags)).toHaveProperty('facts', facts);
+});
+
+test("a fact is dated by its own check, or else by the place's", () => {
+  const dates = { 'check_date:dog': '2026-03-04', check_date: '2025-07' };
+  expect(cafe({ dog: 'yes', outdoor_seating: 'no', ...dates })).toHaveProperty('factsCheckedAt', {
+    policy: Date.UTC(2026, 2, 4),
+    outdoorSeating: Date.UTC(2025, 6),
+  });
+  expect(cafe({ dog: 'yes', check_date: 'last May' })).toHaveProperty('factsCheckedAt', {});
+});
+
+test('other names are kept once each, and notes on the name are not', () => {
+  const names = {
+    'name:en': 'Amber',
+    'name:zh-Hant': '琥珀',
+    alt_name: 'A; B',
+    'name:etymology': 'resin',
+  };
+  expect(cafe(names)).toHaveProperty('otherNames', ['A', 'B', '琥珀']);
+});
+
+test('an address is written as its country writes it', () => {
+  const parts = { 'addr:street': 'Elm', 'addr:housenumber': '4', 'addr:city': 'Upton' };
+  expect(cafe(parts)).toHaveProperty('address', 'Elm 4, Upton');
+  expect(cafe(parts, { lat: 40.7, lon: -74 })).toHaveProperty('address', '4 Elm, Upton');
+  expect(cafe({ address: ', Elm , , Upton ,' })).toHaveProperty('address', 'Elm, Upton');
+});
+
+test.each([
+  ['http://example.org/a;b', 'http://example.org/a;b'],
+  ['www.example.org', 'https://www.example.org'],
+  ['https://example.org; https://example.com', 'https://example.org'],
+  ['javascript:alert(1)', null],
+  ['owner@example.org', null],
+])('the website %s becomes %s', (website, expected) => {
+  expect(cafe({ website })).toHaveProperty('website', expected);
+});
+
+test('only the first phone number is kept, so that it can be dialled', () => {
+  expect(cafe({ 'contact:phone': '+1 555 0100; +1 555 0101' })).toHaveProperty(
+    'phone',
+    '+1 555 0100',
+  );
+  expect(cafe({ phone: 'n/a' })).toHaveProperty('phone', null);
+});
