@@ -39,11 +39,20 @@ function addressOf(tags: Tags, position: LatLon): string {
     .join(', ');
 }
 
+/** Once optimised, Node 20's `URL.canParse` turns down hosts with letters such as ü. */
+function isUrl(address: string): boolean {
+  try {
+    return Boolean(new URL(address));
+  } catch {
+    return false;
+  }
+}
+
 function websiteOf(tags: Tags): string | null {
   const given = textOf(tags, 'website', 'contact:website', 'url')?.split(/; ?(?=http|www)/)[0];
   if (!given) return null;
   const address = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?#]|$)/u.test(given) ? `https://${given}` : given;
-  return /^https?:\/\/\S+$/i.test(address) && URL.canParse(address) ? address : null;
+  return /^https?:\/\/\S+$/i.test(address) && isUrl(address) ? address : null;
 }
 
 function phoneOf(tags: Tags): string | null {

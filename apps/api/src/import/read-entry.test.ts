@@ -106,6 +106,12 @@ test.each([
   expect(cafe({ website })).toHaveProperty('website', expected);
 });
 
+test('a host with an umlaut is kept however often it is read', () => {
+  const website = 'https://www.grüne-pfote.example/';
+  const readings = Array.from({ length: 20_000 }, () => cafe({ website }));
+  expect(readings.at(-1)).toHaveProperty('website', website);
+});
+
 test('only the first phone number is kept, so that it can be dialled', () => {
   expect(cafe({ 'contact:phone': '+1 555 0100; +1 555 0101' })).toHaveProperty(
     'phone',

@@ -1,6 +1,7 @@
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@pet-friends/core/time';
 import type { Db, Trx } from '@/db/database';
+import { isPostgres } from '@/db/dialect';
 
 const HEARTBEAT_MS = 2 * SECOND_MS;
 /** An import that has been silent for this long was killed, and the next takes over. */
@@ -65,7 +66,7 @@ export async function waitForImportTurn(db: Db, onWait: () => void): Promise<Imp
         if (await signal(trx, Date.now())) return done;
         throw new Error('This import stalled, and another took over. Run it again.');
       });
-      restUntil = 2 * performance.now() - startedAt;
+      if (!isPostgres(db)) restUntil = 2 * performance.now() - startedAt;
       return result;
     },
     async end() {
