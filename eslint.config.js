@@ -88,7 +88,7 @@ export default defineConfig(
   {
     files: ['apps/api/src/**'],
     ignores: [
-      'apps/api/src/services/auth/{credentials,sign-in}.ts',
+      'apps/api/src/services/auth/credentials.ts',
       'apps/api/src/db/migrations/**',
       ...TESTS,
     ],

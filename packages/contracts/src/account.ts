@@ -1,6 +1,68 @@
+import { LIMITS } from '@pet-friends/core/limits';
 import { z } from 'zod';
+import { emailField, passwordField } from './auth';
 import type { Endpoint } from './declare';
+import { done } from './fields';
+import { memberExport } from './member-export';
 
-export const accountPending = z.object({});
+export const passwordProof = z.object({
+  password: z
+    .string()
+    .min(1, 'Enter your current password.')
+    .max(LIMITS.password.max, 'This is not your password.'),
+});
+export type PasswordProof = z.output<typeof passwordProof>;
 
-export const accountEndpoints = {} as const satisfies Record<string, Endpoint>;
+export const addressChange = passwordProof.extend({ email: emailField });
+export type AddressChange = z.output<typeof addressChange>;
+
+export const passwordChange = passwordProof.extend({ newPassword: passwordField });
+export type PasswordChange = z.output<typeof passwordChange>;
+
+const newRecoveryCode = z.object({ recoveryCode: z.string() });
+export type NewRecoveryCode = z.output<typeof newRecoveryCode>;
+
+export const accountEndpoints = {
+  changeAddress: {
+    method: 'PUT',
+    path: '/me/email',
+    summary: 'Change your sign-in address; other devices are signed out',
+    access: 'member',
+    body: addressChange,
+    output: done,
+  },
+  changePassword: {
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Change your password and recovery code; other devices are signed out',
+    access: 'member',
+    ratePerMinute: 20,
+    body: passwordChange,
+    output: newRecoveryCode,
+  },
+  renewRecoveryCode: {
+    method: 'POST',
+    path: '/me/recovery-code',
+    summary: 'Make a new recovery code; the old one stops working',
+    access: 'member',
+    ratePerMinute: 20,
+    body: passwordProof,
+    output: newRecoveryCode,
+  },
+  exportData: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'All that is stored about you; the only reply that holds your address',
+    access: 'member',
+    ratePerMinute: 10,
+    output: memberExport,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete your account for good',
+    access: 'member',
+    body: passwordProof,
+    output: done,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -4,10 +4,11 @@ import type { Endpoint } from './declare';
 import { done } from './fields';
 import { ownProfile } from './members';
 
-const emailField = z
+export const emailField = z
   .string()
   .trim()
   .toLowerCase()
+  .normalize()
   .max(254, 'This address is too long.')
   .regex(
     /^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u,
@@ -15,7 +16,7 @@ const emailField = z
   );
 
 const { min, max } = LIMITS.password;
-const passwordField = z
+export const passwordField = z
   .string()
   .min(min, `Use at least ${min} characters.`)
   .max(max, `Use at most ${max} characters.`);
@@ -23,7 +24,26 @@ const passwordField = z
 export const signInFields = z.object({ email: emailField, password: passwordField });
 export type SignInFields = z.output<typeof signInFields>;
 
-const newSession = z.object({ token: z.string(), user: ownProfile, isNew: z.boolean() });
+export const recoveryFields = z.object({
+  email: emailField,
+  recoveryCode: z
+    .string()
+    .trim()
+    .min(1, 'Enter your recovery code.')
+    .max(64, 'This code is too long.'),
+  newPassword: passwordField,
+});
+export type RecoveryFields = z.output<typeof recoveryFields>;
+
+const newSession = z.object({
+  token: z.string(),
+  user: ownProfile,
+  isNew: z.boolean(),
+  recoveryCode: z
+    .string()
+    .nullable()
+    .describe('Given once: for a new account, and after a recovery'),
+});
 export type NewSession = z.output<typeof newSession>;
 
 export const authEndpoints = {
@@ -33,6 +53,14 @@ export const authEndpoints = {
     summary: 'Sign in; the first sign-in with an address creates the account',
     access: 'public',
     body: signInFields,
+    output: newSession,
+  },
+  recover: {
+    method: 'POST',
+    path: '/auth/recover',
+    summary: 'Set a new password with a one-time recovery code; other devices are signed out',
+    access: 'public',
+    body: recoveryFields,
     output: newSession,
   },
   signOut: {

@@ -1,3 +1,4 @@
+import { containsEmailAddress } from '@pet-friends/core/email-address';
 import { LIMITS } from '@pet-friends/core/limits';
 import { DAY_MS } from '@pet-friends/core/time';
 import { z } from 'zod';
@@ -29,13 +30,20 @@ const birthDate = z.iso
   .refine((date) => Date.parse(date) <= Date.now() + DAY_MS, 'This day has not come yet.')
   .refine((date) => date >= '1980', 'That is too long ago for a dog.');
 
+function withoutAddress(text: z.ZodString): z.ZodString {
+  return text.refine(
+    (typed) => !containsEmailAddress(typed),
+    'Every member can read this, so please leave e-mail addresses out. Friends can reach you in chat.',
+  );
+}
+
 export const dogFields = z.object({
-  name: requiredText(LIMITS.dogName),
-  breed: requiredText(LIMITS.dogBreed),
+  name: withoutAddress(requiredText(LIMITS.dogName)),
+  breed: withoutAddress(requiredText(LIMITS.dogBreed)),
   birthDate,
   size: z.enum(DOG_SIZES),
   energy: z.enum(DOG_ENERGIES),
-  bio: typedText(LIMITS.dogBio),
+  bio: withoutAddress(typedText(LIMITS.dogBio)),
   photoKeys: z.array(mediaKey).max(LIMITS.dogPhotos, `Choose at most ${LIMITS.dogPhotos} photos.`),
 });
 export type DogFields = z.output<typeof dogFields>;

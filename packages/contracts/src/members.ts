@@ -71,6 +71,15 @@ export const memberEndpoints = {
     body: profileChanges,
     output: ownProfile,
   },
+  checkUsername: {
+    method: 'POST',
+    path: '/me/username-check',
+    summary: 'Whether a username hints at your sign-in address, which the app does not keep',
+    access: 'member',
+    ratePerMinute: 120,
+    body: z.object({ username: usernameField }),
+    output: z.object({ reveals: z.enum(['whole', 'name', 'none']) }),
+  },
   readPublic: {
     method: 'GET',
     path: '/users/:id',

@@ -1,1 +1,9 @@
-export async function grantModerator(_username: string): Promise<void> {}
+import { makeModerator } from '@/services/members/roles';
+import { withDatabase } from './with-database';
+
+export function grantModerator(username: string): Promise<void> {
+  return withDatabase(async (db) => {
+    await makeModerator(db, username);
+    console.log(`${username} is now a moderator.`);
+  });
+}

@@ -1,4 +1,18 @@
+import { accountEndpoints } from '@pet-friends/contracts/account';
 import type { Bind } from '@/http/bind';
+import { deleteOwnAccount } from '@/services/account/delete-account';
+import { exportMemberData } from '@/services/account/export-data';
+import {
+  changeAddress,
+  changePassword,
+  renewRecoveryCode,
+} from '@/services/auth/change-credentials';
 import type { Context } from '@/services/context';
 
-export function accountRoutes(_bind: Bind, _context: Context): void {}
+export function accountRoutes(bind: Bind, context: Context): void {
+  bind(accountEndpoints.changeAddress, (call) => changeAddress(context, call));
+  bind(accountEndpoints.changePassword, (call) => changePassword(context, call));
+  bind(accountEndpoints.renewRecoveryCode, (call) => renewRecoveryCode(context, call));
+  bind(accountEndpoints.exportData, ({ caller }) => exportMemberData(context, caller.id));
+  bind(accountEndpoints.remove, (call) => deleteOwnAccount(context, call));
+}

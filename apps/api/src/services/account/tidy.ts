@@ -1,3 +1,52 @@
+import { DAY_MS } from '@pet-friends/core/time';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { lockMember } from '@/db/deleted-members';
+import { takeTurn } from '@/db/dialect';
+import type { Tables } from '@/db/schema';
+import { KNOWN_CLIENT_LIFE_MS } from '@/services/auth/clients';
+import { scrubAddresses } from '@/services/auth/scrub';
+import { ATTEMPT_LIFE_MS } from '@/services/auth/throttle';
 import type { Context } from '@/services/context';
+import { closeAccount, eraseClosedAccount } from './delete-account';
 
-export async function tidyAccounts(_context: Context): Promise<void> {}
+const NAMELESS_LIFE_MS = DAY_MS;
+
+/** A mistyped address makes an account that nobody returns to. */
+async function closeNamelessAccounts({ db, now, live }: Context): Promise<void> {
+  const isAbandoned = (where: ExpressionBuilder<Tables, 'users'>): Expression<SqlBool> =>
+    where('username', 'is', null)
+      .and('status', '!=', 'deleted')
+      .and('createdAt', '<=', now() - NAMELESS_LIFE_MS);
+
+  for (const { id } of await db.selectFrom('users').select('id').where(isAbandoned).execute()) {
+    const ended = await db.transaction().execute(async (trx) => {
+      await takeTurn(trx, `member:${id}`);
+      await lockMember(trx, id);
+      const stillSo = await trx
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', id)
+        .where(isAbandoned)
+        .executeTakeFirst();
+      return stillSo ? closeAccount(trx, id, now()) : [];
+    });
+    live.dropSessions(ended);
+  }
+}
+
+export async function tidyAccounts(context: Context): Promise<void> {
+  const { db, now } = context;
+  await db
+    .deleteFrom('attempts')
+    .where('madeAt', '<=', now() - ATTEMPT_LIFE_MS)
+    .execute();
+  await db
+    .deleteFrom('knownClients')
+    .where('seenAt', '<=', now() - KNOWN_CLIENT_LIFE_MS)
+    .execute();
+  await closeNamelessAccounts(context);
+  for (const { userId } of await db.selectFrom('erasures').select('userId').execute()) {
+    await eraseClosedAccount(context, userId);
+  }
+  await scrubAddresses(db, 'full');
+}

@@ -20,3 +20,14 @@ export async function closeSession({ db, live }: Context, sessionId: string): Pr
   await db.deleteFrom('sessions').where('tokenHash', '=', sessionId).execute();
   live.dropSessions([sessionId]);
 }
+
+/** Returns the ended sessions, for `live.dropSessions` after the commit. */
+export async function endSessions(db: Db, userId: string, { except = '' } = {}): Promise<string[]> {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', except)
+    .returning('tokenHash')
+    .execute();
+  return ended.map(({ tokenHash }) => tokenHash);
+}

@@ -1,50 +1,76 @@
-import { hash, verify } from '@node-rs/argon2';
 import type { NewSession, SignInFields } from '@pet-friends/contracts/auth';
+import type { Trx } from '@/db/database';
 import { takeTurn } from '@/db/dialect';
 import { fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { createMember } from '@/services/members/create-member';
 import { readOwnProfile } from '@/services/members/profiles';
+import { isKnownClient, networkOf, rememberClient } from './clients';
+import { addCredentials, findSecrets, type Secrets } from './credentials';
+import { hashPassword, passwordMatches } from './passwords';
+import { issueRecoveryCode } from './recovery-codes';
 import { openSession } from './sessions';
+import { chargeNewAddress, throttled } from './throttle';
 
 export async function signInOrRegister(
   context: Context,
   fields: SignInFields,
+  client: string,
 ): Promise<NewSession> {
-  const { db, now } = context;
-  const known = await db
-    .selectFrom('credentials')
-    .select(['userId', 'passwordHash'])
-    .where('email', '=', fields.email)
-    .executeTakeFirst();
-  if (known && !(await verify(known.passwordHash, fields.password))) {
+  const known = await findSecrets(context.db, { email: fields.email });
+  // A client that has signed in before has a delay of its own, which strangers cannot run up.
+  const isKnown = known && (await isKnownClient(context, known.userId, client));
+  const target = ['sign-in', fields.email, isKnown ? networkOf(client) : 'any client'];
+  const session = await throttled(context, { client, target }, () =>
+    known ? signIn(context, known, fields, client) : register(context, fields, client),
+  );
+  // The account came, went or changed while the password was being hashed.
+  return session ?? signInOrRegister(context, fields, client);
+}
+
+export async function startSession(
+  context: Context,
+  trx: Trx,
+  userId: string,
+  client: string,
+): Promise<Pick<NewSession, 'token' | 'user'>> {
+  await rememberClient(trx, userId, client, context.now());
+  return {
+    token: await openSession(trx, userId, context.now()),
+    user: await readOwnProfile({ ...context, db: trx }, userId),
+  };
+}
+
+async function signIn(
+  context: Context,
+  { userId, passwordHash }: Secrets,
+  { email, password }: SignInFields,
+  client: string,
+): Promise<NewSession | undefined> {
+  if (!(await passwordMatches(passwordHash, password))) {
     throw fieldError('password', 'This is not the password for this address.', 'unauthenticated');
   }
-  const userId = known?.userId ?? (await register(context, fields));
-  // Another request registered the address first, so the password must now match theirs.
-  if (!userId) return signInOrRegister(context, fields);
-  const token = await openSession(db, userId, now());
-  return { token, user: await readOwnProfile(context, userId), isNew: !known };
+  return context.db.transaction().execute(async (trx) => {
+    await takeTurn(trx, `member:${userId}`);
+    if ((await findSecrets(trx, { email }))?.passwordHash !== passwordHash) return undefined;
+    const session = await startSession(context, trx, userId, client);
+    return { ...session, isNew: false, recoveryCode: null };
+  });
 }
 
 async function register(
-  { db, now }: Context,
+  context: Context,
   { email, password }: SignInFields,
-): Promise<string | undefined> {
-  const passwordHash = await hash(password);
-  return db.transaction().execute(async (trx) => {
+  client: string,
+): Promise<NewSession | undefined> {
+  const passwordHash = await hashPassword(password);
+  return context.db.transaction().execute(async (trx) => {
     await takeTurn(trx, `address:${email}`);
-    if (
-      await trx
-        .selectFrom('credentials')
-        .select('userId')
-        .where('email', '=', email)
-        .executeTakeFirst()
-    ) {
-      return undefined;
-    }
-    const userId = await createMember(trx, now());
-    await trx.insertInto('credentials').values({ userId, email, passwordHash }).execute();
-    return userId;
+    if (await findSecrets(trx, { email })) return undefined;
+    await chargeNewAddress(context, trx, client);
+    const userId = await createMember(trx, context.now());
+    await addCredentials(trx, { userId, email, passwordHash });
+    const session = await startSession(context, trx, userId, client);
+    return { ...session, isNew: true, recoveryCode: await issueRecoveryCode(trx, userId) };
   });
 }

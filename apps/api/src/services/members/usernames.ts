@@ -1,4 +1,8 @@
+import type { OutputOf } from '@pet-friends/contracts/declare';
+import type { memberEndpoints } from '@pet-friends/contracts/members';
+import type { Db } from '@/db/database';
 import { fieldError, type AppError } from '@/services/app-error';
+import { compareWithAddress } from '@/services/auth/credentials';
 
 const STAFF_WORDS =
   /^(admin(istrator)?|mod(erator)?s?|support|staff|official|system|root|help(desk)?|team|deleted(user)?|petfriends(map)?)$/;
@@ -13,4 +17,36 @@ export function refuseReservedUsername(username: string): void {
   if (STAFF_WORDS.test(username.replace(/[._\d]/g, '')) || STAFF_AT_AN_END.test(username)) {
     throw fieldError('username', 'This name is reserved, as it could pass for our staff.');
   }
+}
+
+export async function refuseRevealingUsername(
+  db: Db,
+  userId: string,
+  username: string,
+): Promise<void> {
+  if ((await compareWithAddress(db, userId, username)) === 'whole') {
+    throw fieldError(
+      'username',
+      'This spells out your e-mail address, and every member would see it. Choose another name.',
+    );
+  }
+}
+
+export async function checkUsername(
+  db: Db,
+  userId: string,
+  username: string,
+): Promise<OutputOf<typeof memberEndpoints.checkUsername>> {
+  return { reveals: await compareWithAddress(db, userId, username) };
+}
+
+/** For the operator's commands. */
+export async function memberIdByUsername(db: Db, username: string): Promise<string> {
+  const member = await db
+    .selectFrom('users')
+    .select('id')
+    .where('username', '=', username.trim().toLowerCase())
+    .executeTakeFirst();
+  if (!member) throw new Error(`no member has the username ${JSON.stringify(username)}`);
+  return member.id;
 }

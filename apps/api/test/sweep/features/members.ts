@@ -7,5 +7,6 @@ export const sweep: FeatureSweep = ({ owner }) => [
   exercise(memberEndpoints.updateOwn, ({ username }) => ({
     body: { username, ...HOME, timeZone: 'Europe/Berlin', matchRadius: 20_000 },
   })),
+  exercise(memberEndpoints.checkUsername, () => ({ body: { username: 'rex.and.me' } })),
   exercise(memberEndpoints.readPublic, () => ({ params: { id: owner.id } })),
 ];

@@ -1,0 +1,59 @@
+import type { Trx } from '@/db/database';
+import { lockMember } from '@/db/deleted-members';
+import { takeTurn } from '@/db/dialect';
+import { addressData } from '@/services/auth/credentials';
+import { markScrubDue, scrubAddresses } from '@/services/auth/scrub';
+import { endSessions } from '@/services/auth/sessions';
+import { withPassword, type ProvenCall } from '@/services/auth/with-password';
+import type { Context } from '@/services/context';
+import { purgeDeletedMedia } from '@/services/media/purge';
+import { MEMBER_DATA } from './features';
+
+// An account goes in two steps. Once it is closed, the database refuses new rows that name the
+// member, so erasing cannot miss a write that raced it.
+
+/** Call it in the member's turn. Returns the ended sessions, for `live.dropSessions`. */
+export async function closeAccount(trx: Trx, id: string, now: number): Promise<string[]> {
+  await lockMember(trx, id);
+  await trx.insertInto('erasures').values({ userId: id }).execute();
+  await trx
+    .updateTable('users')
+    .set({
+      status: 'deleted',
+      username: null,
+      city: null,
+      lat: null,
+      lon: null,
+      timeZone: 'UTC',
+      matchRadius: 0,
+      tier: 'free',
+      tierExpiresAt: null,
+      tierRenews: 0,
+      role: 'member',
+    })
+    .where('id', '=', id)
+    .execute();
+  await addressData.erase(trx, id, now);
+  await markScrubDue(trx);
+  return endSessions(trx, id);
+}
+
+/** Erases a closed account's data. If it is cut short, the hourly chore runs it again. */
+export async function eraseClosedAccount({ db, now }: Context, id: string): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await takeTurn(trx, `member:${id}`);
+    for (const feature of MEMBER_DATA) await feature.erase(trx, id, now());
+    await trx.deleteFrom('erasures').where('userId', '=', id).execute();
+  });
+}
+
+export async function deleteOwnAccount(context: Context, call: ProvenCall): Promise<void> {
+  const { id } = call.caller;
+  const ended = await withPassword(context, call, (trx) => closeAccount(trx, id, context.now()));
+  context.live.dropSessions(ended);
+  await eraseClosedAccount(context, id);
+  await purgeDeletedMedia(context);
+  await scrubAddresses(context.db, 'quick');
+  // Their ratings and facts leave search at once.
+  await context.venueSearch.catchUp();
+}

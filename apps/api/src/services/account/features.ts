@@ -1,0 +1,28 @@
+import { assistantData } from '@/services/assistant/member-data';
+import { addressData } from '@/services/auth/credentials';
+import { sessionData } from '@/services/auth/member-data';
+import { chatData } from '@/services/chat/member-data';
+import { dogData } from '@/services/dogs/member-data';
+import { feedData } from '@/services/feed/member-data';
+import { matchData } from '@/services/match/member-data';
+import { mediaData } from '@/services/media/member-data';
+import { reportData } from '@/services/reports/member-data';
+import { usageData } from '@/services/usage/member-data';
+import { venueDetailData } from '@/services/venue-details/member-data';
+import { walkData } from '@/services/walks/member-data';
+
+/** All that is stored about members, in the order of erasing: what refers to a thing goes first. */
+export const MEMBER_DATA = [
+  addressData,
+  sessionData,
+  reportData,
+  assistantData,
+  walkData,
+  feedData,
+  chatData,
+  matchData,
+  usageData,
+  venueDetailData,
+  dogData,
+  mediaData,
+] as const;

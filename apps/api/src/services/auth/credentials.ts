@@ -1,0 +1,81 @@
+import { addressInUsername } from '@pet-friends/core/email-address';
+import { sql, type Updateable } from 'kysely';
+import type { Db, Trx } from '@/db/database';
+import type { Tables } from '@/db/schema';
+import type { MemberData } from '@/services/account/member-data';
+
+// The only module that may name this table; the linter sees to that. Addresses go in, and come
+// out only through `addressData`, for the member's own export.
+
+type Row = Tables['credentials'];
+export type Secrets = Omit<Row, 'email'>;
+
+export function findSecrets(
+  db: Db,
+  by: { email: string } | { userId: string },
+): Promise<Secrets | undefined> {
+  return db
+    .selectFrom('credentials')
+    .select(['userId', 'passwordHash', 'recoveryHash'])
+    .where((where) => where.and(by))
+    .executeTakeFirst();
+}
+
+export async function addCredentials(trx: Trx, row: Omit<Row, 'recoveryHash'>): Promise<void> {
+  await trx.insertInto('credentials').values(row).execute();
+}
+
+export async function updateCredentials(
+  db: Db,
+  userId: string,
+  changes: Updateable<Row>,
+): Promise<void> {
+  await db.updateTable('credentials').set(changes).where('userId', '=', userId).execute();
+}
+
+async function addressOf(db: Db, userId: string): Promise<string | null> {
+  const row = await db
+    .selectFrom('credentials')
+    .select('email')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row?.email ?? null;
+}
+
+export async function compareWithAddress(
+  db: Db,
+  userId: string,
+  username: string,
+): Promise<ReturnType<typeof addressInUsername>> {
+  const address = await addressOf(db, userId);
+  return address === null ? 'none' : addressInUsername(username, address);
+}
+
+export async function countCredentials(db: Db): Promise<number> {
+  const { count } = await db
+    .selectFrom('credentials')
+    .select((select) => select.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Moves the table to fresh SQLite pages, which zeroes the old ones. */
+export async function rewriteCredentials(trx: Trx): Promise<void> {
+  for (const statement of [
+    sql`create temp table kept as select * from credentials`,
+    sql`delete from credentials`,
+    sql`reindex credentials`,
+    sql`insert into credentials select * from kept`,
+    sql`drop table kept`,
+  ]) {
+    await statement.execute(trx);
+  }
+}
+
+export const addressData: MemberData<{ email: string | null }> = {
+  tables: ['credentials'],
+  export: async ({ db }, memberId) => ({ email: await addressOf(db, memberId) }),
+  async erase(trx, memberId) {
+    await trx.deleteFrom('credentials').where('userId', '=', memberId).execute();
+  },
+};

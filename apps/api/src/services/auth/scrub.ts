@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { Db, Trx } from '@/db/database';
+import { isPostgres } from '@/db/dialect';
+import type { Tables } from '@/db/schema';
+import { countCredentials, rewriteCredentials } from './credentials';
+
+/** A larger table is rewritten by the hourly chore, as that holds up every other call. */
+const QUICK_REWRITE_ROWS = 5000;
+const READERS_WAIT_MS = 250;
+
+/** Call it in the transaction that removes an address, so that a crash cannot skip the scrub. */
+export async function markScrubDue(trx: Trx): Promise<void> {
+  if (isPostgres<Tables>(trx)) return;
+  const value = randomUUID();
+  await trx
+    .insertInto('serverValues')
+    .values({ name: 'scrubDue', value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+}
+
+/** False when another process, such as a backup, is still reading from the log. */
+function emptyWriteAheadLog(db: Db): Promise<boolean> {
+  return db.connection().execute(async (connection) => {
+    const pragma = async (text: string): Promise<Record<string, number> | undefined> =>
+      (await sql.raw<Record<string, number>>(`pragma ${text}`).execute(connection)).rows[0];
+    const usual = await pragma('busy_timeout');
+    await pragma(`busy_timeout = ${READERS_WAIT_MS}`);
+    try {
+      return (await pragma('wal_checkpoint(truncate)'))?.busy === 0;
+    } finally {
+      await pragma(`busy_timeout = ${usual?.timeout}`);
+    }
+  });
+}
+
+/**
+ * Takes removed addresses out of SQLite's files. `secure_delete` zeroes a deleted row, but neither
+ * its older versions in the write-ahead log nor the copies that a page split can leave behind.
+ */
+export async function scrubAddresses(db: Db, effort: 'quick' | 'full'): Promise<void> {
+  const due = await db
+    .selectFrom('serverValues')
+    .selectAll()
+    .where('name', '=', 'scrubDue')
+    .executeTakeFirst();
+  if (!due) return;
+  const rewrites = effort === 'full' || (await countCredentials(db)) <= QUICK_REWRITE_ROWS;
+  if (rewrites) await db.transaction().execute(rewriteCredentials);
+  if ((await emptyWriteAheadLog(db)) && rewrites) {
+    await db
+      .deleteFrom('serverValues')
+      .where((where) => where.and(due))
+      .execute();
+  }
+}

@@ -1,0 +1,39 @@
+import type { PasswordProof } from '@pet-friends/contracts/account';
+import type { Trx } from '@/db/database';
+import { takeTurn } from '@/db/dialect';
+import { fieldError, type AppError } from '@/services/app-error';
+import type { Context } from '@/services/context';
+import type { Caller } from './access';
+import { findSecrets } from './credentials';
+import { passwordMatches } from './passwords';
+import { throttled } from './throttle';
+
+export interface ProvenCall<Body extends PasswordProof = PasswordProof> {
+  caller: Caller;
+  client: string;
+  body: Body;
+}
+
+function wrongPassword(): AppError {
+  return fieldError('password', 'This is not your password.', 'wrong_password');
+}
+
+/** Runs a change in one transaction, if the caller knows the password that holds at that moment. */
+export function withPassword<Result>(
+  context: Context,
+  { caller, client, body }: ProvenCall,
+  change: (trx: Trx) => Promise<Result>,
+): Promise<Result> {
+  const userId = caller.id;
+  return throttled(context, { client, target: ['password check', userId] }, async () => {
+    const passwordHash = (await findSecrets(context.db, { userId }))?.passwordHash;
+    if (!passwordHash || !(await passwordMatches(passwordHash, body.password)))
+      throw wrongPassword();
+    return context.db.transaction().execute(async (trx) => {
+      await takeTurn(trx, `member:${userId}`);
+      if ((await findSecrets(trx, { userId }))?.passwordHash !== passwordHash)
+        throw wrongPassword();
+      return change(trx);
+    });
+  });
+}

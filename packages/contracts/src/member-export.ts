@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { assistantRecords } from './assistant';
+import { usageRecords } from './billing';
+import { chatRecords } from './chat';
+import { dogRecords } from './dogs';
+import { feedRecords } from './feed';
+import { instant } from './fields';
+import { matchRecords } from './match';
+import { mediaRecords } from './media';
+import { ownProfile } from './members';
+import { reportRecords } from './reports';
+import { venueDetailRecords } from './venue-details';
+import { walkRecords } from './walks';
+
+export const memberExport = z.object({
+  exportedAt: instant,
+  email: z.string().nullable(),
+  profile: ownProfile.omit({ dogs: true }).extend({
+    lat: z.number().nullable(),
+    lon: z.number().nullable(),
+    createdAt: instant,
+  }),
+  sessions: z.array(z.object({ createdAt: instant })),
+  knownNetworks: z.array(z.object({ lastSignInAt: instant })),
+  ...dogRecords.shape,
+  ...mediaRecords.shape,
+  ...venueDetailRecords.shape,
+  ...usageRecords.shape,
+  ...matchRecords.shape,
+  ...chatRecords.shape,
+  ...feedRecords.shape,
+  ...reportRecords.shape,
+  ...walkRecords.shape,
+  ...assistantRecords.shape,
+});
+export type MemberExport = z.output<typeof memberExport>;
