@@ -35,7 +35,7 @@ export async function assembleServer(parts: ServerParts): Promise<AssembledServe
   const io = createSocketServer(pool, log);
   const knownSessions = new KnownSessions();
   const live = createLive(io, knownSessions, { hasPeers: pool !== undefined });
-  const venueSearch = await openVenueSearch({ db, log, now });
+  const venueSearch = await openVenueSearch({ db, log });
   const context: Context = { db, settings, log, now, live, knownSessions, venueSearch };
 
   const app = await buildApp(context, webFolder);

@@ -1,16 +1,55 @@
+import { SECOND_MS } from '@pet-friends/core/time';
 import type { Logger } from 'pino';
 import type { Db } from '@/db/database';
+import { readChangedVenues, readVenueRevision } from '@/services/venues/changes';
+import { readActiveVenues } from '@/services/venues/read-venues';
+import { VenueIndex } from './index/venue-index';
+
+/** How often to look for imports, and for the edits of other server processes. */
+const POLL_MS = SECOND_MS / 2;
 
 export interface VenueSearch {
+  index: VenueIndex;
   /** Takes in the venue changes committed so far. */
   catchUp(): Promise<void>;
   close(): Promise<void>;
 }
 
-export async function openVenueSearch(_parts: {
-  db: Db;
-  log: Logger;
-  now: () => number;
-}): Promise<VenueSearch> {
-  return { catchUp: async () => undefined, close: async () => undefined };
+/** Loads every active venue, and then follows the store's revisions. */
+export async function openVenueSearch({ db, log }: { db: Db; log: Logger }): Promise<VenueSearch> {
+  const index = new VenueIndex();
+  let revision = await readVenueRevision(db);
+  await index.update(readActiveVenues(db));
+
+  async function takeInChanges(): Promise<void> {
+    const latest = await readVenueRevision(db);
+    if (latest === revision) return;
+    await index.update(readChangedVenues(db, revision));
+    revision = latest;
+  }
+
+  let running = Promise.resolve();
+  let waiting: Promise<void> | undefined;
+
+  /** A run that has begun may have missed the caller's change, so callers share the next one. */
+  function catchUp(): Promise<void> {
+    waiting ??= running = running
+      .then(() => {
+        waiting = undefined;
+        return takeInChanges();
+      })
+      // The change is stored, and the next poll tries again.
+      .catch((err: unknown) => log.error({ err }, 'Search could not take in changed venues'));
+    return waiting;
+  }
+
+  const poll = setInterval(catchUp, POLL_MS).unref();
+  return {
+    index,
+    catchUp,
+    close() {
+      clearInterval(poll);
+      return running;
+    },
+  };
 }

@@ -1,0 +1,120 @@
+import { canForgive, startsWithinOneSlip } from '@pet-friends/core/slips';
+import type { Rows } from './rows';
+
+/** The bits with which `WordIndex.mark` flags a row. */
+export const FOUND = 1;
+export const IN_NAME = 2;
+
+// The separator sorts before every letter, so a word comes before those that it starts.
+const SEPARATOR = '\n';
+
+/** One tile's words in order, each with the rows that have it. */
+export class WordIndex {
+  private readonly text: string;
+  /** Where each word starts in `text`, and where a further one would. */
+  private readonly starts: Uint32Array;
+  private readonly postingStarts: Uint32Array;
+  /** A row times two, plus one if the word is in its name. */
+  private readonly postings: Uint16Array | Uint32Array;
+
+  constructor(rows: Rows) {
+    const byWord = new Map<string, number[]>();
+    let postingCount = 0;
+    const note = (words: string, posting: number): void => {
+      if (words === '') return;
+      for (const word of words.split(' ')) {
+        const known = byWord.get(word);
+        if (known) known.push(posting);
+        else byWord.set(word, [posting]);
+        postingCount += 1;
+      }
+    };
+    for (let row = 0; row < rows.count; row += 1) {
+      const words = rows.wordsAt(row);
+      const tab = words.indexOf('\t');
+      note(words.slice(0, tab), row * 2 + 1);
+      note(words.slice(tab + 1), row * 2);
+    }
+
+    const sorted = [...byWord.keys()].sort();
+    this.text = [...sorted, ''].join(SEPARATOR);
+    this.starts = new Uint32Array(sorted.length + 1);
+    this.postingStarts = new Uint32Array(sorted.length + 1);
+    this.postings = new (rows.count <= 2 ** 15 ? Uint16Array : Uint32Array)(postingCount);
+    let next = 0;
+    sorted.forEach((word, index) => {
+      for (const posting of byWord.get(word) ?? []) this.postings[next++] = posting;
+      this.starts[index + 1] = this.startOf(index) + word.length + 1;
+      this.postingStarts[index + 1] = next;
+    });
+  }
+
+  /** Flags the rows that have a word which the term finds, and says whether there are any. */
+  mark(term: string, isForgiving: boolean, flags: Uint8Array): boolean {
+    if (isForgiving && canForgive(term)) return this.markWithinOneSlip(term, flags);
+    let index = this.firstFrom(term);
+    const first = index;
+    while (this.startsWith(index, term)) this.markWord(index++, flags);
+    return index > first;
+  }
+
+  /** One slip leaves a term's first two letters as they are, or else all from its fourth on. */
+  private markWithinOneSlip(term: string, flags: Uint8Array): boolean {
+    let isFound = false;
+    const check = (index: number): void => {
+      const word = this.text.slice(this.startOf(index), this.startOf(index + 1) - 1);
+      if (!startsWithinOneSlip(word, term)) return;
+      this.markWord(index, flags);
+      isFound = true;
+    };
+    const head = term.slice(0, 2);
+    for (let index = this.firstFrom(head); this.startsWith(index, head); index += 1) check(index);
+    const tail = term.slice(3);
+    for (let at = this.text.indexOf(tail); at >= 0; at = this.text.indexOf(tail, at + 1)) {
+      check(this.wordHolding(at));
+    }
+    return isFound;
+  }
+
+  private markWord(index: number, flags: Uint8Array): void {
+    const end = this.postingStarts[index + 1] as number;
+    for (let at = this.postingStarts[index] as number; at < end; at += 1) {
+      const posting = this.postings[at] as number;
+      flags[posting >> 1] = (flags[posting >> 1] as number) | FOUND | ((posting & 1) * IN_NAME);
+    }
+  }
+
+  private startOf(index: number): number {
+    return this.starts[index] as number;
+  }
+
+  private startsWith(index: number, prefix: string): boolean {
+    return this.text.startsWith(prefix, this.startOf(index));
+  }
+
+  /** The first word that does not sort before the term. */
+  private firstFrom(term: string): number {
+    return this.firstWhere((start) => {
+      for (let at = 0; at < term.length; at += 1) {
+        const order = this.text.charCodeAt(start + at) - term.charCodeAt(at);
+        if (order !== 0) return order > 0;
+      }
+      return true;
+    });
+  }
+
+  private wordHolding(offset: number): number {
+    return this.firstWhere((start) => start > offset) - 1;
+  }
+
+  private firstWhere(holds: (wordStart: number) => boolean): number {
+    let low = 0;
+    let high = this.starts.length - 1;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (holds(this.startOf(middle))) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  }
+}
