@@ -13,7 +13,7 @@ import { sampleDog, samplePhoto } from './support/samples';
 import { startTestServer } from './support/test-server';
 
 vi.mock('node:fs', async (original) => {
-  const fs = await original<typeof import('node:fs')>();
+  const fs = await original<{ createWriteStream: typeof createWriteStream }>();
   return { ...fs, createWriteStream: vi.fn(fs.createWriteStream) };
 });
 

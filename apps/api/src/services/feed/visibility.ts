@@ -1,0 +1,25 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Trx } from '@/db/database';
+import { notFound } from '@/services/app-error';
+import { notBlocked } from '@/services/match/not-blocked';
+
+/** A query condition: the post is published and no block stands between, or is one's own. */
+export function postVisibleTo(viewerId: string): RawBuilder<SqlBool> {
+  return sql`(posts.status = 'published' and ${notBlocked(viewerId, 'posts.authorId')}
+    or posts.status = 'hidden' and posts.author_id = ${viewerId})`;
+}
+
+/** Locks the post's row, so that its counts stay exact and it cannot vanish meanwhile. */
+export function lockVisiblePost(
+  trx: Trx,
+  viewerId: string,
+  id: string,
+): Promise<{ likeCount: number }> {
+  return trx
+    .updateTable('posts')
+    .set((eb) => ({ likeCount: eb.ref('likeCount') }))
+    .where('id', '=', id)
+    .where(postVisibleTo(viewerId))
+    .returning('likeCount')
+    .executeTakeFirstOrThrow(() => notFound('post'));
+}

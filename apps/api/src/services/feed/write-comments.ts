@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import type { Comment, CommentFields } from '@pet-friends/contracts/feed';
+import type { Trx } from '@/db/database';
+import { takeTurn } from '@/db/dialect';
+import { fieldError, notFound } from '@/services/app-error';
+import type { Context } from '@/services/context';
+import { selectComments, toComment } from './read-comments';
+import { lockVisiblePost } from './visibility';
+
+export function addComment(
+  { db, now }: Context,
+  authorId: string,
+  postId: string,
+  { id = randomUUID(), body }: CommentFields,
+): Promise<Comment> {
+  return db.transaction().execute(async (trx) => {
+    await takeTurn(trx, `comment:${id}`);
+    const stored = selectComments(trx).where('comments.id', '=', id);
+    const first = await stored.executeTakeFirst();
+    if (first?.authorId === authorId && first.postId === postId) return toComment(first);
+    if (first) throw fieldError('id', 'This id is taken.', 'conflict');
+
+    await lockVisiblePost(trx, authorId, postId);
+    await trx
+      .insertInto('comments')
+      .values({ id, postId, authorId, body, createdAt: now() })
+      .execute();
+    await trx
+      .updateTable('posts')
+      .set((eb) => ({ commentCount: eb('commentCount', '+', 1) }))
+      .where('id', '=', postId)
+      .execute();
+    return toComment(await stored.executeTakeFirstOrThrow());
+  });
+}
+
+export function removeOwnComment({ db }: Context, authorId: string, id: string): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    await trx
+      .selectFrom('comments')
+      .select('id')
+      .where('id', '=', id)
+      .where('authorId', '=', authorId)
+      .executeTakeFirstOrThrow(() => notFound('comment'));
+    await removeComment(trx, id);
+  });
+}
+
+/** The post's row is locked first, as when the whole post goes, so that the two cannot deadlock. */
+export async function removeComment(trx: Trx, id: string): Promise<void> {
+  await takeTurn(trx, `comment:${id}`);
+  await trx
+    .updateTable('posts')
+    .set((eb) => ({ commentCount: eb('commentCount', '-', 1) }))
+    .where('id', 'in', trx.selectFrom('comments').select('postId').where('id', '=', id))
+    .where('status', '!=', 'removed')
+    .execute();
+  await trx.deleteFrom('comments').where('id', '=', id).execute();
+}

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { feedServerEvents, type Post, type PostFields } from '@pet-friends/contracts/feed';
+import type { Trx } from '@/db/database';
+import { takeTurn } from '@/db/dialect';
+import { fieldError, notFound } from '@/services/app-error';
+import type { Context } from '@/services/context';
+import { purgeDeletedMedia } from '@/services/media/purge';
+import { holdMedia, releaseMedia } from '@/services/media/uses';
+import { selectPosts } from './post-rows';
+import { requirePost } from './read-posts';
+
+/** Tells every open feed to look again. Call it after the commit. */
+export function announceFeedChange({ live }: Context): void {
+  live.sendToAll(feedServerEvents.changed, {});
+}
+
+/** The phone chooses a post's id, so it must not be able to pass for another holder's. */
+function holderOf(postId: string): string {
+  return `post:${postId}`;
+}
+
+export async function publishPost(
+  context: Context,
+  authorId: string,
+  fields: PostFields,
+): Promise<Post> {
+  const { id = randomUUID(), mediaKeys, mediaType, caption, dogId = null } = fields;
+  const { post, isNew } = await context.db.transaction().execute(async (trx) => {
+    await takeTurn(trx, `member:${authorId}`, `post:${id}`);
+    const first = await trx
+      .selectFrom('posts')
+      .select('authorId')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (first && first.authorId !== authorId)
+      throw fieldError('id', 'This id is taken.', 'conflict');
+    if (!first) {
+      if (dogId) await requireOwnDog(trx, authorId, dogId);
+      await holdMedia(trx, {
+        holderId: holderOf(id),
+        ownerId: authorId,
+        keys: mediaKeys,
+        type: mediaType,
+        field: 'mediaKeys',
+      });
+      await trx
+        .insertInto('posts')
+        .values(({ selectFrom }) => ({
+          id,
+          authorId,
+          dogId,
+          mediaKeys: JSON.stringify(mediaKeys),
+          mediaType,
+          aspectRatio: selectFrom('media')
+            .select('aspectRatio')
+            .where('key', 'in', mediaKeys.slice(0, 1)),
+          caption,
+          createdAt: context.now(),
+        }))
+        .execute();
+    }
+    return { post: await requirePost(trx, selectPosts(trx, authorId), id), isNew: !first };
+  });
+  if (isNew) announceFeedChange(context);
+  return post;
+}
+
+async function requireOwnDog(trx: Trx, ownerId: string, id: string): Promise<void> {
+  await trx
+    .selectFrom('dogs')
+    .select('id')
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow(() => fieldError('dogId', 'This dog was not found.', 'not_found'));
+}
+
+export async function removeOwnPost(context: Context, authorId: string, id: string): Promise<void> {
+  await context.db.transaction().execute(async (trx) => {
+    await takeTurn(trx, `member:${authorId}`);
+    await trx
+      .selectFrom('posts')
+      .select('id')
+      .where('id', '=', id)
+      .where('authorId', '=', authorId)
+      .executeTakeFirstOrThrow(() => notFound('post'));
+    await removePost(trx, id);
+  });
+  await purgeDeletedMedia(context);
+  announceFeedChange(context);
+}
+
+/** Call `purgeDeletedMedia` after the commit. */
+export async function removePost(trx: Trx, id: string): Promise<void> {
+  await trx
+    .updateTable('posts')
+    .set({
+      status: 'removed',
+      dogId: null,
+      mediaKeys: '[]',
+      caption: '',
+      likeCount: 0,
+      commentCount: 0,
+    })
+    .where('id', '=', id)
+    .execute();
+  await trx.deleteFrom('postLikes').where('postId', '=', id).execute();
+  await trx.deleteFrom('comments').where('postId', '=', id).execute();
+  await releaseMedia(trx, holderOf(id));
+}
+
+/** Hides a published post or restores a hidden one, and says whether that changed anything. */
+export async function setPostHidden(trx: Trx, id: string, hidden: boolean): Promise<boolean> {
+  const { numUpdatedRows } = await trx
+    .updateTable('posts')
+    .set({ status: hidden ? 'hidden' : 'published' })
+    .where('id', '=', id)
+    .where('status', '=', hidden ? 'published' : 'hidden')
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
