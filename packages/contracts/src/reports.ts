@@ -101,7 +101,10 @@ const reportedContent = z.object({
 export type ReportedContent = z.output<typeof reportedContent>;
 
 const queuedReport = report.extend({
-  reporter: publicMember,
+  /** Reports of the same matter are decided together. */
+  matter: z.string(),
+  /** `null` once the account is deleted. */
+  reporter: publicMember.nullable(),
   /** Whose content it is. A place has no author. */
   author: publicMember.nullable(),
   authorSuspended: z.boolean(),
@@ -128,7 +131,7 @@ export const reportEndpoints = {
   create: {
     method: 'POST',
     path: '/reports',
-    summary: 'Report content or a venue; a member has one open report on each',
+    summary: 'Report content or a venue; sending the same report again changes nothing',
     access: 'active',
     body: reportFields,
     ratePerMinute: 30,
@@ -154,7 +157,7 @@ export const reportEndpoints = {
   decide: {
     method: 'POST',
     path: '/reports/:id/verdict',
-    summary: 'Act on a report, which also closes the other open reports of the same thing',
+    summary: 'Act on a report, which also closes the other open reports of its matter',
     access: 'moderator',
     params: idParams,
     body: verdict,

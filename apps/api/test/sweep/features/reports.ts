@@ -1,0 +1,37 @@
+import { feedEndpoints } from '@pet-friends/contracts/feed';
+import { reportEndpoints } from '@pet-friends/contracts/reports';
+import { exercise, type FeatureSweep } from '../exercise';
+import { HOME, type Person } from '../world';
+
+export const sweep: FeatureSweep = async ({ owner, friend, stranger, moderator, join }) => {
+  const reason = 'This does not belong here';
+  const aboutDog = ({ dog }: Person) => ({
+    body: { targetType: 'dog' as const, targetId: dog.id, reason },
+  });
+  const suggestion = { body: { name: 'Corner Café', category: 'cafe' as const, ...HOME } };
+  const post = await owner.call(feedEndpoints.create, {
+    body: { mediaKeys: [await owner.uploadPhoto()], mediaType: 'photo' },
+  });
+  await stranger.call(reportEndpoints.create, {
+    body: { targetType: 'post', targetId: post.id, reason },
+  });
+  await stranger.call(reportEndpoints.create, aboutDog(owner));
+  await owner.call(reportEndpoints.create, aboutDog(friend));
+  await owner.call(reportEndpoints.suggestPlace, suggestion);
+
+  const offender = await join();
+  const suspension = async () => ({
+    params: { id: (await owner.call(reportEndpoints.create, aboutDog(offender))).id },
+    body: { action: 'suspend' as const, removeContent: false },
+  });
+  await moderator.call(reportEndpoints.decide, await suspension());
+
+  return [
+    exercise(reportEndpoints.create, () => aboutDog(stranger)),
+    exercise(reportEndpoints.suggestPlace, () => suggestion),
+    exercise(reportEndpoints.listOpen),
+    exercise(reportEndpoints.decide, suspension),
+    exercise(reportEndpoints.listSuspended),
+    exercise(reportEndpoints.liftSuspension, () => ({ params: { id: offender.id } })),
+  ];
+};
