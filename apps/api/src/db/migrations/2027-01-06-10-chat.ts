@@ -12,19 +12,20 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('friendships')
     .addColumn('id', 'text', (column) => column.primaryKey())
-    .addColumn('user_a_id', 'text', member)
-    .addColumn('user_b_id', 'text', member)
-    .addColumn('dog_a_id', 'text', dog)
-    .addColumn('dog_b_id', 'text', dog)
+    // Spelt as in the code, so that the camel-case plugin gives both the same column name.
+    .addColumn('userAId', 'text', member)
+    .addColumn('userBId', 'text', member)
+    .addColumn('dogAId', 'text', dog)
+    .addColumn('dogBId', 'text', dog)
     .addColumn('status', 'text', (column) => column.notNull().defaultTo('active'))
     .addColumn('last_seq', 'integer', fromZero)
     .addColumn('created_at', 'bigint', (column) => column.notNull())
     .execute();
-  for (const side of ['user_a', 'user_b', 'dog_a', 'dog_b']) {
+  for (const side of ['userA', 'userB', 'dogA', 'dogB']) {
     await schema
-      .createIndex(`friendships_by_${side}`)
+      .createIndex(`friendships_by_${side.toLowerCase()}`)
       .on('friendships')
-      .column(`${side}_id`)
+      .column(`${side}Id`)
       .execute();
   }
 
