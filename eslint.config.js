@@ -97,9 +97,13 @@ export default defineConfig(
         'error',
         {
           selector:
-            'Literal[value=/^credentials($|\\.| as )/i], TemplateElement[value.raw=/(^|(from|join|into|update)\\s+"?)credentials\\b/i]',
-          message:
-            'Only the sign-in service, in services/auth/credentials.ts, touches the credentials table.',
+            'Literal[value=/(^|[\\s.,"(])credentials\\b/i], TemplateElement[value.raw=/(^|[\\s.,"(])credentials\\b/i]',
+          message: 'Only services/auth/credentials.ts touches the credentials table.',
+        },
+        {
+          selector:
+            'ImportSpecifier[imported.name="addressData"], ImportDeclaration[source.value=/\\Wcredentials$/] > ImportNamespaceSpecifier',
+          message: "An address leaves the credentials table only for its member's own export.",
         },
       ],
     },

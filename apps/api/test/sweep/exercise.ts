@@ -1,4 +1,4 @@
-import type { CallInput, ClientEvent, Endpoint } from '@pet-friends/contracts/declare';
+import type { CallInput, ClientEvent, Endpoint, ServerEvent } from '@pet-friends/contracts/declare';
 import type { z } from 'zod';
 import type { Person, Role, World } from './world';
 
@@ -56,7 +56,7 @@ export function exerciseEvent<E extends ClientEvent>(
   return { event, input, by, disposable };
 }
 
-export function nameOf(declared: Endpoint | ClientEvent): string {
+export function nameOf(declared: Endpoint | ServerEvent): string {
   return 'path' in declared ? `${declared.method} ${declared.path}` : declared.name;
 }
 

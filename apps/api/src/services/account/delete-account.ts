@@ -1,7 +1,7 @@
 import type { Trx } from '@/db/database';
 import { lockMember } from '@/db/deleted-members';
 import { takeTurn } from '@/db/dialect';
-import { addressData } from '@/services/auth/credentials';
+import { eraseCredentials } from '@/services/auth/credentials';
 import { markScrubDue, scrubAddresses } from '@/services/auth/scrub';
 import { endSessions } from '@/services/auth/sessions';
 import { withPassword, type ProvenCall } from '@/services/auth/with-password';
@@ -13,7 +13,7 @@ import { MEMBER_DATA } from './features';
 // member, so erasing cannot miss a write that raced it.
 
 /** Call it in the member's turn. Returns the ended sessions, for `live.dropSessions`. */
-export async function closeAccount(trx: Trx, id: string, now: number): Promise<string[]> {
+export async function closeAccount(trx: Trx, id: string): Promise<string[]> {
   await lockMember(trx, id);
   await trx.insertInto('erasures').values({ userId: id }).execute();
   await trx
@@ -33,7 +33,7 @@ export async function closeAccount(trx: Trx, id: string, now: number): Promise<s
     })
     .where('id', '=', id)
     .execute();
-  await addressData.erase(trx, id, now);
+  await eraseCredentials(trx, id);
   await markScrubDue(trx);
   return endSessions(trx, id);
 }
@@ -49,7 +49,7 @@ export async function eraseClosedAccount({ db, now }: Context, id: string): Prom
 
 export async function deleteOwnAccount(context: Context, call: ProvenCall): Promise<void> {
   const { id } = call.caller;
-  const ended = await withPassword(context, call, (trx) => closeAccount(trx, id, context.now()));
+  const ended = await withPassword(context, call, (trx) => closeAccount(trx, id));
   context.live.dropSessions(ended);
   await eraseClosedAccount(context, id);
   await purgeDeletedMedia(context);

@@ -1,4 +1,5 @@
 import { assistantData } from '@/services/assistant/member-data';
+// eslint-disable-next-line no-restricted-syntax -- the member's own export is the one way out
 import { addressData } from '@/services/auth/credentials';
 import { sessionData } from '@/services/auth/member-data';
 import { chatData } from '@/services/chat/member-data';

@@ -28,7 +28,7 @@ async function closeNamelessAccounts({ db, now, live }: Context): Promise<void> 
         .where('id', '=', id)
         .where(isAbandoned)
         .executeTakeFirst();
-      return stillSo ? closeAccount(trx, id, now()) : [];
+      return stillSo ? closeAccount(trx, id) : [];
     });
     live.dropSessions(ended);
   }

@@ -33,6 +33,10 @@ export async function updateCredentials(
   await db.updateTable('credentials').set(changes).where('userId', '=', userId).execute();
 }
 
+export async function eraseCredentials(trx: Trx, userId: string): Promise<void> {
+  await trx.deleteFrom('credentials').where('userId', '=', userId).execute();
+}
+
 async function addressOf(db: Db, userId: string): Promise<string | null> {
   const row = await db
     .selectFrom('credentials')
@@ -75,7 +79,5 @@ export async function rewriteCredentials(trx: Trx): Promise<void> {
 export const addressData: MemberData<{ email: string | null }> = {
   tables: ['credentials'],
   export: async ({ db }, memberId) => ({ email: await addressOf(db, memberId) }),
-  async erase(trx, memberId) {
-    await trx.deleteFrom('credentials').where('userId', '=', memberId).execute();
-  },
+  erase: eraseCredentials,
 };

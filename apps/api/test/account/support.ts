@@ -1,0 +1,14 @@
+import { authEndpoints } from '@pet-friends/contracts/auth';
+import { memberEndpoints } from '@pet-friends/contracts/members';
+import { createClient } from '../support/client';
+import type { TestServer } from '../support/test-server';
+
+export const ADA = { email: 'ada.lane@example.com', password: 'a long password' };
+
+/** One device, signed in for real. */
+export async function signIn({ url }: Pick<TestServer, 'url'>, body = ADA) {
+  const session = await createClient(url).call(authEndpoints.signIn, { body });
+  const client = createClient(url, session.token);
+  const isSignedIn = async () => (await client.send(memberEndpoints.readOwn)).status === 200;
+  return { ...client, ...session, id: session.user.id, isSignedIn };
+}

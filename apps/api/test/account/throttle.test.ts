@@ -1,0 +1,148 @@
+import { accountEndpoints } from '@pet-friends/contracts/account';
+import { authEndpoints } from '@pet-friends/contracts/auth';
+import type { Endpoint } from '@pet-friends/contracts/declare';
+import { toRequest } from '@pet-friends/contracts/request';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@pet-friends/core/time';
+import { expect, onTestFinished, test } from 'vitest';
+import { buildApp } from '@/http/app';
+import { tidyAccounts } from '@/services/account/tidy';
+import { networkOf } from '@/services/auth/clients';
+import { startTestServer } from '../support/test-server';
+import { addressesIn } from '../sweep/traces';
+import { ADA, signIn } from './support';
+
+const BEHIND_PROXY = { RATE_LIMITS: 'on', TRUSTED_PROXIES: '127.0.0.1' };
+const WRONG = { ...ADA, password: 'a wrong password' };
+const [HOME, CAFE, ELSEWHERE] = ['192.0.2.1', '192.0.2.2', '192.0.2.3'];
+
+/** Two HTTP apps that share only their database take the calls in turn, as behind a balancer. */
+async function startPair(environment = BEHIND_PROXY) {
+  const server = await startTestServer(environment);
+  const second = await buildApp({ ...server.context }, server.dataDir);
+  onTestFinished(() => second.close());
+  const urls = [server.url, await second.listen({ port: 0, host: '127.0.0.1' })];
+
+  async function send(client: string, body: object, endpoint: Endpoint = authEndpoints.signIn) {
+    const { path, headers, ...init } = toRequest(endpoint, { body }, undefined);
+    const response = await fetch(urls.reverse()[0] + path, {
+      ...init,
+      headers: { ...headers, 'x-forwarded-for': client },
+    });
+    return {
+      status: response.status,
+      wait: Number(response.headers.get('retry-after')),
+      body: await response.json(),
+    };
+  }
+  return { ...server, send };
+}
+
+async function tally(count: number, attempt: (index: number) => Promise<{ status: number }>) {
+  const statuses: Record<number, number> = {};
+  for (const { status } of await Promise.all(
+    Array.from({ length: count }, (_, index) => attempt(index)),
+  )) {
+    statuses[status] = (statuses[status] ?? 0) + 1;
+  }
+  return statuses;
+}
+
+const newcomer = (index: number) => ({ ...ADA, email: `new${index}@example.com` });
+const guess = (index: number) => ({
+  ...newcomer(index),
+  recoveryCode: 'AAAAA',
+  newPassword: ADA.password,
+});
+
+test('a client makes ten accounts an hour, also all at once', async () => {
+  const { send, clock } = await startPair();
+  expect(await tally(14, (index) => send(HOME, newcomer(index)))).toEqual({ 200: 10, 429: 4 });
+  expect((await send(CAFE, newcomer(20))).status).toBe(200);
+  clock.now += HOUR_MS;
+  expect((await send(HOME, newcomer(21))).status).toBe(200);
+});
+
+test('a client fails thirty times an hour, and its successes do not count', async () => {
+  const { send, clock } = await startPair();
+  await send(HOME, ADA);
+  await send(HOME, ADA);
+  expect(await tally(36, (index) => send(HOME, guess(index), authEndpoints.recover))).toEqual({
+    401: 30,
+    429: 6,
+  });
+  expect(await send(HOME, ADA)).toMatchObject({ status: 429, wait: 3600 });
+  clock.now += HOUR_MS;
+  expect((await send(HOME, ADA)).status).toBe(200);
+});
+
+test('guesses at one address, from any clients, wait longer and longer, up to a minute', async () => {
+  const { send, clock } = await startPair();
+  await send(HOME, ADA);
+  expect(await tally(12, (index) => send(`198.51.100.${index}`, WRONG))).toEqual({
+    401: 5,
+    429: 7,
+  });
+  const waits = [];
+  for (let round = 0; round < 8; round += 1) {
+    const { wait } = await send(CAFE, WRONG);
+    waits.push(wait);
+    clock.now += wait * SECOND_MS;
+    await send(CAFE, WRONG);
+  }
+  expect(waits).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
+  clock.now += MINUTE_MS;
+  expect((await send(ELSEWHERE, ADA)).status).toBe(200);
+});
+
+test('while strangers keep an address waiting, its member still gets in', async () => {
+  const { send } = await startPair();
+  const { recoveryCode } = (await send(HOME, ADA)).body;
+  const recovery = { email: ADA.email, recoveryCode, newPassword: ADA.password };
+  await tally(6, () => send(CAFE, WRONG));
+  expect(
+    await tally(6, () => send(CAFE, { ...recovery, recoveryCode: 'AAAAA' }, authEndpoints.recover)),
+  ).toEqual({ 401: 5, 429: 1 });
+  expect((await send(ELSEWHERE, ADA)).status).toBe(429);
+  expect((await send(HOME, ADA)).status).toBe(200);
+  expect((await send(ELSEWHERE, recovery, authEndpoints.recover)).status).toBe(200);
+});
+
+test('a forwarded address counts only when a trusted proxy sends it', async () => {
+  const { send } = await startPair({ ...BEHIND_PROXY, TRUSTED_PROXIES: '' });
+  expect(await tally(12, (index) => send(`198.51.100.${index}`, newcomer(index)))).toEqual({
+    200: 10,
+    429: 2,
+  });
+});
+
+test('a change of address cannot be used to try out addresses', async () => {
+  const server = await startPair();
+  const [ada] = [await signIn(server), await signIn(server, newcomer(1))];
+  expect(
+    await tally(7, () => ada.send(accountEndpoints.changeAddress, { body: newcomer(1) })),
+  ).toEqual({ 409: 5, 429: 2 });
+});
+
+test('nothing is throttled with RATE_LIMITS=off', async () => {
+  const { send } = await startPair({ ...BEHIND_PROXY, RATE_LIMITS: 'off' });
+  await send(HOME, ADA);
+  expect(await tally(32, () => send(HOME, WRONG))).toEqual({ 401: 32 });
+});
+
+test('the throttle stores keyed hashes, and for an hour', async () => {
+  const { send, db, clock, context } = await startPair();
+  await send(HOME, ADA);
+  await send(CAFE, WRONG);
+  const stored = () => db.selectFrom('attempts').selectAll().execute();
+  expect(await stored()).toHaveLength(3);
+  expect(addressesIn(JSON.stringify(await stored()), [ADA.email])).toEqual([]);
+  clock.now += HOUR_MS;
+  await tidyAccounts(context);
+  expect(await stored()).toEqual([]);
+});
+
+test('an IPv6 /64 is one client, and so are both spellings of an IPv4 address', () => {
+  expect(networkOf('2001:db8:0:1::1')).toBe(networkOf('2001:db8:0:1:ffff::2'));
+  expect(networkOf('2001:db8:0:1::1')).not.toBe(networkOf('2001:db8:0:2::1'));
+  expect(networkOf(`::ffff:${HOME}`)).toBe(networkOf(HOME));
+});
