@@ -1,9 +1,12 @@
+import { accountEndpoints } from '@pet-friends/contracts/account';
+import { authEndpoints } from '@pet-friends/contracts/auth';
 import { venueDetailEndpoints as endpoints } from '@pet-friends/contracts/venue-details';
 import { DAY_MS, toIso } from '@pet-friends/core/time';
 import { expect, test } from 'vitest';
 import { tidyVenueFacts } from '@/services/venue-details/tidy';
 import { clearVoices } from '@/services/venue-details/voices';
 import { correctVenue } from '@/services/venues/write-venues';
+import { createClient } from './support/client';
 import { TEST_NOW } from './support/test-server';
 import { openCafe } from './support/venue-details';
 
@@ -100,6 +103,23 @@ test("a moderator's correction stands over the voices before it", async () => {
     value: 'inside',
     recorded: { source: 'moderator' },
   });
+});
+
+test('deleting an account takes back its facts, rating and photos, in search too', async () => {
+  const { server, ada, say, rate, addPhoto, read, search } = await openCafe({ dog: 'outside' });
+  const body = { email: 'leaver@example.org', password: 'a long password' };
+  const { token } = await server.nobody.call(authEndpoints.signIn, { body });
+  const leaver = { ...ada, ...createClient(server.url, token) };
+  await say(ada, 'policy', 'inside');
+  await say(leaver, 'policy', 'inside');
+  await rate(ada, 5);
+  await rate(leaver, 1, 'Never again.');
+  const { key } = await addPhoto(leaver);
+  expect(await search()).toMatchObject([{ dogPolicy: 'inside', rating: 3, photoRefs: [key] }]);
+
+  await leaver.call(accountEndpoints.remove, { body: { password: body.password } });
+  expect(await search()).toMatchObject([{ dogPolicy: 'outside', rating: 5, photoRefs: [] }]);
+  expect(await read()).toMatchObject({ ratingCount: 1, tips: [], photos: [] });
 });
 
 test("another fact's value is refused", async () => {
