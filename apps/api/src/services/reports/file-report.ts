@@ -8,6 +8,7 @@ import {
 import type { Trx } from '@/db/database';
 import { takeTurn } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
+import { requireFriendId } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
 import { announceFeedChange, setPostHidden } from '@/services/feed/write-posts';
 import { toReport, type ReportRow } from './report-rows';
@@ -87,21 +88,19 @@ async function findEarlier(trx: Trx, report: NewReport): Promise<ReportRow | und
 async function requireAuthor(trx: Trx, report: NewReport): Promise<string | null> {
   const { targetType, targetId, reporterId } = report;
   const [content] = await readContent(trx, targetType, [targetId]);
-  if (!content || (targetType === 'message' && !(await tookPart(trx, reporterId, targetId)))) {
-    throw notFound('content');
-  }
+  if (!content) throw notFound('content');
+  if (targetType === 'message') await requireOwnChat(trx, reporterId, targetId);
   return content.authorId;
 }
 
 /** Only its two friends can show a message to moderators, also once the friendship has ended. */
-async function tookPart(trx: Trx, memberId: string, messageId: string): Promise<boolean> {
-  const { userAId, userBId } = await trx
+async function requireOwnChat(trx: Trx, memberId: string, messageId: string): Promise<void> {
+  const { friendshipId } = await trx
     .selectFrom('messages')
-    .innerJoin('friendships', 'friendships.id', 'messages.friendshipId')
-    .select(['userAId', 'userBId'])
-    .where('messages.id', '=', messageId)
+    .select('friendshipId')
+    .where('id', '=', messageId)
     .executeTakeFirstOrThrow();
-  return memberId === userAId || memberId === userBId;
+  await requireFriendId(trx, memberId, friendshipId);
 }
 
 async function hideIfDue(trx: Trx, { matter, targetId }: NewReport): Promise<boolean> {
