@@ -12,20 +12,19 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('friendships')
     .addColumn('id', 'text', (column) => column.primaryKey())
-    // Spelt as in the code, so that the camel-case plugin gives both the same column name.
-    .addColumn('userAId', 'text', member)
-    .addColumn('userBId', 'text', member)
-    .addColumn('dogAId', 'text', dog)
-    .addColumn('dogBId', 'text', dog)
+    .addColumn('first_user_id', 'text', member)
+    .addColumn('second_user_id', 'text', member)
+    .addColumn('first_dog_id', 'text', dog)
+    .addColumn('second_dog_id', 'text', dog)
     .addColumn('status', 'text', (column) => column.notNull().defaultTo('active'))
     .addColumn('last_seq', 'integer', fromZero)
     .addColumn('created_at', 'bigint', (column) => column.notNull())
     .execute();
-  for (const side of ['userA', 'userB', 'dogA', 'dogB']) {
+  for (const side of ['first_user', 'second_user', 'first_dog', 'second_dog']) {
     await schema
-      .createIndex(`friendships_by_${side.toLowerCase()}`)
+      .createIndex(`friendships_by_${side}`)
       .on('friendships')
-      .column(`${side}Id`)
+      .column(`${side}_id`)
       .execute();
   }
 

@@ -4,10 +4,11 @@ import type { Flag } from '@/db/dialect';
 export interface ChatTables {
   friendships: {
     id: string;
-    userAId: string;
-    userBId: string;
-    dogAId: string | null;
-    dogBId: string | null;
+    /** The first of the two is the one who liked first. */
+    firstUserId: string;
+    secondUserId: string;
+    firstDogId: string | null;
+    secondDogId: string | null;
     status: Generated<'active' | 'ended'>;
     lastSeq: Generated<number>;
     createdAt: number;

@@ -20,11 +20,11 @@ export async function requireFriendId(
 ): Promise<string> {
   const pair = await db
     .selectFrom('friendships')
-    .select(['userAId', 'userBId'])
+    .select(['firstUserId', 'secondUserId'])
     .where('id', '=', friendshipId)
     .executeTakeFirst();
-  if (pair?.userAId === memberId) return pair.userBId;
-  if (pair?.userBId === memberId) return pair.userAId;
+  if (pair?.firstUserId === memberId) return pair.secondUserId;
+  if (pair?.secondUserId === memberId) return pair.firstUserId;
   throw notFound('friendship');
 }
 

@@ -11,7 +11,7 @@ function includes(
 ): (
   eb: ExpressionBuilder<Tables, 'friendships'>,
 ) => ExpressionWrapper<Tables, 'friendships', SqlBool> {
-  return (eb) => eb.or([eb('userAId', '=', memberId), eb('userBId', '=', memberId)]);
+  return (eb) => eb.or([eb('firstUserId', '=', memberId), eb('secondUserId', '=', memberId)]);
 }
 
 export const chatData: MemberData<z.output<typeof chatRecords>> = {
@@ -31,9 +31,9 @@ export const chatData: MemberData<z.output<typeof chatRecords>> = {
       .orderBy('seq')
       .execute();
     return {
-      friendships: friendships.map(({ id, userAId, userBId, status, createdAt }) => ({
+      friendships: friendships.map(({ id, firstUserId, secondUserId, status, createdAt }) => ({
         id,
-        friendId: userAId === memberId ? userBId : userAId,
+        friendId: firstUserId === memberId ? secondUserId : firstUserId,
         status,
         createdAt: toIso(createdAt),
       })),
@@ -50,7 +50,7 @@ export const chatData: MemberData<z.output<typeof chatRecords>> = {
         exists(
           selectFrom('users')
             .select('users.id')
-            .where((eb) => eb('users.id', 'in', [eb.ref('userAId'), eb.ref('userBId')]))
+            .where((eb) => eb('users.id', 'in', [eb.ref('firstUserId'), eb.ref('secondUserId')]))
             .where('users.id', '!=', memberId)
             .where('users.status', '=', 'deleted'),
         ),

@@ -20,7 +20,14 @@ async function describe(db: Db, memberId: string, ids: string[]): Promise<Friend
         .onRef('theirs.friendshipId', '=', 'chats.friendshipId')
         .onRef('theirs.userId', '=', 'chats.friendId'),
     )
-    .select(['friendships.id', 'friendships.createdAt', 'userAId', 'dogAId', 'dogBId', 'username'])
+    .select([
+      'friendships.id',
+      'friendships.createdAt',
+      'firstUserId',
+      'firstDogId',
+      'secondDogId',
+      'username',
+    ])
     .select(['chats.friendId', 'chats.readSeq', 'chats.unread', 'theirs.readSeq as friendReadSeq'])
     .where('chats.friendshipId', 'in', ids)
     .execute();
@@ -31,7 +38,7 @@ async function describe(db: Db, memberId: string, ids: string[]): Promise<Friend
     .where(
       'id',
       'in',
-      rows.flatMap((row) => [row.dogAId ?? '', row.dogBId ?? '']),
+      rows.flatMap((row) => [row.firstDogId ?? '', row.secondDogId ?? '']),
     )
     .execute();
   const lastMessages = await db
@@ -50,12 +57,12 @@ async function describe(db: Db, memberId: string, ids: string[]): Promise<Friend
   return rows
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map((row) => {
-      const isA = row.userAId === memberId;
+      const isFirst = row.firstUserId === memberId;
       return {
         id: row.id,
         friend: { id: row.friendId, username: row.username },
-        friendDog: dogsById.get(isA ? row.dogBId : row.dogAId) ?? null,
-        ownDog: dogsById.get(isA ? row.dogAId : row.dogBId) ?? null,
+        friendDog: dogsById.get(isFirst ? row.secondDogId : row.firstDogId) ?? null,
+        ownDog: dogsById.get(isFirst ? row.firstDogId : row.secondDogId) ?? null,
         createdAt: toIso(row.createdAt),
         isNew: row.readSeq === null,
         lastMessage: lastById.get(row.id) ?? null,

@@ -17,10 +17,10 @@ export async function beginFriendship(trx: Trx, a: Side, b: Side, now: number): 
     .insertInto('friendships')
     .values({
       id,
-      userAId: a.ownerId,
-      userBId: b.ownerId,
-      dogAId: a.dogId,
-      dogBId: b.dogId,
+      firstUserId: a.ownerId,
+      secondUserId: b.ownerId,
+      firstDogId: a.dogId,
+      secondDogId: b.dogId,
       createdAt: now,
     })
     .execute();
