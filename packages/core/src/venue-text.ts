@@ -64,9 +64,9 @@ export function matchText(
 }
 
 const URGENT = '(emergency|emergencies|urgent|24 ?(h|hr|hours?|7)|out of hours|after hours|night)';
-const VET = '(vets?|veterinary|veterinarians?|(animal|pet) (hospital|clinic|care))';
+const VET = '(vets?|vete[a-z]*|(animal|pet) (hospital|clinic|care))';
 const EMERGENCY_SEARCH = new RegExp(
-  `^((dog|pet|animal) )?emergency( ve?)?$|\\b${URGENT} ${VET}\\b|\\b${VET} ${URGENT}\\b|\\b${URGENT} vet`,
+  `^((dog|pet|animal) )?emergency( ve?)?$|\\b${URGENT} ${VET}\\b|\\b${VET} ${URGENT}\\b`,
 );
 
 /** Whether typed text asks for an emergency vet: "emergency", "24h vet", "vet emergency". */

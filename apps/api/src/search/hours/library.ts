@@ -15,14 +15,14 @@ function regionOf(country: string, state = ''): Region {
 
 /** Undefined where the library refuses. It would also print each refusal as a bug to report. */
 function attempt<Result>(call: () => Result): Result | undefined {
-  const { error } = console;
-  console.error = () => undefined;
+  const { error, warn } = console;
+  console.error = console.warn = () => undefined;
   try {
     return call();
   } catch {
     return undefined;
   } finally {
-    console.error = error;
+    Object.assign(console, { error, warn });
   }
 }
 
