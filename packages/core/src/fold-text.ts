@@ -27,7 +27,9 @@ function replacing(table: Record<string, string>): (text: string) => string {
 const unifyLetters = replacing(SAME_LETTERS);
 const spellInLatin = replacing(LATIN_SPELLINGS);
 
-const NOT_ASCII = /[^ -~]/;
+const BACKTICK = 0x60;
+const FIRST_BEYOND_ASCII = 0x80;
+const LAST_LATIN = 0x24f;
 const APOSTROPHES = /[`´‘’‛′ʹʻʼʽ＇׳]/g;
 // Accents, Hebrew and Arabic vowel points, and invisible characters. The vowel signs of Indic
 // scripts and the voicing marks of kana tell words apart, so they stay.
@@ -47,17 +49,39 @@ function simplify(decomposed: string): string {
     .normalize('NFC');
 }
 
+type Spellings = [plain: string, spelledOut?: string];
+
+function spellAnyScript(text: string): Spellings {
+  const decomposed = text.replace(APOSTROPHES, "'").normalize('NFKD').toLowerCase();
+  const plain = simplify(decomposed);
+  const latin = spellInLatin(decomposed);
+  return latin === decomposed ? [plain] : [plain, simplify(latin)];
+}
+
+const latinLetters: (Spellings | undefined)[] = new Array(LAST_LATIN + 1);
+
 /**
  * The ways to type a text without case or accents: "Grüne" is "grune" and then "gruene", and
  * "Кафе" is "кафе" and then "kafe". Punctuation stays, with every apostrophe as `'`.
  */
-export function spellingsOf(text: string): [string, ...string[]] {
-  const marked = text.replace(APOSTROPHES, "'");
-  if (!NOT_ASCII.test(marked)) return [marked.toLowerCase()];
-  const decomposed = marked.normalize('NFKD').toLowerCase();
-  const plain = simplify(decomposed);
-  const latin = spellInLatin(decomposed);
-  return latin === decomposed ? [plain] : [plain, simplify(latin)];
+export function spellingsOf(text: string): string[] {
+  // Latin letters do not depend on their neighbours, so each is worked out only once.
+  const lower = text.toLowerCase();
+  let plain = '';
+  let spelledOut = '';
+  let done = 0;
+  for (let at = 0; at < lower.length; at += 1) {
+    const code = lower.charCodeAt(at);
+    if (code < FIRST_BEYOND_ASCII && code !== BACKTICK) continue;
+    if (code > LAST_LATIN) return spellAnyScript(text) as string[];
+    const letter = (latinLetters[code] ??= spellAnyScript(lower.charAt(at)));
+    const before = lower.slice(done, at);
+    plain += before + letter[0];
+    spelledOut += before + (letter[1] ?? letter[0]);
+    done = at + 1;
+  }
+  const rest = lower.slice(done);
+  return plain === spelledOut ? [plain + rest] : [plain + rest, spelledOut + rest];
 }
 
 /** Each spelling as bare words with single spaces, so that whole names can be compared. */

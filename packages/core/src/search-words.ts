@@ -2,13 +2,12 @@ import { PUNCTUATION, spellingsOf } from './fold-text';
 
 // Thai, Lao, Tibetan, Burmese, Khmer, kana, Han and Hangul.
 const UNSPACED =
-  '\\u0e00-\\u0fff\\u1000-\\u109f\\u1780-\\u17ff\\u3005-\\u3007\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af\\u{20000}-\\u{3ffff}';
-/* eslint-disable no-misleading-character-class -- These are ranges of single code points. */
+  '\\u0e00-\\u0fff\\u1000-\\u109f\\u1780-\\u17ff\\u3005-\\u3007\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af\\uff66-\\uff9f\\u{20000}-\\u{3ffff}';
 const HAS_UNSPACED = new RegExp(`[${UNSPACED}]`, 'u');
 const GAP_IN_UNSPACED = new RegExp(`([${UNSPACED}])\\s+(?=[${UNSPACED}])`, 'gu');
 const WORD = new RegExp(`[${UNSPACED}]+|[^${UNSPACED} ]+`, 'gu');
-/* eslint-enable no-misleading-character-class */
-const BARE = /^[a-z0-9 ]*$/;
+const BARE = /^[a-z0-9]+$/;
+const BEYOND_ALPHABETS = /[\u0e00-\uffff]/;
 const SEPARATORS = /[\s,;/]+/g;
 
 /** A long run without spaces is compared in pieces of this many characters. */
@@ -17,8 +16,8 @@ const CONJUNCTIONS = ['and', 'und'];
 
 /** Cuts a text into words in each way that its punctuation allows: "l osteria", "losteria". */
 function cuttingsOf(spelling: string): string[][] {
+  if (BARE.test(spelling)) return [[spelling]];
   const spaced = spelling.replace(SEPARATORS, ' ');
-  if (BARE.test(spaced)) return [spaced.split(' ').filter(Boolean)];
   const split = spaced.replace(PUNCTUATION, ' ');
   const cuttings = new Set([
     split.replace(/'/g, ''),
@@ -36,25 +35,26 @@ function piecesOf(word: string, length: number, step: number): string[] {
   );
 }
 
-/**
- * Every word by which a text can be found. In scripts written without spaces a word starts at
- * every character, which is how they match from the middle.
- */
+/** Cuts a text where no word can run on. Its words are those of its chunks. */
+export function chunksOf(text: string): string[] {
+  const joined = BEYOND_ALPHABETS.test(text) ? text.replace(GAP_IN_UNSPACED, '$1') : text;
+  return joined.split(SEPARATORS);
+}
+
+/** In scripts without spaces a word starts at every character, so they match from the middle. */
+export function wordsOfChunk(chunk: string): string[] {
+  const spellings = spellingsOf(chunk);
+  if (spellings.every((spelling) => BARE.test(spelling))) return spellings;
+  const words = spellings
+    .flatMap(cuttingsOf)
+    .flat()
+    .flatMap((word) => piecesOf(word, PIECE_LENGTH + 1, 1));
+  return [...new Set(spellings[0]?.includes('&') ? [...words, ...CONJUNCTIONS] : words)];
+}
+
+/** Every word by which a text can be found. */
 export function findableWords(text: string): string[] {
-  const words = new Set<string>();
-  for (const spelling of spellingsOf(text)) {
-    const isUnspaced = HAS_UNSPACED.test(spelling);
-    for (const cutting of cuttingsOf(
-      isUnspaced ? spelling.replace(GAP_IN_UNSPACED, '$1') : spelling,
-    )) {
-      const found = isUnspaced
-        ? cutting.flatMap((word) => piecesOf(word, PIECE_LENGTH + 1, 1))
-        : cutting;
-      for (const word of found) words.add(word);
-    }
-    if (spelling.includes('&')) for (const word of CONJUNCTIONS) words.add(word);
-  }
-  return [...words];
+  return [...new Set(chunksOf(text).flatMap(wordsOfChunk))];
 }
 
 /**

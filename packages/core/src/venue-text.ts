@@ -33,14 +33,17 @@ export function kindOf(venue: { category: VenueCategory; isDogPark: boolean }): 
   return venue.isDogPark ? 'dog_park' : venue.category;
 }
 
-export function wordsOfVenue(
-  { name, otherNames, address, cuisine }: VenueText,
-  wordsOf: (text: string) => string[] = findableWords,
-): VenueWords {
-  return {
-    name: wordsOf(otherNames.length > 0 ? `${name};${otherNames.join(';')}` : name),
-    other: wordsOf(cuisine ? `${address};${cuisine}` : address),
-  };
+/** A venue's names, and the rest of what a search looks at. */
+export function textsOfVenue({ name, otherNames, address, cuisine }: VenueText): [string, string] {
+  return [
+    otherNames.length > 0 ? `${name};${otherNames.join(';')}` : name,
+    cuisine ? `${address};${cuisine}` : address,
+  ];
+}
+
+export function wordsOfVenue(venue: VenueText): VenueWords {
+  const [name, other] = textsOfVenue(venue);
+  return { name: findableWords(name), other: findableWords(other) };
 }
 
 /** `name` means that the name has a part in the match. */

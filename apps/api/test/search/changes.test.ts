@@ -1,13 +1,14 @@
 import { expect, test } from 'vitest';
 import { runImport } from '@/import/run-import';
+import { pointOf } from '@/search/index/sphere';
 import { closeVenue, correctVenue, setCommunityWord } from '@/services/venues/write-venues';
 import { cafe, north, startSearching } from './searching';
 
 test("a rating and members' word show at once, and leave the index's tiles as they are", async () => {
   const { server, ids, search } = await startSearching([cafe('Amber')]);
   const { venueSearch } = server.context;
-  const tiles = () => [...venueSearch.index.root.leaves()].map(({ tile }) => tile);
-  const [tileBefore] = tiles();
+  const tile = () => venueSearch.index.globe.leafAt(pointOf(north(100))).tile;
+  const tileBefore = tile();
   await server.db.transaction().execute((trx) =>
     setCommunityWord(trx, ids[0]!, {
       facts: { policy: { value: 'inside', voices: 1 } },
@@ -20,7 +21,8 @@ test("a rating and members' word show at once, and leave the index's tiles as th
   expect((await search({ dogs: 'inside', minRating: 4.5 })).venues).toMatchObject([
     { name: 'Amber', rating: 4.5, ratingCount: 12 },
   ]);
-  expect(tiles()[0]).toBe(tileBefore);
+  expect(tileBefore).toBeDefined();
+  expect(tile()).toBe(tileBefore);
 });
 
 test('a renamed, moved or closed venue is found only as it now is', async () => {

@@ -13,28 +13,38 @@ import { readSchedule, type HoursSource, type Schedule } from './schedule';
 const YEAR_DAYS = 366;
 /** Yesterday, for spans past midnight; today; and a week that still lies ahead tomorrow. */
 const WEEK_HOURS_DAYS = 10;
+const SAME_EVERYWHERE = /^(?:[\d :,;/+-]|Mo|Tu|We|Th|Fr|Sa|Su|off)*$/;
 const FOLLOWS_SUN = /sun(?!day|\b)|dawn|dusk|sonnen/i;
 
 const schedules = new LRUCache<string, Schedule | false>({ max: 10_000 });
 
 /** Only what the hours depend on, so that venues with the same hours can share the work. */
-export function hoursSourceOf(venue: HoursSource): HoursSource {
-  const { openingHours, timeZone, country } = venue;
+export function hoursSourceOf({
+  openingHours,
+  timeZone,
+  country,
+  lat,
+  lon,
+}: HoursSource): HoursSource {
+  if (!openingHours || SAME_EVERYWHERE.test(openingHours)) {
+    return { openingHours, timeZone, country: null, lat: 0, lon: 0 };
+  }
   // A tenth of a degree moves the sun by less than a minute.
-  const followsSun = openingHours !== null && FOLLOWS_SUN.test(openingHours);
-  const lat = followsSun ? Math.round(venue.lat * 10) / 10 : 0;
-  const lon = followsSun ? Math.round(venue.lon * 10) / 10 : 0;
-  return { openingHours, timeZone, country, lat, lon };
+  const coarse = (degrees: number): number =>
+    FOLLOWS_SUN.test(openingHours) ? Math.round(degrees * 10) / 10 : 0;
+  return { openingHours, timeZone, country, lat: coarse(lat), lon: coarse(lon) };
 }
 
-export function hoursKeyOf({ openingHours, timeZone, country, lat, lon }: HoursSource): string {
-  return `${timeZone} ${country} ${lat} ${lon} ${openingHours}`;
+/** Sources from `hoursSourceOf` with one key have the same spans on their own clocks. */
+export function scheduleKeyOf({ openingHours, timeZone, country, lat, lon }: HoursSource): string {
+  if (lat !== 0 || lon !== 0) return `${openingHours}\0${country} ${timeZone} ${lat} ${lon}`;
+  return country ? `${openingHours}\0${country}` : (openingHours ?? '');
 }
 
 function scheduleOf(venue: HoursSource): Schedule | false {
   if (!venue.openingHours) return false;
   const source = hoursSourceOf(venue);
-  const key = hoursKeyOf(source);
+  const key = scheduleKeyOf(source);
   const schedule = schedules.get(key) ?? readSchedule(source) ?? false;
   schedules.set(key, schedule);
   return schedule;

@@ -1,10 +1,8 @@
-import { Rows, type Entry } from './rows';
+import { Rows, type RowRef } from './rows';
 import type { Point } from './sphere';
 import { WordIndex } from './word-index';
 
-const TILE_CAPACITY = 768;
-/** About a metre. Venues on one spot cannot be parted, so their tile grows instead. */
-const MAX_DEPTH = 72;
+const TILE_CAPACITY = 512;
 
 /** A searchable set of neighbouring venues. */
 export interface Tile {
@@ -18,94 +16,76 @@ export interface TileVisitor {
   visit(tile: Tile): void;
 }
 
-/**
- * A box around part of the unit sphere. It holds venues, or, once they are too many, two halves.
- * Boxes are always cut in the middle, so the order in which venues arrive cannot deepen the tree.
- */
+type Axis = 0 | 1 | 2;
+
+/** Through the venues' mean, across the axis along which they spread most. */
+function cutThrough(refs: RowRef[]): { axis: Axis; middle: number } {
+  let best = { axis: 0 as Axis, middle: 0, spread: -1 };
+  for (const axis of [0, 1, 2] as const) {
+    let [sum, least, most] = [0, Infinity, -Infinity];
+    for (const { rows, row } of refs) {
+      const value = rows.coordinate(row, axis);
+      sum += value;
+      least = Math.min(least, value);
+      most = Math.max(most, value);
+    }
+    if (most - least > best.spread)
+      best = { axis, middle: sum / refs.length, spread: most - least };
+  }
+  return best;
+}
+
+/** A node of a k-d tree: a box that holds one tile of venues or, if they are too many, two halves. */
 export class Cell {
   tile: Tile | undefined = undefined;
-  private rows: Rows | undefined = undefined;
   private low: Cell | undefined = undefined;
   private high: Cell | undefined = undefined;
-  private readonly axis: 0 | 1 | 2;
-  private readonly middle: number;
+  private axis: Axis = 0;
+  private middle = 0;
 
-  constructor(
-    private readonly centre: Point = [0, 0, 0],
-    private readonly depth = 0,
-  ) {
-    this.axis = (depth % 3) as 0 | 1 | 2;
-    this.middle = centre[this.axis];
+  /** Takes copies of these venues. It yields each leaf as that is done, so the caller can pause. */
+  *fill(refs: RowRef[]): Generator<Cell> {
+    if (refs.length > TILE_CAPACITY) {
+      const { axis, middle } = cutThrough(refs);
+      const [low, high]: [RowRef[], RowRef[]] = [[], []];
+      for (const ref of refs) (ref.rows.coordinate(ref.row, axis) < middle ? low : high).push(ref);
+      // Venues on one spot cannot be parted, so their tile grows instead.
+      if (low.length > 0 && high.length > 0) {
+        [this.axis, this.middle, this.low, this.high] = [axis, middle, new Cell(), new Cell()];
+        yield* this.low.fill(low);
+        yield* this.high.fill(high);
+        return;
+      }
+    }
+    const rows = Rows.gather(refs);
+    this.tile = { rows, words: new WordIndex(rows) };
+    yield this;
+  }
+
+  /** Becomes a cell that was filled out of sight of searches. */
+  adopt(filled: Cell): void {
+    Object.assign(this, filled);
   }
 
   leafAt(point: Point): Cell {
-    // eslint-disable-next-line @typescript-eslint/no-this-alias
-    let cell: Cell = this;
-    while (cell.low && cell.high) cell = point[cell.axis] < cell.middle ? cell.low : cell.high;
-    return cell;
+    const half = point[this.axis] < this.middle ? this.low : this.high;
+    return half ? half.leafAt(point) : this;
   }
 
-  *leaves(): Generator<Cell> {
-    if (!this.low || !this.high) yield this;
-    else for (const half of [this.low, this.high]) yield* half.leaves();
-  }
-
-  /** An empty cell for the same box, to be filled out of sight and then adopted. */
-  draft(): Cell {
-    return new Cell(this.centre, this.depth);
-  }
-
-  adopt({ tile, rows, low, high }: Cell): void {
-    Object.assign(this, { tile, rows, low, high });
-  }
-
-  add(entry: Entry): void {
-    this.roomAt(entry.point).add(entry);
-  }
-
-  copyFrom(source: Rows, row: number): void {
-    this.roomAt(source.pointAt(row)).copyFrom(source, row);
-  }
-
-  /** Makes a leaf's venues searchable. */
-  seal(): void {
-    this.rows?.trim();
-    this.tile = this.rows && { rows: this.rows, words: new WordIndex(this.rows) };
-  }
-
-  /** Visits the tiles within reach of a point, the nearer half of each box first. */
-  visitFrom(origin: Point, visitor: TileVisitor, gaps: Point = [0, 0, 0]): void {
+  /**
+   * Visits the tiles within reach of a point, the nearer half of each box first. `gaps` holds the
+   * squared distance from the point to this box along each axis.
+   */
+  visitFrom(origin: Point, visitor: TileVisitor, gaps: Point): void {
+    if (gaps[0] + gaps[1] + gaps[2] > visitor.reach) return;
     const { low, high, axis, tile } = this;
-    if (!low || !high) {
-      if (tile) visitor.visit(tile);
-      return;
-    }
+    if (tile) visitor.visit(tile);
+    if (!low || !high) return;
     const offset = origin[axis] - this.middle;
     (offset < 0 ? low : high).visitFrom(origin, visitor, gaps);
-    // `gaps` holds the squared distance to the box along each axis.
     const gapBefore = gaps[axis];
     gaps[axis] = offset * offset;
-    if (gaps[0] + gaps[1] + gaps[2] <= visitor.reach) {
-      (offset < 0 ? high : low).visitFrom(origin, visitor, gaps);
-    }
+    (offset < 0 ? high : low).visitFrom(origin, visitor, gaps);
     gaps[axis] = gapBefore;
-  }
-
-  private roomAt(point: Point): Rows {
-    const leaf = this.leafAt(point);
-    const rows = (leaf.rows ??= new Rows(16));
-    if (rows.count < TILE_CAPACITY || leaf.depth >= MAX_DEPTH) return rows;
-    leaf.split(rows);
-    return leaf.roomAt(point);
-  }
-
-  private split(rows: Rows): void {
-    const quarter = 2 ** -(Math.floor(this.depth / 3) + 1);
-    const halfAt = (shift: number): Cell =>
-      new Cell(this.centre.with(this.axis, this.middle + shift) as Point, this.depth + 1);
-    this.low = halfAt(-quarter);
-    this.high = halfAt(quarter);
-    this.rows = undefined;
-    for (let row = 0; row < rows.count; row += 1) this.copyFrom(rows, row);
   }
 }

@@ -1,9 +1,7 @@
-import { NUMBER, type Rows } from './rows';
+import { NUMBER, type RowRef, type Rows } from './rows';
 
 /** A venue that a search found. Use it at once: an update may change its row. */
-export interface Hit {
-  rows: Rows;
-  row: number;
+export interface Hit extends RowRef {
   number: number;
   millimetres: number;
 }

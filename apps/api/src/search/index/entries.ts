@@ -1,9 +1,10 @@
 import { venueSummary } from '@pet-friends/contracts/venues';
-import { kindOf, wordsOfVenue } from '@pet-friends/core/venue-text';
+import { DOG_POLICIES } from '@pet-friends/core/venue-kinds';
+import { kindOf, textsOfVenue } from '@pet-friends/core/venue-text';
 import type { StoredVenue } from '@/services/venues/stored-venue';
-import { hoursKeyOf, hoursSourceOf } from '../hours/venue-hours';
+import { hoursSourceOf, scheduleKeyOf } from '../hours/venue-hours';
 import { isOnCall, parkTraitsOf, toVenueSummary } from '../venue-views';
-import type { Entry } from './rows';
+import { TEXT_BREAK, type Entry } from './rows';
 import { SharedHours, type Pools, type Traits } from './shared-parts';
 import { pointOf } from './sphere';
 
@@ -20,16 +21,17 @@ export function entryOf(venue: StoredVenue, pools: Pools): Entry {
     const json = Buffer.from(`,${JSON.stringify(shown).slice(1, -1)},"distanceM":`);
     return { ...shown, kind, fenced, offLeash, isOnCall: onCall, json };
   };
-  const traitsKey = `${kind} ${rating} ${dogPolicy} ${+sample}${+fenced}${+offLeash}${+onCall}`;
+  const flags = +sample + 2 * +fenced + 4 * +offLeash + 8 * +onCall;
+  const traitsKey =
+    (Math.round((rating ?? 0) * 10) * 8 + DOG_POLICIES.indexOf(dogPolicy)) * 16 + flags;
   const hours = hoursSourceOf(venue);
-  const words = wordsOfVenue(venue);
   return {
     point: pointOf(venue),
     number: venue.number,
-    traitsId: pools.traits.idOf(traitsKey, createTraits),
-    hoursId: pools.hours.idOf(hoursKeyOf(hours), () => new SharedHours(hours)),
+    traitsId: pools.traits.idOf(kind, traitsKey, createTraits),
+    hoursId: pools.hours.idOf(hours.timeZone, scheduleKeyOf(hours), () => new SharedHours(hours)),
     ratingCount,
     json: JSON.stringify({ id, name, lat, lon, address, photoRefs }).slice(0, -1),
-    words: `${words.name.join(' ')}\t${words.other.join(' ')}`,
+    text: textsOfVenue(venue).join(TEXT_BREAK),
   };
 }

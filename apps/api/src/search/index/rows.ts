@@ -9,8 +9,8 @@ export interface Entry {
   ratingCount: number;
   /** The part of its list item that it shares with no other venue. */
   json: string;
-  /** Its name's words, a tab, and its other words. */
-  words: string;
+  /** Its names and its other searchable text, with `TEXT_BREAK` between them. */
+  text: string;
 }
 
 /** The columns of `Rows.fields`. */
@@ -19,25 +19,46 @@ export const TRAITS = 1;
 export const HOURS = 2;
 export const RATING_COUNT = 3;
 const JSON_END = 4;
-const WORDS_END = 5;
+const TEXT_END = 5;
 const FIELD_COUNT = 6;
 
 /** The traits id of a row whose venue has closed or moved. */
 export const GONE = 0;
 
-const USUAL_BYTES = 220;
+/** No stored text holds a NUL. */
+export const TEXT_BREAK = '\0';
+
+export interface RowRef {
+  rows: Rows;
+  row: number;
+}
 
 /** Venues packed into flat arrays, which cost the garbage collector nothing and scan quickly. */
 export class Rows {
   count = 0;
-  points: Float64Array;
-  bytes: Buffer;
-  private fields: Uint32Array;
+  readonly points: Float64Array;
+  readonly bytes: Buffer;
+  private readonly fields: Uint32Array;
 
-  constructor(capacity: number, byteCapacity = capacity * USUAL_BYTES) {
-    this.points = new Float64Array(capacity * 3);
-    this.fields = new Uint32Array(capacity * FIELD_COUNT);
-    this.bytes = Buffer.allocUnsafeSlow(byteCapacity);
+  constructor(
+    readonly capacity: number,
+    byteCapacity: number,
+  ) {
+    const fieldsAt = capacity * 3 * Float64Array.BYTES_PER_ELEMENT;
+    const bytesAt = fieldsAt + capacity * FIELD_COUNT * Uint32Array.BYTES_PER_ELEMENT;
+    const memory = Buffer.allocUnsafeSlow(bytesAt + byteCapacity);
+    this.points = new Float64Array(memory.buffer, 0, capacity * 3);
+    this.fields = new Uint32Array(memory.buffer, fieldsAt, capacity * FIELD_COUNT);
+    this.bytes = memory.subarray(bytesAt);
+  }
+
+  /** Copies of some rows, with no room to spare. */
+  static gather(refs: RowRef[]): Rows {
+    let byteCount = 0;
+    for (const { rows, row } of refs) byteCount += rows.get(row, TEXT_END) - rows.jsonStart(row);
+    const gathered = new Rows(refs.length, byteCount);
+    for (const ref of refs) gathered.append(ref);
+    return gathered;
   }
 
   get(row: number, field: number): number {
@@ -52,20 +73,16 @@ export class Rows {
     return this.points[row * 3 + axis] as number;
   }
 
-  pointAt(row: number): Point {
-    return [this.coordinate(row, 0), this.coordinate(row, 1), this.coordinate(row, 2)];
-  }
-
   jsonStart(row: number): number {
-    return row === 0 ? 0 : this.get(row - 1, WORDS_END);
+    return row === 0 ? 0 : this.get(row - 1, TEXT_END);
   }
 
   jsonEnd(row: number): number {
     return this.get(row, JSON_END);
   }
 
-  wordsAt(row: number): string {
-    return this.bytes.toString('utf8', this.jsonEnd(row), this.get(row, WORDS_END));
+  textAt(row: number): string {
+    return this.bytes.toString('utf8', this.jsonEnd(row), this.get(row, TEXT_END));
   }
 
   rowOf(number: number): number {
@@ -75,77 +92,49 @@ export class Rows {
     return -1;
   }
 
-  add({ point, number, traitsId, hoursId, ratingCount, json, words }: Entry): void {
-    // A UTF-16 unit takes at most three bytes.
-    const start = this.makeRoom(3 * (json.length + words.length));
-    const jsonEnd = start + this.bytes.write(json, start);
-    const wordsEnd = jsonEnd + this.bytes.write(words, jsonEnd);
-    this.append(point, [number, traitsId, hoursId, ratingCount, jsonEnd, wordsEnd]);
-  }
-
-  copyFrom(source: Rows, row: number): void {
-    const from = source.jsonStart(row);
-    const to = source.get(row, WORDS_END);
-    const start = this.makeRoom(to - from);
-    source.bytes.copy(this.bytes, start, from, to);
-    this.append(source.pointAt(row), [
-      source.get(row, NUMBER),
-      source.get(row, TRAITS),
-      source.get(row, HOURS),
-      source.get(row, RATING_COUNT),
-      start + source.jsonEnd(row) - from,
-      start + to - from,
-    ]);
+  /** Says whether there was room. */
+  add(entry: Entry): boolean {
+    const row = this.count;
+    const start = this.jsonStart(row);
+    if (row === this.capacity || start + mostBytesOf(entry) > this.bytes.length) return false;
+    const jsonEnd = start + this.bytes.write(entry.json, start);
+    this.set(row, JSON_END, jsonEnd);
+    this.set(row, TEXT_END, jsonEnd + this.bytes.write(entry.text, jsonEnd));
+    this.points.set(entry.point, row * 3);
+    this.setNumbers(row, entry);
+    this.count += 1;
+    return true;
   }
 
   /** Overwrites a row if only its numbers differ, as after a rating, and says whether it did. */
   amend(row: number, entry: Entry): boolean {
-    const fits =
-      this.pointAt(row).every((value, axis) => value === entry.point[axis]) &&
-      this.bytes.toString('utf8', this.jsonStart(row), this.jsonEnd(row)) === entry.json &&
-      this.wordsAt(row) === entry.words;
-    if (!fits) return false;
-    this.set(row, TRAITS, entry.traitsId);
-    this.set(row, HOURS, entry.hoursId);
-    this.set(row, RATING_COUNT, entry.ratingCount);
-    return true;
+    // The JSON holds the position.
+    const stored = this.bytes.toString('utf8', this.jsonStart(row), this.get(row, TEXT_END));
+    const fits = stored === entry.json + entry.text;
+    if (fits) this.setNumbers(row, entry);
+    return fits;
   }
 
-  /** Gives back the room that was kept for more rows. */
-  trim(): void {
-    this.resizeRows(this.count);
-    this.resizeBytes(this.jsonStart(this.count));
+  private setNumbers(row: number, { number, traitsId, hoursId, ratingCount }: Entry): void {
+    this.set(row, NUMBER, number);
+    this.set(row, TRAITS, traitsId);
+    this.set(row, HOURS, hoursId);
+    this.set(row, RATING_COUNT, ratingCount);
   }
 
-  private append(point: Point, fields: number[]): void {
-    for (let axis = 0; axis < 3; axis += 1) {
-      this.points[this.count * 3 + axis] = point[axis] as number;
+  private append({ rows, row }: RowRef): void {
+    const own = this.count++;
+    const [start, from] = [this.jsonStart(own), rows.jsonStart(row)];
+    rows.bytes.copy(this.bytes, start, from, rows.get(row, TEXT_END));
+    for (let axis = 0; axis < 3; axis += 1)
+      this.points[own * 3 + axis] = rows.coordinate(row, axis);
+    for (let field = 0; field < FIELD_COUNT; field += 1) {
+      this.set(own, field, rows.get(row, field) + (field < JSON_END ? 0 : start - from));
     }
-    fields.forEach((value, field) => this.set(this.count, field, value));
-    this.count += 1;
   }
+}
 
-  /** Returns where the next row's bytes go. */
-  private makeRoom(byteCount: number): number {
-    const start = this.jsonStart(this.count);
-    if (this.count * 3 === this.points.length) this.resizeRows(Math.ceil(this.count * 1.3) + 16);
-    if (start + byteCount > this.bytes.length) {
-      this.resizeBytes(Math.ceil((start + byteCount) * 1.3));
-    }
-    return start;
-  }
-
-  private resizeRows(capacity: number): void {
-    const { points, fields, count } = this;
-    this.points = new Float64Array(capacity * 3);
-    this.points.set(points.subarray(0, count * 3));
-    this.fields = new Uint32Array(capacity * FIELD_COUNT);
-    this.fields.set(fields.subarray(0, count * FIELD_COUNT));
-  }
-
-  private resizeBytes(capacity: number): void {
-    const { bytes } = this;
-    this.bytes = Buffer.allocUnsafeSlow(capacity);
-    bytes.copy(this.bytes, 0, 0, this.jsonStart(this.count));
-  }
+/** A UTF-16 unit takes at most three bytes. */
+export function mostBytesOf({ json, text }: Entry): number {
+  return 3 * (json.length + text.length);
 }

@@ -76,6 +76,6 @@ class Scan implements TileVisitor {
 /** Hands a collector the venues that meet the criteria, for as far as it wants them. */
 export function scan<C extends Collector>(index: VenueIndex, criteria: Criteria, collector: C): C {
   const visitor = new Scan(index.pools, criteria, collector);
-  index.root.visitFrom(visitor.origin, visitor);
+  index.globe.visitFrom(visitor.origin, visitor);
   return collector;
 }

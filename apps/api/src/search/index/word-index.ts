@@ -1,5 +1,6 @@
+import { chunksOf, wordsOfChunk } from '@pet-friends/core/search-words';
 import { canForgive, startsWithinOneSlip } from '@pet-friends/core/slips';
-import type { Rows } from './rows';
+import { TEXT_BREAK, type Rows } from './rows';
 
 /** The bits with which `WordIndex.mark` flags a row. */
 export const FOUND = 1;
@@ -7,6 +8,31 @@ export const IN_NAME = 2;
 
 // The separator sorts before every letter, so a word comes before those that it starts.
 const SEPARATOR = '\n';
+
+/** Neighbours share streets, towns and cuisines, so each chunk of text is folded once. */
+function wordsIn(rows: Rows): { word: string; postings: number[] }[] {
+  const byChunk = new Map<string, number[]>();
+  const words: ReturnType<typeof wordsIn> = [];
+  const note = (text: string, posting: number): void => {
+    for (const chunk of chunksOf(text)) {
+      const known = byChunk.get(chunk);
+      if (known) {
+        known.push(posting);
+        continue;
+      }
+      const postings = [posting];
+      byChunk.set(chunk, postings);
+      for (const word of wordsOfChunk(chunk)) words.push({ word, postings });
+    }
+  };
+  for (let row = 0; row < rows.count; row += 1) {
+    const text = rows.textAt(row);
+    const namesEnd = text.indexOf(TEXT_BREAK);
+    note(text.slice(0, namesEnd), row * 2 + 1);
+    note(text.slice(namesEnd + 1), row * 2);
+  }
+  return words;
+}
 
 /** One tile's words in order, each with the rows that have it. */
 export class WordIndex {
@@ -18,32 +44,15 @@ export class WordIndex {
   private readonly postings: Uint16Array | Uint32Array;
 
   constructor(rows: Rows) {
-    const byWord = new Map<string, number[]>();
-    let postingCount = 0;
-    const note = (words: string, posting: number): void => {
-      if (words === '') return;
-      for (const word of words.split(' ')) {
-        const known = byWord.get(word);
-        if (known) known.push(posting);
-        else byWord.set(word, [posting]);
-        postingCount += 1;
-      }
-    };
-    for (let row = 0; row < rows.count; row += 1) {
-      const words = rows.wordsAt(row);
-      const tab = words.indexOf('\t');
-      note(words.slice(0, tab), row * 2 + 1);
-      note(words.slice(tab + 1), row * 2);
-    }
-
-    const sorted = [...byWord.keys()].sort();
-    this.text = [...sorted, ''].join(SEPARATOR);
-    this.starts = new Uint32Array(sorted.length + 1);
-    this.postingStarts = new Uint32Array(sorted.length + 1);
+    const words = wordsIn(rows).sort((a, b) => (a.word < b.word ? -1 : 1));
+    const postingCount = words.reduce((sum, { postings }) => sum + postings.length, 0);
+    this.text = [...words.map(({ word }) => word), ''].join(SEPARATOR);
+    this.starts = new Uint32Array(words.length + 1);
+    this.postingStarts = new Uint32Array(words.length + 1);
     this.postings = new (rows.count <= 2 ** 15 ? Uint16Array : Uint32Array)(postingCount);
     let next = 0;
-    sorted.forEach((word, index) => {
-      for (const posting of byWord.get(word) ?? []) this.postings[next++] = posting;
+    words.forEach(({ word, postings }, index) => {
+      for (const posting of postings) this.postings[next++] = posting;
       this.starts[index + 1] = this.startOf(index) + word.length + 1;
       this.postingStarts[index + 1] = next;
     });
