@@ -32,7 +32,7 @@ export function toListedVenue(venue: StoredVenue, from: LatLon, at: number): Lis
 }
 
 export function parkTraitsOf(venue: StoredVenue): Pick<VenueTraits, 'fenced' | 'offLeash'> {
-  const { fenced, leash } = standingFacts(venue);
+  const { fenced, leash } = venue.category === 'park' ? standingFacts(venue) : {};
   return { fenced: fenced === 'yes', offLeash: leash === 'off_leash' };
 }
 

@@ -1,13 +1,20 @@
 import { Rows, type RowRef } from './rows';
+import type { Shelf } from './shelf';
 import type { Point } from './sphere';
 import { WordIndex } from './word-index';
 
 const TILE_CAPACITY = 512;
 
 /** A searchable set of neighbouring venues. */
-export interface Tile {
-  rows: Rows;
-  words: WordIndex;
+export class Tile {
+  private wordIndex: WordIndex | undefined = undefined;
+
+  constructor(readonly rows: Rows) {}
+
+  /** Built at the first call. */
+  words(): WordIndex {
+    return (this.wordIndex ??= new WordIndex(this.rows));
+  }
 }
 
 export interface TileVisitor {
@@ -44,7 +51,7 @@ export class Cell {
   private middle = 0;
 
   /** Takes copies of these venues. It yields each leaf as that is done, so the caller can pause. */
-  *fill(refs: RowRef[]): Generator<Cell> {
+  *fill(refs: RowRef[], shelf: Shelf): Generator<Cell> {
     if (refs.length > TILE_CAPACITY) {
       const { axis, middle } = cutThrough(refs);
       const [low, high]: [RowRef[], RowRef[]] = [[], []];
@@ -52,13 +59,12 @@ export class Cell {
       // Venues on one spot cannot be parted, so their tile grows instead.
       if (low.length > 0 && high.length > 0) {
         [this.axis, this.middle, this.low, this.high] = [axis, middle, new Cell(), new Cell()];
-        yield* this.low.fill(low);
-        yield* this.high.fill(high);
+        yield* this.low.fill(low, shelf);
+        yield* this.high.fill(high, shelf);
         return;
       }
     }
-    const rows = Rows.gather(refs);
-    this.tile = { rows, words: new WordIndex(rows) };
+    this.tile = new Tile(Rows.gather(refs, shelf));
     yield this;
   }
 

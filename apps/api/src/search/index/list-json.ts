@@ -1,5 +1,5 @@
 import type { Hit } from './collectors';
-import { HOURS, RATING_COUNT, TRAITS } from './rows';
+import { HOURS, JSON_BYTES, RATING_COUNT, TRAITS } from './rows';
 import type { Pools } from './shared-parts';
 
 const OPENING = Buffer.from('{"venues":[');
@@ -33,7 +33,7 @@ export function listJson(
 ): Buffer {
   const closing = `],${JSON.stringify(rest).slice(1)}`;
   let room = OPENING.length + closing.length;
-  for (const { rows, row } of hits) room += rows.jsonEnd(row) - rows.jsonStart(row) + ITEM_ROOM;
+  for (const { rows, row } of hits) room += rows.get(row, JSON_BYTES) + ITEM_ROOM;
   if (end + room > slab.length)
     [slab, end] = [Buffer.allocUnsafeSlow(Math.max(room, SLAB_BYTES)), 0];
 
@@ -41,7 +41,7 @@ export function listJson(
   writeBytes(OPENING);
   for (const { rows, row, millimetres } of hits) {
     if (end > start + OPENING.length) slab[end++] = COMMA;
-    end += rows.bytes.copy(slab, end, rows.jsonStart(row), rows.jsonEnd(row));
+    end += rows.copyJson(row, slab, end);
     writeBytes(RATING_COUNT_KEY);
     writeWholeNumber(rows.get(row, RATING_COUNT));
     writeBytes(pools.traits.get(rows.get(row, TRAITS)).json);

@@ -1,3 +1,4 @@
+import type { Shelf } from './shelf';
 import type { Point } from './sphere';
 
 /** A venue as the index takes it in. */
@@ -18,9 +19,10 @@ export const NUMBER = 0;
 export const TRAITS = 1;
 export const HOURS = 2;
 export const RATING_COUNT = 3;
-const JSON_END = 4;
-const TEXT_END = 5;
-const FIELD_COUNT = 6;
+export const JSON_BYTES = 4;
+const TEXT_BYTES = 5;
+const ADDRESS = 6;
+const FIELD_COUNT = 7;
 
 /** The traits id of a row whose venue has closed or moved. */
 export const GONE = 0;
@@ -37,28 +39,28 @@ export interface RowRef {
 export class Rows {
   count = 0;
   readonly points: Float64Array;
-  readonly bytes: Buffer;
   private readonly fields: Uint32Array;
 
   constructor(
-    readonly capacity: number,
-    byteCapacity: number,
+    private readonly capacity: number,
+    private readonly shelf: Shelf,
   ) {
     const fieldsAt = capacity * 3 * Float64Array.BYTES_PER_ELEMENT;
-    const bytesAt = fieldsAt + capacity * FIELD_COUNT * Uint32Array.BYTES_PER_ELEMENT;
-    const memory = Buffer.allocUnsafeSlow(bytesAt + byteCapacity);
-    this.points = new Float64Array(memory.buffer, 0, capacity * 3);
-    this.fields = new Uint32Array(memory.buffer, fieldsAt, capacity * FIELD_COUNT);
-    this.bytes = memory.subarray(bytesAt);
+    const memory = new ArrayBuffer(
+      fieldsAt + capacity * FIELD_COUNT * Uint32Array.BYTES_PER_ELEMENT,
+    );
+    this.points = new Float64Array(memory, 0, capacity * 3);
+    this.fields = new Uint32Array(memory, fieldsAt);
   }
 
-  /** Copies of some rows, with no room to spare. */
-  static gather(refs: RowRef[]): Rows {
-    let byteCount = 0;
-    for (const { rows, row } of refs) byteCount += rows.get(row, TEXT_END) - rows.jsonStart(row);
-    const gathered = new Rows(refs.length, byteCount);
+  static gather(refs: RowRef[], shelf: Shelf): Rows {
+    const gathered = new Rows(refs.length, shelf);
     for (const ref of refs) gathered.append(ref);
     return gathered;
+  }
+
+  get isFull(): boolean {
+    return this.count === this.capacity;
   }
 
   get(row: number, field: number): number {
@@ -73,16 +75,17 @@ export class Rows {
     return this.points[row * 3 + axis] as number;
   }
 
-  jsonStart(row: number): number {
-    return row === 0 ? 0 : this.get(row - 1, TEXT_END);
-  }
-
-  jsonEnd(row: number): number {
-    return this.get(row, JSON_END);
+  /** Returns the number of bytes copied. */
+  copyJson(row: number, target: Buffer, at: number): number {
+    return this.shelf.copy(this.get(row, ADDRESS), this.get(row, JSON_BYTES), target, at);
   }
 
   textAt(row: number): string {
-    return this.bytes.toString('utf8', this.jsonEnd(row), this.get(row, TEXT_END));
+    return this.shelf.read(
+      this.get(row, ADDRESS),
+      this.get(row, JSON_BYTES),
+      this.get(row, TEXT_BYTES),
+    );
   }
 
   rowOf(number: number): number {
@@ -92,25 +95,21 @@ export class Rows {
     return -1;
   }
 
-  /** Says whether there was room. */
-  add(entry: Entry): boolean {
-    const row = this.count;
-    const start = this.jsonStart(row);
-    if (row === this.capacity || start + mostBytesOf(entry) > this.bytes.length) return false;
-    const jsonEnd = start + this.bytes.write(entry.json, start);
-    this.set(row, JSON_END, jsonEnd);
-    this.set(row, TEXT_END, jsonEnd + this.bytes.write(entry.text, jsonEnd));
+  add(entry: Entry): void {
+    const row = this.count++;
+    const [address, jsonBytes, textBytes] = this.shelf.put(entry.json, entry.text);
+    this.set(row, ADDRESS, address);
+    this.set(row, JSON_BYTES, jsonBytes);
+    this.set(row, TEXT_BYTES, textBytes);
     this.points.set(entry.point, row * 3);
     this.setNumbers(row, entry);
-    this.count += 1;
-    return true;
   }
 
   /** Overwrites a row if only its numbers differ, as after a rating, and says whether it did. */
   amend(row: number, entry: Entry): boolean {
     // The JSON holds the position.
-    const stored = this.bytes.toString('utf8', this.jsonStart(row), this.get(row, TEXT_END));
-    const fits = stored === entry.json + entry.text;
+    const json = this.shelf.read(this.get(row, ADDRESS), 0, this.get(row, JSON_BYTES));
+    const fits = json === entry.json && this.textAt(row) === entry.text;
     if (fits) this.setNumbers(row, entry);
     return fits;
   }
@@ -124,17 +123,9 @@ export class Rows {
 
   private append({ rows, row }: RowRef): void {
     const own = this.count++;
-    const [start, from] = [this.jsonStart(own), rows.jsonStart(row)];
-    rows.bytes.copy(this.bytes, start, from, rows.get(row, TEXT_END));
-    for (let axis = 0; axis < 3; axis += 1)
+    for (let axis = 0; axis < 3; axis += 1) {
       this.points[own * 3 + axis] = rows.coordinate(row, axis);
-    for (let field = 0; field < FIELD_COUNT; field += 1) {
-      this.set(own, field, rows.get(row, field) + (field < JSON_END ? 0 : start - from));
     }
+    for (let field = 0; field < FIELD_COUNT; field += 1) this.set(own, field, rows.get(row, field));
   }
-}
-
-/** A UTF-16 unit takes at most three bytes. */
-export function mostBytesOf({ json, text }: Entry): number {
-  return 3 * (json.length + text.length);
 }

@@ -60,9 +60,10 @@ export class TextMatcher {
   }
 
   /** Keeps in `readingFlags` the rows that also meet this term, and says whether any is left. */
-  private narrow({ rows, words }: Tile, { text, kinds }: Term, isFirst: boolean): boolean {
+  private narrow(tile: Tile, { text, kinds }: Term, isFirst: boolean): boolean {
+    const { rows } = tile;
     termFlags.fill(0, 0, rows.count);
-    if (!words.mark(text, this.isForgiving, termFlags) && kinds.length === 0) return false;
+    if (!tile.words().mark(text, this.isForgiving, termFlags) && kinds.length === 0) return false;
     let left = 0;
     for (let row = 0; row < rows.count; row += 1) {
       const before = isFirst ? FOUND : (readingFlags[row] as number);

@@ -1,22 +1,19 @@
-import { setImmediate } from 'node:timers/promises';
 import type { StoredVenue } from '@/services/venues/stored-venue';
-import { Cell } from './cell';
+import { Cell, type Tile } from './cell';
 import { entryOf } from './entries';
 import { Globe } from './globe';
-import { GONE, mostBytesOf, NUMBER, Rows, TRAITS, type Entry, type RowRef } from './rows';
+import { GONE, NUMBER, Rows, TRAITS, type Entry, type RowRef } from './rows';
 import { Pool, type Pools } from './shared-parts';
+import { takeBreaks } from './breaks';
+import { Shelf } from './shelf';
 
-/** How long an update may keep searches waiting. */
-const SLICE_MS = 4;
-const MOST_BATCH_ROWS = 256;
-const USUAL_ROW_BYTES = 200;
+const MOST_BATCH_ROWS = 1024;
 
 /** The new venues of some leaves, gathered out of sight of searches. */
 interface Update {
   arrivals: Map<Cell, Rows[]>;
   /** By venue number. */
   isTaken: boolean[];
-  sliceEnd: number;
 }
 
 function growTo<Value>(list: Value[], index: number, filler: Value): void {
@@ -25,12 +22,13 @@ function growTo<Value>(list: Value[], index: number, filler: Value): void {
 }
 
 /** Batches grow, so that a village wastes little room and a city needs few of them. */
-function addTo(batches: Rows[], entry: Entry): void {
-  if (batches.at(-1)?.add(entry)) return;
-  const capacity = Math.min(MOST_BATCH_ROWS, 4 * (batches.length + 1));
-  const batch = new Rows(capacity, capacity * USUAL_ROW_BYTES + mostBytesOf(entry));
+function addTo(batches: Rows[], entry: Entry, shelf: Shelf): void {
+  let batch = batches.at(-1);
+  if (!batch || batch.isFull) {
+    batch = new Rows(Math.min(MOST_BATCH_ROWS, 16 * (batches.length + 1)), shelf);
+    batches.push(batch);
+  }
   batch.add(entry);
-  batches.push(batch);
 }
 
 function collectRows(rows: Rows, into: RowRef[], isReplaced: boolean[] = []): void {
@@ -40,33 +38,39 @@ function collectRows(rows: Rows, into: RowRef[], isReplaced: boolean[] = []): vo
   }
 }
 
-async function letOthersRun(update: Update): Promise<void> {
-  await setImmediate();
-  update.sliceEnd = performance.now() + SLICE_MS;
-}
-
 /** Every active venue, in tiles of a few hundred neighbours. A change touches only its own tile. */
 export class VenueIndex {
   readonly globe = new Globe();
   readonly pools: Pools = { traits: new Pool(), hours: new Pool() };
+  private readonly breakIfDue = takeBreaks();
+  private readonly newTiles: Tile[] = [];
+  private isPreparing = false;
+  private readonly shelf = new Shelf();
   /** By venue number. */
   private readonly homes: (Cell | undefined)[] = [];
 
   /** Takes in new, changed and closed venues. Searches go on meanwhile; other updates must wait. */
   async update(pages: AsyncIterable<StoredVenue[]>): Promise<void> {
-    const update: Update = {
-      arrivals: new Map(),
-      isTaken: [],
-      sliceEnd: performance.now() + SLICE_MS,
-    };
+    const update: Update = { arrivals: new Map(), isTaken: [] };
     let count = 0;
     for await (const page of pages) {
       for (const venue of page) {
-        if (++count % 64 === 0 && performance.now() > update.sliceEnd) await letOthersRun(update);
+        if (++count % 64 === 0) await this.breakIfDue();
         this.take(venue, update);
       }
     }
     for (const [leaf, batches] of update.arrivals) await this.publish(leaf, batches, update);
+  }
+
+  /** Builds the word indexes of new tiles, so that the first text search there need not. */
+  async prepareWords(signal: AbortSignal): Promise<void> {
+    if (this.isPreparing) return;
+    this.isPreparing = true;
+    while (this.newTiles.length > 0 && !signal.aborted) {
+      this.newTiles.pop()?.words();
+      await this.breakIfDue();
+    }
+    this.isPreparing = false;
   }
 
   private take(venue: StoredVenue, { arrivals, isTaken }: Update): void {
@@ -88,7 +92,7 @@ export class VenueIndex {
     isTaken[number] = true;
     let batches = arrivals.get(leaf);
     if (!batches) arrivals.set(leaf, (batches = []));
-    addTo(batches, entry);
+    addTo(batches, entry, this.shelf);
   }
 
   private async publish(leaf: Cell, batches: Rows[], update: Update): Promise<void> {
@@ -96,12 +100,13 @@ export class VenueIndex {
     if (leaf.tile) collectRows(leaf.tile.rows, refs, update.isTaken);
     for (const batch of batches.splice(0)) collectRows(batch, refs);
     const draft = new Cell();
-    for (const part of draft.fill(refs)) {
+    for (const part of draft.fill(refs, this.shelf)) {
       const rows = part.tile?.rows;
+      if (part.tile) this.newTiles.push(part.tile);
       const home = part === draft ? leaf : part;
       for (let row = 0; rows && row < rows.count; row += 1)
         this.homes[rows.get(row, NUMBER)] = home;
-      if (performance.now() > update.sliceEnd) await letOthersRun(update);
+      await this.breakIfDue();
     }
     leaf.adopt(draft);
   }
