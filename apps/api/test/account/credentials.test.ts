@@ -3,7 +3,7 @@ import { authEndpoints } from '@pet-friends/contracts/auth';
 import { memberEndpoints } from '@pet-friends/contracts/members';
 import { expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../support/test-server';
-import { ADA, signIn } from './support';
+import { ADA, signedInDevice } from './support';
 
 const { email, password } = ADA;
 const newPassword = 'a better password';
@@ -16,7 +16,7 @@ function recover({ nobody }: TestServer, recoveryCode: string | null, address = 
 
 test('passwords, tokens and recovery codes are stored only as hashes', async () => {
   const server = await startTestServer();
-  const ada = await signIn(server);
+  const ada = await signedInDevice(server);
   const stored = JSON.stringify([
     await server.db.selectFrom('credentials').selectAll().execute(),
     await server.db.selectFrom('sessions').selectAll().execute(),
@@ -28,7 +28,7 @@ test('passwords, tokens and recovery codes are stored only as hashes', async () 
 
 test('a recovery code, typed loosely, sets a new password once and signs every device out', async () => {
   const server = await startTestServer();
-  const ada = await signIn(server);
+  const ada = await signedInDevice(server);
   const socket = await server.openSocket(ada.token);
   const typed = ada.recoveryCode!.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o');
   const replies = await Promise.all([recover(server, typed), recover(server, typed)]);
@@ -36,8 +36,8 @@ test('a recovery code, typed loosely, sets a new password once and signs every d
 
   expect(await ada.isSignedIn()).toBe(false);
   await expect.poll(() => socket.connected).toBe(false);
-  await expect(signIn(server)).rejects.toThrow('401');
-  expect(await signIn(server, { email, password: newPassword })).toMatchObject({
+  await expect(signedInDevice(server)).rejects.toThrow('401');
+  expect(await signedInDevice(server, { email, password: newPassword })).toMatchObject({
     id: ada.id,
     recoveryCode: null,
   });
@@ -47,7 +47,7 @@ test('a recovery code, typed loosely, sets a new password once and signs every d
 
 test('recovery answers a wrong code and an unknown address alike', async () => {
   const server = await startTestServer();
-  const { recoveryCode } = await signIn(server);
+  const { recoveryCode } = await signedInDevice(server);
   const wrongCode = await recover(server, 'AAAAA-AAAAA-AAAAA-AAAAA');
   const unknown = await recover(server, recoveryCode, 'ben@example.com');
   expect([unknown.status, unknown.text]).toEqual([401, wrongCode.text]);
@@ -55,7 +55,7 @@ test('recovery answers a wrong code and an unknown address alike', async () => {
 
 test('a new recovery code ends the old one', async () => {
   const server = await startTestServer();
-  const ada = await signIn(server);
+  const ada = await signedInDevice(server);
   const { recoveryCode } = await ada.call(accountEndpoints.renewRecoveryCode, {
     body: { password },
   });
@@ -65,17 +65,17 @@ test('a new recovery code ends the old one', async () => {
 
 test('changing the password ends the old one, the old recovery code and other devices', async () => {
   const server = await startTestServer();
-  const [phone, laptop] = [await signIn(server), await signIn(server)];
+  const [phone, laptop] = [await signedInDevice(server), await signedInDevice(server)];
   await phone.call(accountEndpoints.changePassword, { body: { password, newPassword } });
   expect([await phone.isSignedIn(), await laptop.isSignedIn()]).toEqual([true, false]);
-  await expect(signIn(server)).rejects.toThrow('401');
+  await expect(signedInDevice(server)).rejects.toThrow('401');
   expect((await recover(server, phone.recoveryCode)).status).toBe(401);
-  expect((await signIn(server, { email, password: newPassword })).id).toBe(phone.id);
+  expect((await signedInDevice(server, { email, password: newPassword })).id).toBe(phone.id);
 });
 
 test('no sign-in with the old password outlives a simultaneous change of it', async () => {
   const server = await startTestServer();
-  const ada = await signIn(server);
+  const ada = await signedInDevice(server);
   const change = ada.call(accountEndpoints.changePassword, { body: { password, newPassword } });
   const signIns = Array.from({ length: 12 }, () =>
     server.nobody.send(authEndpoints.signIn, { body: ADA }),
@@ -86,19 +86,19 @@ test('no sign-in with the old password outlives a simultaneous change of it', as
 
 test('changing the address moves the account, frees the old one and signs other devices out', async () => {
   const server = await startTestServer();
-  const [phone, laptop] = [await signIn(server), await signIn(server)];
+  const [phone, laptop] = [await signedInDevice(server), await signedInDevice(server)];
   await phone.call(accountEndpoints.changeAddress, {
     body: { password, email: ' New@Example.com' },
   });
   expect([await phone.isSignedIn(), await laptop.isSignedIn()]).toEqual([true, false]);
-  expect((await signIn(server, { email: 'new@example.com', password })).id).toBe(phone.id);
-  expect((await signIn(server)).isNew).toBe(true);
+  expect((await signedInDevice(server, { email: 'new@example.com', password })).id).toBe(phone.id);
+  expect((await signedInDevice(server)).isNew).toBe(true);
 });
 
 test('an address that is taken, or that the username spells, cannot be changed to', async () => {
   const server = await startTestServer();
-  const ada = await signIn(server);
-  await signIn(server, { email: 'ben@example.com', password });
+  const ada = await signedInDevice(server);
+  await signedInDevice(server, { email: 'ben@example.com', password });
   await ada.call(memberEndpoints.updateOwn, { body: { username: 'rex.dogs.org' } });
   const changeTo = async (address: string) =>
     (await ada.send(accountEndpoints.changeAddress, { body: { password, email: address } })).body
@@ -113,7 +113,7 @@ test.each(['changeAddress', 'changePassword', 'renewRecoveryCode', 'remove'] as 
   '%s with a wrong password is refused, and changes nothing',
   async (name) => {
     const server = await startTestServer();
-    const ada = await signIn(server);
+    const ada = await signedInDevice(server);
     const stored = () => server.db.selectFrom('credentials').selectAll().execute();
     const before = await stored();
     const { status, body } = await ada.send(accountEndpoints[name], {
@@ -125,7 +125,7 @@ test.each(['changeAddress', 'changePassword', 'renewRecoveryCode', 'remove'] as 
 );
 
 test('a username that spells the whole address is refused; its first part is only pointed out', async () => {
-  const ada = await signIn(await startTestServer());
+  const ada = await signedInDevice(await startTestServer());
   const choose = (username: string) => ada.send(memberEndpoints.updateOwn, { body: { username } });
   const check = (username: string) =>
     ada.call(memberEndpoints.checkUsername, { body: { username } });

@@ -12,15 +12,15 @@ import { toAppError } from '@/services/error-reply';
 import { updateOwnProfile } from '@/services/members/profiles';
 import { sampleDog, samplePhoto } from '../support/samples';
 import { startTestServer } from '../support/test-server';
-import { ADA, signIn } from './support';
+import { ADA, signedInDevice } from './support';
 
 const proof = { body: { password: ADA.password } };
 
 test('deleting an account closes its sockets, hides its profile and frees its address and name', async () => {
   const server = await startTestServer();
   const [phone, laptop, ben] = [
-    await signIn(server),
-    await signIn(server),
+    await signedInDevice(server),
+    await signedInDevice(server),
     await server.member('ben'),
   ];
   await phone.call(memberEndpoints.updateOwn, { body: { username: 'rex' } });
@@ -35,13 +35,13 @@ test('deleting an account closes its sockets, hides its profile and frees its ad
   expect((await ben.send(memberEndpoints.updateOwn, { body: { username: 'rex' } })).status).toBe(
     200,
   );
-  expect((await signIn(server)).id).not.toBe(phone.id);
+  expect((await signedInDevice(server)).id).not.toBe(phone.id);
 });
 
 test('a write that was admitted before the deletion, and lands after it, leaves nothing', async () => {
   const server = await startTestServer();
   const { context, db } = server;
-  const ada = await signIn(server);
+  const ada = await signedInDevice(server);
   const caller = await admit(context, sessionFromToken(ada.token), 'active');
   await ada.call(accountEndpoints.remove, proof);
 
@@ -58,7 +58,7 @@ test('a write that was admitted before the deletion, and lands after it, leaves 
 
 test('uploads and writes that run alongside the deletion leave no row and no file', async () => {
   const server = await startTestServer();
-  const ada = await signIn(server);
+  const ada = await signedInDevice(server);
   const photo = await samplePhoto(1200, 900);
   const statuses = new Set<number>();
   async function keepCalling(call: () => Promise<{ status: number }>) {
@@ -90,8 +90,8 @@ test('the chore finishes a deletion that a crash cut short', async () => {
 test('an account that never chose a username is erased after a day', async () => {
   const server = await startTestServer();
   const [mistyped, named] = [
-    await signIn(server, { ...ADA, email: 'ada@exmaple.com' }),
-    await signIn(server),
+    await signedInDevice(server, { ...ADA, email: 'ada@exmaple.com' }),
+    await signedInDevice(server),
   ];
   await named.call(memberEndpoints.updateOwn, { body: { username: 'rex' } });
   const remaining = async (afterMs: number) => {

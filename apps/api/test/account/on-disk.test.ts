@@ -16,7 +16,7 @@ import { assembleServer } from '@/server';
 import { tidyAccounts } from '@/services/account/tidy';
 import { readSettings } from '@/settings';
 import { createClient } from '../support/client';
-import { ADA, signIn } from './support';
+import { ADA, signedInDevice } from './support';
 
 const { password } = ADA;
 
@@ -53,8 +53,8 @@ async function startOnDisk() {
 
 test('a changed or deleted address is gone from the SQLite file and its log, and others stay', async () => {
   const server = await startOnDisk();
-  const ada = await signIn(server);
-  await signIn(server, { email: 'ben@example.com', password });
+  const ada = await signedInDevice(server);
+  await signedInDevice(server, { email: 'ben@example.com', password });
   expect(await server.filesHold(ADA.email)).toBe(true);
 
   await ada.call(accountEndpoints.changeAddress, {
@@ -66,12 +66,12 @@ test('a changed or deleted address is gone from the SQLite file and its log, and
   ]);
   await ada.call(accountEndpoints.remove, { body: { password } });
   expect(await server.filesHold('moved@')).toBe(false);
-  expect((await signIn(server, { email: 'ben@example.com', password })).isNew).toBe(false);
+  expect((await signedInDevice(server, { email: 'ben@example.com', password })).isNew).toBe(false);
 });
 
 test('a long reader, such as a backup, only puts the scrub off until the next chore', async () => {
   const server = await startOnDisk();
-  const ada = await signIn(server);
+  const ada = await signedInDevice(server);
   const reader = new Sqlite(join(server.dataDir, SQLITE_FILE_NAME));
   reader.exec('begin; select * from users');
   await ada.call(accountEndpoints.remove, { body: { password } });
@@ -83,7 +83,7 @@ test('a long reader, such as a backup, only puts the scrub off until the next ch
 
 test('grant-moderator and reset-password work beside a running server, and print no address', async () => {
   const server = await startOnDisk();
-  const ada = await signIn(server);
+  const ada = await signedInDevice(server);
   await ada.call(memberEndpoints.updateOwn, { body: { username: 'rex' } });
   const printing = vi.spyOn(console, 'log').mockReturnValue();
   await grantModerator('Rex');

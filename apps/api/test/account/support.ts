@@ -6,7 +6,7 @@ import type { TestServer } from '../support/test-server';
 export const ADA = { email: 'ada.lane@example.com', password: 'a long password' };
 
 /** One device, signed in for real. */
-export async function signIn({ url }: Pick<TestServer, 'url'>, body = ADA) {
+export async function signedInDevice({ url }: Pick<TestServer, 'url'>, body = ADA) {
   const session = await createClient(url).call(authEndpoints.signIn, { body });
   const client = createClient(url, session.token);
   const isSignedIn = async () => (await client.send(memberEndpoints.readOwn)).status === 200;

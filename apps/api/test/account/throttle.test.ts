@@ -9,7 +9,7 @@ import { tidyAccounts } from '@/services/account/tidy';
 import { networkOf } from '@/services/auth/clients';
 import { startTestServer } from '../support/test-server';
 import { addressesIn } from '../sweep/traces';
-import { ADA, signIn } from './support';
+import { ADA, signedInDevice } from './support';
 
 const BEHIND_PROXY = { RATE_LIMITS: 'on', TRUSTED_PROXIES: '127.0.0.1' };
 const WRONG = { ...ADA, password: 'a wrong password' };
@@ -117,7 +117,7 @@ test('a forwarded address counts only when a trusted proxy sends it', async () =
 
 test('a change of address cannot be used to try out addresses', async () => {
   const server = await startPair();
-  const [ada] = [await signIn(server), await signIn(server, newcomer(1))];
+  const [ada] = [await signedInDevice(server), await signedInDevice(server, newcomer(1))];
   expect(
     await tally(7, () => ada.send(accountEndpoints.changeAddress, { body: newcomer(1) })),
   ).toEqual({ 409: 5, 429: 2 });
