@@ -9,7 +9,7 @@ program.name('pet-friends-map').description('The Pet Friends Map server.').versi
 program
   .command('serve')
   .description('serve the API and the app')
-  .action(async () => (await import('./serve')).serve());
+  .action(async () => void (await (await import('./serve')).serve()));
 
 program
   .command('import-venues')

@@ -2,13 +2,14 @@ import { fileURLToPath } from 'node:url';
 import { openDatabase } from '@/db/database';
 import { loadSamplePlaces } from '@/import/samples/load-samples';
 import { createLog } from '@/log';
-import { assembleServer } from '@/server';
+import { assembleServer, type AssembledServer } from '@/server';
+import { prepareCitySearch } from '@/services/cities/search-cities';
 import { readSettings } from '@/settings';
 
 // This code runs from dist/server, beside dist/web.
 const WEB_FOLDER = fileURLToPath(new URL('../web', import.meta.url));
 
-export async function serve(): Promise<void> {
+export async function serve(): Promise<AssembledServer> {
   const settings = readSettings(process.env);
   const database = await openDatabase(settings);
   await loadSamplePlaces(database.db, Date.now());
@@ -21,4 +22,8 @@ export async function serve(): Promise<void> {
   const address = await server.app.listen({ port: settings.port, host: settings.host });
   console.log(`Pet Friends Map is serving at ${address}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  prepareCitySearch().catch((err: unknown) =>
+    server.context.log.error({ err }, 'The city list did not load'),
+  );
+  return server;
 }

@@ -13,6 +13,7 @@ import * as feed from './migrations/2027-01-06-11-feed';
 import * as report from './migrations/2027-01-06-12-reports';
 import * as walk from './migrations/2027-01-06-13-walks';
 import * as assistant from './migrations/2027-01-06-14-assistant';
+import * as deletedMembers from './migrations/2027-01-06-15-deleted-members';
 
 // A released migration is never edited: a change of format is a new one at the end.
 const MIGRATIONS: Record<string, Migration> = {
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '2027-01-06-12-reports': report,
   '2027-01-06-13-walks': walk,
   '2027-01-06-14-assistant': assistant,
+  '2027-01-06-15-deleted-members': deletedMembers,
 };
 
 export async function migrate<T>(db: Kysely<T>): Promise<void> {

@@ -1,6 +1,7 @@
 import type { ErrorReply, FieldProblems } from '@pet-friends/contracts/errors';
 import type { Logger } from 'pino';
-import { AppError } from './app-error';
+import { namesDeletedMember } from '@/db/deleted-members';
+import { AppError, notFound } from './app-error';
 
 export function invalidInput(problems: { field: string; message: string }[]): AppError {
   const fields: FieldProblems = {};
@@ -12,6 +13,7 @@ export function invalidInput(problems: { field: string; message: string }[]): Ap
 /** Anything but a deliberate refusal is logged, and the caller learns nothing of it. */
 export function toAppError(error: unknown, log: Logger, where: string): AppError {
   if (error instanceof AppError) return error;
+  if (namesDeletedMember(error)) return notFound('member');
   log.error({ err: error, where }, 'A call failed');
   return new AppError('internal', 'Something went wrong on our side. Try again.');
 }
