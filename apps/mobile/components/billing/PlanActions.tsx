@@ -1,0 +1,74 @@
+import type { Entitlement, PaidTier } from '@pet-friends/contracts/billing';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ProblemText } from '@/components/ui/ProblemText';
+import { useBillingAction, useOffers } from '@/hooks/billing/use-billing';
+import { describeFailure } from '@/lib/failure';
+import { askToConfirm } from '@/stores/question-store';
+import { showToast } from '@/stores/toast-store';
+import { space } from '@/theme/tokens';
+
+export function PlanActions({ plan }: { plan: Entitlement }): ReactNode {
+  const { t } = useTranslation();
+  const offers = useOffers().filter(({ tier }) => tier !== plan.tier || !plan.tierRenews);
+  const { mutate, isPending, error } = useBillingAction();
+
+  const onSuccess = ({ tier }: Entitlement): void =>
+    showToast(
+      tier === 'free'
+        ? t('billing.nothingToRestore')
+        : t('billing.nowOn', { tier: t(`billing.tiers.${tier}`) }),
+    );
+  const buy = (tier: PaidTier): void => mutate((billing) => billing.purchase(tier), { onSuccess });
+  const restore = (): void => mutate((billing) => billing.restore(), { onSuccess });
+  const cancel = async (): Promise<void> => {
+    const isSure = await askToConfirm({
+      title: t('billing.cancelQuestion.title', { tier: t(`billing.tiers.${plan.tier}`) }),
+      message: t('billing.cancelQuestion.message'),
+      confirmLabel: t('billing.cancel'),
+      cancelLabel: t('billing.cancelQuestion.keep'),
+      isDestructive: true,
+    });
+    if (isSure) mutate((billing) => billing.cancel());
+  };
+
+  return (
+    <View style={styles.actions}>
+      <ProblemText problem={error ? describeFailure(error) : undefined} />
+      {offers.map(({ tier }, index) => (
+        <ActionButton
+          key={tier}
+          look={index === 0 ? 'filled' : 'quiet'}
+          label={t(tier === plan.tier ? 'billing.resume' : 'billing.buy', {
+            tier: t(`billing.tiers.${tier}`),
+          })}
+          isDisabled={isPending}
+          onPress={() => buy(tier)}
+        />
+      ))}
+      <ActionButton
+        look="plain"
+        isCompact
+        label={t('billing.restore')}
+        isDisabled={isPending}
+        onPress={restore}
+      />
+      {plan.tierRenews && (
+        <ActionButton
+          look="plain"
+          isCompact
+          tone="red"
+          label={t('billing.cancel')}
+          isDisabled={isPending}
+          onPress={cancel}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: space.sm },
+});

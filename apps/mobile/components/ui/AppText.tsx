@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { face, textStyles, type Tone, type TypeScale } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
+
+interface AppTextProps extends TextProps {
+  variant?: TypeScale;
+  tone?: Tone;
+  strong?: boolean;
+  centred?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  strong,
+  centred,
+  style,
+  ...rest
+}: AppTextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Text
+      style={[
+        textStyles[variant],
+        { color: palette[tone] },
+        strong && { fontFamily: face.semibold },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, size, space, type Tone } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+import { Tappable } from './Tappable';
+
+interface ListRowProps {
+  label: string;
+  /** A second line. */
+  detail?: string;
+  /** Shown at the right. */
+  value?: string;
+  glyph?: GlyphName;
+  /** In place of the glyph's tile. */
+  leading?: ReactNode;
+  /** In place of the chevron. It may be a control only where the row itself is none. */
+  trailing?: ReactNode;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  label,
+  detail,
+  value,
+  glyph,
+  leading,
+  trailing,
+  tone,
+  onPress,
+}: ListRowProps): ReactNode {
+  const palette = usePalette();
+  const content = (
+    <>
+      {leading}
+      {glyph && (
+        <View style={[styles.tile, { backgroundColor: palette.fill }]}>
+          <Glyph name={glyph} size={18} tone={tone} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <AppText tone={tone}>{label}</AppText>
+        {detail ? (
+          <AppText variant="footnote" tone="secondary">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText variant="detail" tone="secondary" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing ?? (onPress && !tone && <Glyph name="chevron-right" size={20} tone="secondary" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Tappable
+      aria-label={[label, detail, value].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.button,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  tile: {
+    width: size.tile,
+    height: size.tile,
+    borderRadius: corner.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+});

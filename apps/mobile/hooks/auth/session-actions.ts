@@ -1,0 +1,33 @@
+import { authEndpoints, type NewSession, type SignInFields } from '@pet-friends/contracts/auth';
+import { t } from 'i18next';
+import { setOwnProfile } from '@/hooks/members/use-own-profile';
+import { callApi } from '@/lib/api/call-api';
+import { useOutbox } from '@/lib/outbox/queue';
+import { forgetMember } from '@/lib/storage/forget-member';
+import { askToConfirm } from '@/stores/question-store';
+import { prepareDeviceFor, useSession } from '@/stores/session-store';
+
+export async function enterSession({ token, user }: NewSession): Promise<void> {
+  await prepareDeviceFor(user.id);
+  setOwnProfile(user);
+  useSession.setState({ token, memberId: user.id });
+}
+
+export async function signInWithPassword(body: SignInFields): Promise<void> {
+  await enterSession(await callApi(authEndpoints.signIn, { body }));
+}
+
+/** Signs out and clears the device, after a warning if writes are waiting. */
+export async function leaveSession(): Promise<void> {
+  const count = useOutbox.getState().writes.length;
+  const warning = {
+    title: t('auth.signOut.title'),
+    message: t('auth.signOut.unsent', { count }),
+    confirmLabel: t('auth.signOut.anyway'),
+    isDestructive: true,
+  };
+  if (count > 0 && !(await askToConfirm(warning))) return;
+  // The device is cleared also when the server cannot be told.
+  callApi(authEndpoints.signOut, {}).catch(() => undefined);
+  await forgetMember();
+}

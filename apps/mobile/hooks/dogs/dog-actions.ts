@@ -1,0 +1,18 @@
+import { dogEndpoints, type DogChanges, type DogFields } from '@pet-friends/contracts/dogs';
+import { refreshOwnProfile } from '@/hooks/members/use-own-profile';
+import { callApi } from '@/lib/api/call-api';
+
+export async function addOwnDog(body: DogFields): Promise<void> {
+  await callApi(dogEndpoints.create, { body });
+  await refreshOwnProfile();
+}
+
+export async function changeOwnDog(id: string, body: DogChanges): Promise<void> {
+  await callApi(dogEndpoints.update, { params: { id }, body });
+  await refreshOwnProfile();
+}
+
+export async function removeOwnDog(id: string): Promise<void> {
+  await callApi(dogEndpoints.remove, { params: { id } });
+  await refreshOwnProfile();
+}

@@ -1,0 +1,17 @@
+import { File, UploadType } from 'expo-file-system';
+import type { UploadWatch } from './upload-file';
+
+export async function postFile(
+  url: string,
+  uri: string,
+  headers: Record<string, string>,
+  { onProgress, signal }: UploadWatch,
+): Promise<{ status: number; body: string }> {
+  return new File(uri).upload(url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    headers,
+    signal,
+    onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+  });
+}

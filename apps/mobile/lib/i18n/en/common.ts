@@ -1,0 +1,27 @@
+export const common = {
+  appName: 'Pet Friends Map',
+  tabs: { discover: 'Discover', map: 'Map', match: 'Match', feed: 'Feed', walk: 'Walk' },
+  assistant: 'Assistant',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearText: 'Clear text',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  retry: 'Try again',
+  save: 'Save',
+  waitingForConnection: 'Waiting for connection',
+  discard: { title: 'Discard what you entered?', confirm: 'Discard', cancel: 'Keep editing' },
+  failure: {
+    offline: 'We cannot reach the server. Check your connection and try again.',
+    timeout: 'The server is taking too long. Try again.',
+    unknown: 'Something went wrong. Try again.',
+  },
+  photos: {
+    cameraRefused: 'Allow the camera in your phone’s settings, or choose from your library.',
+    unreadable: 'This photo cannot be read. Choose a JPEG or PNG.',
+    tooMany_one: 'There is room for one photo. Choose again.',
+    tooMany_other: 'There is room for {{count}} photos. Choose again.',
+  },
+};

@@ -1,0 +1,35 @@
+import { account } from './en/account';
+import { assistant } from './en/assistant';
+import { auth } from './en/auth';
+import { billing } from './en/billing';
+import { chat } from './en/chat';
+import { cities } from './en/cities';
+import { common } from './en/common';
+import { dogs } from './en/dogs';
+import { feed } from './en/feed';
+import { map } from './en/map';
+import { match } from './en/match';
+import { members } from './en/members';
+import { reports } from './en/reports';
+import { venueDetails } from './en/venue-details';
+import { venues } from './en/venues';
+import { walks } from './en/walks';
+
+export const english = {
+  account,
+  assistant,
+  auth,
+  billing,
+  chat,
+  cities,
+  common,
+  dogs,
+  feed,
+  map,
+  match,
+  members,
+  reports,
+  venueDetails,
+  venues,
+  walks,
+};

@@ -1,0 +1,3 @@
+import type { WriteKind } from '@/lib/outbox/write-kind';
+
+export const matchWrites: WriteKind[] = [];

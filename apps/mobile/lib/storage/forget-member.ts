@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const cleanUps: (() => unknown)[] = [];
+
+/** Registers a clean-up for member data that lives in memory or in files. */
+export function onForgetMember(cleanUp: () => unknown): void {
+  cleanUps.push(cleanUp);
+}
+
+/** Leaves nothing of the member on the device. */
+export async function forgetMember(): Promise<void> {
+  await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
+  await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+}

@@ -1,0 +1,56 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashBoundary } from '@/components/ui/CrashBoundary';
+import { lazyScreen } from './lazy-screen';
+import type { StackRoute } from './route';
+import { signedOutRoutes } from './routes/account';
+import { STACK_ROUTES, type RootParams } from './stack-routes';
+import { StackHeader } from './StackHeader';
+import { Tabs } from './Tabs';
+
+export type Stage = 'SignIn' | 'Onboarding' | 'FirstDog' | 'Tabs';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+/** Each stage's first screen, and the screens that can open over it. */
+const STAGES: Record<Stage, { home: ComponentType; routes: Record<string, StackRoute<never>> }> = {
+  SignIn: {
+    home: lazyScreen(async () => (await import('@/screens/auth/SignInScreen')).SignInScreen),
+    routes: signedOutRoutes,
+  },
+  Onboarding: {
+    home: lazyScreen(
+      async () => (await import('@/screens/auth/OnboardingScreen')).OnboardingScreen,
+    ),
+    routes: {},
+  },
+  FirstDog: {
+    home: lazyScreen(async () => (await import('@/screens/dogs/FirstDogScreen')).FirstDogScreen),
+    routes: {},
+  },
+  Tabs: { home: Tabs, routes: STACK_ROUTES },
+};
+
+export function RootStack({ stage }: { stage: Stage }): ReactNode {
+  const { t } = useTranslation();
+  const { home, routes } = STAGES[stage];
+  return (
+    <Stack.Navigator
+      // A link that was opened before signing in is followed afterwards.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenOptions={{ header: (props) => <StackHeader {...props} /> }}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+    >
+      <Stack.Screen name={stage} component={home} options={{ headerShown: false }} />
+      {Object.entries(routes).map(([name, { screen, title, hasOwnHeader }]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof RootParams}
+          component={screen as ComponentType}
+          options={{ title: t(title), headerShown: !hasOwnHeader }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

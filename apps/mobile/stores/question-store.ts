@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+type OpenQuestion = Question & { answer: (isConfirmed: boolean) => void };
+
+export const useQuestion = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
+
+/** Asks in a dialog. `Alert.alert` does nothing in the browser. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  useQuestion.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (isConfirmed: boolean): void => {
+      useQuestion.setState({ question: null });
+      resolve(isConfirmed);
+    };
+    useQuestion.setState({ question: { ...question, answer } });
+  });
+}

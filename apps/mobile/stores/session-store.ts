@@ -1,0 +1,30 @@
+import { forgetMember } from '@/lib/storage/forget-member';
+import { createMemberStore } from '@/lib/storage/member-store';
+
+interface Session {
+  token: string | null;
+  /** Whose data the device holds. It outlasts an expired token, so that their queue is kept. */
+  memberId: string | null;
+  /** Set from Onboarding until the first dog is saved or skipped. */
+  isAddingFirstDog: boolean;
+}
+
+export const useSession = createMemberStore<Session>('session', {
+  token: null,
+  memberId: null,
+  isAddingFirstDog: false,
+});
+
+export function currentToken(): string | undefined {
+  return useSession.getState().token ?? undefined;
+}
+
+/** Clears the device first, unless it holds this same member's data. */
+export async function prepareDeviceFor(memberId: string): Promise<void> {
+  if (useSession.getState().memberId !== memberId) await forgetMember();
+}
+
+/** A late refusal of an old token must not end the session that followed it. */
+export function expireToken(token: string): void {
+  if (currentToken() === token) useSession.setState({ token: null });
+}
