@@ -5,10 +5,17 @@ import { callApi } from '@/lib/api/call-api';
 import { useOutbox } from '@/lib/outbox/queue';
 import { forgetMember } from '@/lib/storage/forget-member';
 import { askToConfirm } from '@/stores/question-store';
+import { useFirstRecoveryCode } from '@/stores/recovery-code-store';
 import { prepareDeviceFor, useSession } from '@/stores/session-store';
 
-export async function enterSession({ token, user }: NewSession): Promise<void> {
+export async function enterSession({
+  token,
+  user,
+  isNew,
+  recoveryCode,
+}: NewSession): Promise<void> {
   await prepareDeviceFor(user.id);
+  if (isNew) useFirstRecoveryCode.setState({ code: recoveryCode });
   setOwnProfile(user);
   useSession.setState({ token, memberId: user.id });
 }

@@ -2,6 +2,8 @@ import type { City } from '@pet-friends/contracts/cities';
 import { snapToGrid } from '@pet-friends/core/grid';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FirstRecoveryCode } from '@/components/account/FirstRecoveryCode';
+import { UsernameHint } from '@/components/account/UsernameHint';
 import { PlaceChoice } from '@/components/auth/PlaceChoice';
 import { UsernameField } from '@/components/members/UsernameField';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -35,7 +37,9 @@ export function OnboardingScreen(): ReactNode {
     <ScrollPage isBare>
       <PageIntro title={t('auth.onboarding.title')} message={t('auth.onboarding.message')} />
       <UsernameField form={form} />
+      <UsernameHint control={form.control} />
       <PlaceChoice city={city} onCity={setCity} />
+      <FirstRecoveryCode />
       <SubmitButton form={form} label={t('auth.onboarding.continue')} />
       <ActionButton
         look="plain"

@@ -1,0 +1,97 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
+import {
+  allOnDevice,
+  button,
+  field,
+  finishOnboarding,
+  joinAndOpenProfile,
+  newPerson,
+  PASSWORD,
+  RECOVERY_CODE,
+  submitSignIn,
+} from './privacy-support';
+
+test.use({ permissions: ['geolocation'], geolocation: { latitude: 52.52, longitude: 13.4 } });
+
+test('after sign-in, the address is on no screen and in no storage', async ({ page }) => {
+  const ada = newPerson();
+  const code = await joinAndOpenProfile(page, ada);
+  async function expectNoTrace(heading: string) {
+    await expect(page.getByRole('heading', { name: heading, exact: true }).last()).toBeVisible();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    const onDevice = await allOnDevice(page);
+    expect(
+      [ada.marker, PASSWORD, code].filter((trace) => onDevice.includes(trace)),
+      heading,
+    ).toEqual([]);
+  }
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export my data').click(),
+  ]);
+  const exported = JSON.parse(await readFile(await download.path(), 'utf8'));
+  expect(exported).toMatchObject({ email: ada.email, dogs: [{ name: ada.dog }] });
+  await expectNoTrace('Profile');
+
+  for (const [row, heading = row] of [
+    ['See my profile as others do', ada.dog],
+    ['What is stored'],
+    ['Change e-mail'],
+    ['Change password'],
+    ['New recovery code'],
+    ['Delete account'],
+  ] as [string, string?][]) {
+    await button(page, row).click();
+    await expectNoTrace(heading);
+    await button(page, 'Back').click();
+  }
+  await button(page, 'Back').click();
+  for (const name of ['Map', 'Match', 'Feed', 'Walk', 'Discover']) {
+    await page.getByRole('tab', { name }).click();
+    await expectNoTrace(name);
+  }
+  expect(await allOnDevice(page)).toContain(ada.username);
+});
+
+for (const leaving of ['signs out', 'is signed out from elsewhere']) {
+  test(`nothing is left of a member who ${leaving}, once another signs in`, async ({ page }) => {
+    const [ada, ben] = [newPerson(), newPerson()];
+    await joinAndOpenProfile(page, ada);
+    const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+    await expect.poll(stored).toContain(ada.dog);
+    const { token, memberId } = await page.evaluate(() => JSON.parse(localStorage.session).state);
+
+    if (leaving === 'signs out') await button(page, 'Sign out').click();
+    else
+      await page.request.post('/auth/signout', { headers: { authorization: `Bearer ${token}` } });
+    await submitSignIn(page, ben.email);
+    await expect(field(page, 'Username')).toHaveValue('');
+    const onDevice = await allOnDevice(page);
+    const traces = [ada.marker, ada.username, ada.dog, token, memberId, ben.marker];
+    expect(traces.filter((trace) => onDevice.includes(trace))).toEqual([]);
+  });
+}
+
+test('Onboarding and the dog form keep an address out of what others see', async ({ page }) => {
+  const ada = { ...newPerson(), email: `${newPerson().marker}@ex.org` };
+  const [name] = ada.email.split('@') as [string];
+  await page.goto('/');
+  await submitSignIn(page, ada.email);
+  await expect(page.getByText(RECOVERY_CODE)).toBeVisible();
+  // The warning needs no memory of the address.
+  await page.reload();
+  await field(page, 'Username').fill(name);
+  await expect(page.getByText('This is how your e-mail address starts')).toBeVisible();
+  await field(page, 'Username').fill(`${name}_ex.org`);
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toContainText('spells out your e-mail address');
+
+  await finishOnboarding(page, ada);
+  await page.goto('/app/profile');
+  await button(page, new RegExp(ada.dog)).click();
+  await field(page, 'Bio').fill('Write to ada (at) example (dot) com');
+  await button(page, 'Save dog').click();
+  await expect(page.getByRole('alert')).toContainText('leave e-mail addresses out');
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PublicDogCard } from '@/components/account/PublicDogCard';
+import { MemberCard } from '@/components/members/MemberCard';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScrollPage } from '@/components/ui/ScrollPage';
+import { EmptyView } from '@/components/ui/StatusViews';
+import { usePublicProfile } from '@/hooks/account/use-public-profile';
+import { failedWith } from '@/lib/failure';
+import type { WithParams } from '@/navigation/route';
+import { useSession } from '@/stores/session-store';
+
+export function PublicProfileScreen({ route }: WithParams<{ id: string }>): ReactNode {
+  const { t } = useTranslation(undefined, { keyPrefix: 'account.publicProfile' });
+  const profile = usePublicProfile(route.params.id);
+  const isOwn = useSession((session) => session.memberId === route.params.id);
+  if (failedWith(profile.error, 'not_found', 'invalid') || profile.data?.username === null) {
+    return <EmptyView glyph="account-off-outline" title={t('goneTitle')} message={t('gone')} />;
+  }
+  return (
+    <QueryView query={profile}>
+      {({ username, dogs }) => (
+        <ScrollPage>
+          {isOwn && <Notice glyph="eye-outline" message={t('isYours')} />}
+          <MemberCard username={username ?? ''} />
+          {dogs.map((dog) => (
+            <PublicDogCard key={dog.id} dog={dog} />
+          ))}
+          {dogs.length === 0 && <EmptyView glyph="dog" message={t('noDogs')} />}
+        </ScrollPage>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,29 @@
+import { passwordProof } from '@pet-friends/contracts/account';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PasswordField } from '@/components/account/CredentialFields';
+import { NewCodePage } from '@/components/account/NewCodePage';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ScrollPage } from '@/components/ui/ScrollPage';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { requestRecoveryCode } from '@/hooks/account/account-actions';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+
+export function RenewRecoveryCodeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+  const [code, setCode] = useState<string>();
+  const form = useCheckedForm(passwordProof, { password: '' }, (fields) =>
+    requestRecoveryCode(fields).then(setCode),
+  );
+  if (code) return <NewCodePage message={t('account.code.renewed')} code={code} onDone={goBack} />;
+  return (
+    <ScrollPage>
+      <ListGroup footer={t('account.code.renewFooter')}>
+        <PasswordField form={form} name="password" label={t('account.currentPassword')} />
+      </ListGroup>
+      <SubmitButton form={form} label={t('account.code.renew')} />
+    </ScrollPage>
+  );
+}
