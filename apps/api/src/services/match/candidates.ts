@@ -1,0 +1,61 @@
+import type { MatchCard } from '@pet-friends/contracts/match';
+import { TIER_LIMITS, TIERS } from '@pet-friends/core/tiers';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Db } from '@/db/database';
+import type { Tables } from '@/db/schema';
+import { AppError, notFound } from '@/services/app-error';
+import type { Caller } from '@/services/auth/access';
+import { dogsInMatch, readDogRows, toPublicDog, type DogRow } from '@/services/dogs/read-dogs';
+import { notBlocked } from './not-blocked';
+
+export type CandidateRow = DogRow & { username: string | null };
+export type Candidates = SelectQueryBuilder<Tables, 'users' | 'dogs', CandidateRow>;
+
+/** `dogsInMatch` under the owner's tier of the moment, as a query condition. */
+function takesPartInMatch(now: number): RawBuilder<SqlBool> {
+  const roomByTier = TIERS.map(
+    (tier) => sql`when users.tier = ${sql.lit(tier)} then ${sql.lit(TIER_LIMITS[tier].dogs)}`,
+  );
+  return sql`dogs.is_match_active = 1 and (
+    select count(*) from dogs as older
+    where older.owner_id = dogs.owner_id and older.is_match_active = 1
+      and (older.created_at, older.id) < (dogs.created_at, dogs.id)
+  ) < case
+    when users.tier_renews = 0 and users.tier_expires_at <= ${now} then ${sql.lit(TIER_LIMITS.free.dogs)}
+    ${sql.join(roomByTier, sql` `)}
+  end`;
+}
+
+/** The dogs that a member may see in Match, and like, wherever they are. */
+export function candidatesFor(db: Db, viewerId: string, now: number): Candidates {
+  return db
+    .selectFrom('users')
+    .innerJoin('dogs', 'dogs.ownerId', 'users.id')
+    .selectAll('dogs')
+    .select('users.username')
+    .where('users.id', '!=', viewerId)
+    .where('users.status', '=', 'active')
+    .where(notBlocked(viewerId, 'users.id'))
+    .where(takesPartInMatch(now));
+}
+
+/** As a plain `not exists`, PostgreSQL may compare every dog with every answer. */
+export function unansweredBy(dogId: string): RawBuilder<SqlBool> {
+  return sql`case when exists (
+    select 1 from likes as answer where answer.from_dog_id = ${dogId} and answer.to_dog_id = dogs.id
+  ) then false else true end`;
+}
+
+export function toCard(row: CandidateRow, withinM: number | null): MatchCard {
+  return { ...toPublicDog(row), owner: { id: row.ownerId, username: row.username }, withinM };
+}
+
+export async function requireOwnDogInMatch(db: Db, caller: Caller, dogId: string): Promise<void> {
+  const dogs = await readDogRows(db, caller.id);
+  if (!dogs.some((dog) => dog.id === dogId)) throw notFound('dog');
+  const inMatch = dogsInMatch(dogs, caller.tier);
+  if (inMatch.some((dog) => dog.id === dogId)) return;
+  throw inMatch.length < TIER_LIMITS[caller.tier].dogs
+    ? new AppError('forbidden', 'This dog is not taking part in Match.')
+    : new AppError('dog_limit', 'Your plan has no room for this dog in Match. Pick it first.');
+}
