@@ -1,8 +1,20 @@
-import { LoadingView } from '@/components/ui/StatusViews';
+import { lazyScreen } from '@/navigation/lazy-screen';
 import type { StackRoutes } from '@/navigation/route';
 
-export type ChatParams = { Friends: undefined };
+/** A chat goes by its friendship's id. */
+export type ChatParams = { Friends: undefined; Chat: { id: string } };
 
 export const chatRoutes: StackRoutes<ChatParams> = {
-  Friends: { path: 'friends', title: 'common.appName', screen: LoadingView },
+  Friends: {
+    path: 'friends',
+    title: 'chat.friends',
+    screen: lazyScreen(
+      async () => (await import('@/screens/chat/FriendListScreen')).FriendListScreen,
+    ),
+  },
+  Chat: {
+    path: 'friends/:id',
+    title: 'chat.title',
+    screen: lazyScreen(async () => (await import('@/screens/chat/ChatScreen')).ChatScreen),
+  },
 };

@@ -1,5 +1,12 @@
+import { lazyScreen } from '@/navigation/lazy-screen';
 import type { StackRoutes } from '@/navigation/route';
 
-export type MatchParams = Record<never, never>;
+export type MatchParams = { Admirers: { dogId: string } };
 
-export const matchRoutes: StackRoutes<MatchParams> = {};
+export const matchRoutes: StackRoutes<MatchParams> = {
+  Admirers: {
+    path: 'dogs/:dogId/likes',
+    title: 'match.admirers.title',
+    screen: lazyScreen(async () => (await import('@/screens/match/AdmirersScreen')).AdmirersScreen),
+  },
+};

@@ -1,0 +1,27 @@
+import { SECOND_MS } from '@pet-friends/core/time';
+import { useEffect, useState } from 'react';
+import { isMatching } from '@/lib/match/is-matching';
+import type { Push, PushNotice } from '@/lib/push/push';
+import { navigationRef } from '@/navigation/navigation-ref';
+
+const SHOWN_FOR_MS = 6 * SECOND_MS;
+
+function isAlreadyInView({ kind, friendshipId }: PushNotice): boolean {
+  if (kind === 'friendship') return isMatching();
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === 'Chat' && (route.params as { id: string }).id === friendshipId;
+}
+
+/** The latest notice, for a few seconds, unless the open screen shows the same news. */
+export function usePushNotice(push: Push): { notice: PushNotice | undefined; dismiss: () => void } {
+  const [notice, setNotice] = useState<PushNotice>();
+  useEffect(() => {
+    void push.register();
+    return push.onMessage((arrived) => isAlreadyInView(arrived) || setNotice(arrived));
+  }, [push]);
+  useEffect(() => {
+    const timer = notice && setTimeout(() => setNotice(undefined), SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+  return { notice, dismiss: () => setNotice(undefined) };
+}
