@@ -30,7 +30,7 @@ export function useFriendships(): {
 }
 
 /** Its data is `null` once the friendship has ended. */
-export function useFriendship(id: string): UseQueryResult<Friendship | null> {
+export function useChatFriendship(id: string): UseQueryResult<Friendship | null> {
   return useQuery({
     queryKey: chatKeys.friendship(id),
     queryFn: ({ signal }) => fetchFriendship(id, signal),

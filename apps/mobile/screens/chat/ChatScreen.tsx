@@ -7,7 +7,7 @@ import { UnsentBubbles } from '@/components/chat/UnsentBubbles';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { EmptyView } from '@/components/ui/StatusViews';
-import { useFriendship } from '@/hooks/chat/use-friendships';
+import { useChatFriendship } from '@/hooks/chat/use-friendships';
 import { useUnsentMessages } from '@/hooks/chat/use-unsent-messages';
 import type { WithParams } from '@/navigation/route';
 
@@ -29,7 +29,7 @@ function EndedChat({ id }: { id: string }): ReactNode {
 export function ChatScreen({ route }: WithParams<{ id: string }>): ReactNode {
   const { id } = route.params;
   const { bottom } = useSafeAreaInsets();
-  const friendship = useFriendship(id);
+  const friendship = useChatFriendship(id);
   return (
     <QueryView query={friendship}>
       {(found) =>
