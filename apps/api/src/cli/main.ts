@@ -12,6 +12,11 @@ program
   .action(async () => void (await (await import('./serve')).serve()));
 
 program
+  .command('demo')
+  .description('serve from ./data-demo, with sample members who like and reply')
+  .action(async () => (await import('./demo')).demo());
+
+program
   .command('import-venues')
   .description('import places from .osm.pbf, OSM XML, Overpass JSON, GeoJSON or CSV files')
   .argument('<files...>')
