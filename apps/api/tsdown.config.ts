@@ -1,7 +1,7 @@
 import { defineConfig } from 'tsdown';
 
 export default defineConfig({
-  entry: { cli: 'src/cli/main.ts' },
+  entry: { cli: 'src/cli/main.ts', 'video-copier': 'src/services/media/video/video-copier.ts' },
   outDir: '../../dist/server',
   platform: 'node',
   target: 'node20',

@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 import { SocialWatcher } from '@/components/chat/SocialWatcher';
-import { FeedWatcher } from '@/components/feed/FeedWatcher';
 import { VenueWatcher } from '@/components/venues/VenueWatcher';
 import { WalkWatcher } from '@/components/walks/WalkWatcher';
 import { usePresence } from '@/hooks/members/use-presence';
@@ -22,7 +21,6 @@ export function MemberWatchers(): ReactNode {
     <>
       <VenueWatcher />
       <SocialWatcher />
-      <FeedWatcher />
       <WalkWatcher />
     </>
   );

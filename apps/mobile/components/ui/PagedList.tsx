@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { LoadingView } from './StatusViews';
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<unknown>;
   items: Item[];
+  ref?: Ref<FlatList<Item>>;
   empty: ReactElement;
 }
 

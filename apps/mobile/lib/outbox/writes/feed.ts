@@ -1,3 +1,50 @@
+import { feedEndpoints } from '@pet-friends/contracts/feed';
+import { setStringAsync } from 'expo-clipboard';
+import { t } from 'i18next';
+import { callApi } from '@/lib/api/call-api';
+import { describeFailure } from '@/lib/failure';
+import { addCachedComment, changeCachedPost } from '@/lib/feed/feed-cache';
+import { dropAllKeptFiles } from '@/lib/feed/post-files';
+import { sendPost, type QueuedPost } from '@/lib/feed/send-post';
 import type { WriteKind } from '@/lib/outbox/write-kind';
+import { onForgetMember } from '@/lib/storage/forget-member';
+import { restoreCommentDraft } from '@/stores/comment-draft-store';
+import { showToast } from '@/stores/toast-store';
 
-export const feedWrites: WriteKind[] = [];
+export const postWrite: WriteKind<QueuedPost> = {
+  name: 'post',
+  lane: 'uploads',
+  keepIfRefused: true,
+  send: sendPost,
+  onRefused: () => showToast(t('feed.upload.refused')),
+};
+
+export const postLikeWrite: WriteKind<{ postId: string; liked: boolean }> = {
+  name: 'post-like',
+  async send({ postId, liked }, { signal }) {
+    const endpoint = liked ? feedEndpoints.like : feedEndpoints.unlike;
+    const state = await callApi(endpoint, { params: { id: postId }, signal });
+    changeCachedPost(postId, (post) => ({ ...post, ...state }));
+  },
+};
+
+export const commentWrite: WriteKind<{ id: string; postId: string; body: string }> = {
+  name: 'comment',
+  async send({ postId, ...body }, { signal }) {
+    addCachedComment(
+      await callApi(feedEndpoints.comment, { params: { id: postId }, body, signal }),
+    );
+  },
+  onRefused(error, { postId, body }) {
+    restoreCommentDraft(postId, body);
+    // The post may be gone, and its comment field with it.
+    showToast(t('feed.comments.refused', { cause: describeFailure(error) }), {
+      label: t('feed.comments.copy'),
+      onPress: () => void setStringAsync(body),
+    });
+  },
+};
+
+export const feedWrites: WriteKind[] = [postWrite, postLikeWrite, commentWrite];
+
+onForgetMember(dropAllKeptFiles);

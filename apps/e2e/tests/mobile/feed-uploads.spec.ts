@@ -1,0 +1,63 @@
+import { captionsSeenBy, publish } from '../../../api/test/support/posts';
+import { sampleVideo } from '../../../api/test/support/videos';
+import { button, photoFile, sharePost } from '../../support/feed';
+import { expect, test } from '../../support/feed-members';
+
+const UPLOAD = { name: 'Uploading post' };
+
+test('a failed upload outlasts a restart, and is published once on Retry', async ({ join }) => {
+  const ada = await join('ada');
+  const page = await ada.open('feed');
+  // With the backoff's timer stopped, nothing but Retry can send the post.
+  await page.addInitScript(`{
+    const later = setTimeout;
+    setTimeout = (run, ms, ...rest) => (ms >= 500 ? 0 : later(run, ms, ...rest));
+  }`);
+  await page.routeWebSocket(/socket\.io/, () => undefined);
+  await page.route('**/media', (route) => route.abort());
+  await sharePost(page, [await photoFile(), await photoFile()], 'Worth the wait');
+
+  const upload = page.getByRole('group', UPLOAD);
+  await expect(upload).toContainText('cannot reach the server');
+  const failedAgain = page.waitForEvent('requestfailed', (call) => call.url().endsWith('/media'));
+  await page.reload();
+  await failedAgain;
+  await expect(upload).toContainText('Worth the wait');
+  await expect(button(upload, 'Retry')).toBeVisible();
+  await page.unroute('**/media');
+  expect(await captionsSeenBy(ada)).toEqual([]);
+
+  await button(upload, 'Retry').click();
+  await expect(page.getByRole('article')).toContainText('1/2');
+  await expect(upload).toBeHidden();
+  expect(await captionsSeenBy(ada)).toEqual(['Worth the wait']);
+});
+
+test('a refused upload keeps its post with the cause, until it is discarded', async ({ join }) => {
+  const page = await (await join('ada')).open('feed');
+  const buffer = (await sampleVideo()).subarray(0, -20);
+  await sharePost(page, [{ name: 'clip.mp4', mimeType: 'video/mp4', buffer }], 'Cut short');
+
+  const upload = page.getByRole('group', UPLOAD);
+  await expect(upload).toContainText('damaged or incomplete', { timeout: 30_000 });
+  await expect(upload).toContainText('Cut short');
+  await button(upload, 'Discard').click();
+  await button(page, 'Discard').last().click();
+  await expect(upload).toBeHidden();
+});
+
+test('an upload shows its progress, and holds up no other write', async ({ join }) => {
+  const ada = await join('ada');
+  await publish(ada);
+  const page = await ada.open('feed');
+  let uploads = 0;
+  await page.route('**/media', (route) => (++uploads === 1 ? route.continue() : undefined));
+  await sharePost(page, [await photoFile(), await photoFile()], 'Slow');
+  await expect(page.getByRole('group', UPLOAD)).toContainText('Uploading, 50%');
+
+  await button(page, 'Back').click();
+  const liked = page.waitForResponse('**/like');
+  await button(page, 'Like, 0 likes').click();
+  expect((await liked).status()).toBe(200);
+  await expect(page.getByRole('group', UPLOAD)).toContainText('Uploading, 50%');
+});

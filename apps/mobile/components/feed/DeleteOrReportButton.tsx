@@ -1,0 +1,43 @@
+import type { PublicMember } from '@pet-friends/contracts/members';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportDialog } from '@/components/reports/ReportDialog';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { askToConfirm } from '@/stores/question-store';
+import { useSession } from '@/stores/session-store';
+import { showFailure } from '@/stores/toast-store';
+
+interface ContentButtonProps {
+  type: 'post' | 'comment';
+  content: { id: string; author: PublicMember };
+  onDelete: () => Promise<void>;
+}
+
+/** Delete for the member's own post or comment, and Report for anyone else's. */
+export function DeleteOrReportButton({ type, content, onDelete }: ContentButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const isOwn = useSession((session) => session.memberId === content.author.id);
+  const [isReporting, setIsReporting] = useState(false);
+
+  async function confirmDeletion(): Promise<void> {
+    const question = { title: t(`feed.confirmDelete.${type}`), confirmLabel: t('common.delete') };
+    if (await askToConfirm({ ...question, isDestructive: true }))
+      await onDelete().catch(showFailure);
+  }
+
+  return (
+    <>
+      <GlyphButton
+        glyph={isOwn ? 'trash-can-outline' : 'flag-outline'}
+        glyphSize={20}
+        tone="secondary"
+        label={t(isOwn ? `feed.delete.${type}` : `reports.title.${type}`)}
+        onPress={isOwn ? confirmDeletion : () => setIsReporting(true)}
+      />
+      <ReportDialog
+        target={isReporting ? { type, id: content.id } : null}
+        onClose={() => setIsReporting(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Photo } from '@/components/ui/Photo';
+import { Tappable } from '@/components/ui/Tappable';
+import { corner, space } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
+
+/** Fills its parent. The counter also turns the page, for those who cannot swipe. */
+export function PhotoPager({
+  mediaKeys,
+  fit,
+}: {
+  mediaKeys: string[];
+  fit: 'cover' | 'contain';
+}): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const pager = useRef<ScrollView>(null);
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const [page, setPage] = useState(0);
+  const total = mediaKeys.length;
+  const { width, height } = frame;
+
+  return (
+    <>
+      <ScrollView
+        ref={pager}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
+        onScroll={({ nativeEvent }) =>
+          setPage(Math.round(nativeEvent.contentOffset.x / width) || 0)
+        }
+      >
+        {mediaKeys.map((key, index) => (
+          <View key={key} style={{ width, height }}>
+            {index <= page + 1 && (
+              <Photo
+                mediaKey={key}
+                size="card"
+                alt={t('feed.photo', { number: index + 1, total })}
+                // The frame has the first photo's shape, which may not suit the others.
+                contentFit={index === 0 ? fit : 'contain'}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </View>
+        ))}
+      </ScrollView>
+      {total > 1 && (
+        <Tappable
+          aria-label={t('feed.nextPhoto')}
+          onPress={() => pager.current?.scrollTo({ x: ((page + 1) % total) * width })}
+          style={styles.counter}
+        >
+          <AppText
+            variant="caption"
+            strong
+            style={[styles.count, { backgroundColor: palette.card }]}
+          >
+            {page + 1}/{total}
+          </AppText>
+        </Tappable>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { position: 'absolute', top: 0, right: space.md, justifyContent: 'center' },
+  count: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corner.round,
+    overflow: 'hidden',
+  },
+});

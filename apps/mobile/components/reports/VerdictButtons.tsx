@@ -1,0 +1,88 @@
+import type { Verdict } from '@pet-friends/contracts/reports';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { decideMatter } from '@/hooks/reports/use-moderation';
+import type { Matter } from '@/lib/reports/matters';
+import { askToConfirm } from '@/stores/question-store';
+import { showFailure } from '@/stores/toast-store';
+import { space } from '@/theme/tokens';
+import { PlaceEditor } from './PlaceEditor';
+
+type Action = Verdict['action'];
+
+function actionsFor({ targetType, content, author, authorSuspended }: Matter): Action[] {
+  if (targetType === 'suggested_place') return ['dismiss', 'add_venue'];
+  if (targetType === 'venue') return ['dismiss', 'correct_venue', 'close_venue'];
+  return [
+    'dismiss',
+    ...(content ? ['remove' as const] : []),
+    ...(author && !authorSuspended ? ['suspend' as const] : []),
+  ];
+}
+
+export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<Action | null>(null);
+  const close = (): void => setOpen(null);
+  const decision = useMutation({
+    mutationFn: (verdict: Verdict) => decideMatter(matter, verdict),
+    onError: showFailure,
+  });
+
+  async function choose(action: Action): Promise<void> {
+    if (action === 'dismiss') return decision.mutate({ action });
+    if (action !== 'remove' && action !== 'close_venue') return setOpen(action);
+    const question = {
+      title: t(`reports.confirm.${action}`),
+      confirmLabel: t(`reports.actions.${action}`),
+    };
+    if (await askToConfirm({ ...question, isDestructive: true })) decision.mutate({ action });
+  }
+
+  const place = matter.content?.place;
+  return (
+    <View style={styles.row}>
+      {actionsFor(matter).map((action) => (
+        <ActionButton
+          key={action}
+          isCompact
+          look="quiet"
+          tone={['remove', 'suspend', 'close_venue'].includes(action) ? 'red' : 'blue'}
+          label={t(`reports.actions.${action}`)}
+          isDisabled={decision.isPending}
+          onPress={() => choose(action)}
+          style={styles.button}
+        />
+      ))}
+      {open === 'suspend' && (
+        <MenuSheet
+          title={t('reports.suspend.title', { username: matter.author?.username })}
+          items={(matter.content ? [true, false] : [false]).map((removeContent) => ({
+            label: t(removeContent ? 'reports.suspend.andRemove' : 'reports.suspend.only'),
+            tone: 'red',
+            onPress: () => decision.mutate({ action: 'suspend', removeContent }),
+          }))}
+          onClose={close}
+        />
+      )}
+      {place && (open === 'correct_venue' || open === 'add_venue') && (
+        <Sheet title={t(`reports.place.${open}`)} onClose={close}>
+          <PlaceEditor
+            place={place}
+            save={(changes) => decideMatter(matter, { action: open, changes })}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+  button: { flexGrow: 1 },
+});
