@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 import { version } from '../../package.json';
 
 const APP_ID = 'app.petfriendsmap';
+const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Pet Friends Map',
@@ -16,6 +18,14 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The sign-in token is in AsyncStorage, which a backup would copy off the phone.
     allowBackup: false,
+    // scripts/check-permissions.ts holds the generated projects to a list, with each one's reason.
+    permissions: ['RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      // The phone's camera app records a video's sound.
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#0064c7' },
   },
   web: { output: 'single', favicon: './assets/icon.png' },
@@ -28,9 +38,16 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your location finds dog-friendly places and other dogs near you.',
+          'Your location finds dog-friendly places and other dogs near you, and records your walks.',
+        locationAlwaysAndWhenInUsePermission:
+          'This keeps recording a walk while your phone is in your pocket. It is used only during a walk.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     [
       'expo-image-picker',
       {
@@ -41,7 +58,12 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { hasMapsKey: Boolean(MAPS_KEY), apiUrl: process.env.API_URL },
 };
 
-export default config;
+// expo-task-manager adds background fetch, which nothing here uses. Added first, this runs last.
+export default withInfoPlist(config, (ios) => {
+  const modes = (ios.modResults.UIBackgroundModes ?? []) as string[];
+  ios.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+  return ios;
+});
