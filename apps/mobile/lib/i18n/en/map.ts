@@ -1,1 +1,25 @@
-export const map = {};
+export const map = {
+  label: 'Map of places',
+  you: 'You are here',
+  recentre: 'Centre the map again',
+  searchHere: 'Search this area',
+  searching: 'Searching',
+  metres: '{{metres}} m',
+  km: '{{km}} km',
+  credit: '© OpenStreetMap contributors',
+  cityCentre: 'Centre of {{city}}',
+  showingCity: 'Showing {{city}}, since your location is not known.',
+  nowhere: 'Enable location, or choose your city in Profile, to see places around you.',
+  noFix: 'Your position could not be found. Check that location services are on.',
+  enableLocation: 'Enable location',
+  locationRefused: 'Location is blocked. Allow it in the settings of your phone or browser.',
+  nothingHere: 'No pet-friendly places found here. Zoom out or change the filters.',
+  crowded: 'Showing the nearest {{count}} places',
+  noKey: {
+    title: 'No map in this build',
+    places:
+      'On Android the map needs a Google Maps key, and this app was built without one. Every place is in Discover.',
+    route: 'There is no map behind the route, since this app was built without a Google Maps key.',
+    toDiscover: 'Open Discover',
+  },
+};

@@ -1,3 +1,39 @@
+import { memberEndpoints } from '@pet-friends/contracts/members';
+import { walkEndpoints, type ListedWalk } from '@pet-friends/contracts/walks';
+import { toIso } from '@pet-friends/core/time';
+import { t } from 'i18next';
+import { callApi } from '@/lib/api/call-api';
+import { describeFailure, failedWith } from '@/lib/failure';
 import type { WriteKind } from '@/lib/outbox/write-kind';
+import type { FinishedWalk } from '@/lib/walks/finished-walk';
+import { addToHistory } from '@/lib/walks/walk-queries';
+import { showToast } from '@/stores/toast-store';
 
-export const walkWrites: WriteKind[] = [];
+function put({ id, dogIds, stretches }: FinishedWalk, signal: AbortSignal): Promise<ListedWalk> {
+  const segments = stretches.map(({ startedAt, endedAt, points }) => ({
+    startedAt: toIso(startedAt),
+    endedAt: toIso(endedAt),
+    points,
+  }));
+  return callApi(walkEndpoints.save, { params: { id }, body: { dogIds, segments }, signal });
+}
+
+export const walkUpload: WriteKind<FinishedWalk> = {
+  name: 'walk',
+  // A long walk is a few hundred kilobytes, which no message should wait for.
+  lane: 'uploads',
+  keepIfRefused: true,
+  async send(walk, { signal }) {
+    const saved = await put(walk, signal).catch(async (error: unknown) => {
+      if (!failedWith(error, 'not_found')) throw error;
+      // A dog was deleted since the walk began, which must not cost the walk.
+      const { dogs } = await callApi(memberEndpoints.readOwn, { signal });
+      const dogIds = walk.dogIds.filter((id) => dogs.some((dog) => dog.id === id));
+      return put({ ...walk, dogIds }, signal);
+    });
+    addToHistory(saved);
+  },
+  onRefused: (error) => showToast(t('walks.unsent.refused', { cause: describeFailure(error) })),
+};
+
+export const walkWrites: WriteKind[] = [walkUpload];

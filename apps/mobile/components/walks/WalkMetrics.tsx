@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { kilometresText, paceText, stopwatchText } from '@/lib/walks/wording';
+import { space } from '@/theme/tokens';
+
+export function Figure({
+  label,
+  value,
+  unit,
+}: {
+  label: string;
+  value: string;
+  unit?: string;
+}): ReactNode {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${value} ${unit ?? ''}`.trim()}
+      style={styles.figure}
+    >
+      <AppText variant="sectionLabel" tone="secondary">
+        {label}
+      </AppText>
+      <AppText variant="metric">
+        {value}
+        {unit ? (
+          <AppText variant="footnote" tone="secondary" style={styles.unit}>{` ${unit}`}</AppText>
+        ) : null}
+      </AppText>
+    </View>
+  );
+}
+
+export function WalkMetrics({ seconds, metres }: { seconds: number; metres: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <Figure label={t('walks.metrics.time')} value={stopwatchText(seconds)} />
+      <Figure
+        label={t('walks.metrics.distance')}
+        value={kilometresText(metres)}
+        unit={t('walks.metrics.km')}
+      />
+      <Figure
+        label={t('walks.metrics.pace')}
+        value={paceText(seconds, metres)}
+        unit={t('walks.metrics.perKm')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  figure: { minWidth: 80 },
+  unit: { letterSpacing: 0 },
+});

@@ -1,0 +1,4 @@
+import { listenInBackground } from './position-feed';
+import { recordFixes } from './recorder';
+
+listenInBackground(recordFixes);

@@ -1,0 +1,30 @@
+import { walkEndpoints, type ListedWalk } from '@pet-friends/contracts/walks';
+import { infiniteQueryOptions } from '@tanstack/react-query';
+import { callApi } from '@/lib/api/call-api';
+import { queryClient } from '@/lib/api/query-client';
+
+export const historyQuery = infiniteQueryOptions({
+  queryKey: ['walks', 'history'],
+  queryFn: ({ pageParam, signal }) =>
+    callApi(walkEndpoints.list, { query: { cursor: pageParam ?? undefined }, signal }),
+  initialPageParam: null as string | null,
+  getNextPageParam: (page) => page.nextCursor,
+  meta: { keepOffline: true },
+});
+
+export const routeKey = (id: string): string[] => ['walks', 'route', id];
+
+/** Puts a walk that has just been saved into the cached history, so the ring never dips. */
+export function addToHistory(walk: ListedWalk): void {
+  queryClient.setQueryData(
+    historyQuery.queryKey,
+    (history) =>
+      history && {
+        ...history,
+        pages: history.pages.map((page, index) =>
+          index === 0 ? { ...page, walks: [walk, ...page.walks] } : page,
+        ),
+      },
+  );
+  void queryClient.invalidateQueries({ queryKey: historyQuery.queryKey });
+}
