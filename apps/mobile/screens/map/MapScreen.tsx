@@ -1,5 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PlacesMap } from '@/components/map/PlacesMap';
+import { Notice } from '@/components/ui/Notice';
+import { EmptyView, LoadingView } from '@/components/ui/StatusViews';
+import { FilterChips } from '@/components/venues/FilterChips';
+import { useWhereabouts } from '@/hooks/members/use-whereabouts';
+import { canDrawMap } from '@/lib/map/can-draw-map';
+import { locate, useDevicePosition } from '@/stores/position-store';
+import { showToast } from '@/stores/toast-store';
+import { space } from '@/theme/tokens';
 
 export function MapScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { position, city, isLocating } = useWhereabouts();
+
+  async function enableLocation(): Promise<void> {
+    if (await locate('insist')) return;
+    const isRefused = useDevicePosition.getState().status === 'notAllowed';
+    showToast(t(isRefused ? 'map.locationRefused' : 'map.noFix'));
+  }
+  const enable = { label: t('map.enableLocation'), onPress: enableLocation };
+
+  if (!canDrawMap()) {
+    const action = {
+      label: t('map.noKey.toDiscover'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+    };
+    return (
+      <EmptyView
+        glyph="map-outline"
+        title={t('map.noKey.title')}
+        message={t('map.noKey.places')}
+        action={action}
+      />
+    );
+  }
+  if (!position) {
+    return isLocating ? (
+      <LoadingView />
+    ) : (
+      <EmptyView glyph="crosshairs-off" message={t('map.nowhere')} action={enable} />
+    );
+  }
+  return (
+    <View style={styles.screen}>
+      <FilterChips />
+      {city && !isLocating && (
+        <Notice
+          glyph="crosshairs-off"
+          message={t('map.showingCity', { city: city.name })}
+          action={enable}
+          style={styles.banner}
+        />
+      )}
+      <PlacesMap home={position} cityName={city?.name} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, gap: space.sm },
+  banner: { marginHorizontal: space.lg },
+});

@@ -1,0 +1,69 @@
+import type { LatLon } from '@pet-friends/core/distance';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { CATEGORY_GLYPHS } from '@/components/venues/category-glyphs';
+import { useMapSearch } from '@/hooks/map/use-map-search';
+import { space } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
+import { AppMap } from './AppMap';
+import { PlaceCard } from './PlaceCard';
+import { SearchStatus } from './SearchStatus';
+
+interface PlacesMapProps {
+  home: LatLon;
+  /** Set where `home` is the centre of a city rather than the member's position. */
+  cityName: string | undefined;
+}
+
+export function PlacesMap({ home, cityName }: PlacesMapProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const search = useMapSearch(home);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosen = search.venues.find(({ id }) => id === chosenId);
+
+  const places = search.venues.map(({ id, name, category, lat, lon }) => ({
+    id,
+    lat,
+    lon,
+    label: `${name}, ${t(`venues.categories.${category}`)}`,
+    colour: palette.category[category],
+    glyph: CATEGORY_GLYPHS[category],
+  }));
+  const homeMark = cityName
+    ? { label: t('map.cityCentre', { city: cityName }), colour: palette.category.other }
+    : { label: t('map.you'), colour: palette.blue };
+  return (
+    <GestureHandlerRootView style={styles.frame}>
+      <AppMap
+        label={t('map.label')}
+        area={search.homeArea}
+        steering={search.steering}
+        places={places}
+        chosenId={chosen?.id}
+        onPick={setChosenId}
+        spots={[{ ...home, ...homeMark }]}
+        ringsAround={home}
+      />
+      <View style={styles.status}>
+        <SearchStatus search={search} />
+      </View>
+      {chosen && <PlaceCard venue={chosen} onClose={() => setChosenId(null)} />}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  // It keeps clear of the button that centres the map.
+  status: {
+    position: 'absolute',
+    top: space.md,
+    left: 64,
+    right: 64,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});
