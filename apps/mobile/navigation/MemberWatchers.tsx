@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { SocialWatcher } from '@/components/chat/SocialWatcher';
+import { SavedPlacesWatcher } from '@/components/venue-details/SavedPlacesWatcher';
 import { VenueWatcher } from '@/components/venues/VenueWatcher';
 import { WalkWatcher } from '@/components/walks/WalkWatcher';
 import { usePresence } from '@/hooks/members/use-presence';
@@ -20,6 +21,7 @@ export function MemberWatchers(): ReactNode {
   return (
     <>
       <VenueWatcher />
+      <SavedPlacesWatcher />
       <SocialWatcher />
       <WalkWatcher />
     </>

@@ -2,6 +2,7 @@ import type { WriteKind } from './write-kind';
 import { chatWrites } from './writes/chat';
 import { feedWrites } from './writes/feed';
 import { matchWrites } from './writes/match';
+import { venueDetailWrites } from './writes/venue-details';
 import { walkWrites } from './writes/walks';
 
 export const ALL_WRITES: WriteKind[] = [
@@ -9,4 +10,5 @@ export const ALL_WRITES: WriteKind[] = [
   ...chatWrites,
   ...feedWrites,
   ...walkWrites,
+  ...venueDetailWrites,
 ];

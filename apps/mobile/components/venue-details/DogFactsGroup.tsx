@@ -1,0 +1,55 @@
+import type { FactValue } from '@pet-friends/core/member-word';
+import type { DogFact } from '@pet-friends/core/venue-kinds';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { answerFact, useDogFacts } from '@/hooks/venue-details/use-dog-facts';
+import type { KnownVenue } from '@/lib/venue-details/known-venue';
+import { showFailure, showToast } from '@/stores/toast-store';
+import { FactRow } from './FactRow';
+import { FactSheet } from './FactSheet';
+
+export function DogFactsGroup({
+  venue,
+  mayContribute,
+}: {
+  venue: KnownVenue;
+  mayContribute: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const accounts = useDogFacts(venue);
+  const [askedFact, setAskedFact] = useState<DogFact>();
+  const asked = accounts.find(({ fact }) => fact === askedFact);
+
+  function answer(fact: DogFact, value: FactValue | null): void {
+    setAskedFact(undefined);
+    answerFact(venue.id, fact, value).then(
+      () => value && showToast(t('venueDetails.facts.thanks')),
+      showFailure,
+    );
+  }
+
+  return (
+    <>
+      <ListGroup
+        title={t('venueDetails.facts.title')}
+        footer={mayContribute ? t('venueDetails.facts.hint') : undefined}
+      >
+        {accounts.map((account) => (
+          <FactRow
+            key={account.fact}
+            account={account}
+            onPress={mayContribute ? () => setAskedFact(account.fact) : undefined}
+          />
+        ))}
+      </ListGroup>
+      {asked && (
+        <FactSheet
+          account={asked}
+          onAnswer={(value) => answer(asked.fact, value)}
+          onClose={() => setAskedFact(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import {
+  MAX_TIP_LENGTH,
+  ratingFields,
+  type RatingFields,
+} from '@pet-friends/contracts/venue-details';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { TextField } from '@/components/ui/TextField';
+import { useAddressConfirmation } from '@/hooks/account/use-address-confirmation';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import type { OwnRating } from '@/hooks/venue-details/use-own-rating';
+import { askToConfirm } from '@/stores/question-store';
+import { showFailure } from '@/stores/toast-store';
+import { StarPicker } from './Stars';
+
+const ratingForm = ratingFields.extend({ tip: ratingFields.shape.tip.unwrap() });
+
+interface RatingSheetProps {
+  own: OwnRating;
+  /** The star that was tapped to open the sheet. */
+  stars: number;
+  onClose: () => void;
+}
+
+function RatingForm({
+  own,
+  stars,
+  onClose,
+  onTyped,
+}: RatingSheetProps & { onTyped: (hasTyped: boolean) => void }): ReactNode {
+  const { t } = useTranslation();
+  const confirmAddress = useAddressConfirmation();
+  const form = useCheckedForm<RatingFields>(
+    ratingForm,
+    { stars, tip: own.rating?.tip ?? '' },
+    async (rating) => {
+      if (!(await confirmAddress(rating.tip))) return;
+      await own.save(rating);
+      onClose();
+    },
+  );
+  const { field } = useController({ control: form.control, name: 'stars' });
+  useEffect(() => onTyped(form.isDirty), [onTyped, form.isDirty]);
+
+  async function withdraw(): Promise<void> {
+    const question = {
+      title: t('venueDetails.ratings.withdrawQuestion'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    };
+    if (await askToConfirm(question)) await own.save(null).then(onClose, showFailure);
+  }
+
+  return (
+    <>
+      <StarPicker stars={field.value} onPick={field.onChange} />
+      <ListGroup footer={t('venueDetails.ratings.shownWith')}>
+        <TextField
+          control={form.control}
+          name="tip"
+          label={t('venueDetails.ratings.tip')}
+          placeholder={t('venueDetails.ratings.tipExample')}
+          countUpTo={MAX_TIP_LENGTH}
+          multiline
+          numberOfLines={3}
+        />
+      </ListGroup>
+      <SubmitButton form={form} label={t('venueDetails.ratings.save')} />
+      {own.rating && (
+        <ActionButton
+          look="plain"
+          tone="red"
+          label={t('venueDetails.ratings.withdraw')}
+          onPress={withdraw}
+        />
+      )}
+    </>
+  );
+}
+
+export function RatingSheet(props: RatingSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [hasTyped, setHasTyped] = useState(false);
+
+  async function leave(): Promise<void> {
+    const question = {
+      title: t('common.discard.title'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    };
+    if (!hasTyped || (await askToConfirm(question))) props.onClose();
+  }
+
+  return (
+    <Sheet title={t('venueDetails.ratings.sheetTitle')} onClose={leave}>
+      <RatingForm {...props} onTyped={setHasTyped} />
+    </Sheet>
+  );
+}

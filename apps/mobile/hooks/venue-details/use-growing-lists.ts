@@ -1,0 +1,81 @@
+import {
+  venueDetailEndpoints,
+  type Tip,
+  type VenuePhoto,
+} from '@pet-friends/contracts/venue-details';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { callApi } from '@/lib/api/call-api';
+import type { KnownVenue } from '@/lib/venue-details/known-venue';
+import { venueKey } from '@/lib/venue-details/queries';
+
+const PAGE_SIZE = 20;
+
+export interface GrowingList<Item> {
+  items: Item[];
+  hasMore: boolean;
+  isLoading: boolean;
+  error: Error | null;
+  loadMore: () => void;
+}
+
+type ReadPage<Item> = (
+  query: { limit: number; cursor: string },
+  signal: AbortSignal,
+) => Promise<{ items: Item[]; nextCursor: string | null }>;
+
+/** A list whose first items came with the venue, and whose others are fetched on request. */
+function useGrowingList<Item>(
+  key: string[],
+  first: Item[],
+  cursor: string | null | undefined,
+  readPage: ReadPage<Item>,
+): GrowingList<Item> {
+  const [isWanted, setIsWanted] = useState(false);
+  const rest = useInfiniteQuery({
+    queryKey: [...key, cursor],
+    enabled: isWanted && Boolean(cursor),
+    initialPageParam: cursor ?? '',
+    queryFn: ({ pageParam, signal }) => readPage({ limit: PAGE_SIZE, cursor: pageParam }, signal),
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+  const pages = isWanted ? rest.data?.pages : undefined;
+  const hasMore = pages ? rest.hasNextPage : Boolean(cursor);
+  return {
+    items: [...first, ...(pages?.flatMap(({ items }) => items) ?? [])],
+    hasMore,
+    isLoading: rest.isFetching,
+    error: rest.error,
+    loadMore() {
+      if (!isWanted) setIsWanted(true);
+      else if (hasMore && !rest.isFetching) void rest.fetchNextPage();
+    },
+  };
+}
+
+export function useTips({ id, tips = [], tipsCursor }: KnownVenue): GrowingList<Tip> {
+  return useGrowingList([...venueKey(id), 'tips'], tips, tipsCursor, async (query, signal) => {
+    const page = await callApi(venueDetailEndpoints.listTips, { params: { id }, query, signal });
+    return { items: page.tips, nextCursor: page.nextCursor };
+  });
+}
+
+export function useVenuePhotos({
+  id,
+  photos = [],
+  photosCursor,
+}: KnownVenue): GrowingList<VenuePhoto> {
+  return useGrowingList(
+    [...venueKey(id), 'photos'],
+    photos,
+    photosCursor,
+    async (query, signal) => {
+      const page = await callApi(venueDetailEndpoints.listPhotos, {
+        params: { id },
+        query,
+        signal,
+      });
+      return { items: page.photos, nextCursor: page.nextCursor };
+    },
+  );
+}

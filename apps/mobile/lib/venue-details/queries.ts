@@ -1,0 +1,45 @@
+import { venueDetailEndpoints, type VenueProfile } from '@pet-friends/contracts/venue-details';
+import { LIMITS } from '@pet-friends/core/limits';
+import { HOUR_MS } from '@pet-friends/core/time';
+import { queryOptions } from '@tanstack/react-query';
+import { callApi } from '@/lib/api/call-api';
+import { queryClient } from '@/lib/api/query-client';
+import { useSavedStore } from '@/stores/saved-places-store';
+
+/** Every query about one venue starts with this key. */
+export function venueKey(id: string): string[] {
+  return ['venue-details', id];
+}
+
+/** Fills the saved store, and has the count as its own data. */
+export const savedPlacesQuery = queryOptions({
+  queryKey: ['saved-places'],
+  staleTime: HOUR_MS,
+  async queryFn({ signal }) {
+    const venues: VenueProfile[] = [];
+    let cursor: string | undefined;
+    do {
+      const query = { limit: LIMITS.page.max, cursor };
+      const page = await callApi(venueDetailEndpoints.listSaved, { query, signal });
+      venues.push(...page.venues);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    await useSavedStore.loaded;
+    if (!signal.aborted) useSavedStore.setState({ venues });
+    return venues.length;
+  },
+});
+
+/** Calls off a fetch that began before a change, whose answer would undo it. */
+export async function refreshSavedPlaces(): Promise<void> {
+  await queryClient.cancelQueries(savedPlacesQuery);
+  await queryClient.invalidateQueries(savedPlacesQuery);
+}
+
+/** After a member's word on a venue: its page first, then wherever else it shows. */
+export async function refreshVenue(id: string): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: venueKey(id) });
+  await queryClient.invalidateQueries({ queryKey: venueKey(id) });
+  void queryClient.invalidateQueries({ queryKey: ['venues'] });
+  if (useSavedStore.getState().venues.some((venue) => venue.id === id)) void refreshSavedPlaces();
+}

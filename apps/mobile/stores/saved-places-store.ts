@@ -1,0 +1,7 @@
+import { createMemberStore } from '@/lib/storage/member-store';
+import type { KnownVenue } from '@/lib/venue-details/known-venue';
+
+/** Last saved first. Kept apart from the query cache, which may drop what it holds. */
+export const useSavedStore = createMemberStore<{ venues: KnownVenue[] }>('saved-places', {
+  venues: [],
+});
