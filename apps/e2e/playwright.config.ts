@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { systemChromium } from '../../scripts/lib/chromium';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 3,
+  retries: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: systemChromium() },
+    screenshot: 'only-on-failure',
+    trace: 'on-first-retry',
+  },
+  projects: [
+    { name: 'mobile', testDir: 'tests/mobile' },
+    { name: 'api', testDir: 'tests/api' },
+  ],
+});

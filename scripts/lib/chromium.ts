@@ -1,0 +1,9 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome-stable', 'google-chrome'];
+
+/** The Chromium that CHROMIUM_PATH names or that is on the PATH, if there is one. */
+export function systemChromium(): string | undefined {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  return NAMES.map((name) => which.sync(name, { nothrow: true })).find((path) => path !== null);
+}
