@@ -1,5 +1,60 @@
-import type { ReactNode } from 'react';
+import { isEmergencySearch } from '@pet-friends/core/venue-text';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SearchField } from '@/components/ui/SearchField';
+import { FilterChips } from '@/components/venues/FilterChips';
+import { OutingBar } from '@/components/venues/OutingBar';
+import { RecentSearches } from '@/components/venues/RecentSearches';
+import { VenueResults } from '@/components/venues/VenueResults';
+import { WhereNeeded } from '@/components/venues/WhereNeeded';
+import { useDebounced } from '@/hooks/use-debounced';
+import { useOrigin } from '@/hooks/venues/use-origin';
+import { useOutingTime } from '@/hooks/venues/use-outing-time';
+import { rememberSearch } from '@/stores/venue-search-store';
+import { space } from '@/theme/tokens';
+import { EmergencyScreen } from './EmergencyScreen';
+
+const TYPING_PAUSE_MS = 60;
 
 export function DiscoverScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { position } = useOrigin();
+  const { when } = useOutingTime();
+  const [text, setText] = useState('');
+  const [hasStartedSearching, setHasStartedSearching] = useState(false);
+  const settled = useDebounced(text.trim(), TYPING_PAUSE_MS);
+  const results = position ? (
+    <VenueResults position={position} text={settled} onClearText={() => setText('')} />
+  ) : (
+    <WhereNeeded />
+  );
+  return (
+    <View style={styles.screen}>
+      <View style={styles.field}>
+        <SearchField
+          label={t('venues.search')}
+          value={text}
+          onChangeText={setText}
+          onFocus={() => setHasStartedSearching(true)}
+          onSubmitEditing={() => rememberSearch(text)}
+        />
+      </View>
+      {hasStartedSearching && text === '' && <RecentSearches onPick={setText} />}
+      {isEmergencySearch(settled) ? (
+        <EmergencyScreen />
+      ) : (
+        <>
+          <OutingBar />
+          <FilterChips isPlanning={when !== null} />
+          {results}
+        </>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  field: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useOrigin } from '@/hooks/venues/use-origin';
+import { useOutingTime } from '@/hooks/venues/use-outing-time';
+import { clockText, dayText } from '@/lib/venues/wording';
+import { space } from '@/theme/tokens';
+import { WhenChoice } from './WhenChoice';
+import { WhereSheet } from './WhereSheet';
+
+/** Where and when the list is for, and the way to an emergency vet. */
+export function OutingBar(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { city, position } = useOrigin();
+  const { when } = useOutingTime();
+  const [asking, setAsking] = useState<'where' | 'when' | null>(null);
+  const close = (): void => setAsking(null);
+  const where = city
+    ? t('venues.where.city', { city: city.name })
+    : t(position ? 'venues.where.here' : 'venues.where.choose');
+  const button = { look: 'plain', isCompact: true, style: styles.button } as const;
+  return (
+    <View style={styles.bar}>
+      <ActionButton
+        {...button}
+        glyph="map-marker-outline"
+        label={where}
+        onPress={() => setAsking('where')}
+      />
+      <ActionButton
+        {...button}
+        glyph="clock-outline"
+        label={
+          when ? `${dayText(when.day, true)}, ${clockText(when.minute)}` : t('venues.when.now')
+        }
+        onPress={() => setAsking('when')}
+      />
+      <ActionButton
+        {...button}
+        tone="red"
+        glyph="medical-bag"
+        label={t('venues.emergency.title')}
+        onPress={() => navigation.navigate('Emergency')}
+      />
+      {asking === 'where' && <WhereSheet onClose={close} />}
+      {asking === 'when' && (
+        <Sheet title={t('venues.when.title')} onClose={close}>
+          <WhenChoice onDone={close} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.md },
+  button: { flexShrink: 1, gap: space.xs, paddingHorizontal: space.xs },
+});
