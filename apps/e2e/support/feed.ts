@@ -1,5 +1,22 @@
 import type { Page } from '@playwright/test';
 import { samplePhoto } from '../../api/test/support/samples';
+import { button, test as base } from './fixtures';
+import type { Member } from './members';
+
+type Poster = Member & { open: (path: string) => Promise<Page> };
+
+interface Fixtures {
+  join: (username: string, options?: { moderator?: boolean }) => Promise<Poster>;
+}
+
+export const test = base.extend<Fixtures>({
+  join: ({ server, register, open }, use) =>
+    use(async (username, { moderator = false } = {}) => {
+      const member = await register({ username, profile: { lat: 52.52, lon: 13.4 } });
+      if (moderator) await server.cli('grant-moderator', username);
+      return { ...member, open: (path) => open(member, path) };
+    }),
+});
 
 interface PickedFile {
   name: string;
@@ -9,10 +26,6 @@ interface PickedFile {
 
 export async function photoFile(width = 800, height = 600): Promise<PickedFile> {
   return { name: 'dog.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto(width, height) };
-}
-
-export function button(scope: Pick<Page, 'getByRole'>, name: string) {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export async function pickFiles(page: Page, files: PickedFile[]) {

@@ -8,6 +8,7 @@ import { registerMember, storeSession, type Member, type MemberOptions } from '.
 import { launchServer, type Server } from './server';
 
 export { expect } from '@playwright/test';
+export { button, field } from './locators';
 
 interface Fixtures {
   /** Environment variables for the server, set with `test.use`. */
@@ -48,7 +49,3 @@ export const test = base.extend<Fixtures>({
     for (const phone of phones) await phone.close();
   },
 });
-
-export function button(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}

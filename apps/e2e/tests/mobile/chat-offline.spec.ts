@@ -1,5 +1,7 @@
-import { expect, type Page } from '@playwright/test';
-import { bubbles, button, cutLink, PASSWORD, test, write } from './social-support';
+import type { Page } from '@playwright/test';
+import { button, expect } from '../../support/fixtures';
+import { PASSWORD } from '../../support/members';
+import { bubbles, cutLink, test, write } from '../../support/social';
 
 const waitingBadge = (page: Page) =>
   page.getByText('Waiting for connection').filter({ visible: true });
@@ -65,7 +67,7 @@ test('a message whose answer is lost twice is one message, one bubble and one un
 test('an open chat catches up after the server restarts', async ({
   friends: { ada, bob, id },
   open,
-  ownServer,
+  server,
 }) => {
   test.slow();
   const page = await open(ada, `friends/${id}`);
@@ -78,7 +80,7 @@ test('an open chat catches up after the server restarts', async ({
   await expect(page.getByRole('log')).toContainText('Early');
 
   isHeldBack = true;
-  await ownServer.restart();
+  await server.restart();
   await bob.say(id, 'Before');
   isHeldBack = false;
   await expect(page.getByRole('log')).toContainText('Before', PATIENTLY);

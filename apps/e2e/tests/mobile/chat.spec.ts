@@ -1,7 +1,8 @@
 import { accountEndpoints } from '@pet-friends/contracts/account';
 import { chatEndpoints } from '@pet-friends/contracts/chat';
-import { expect } from '@playwright/test';
-import { bubbles, button, PASSWORD, test, write } from './social-support';
+import { button, expect } from '../../support/fixtures';
+import { PASSWORD } from '../../support/members';
+import { bubbles, test, write } from '../../support/social';
 
 test('a message raises the unread count and a notice, which opens the chat and marks it read', async ({
   friends: { ada, bob, id },

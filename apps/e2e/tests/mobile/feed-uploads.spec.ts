@@ -1,7 +1,7 @@
 import { captionsSeenBy, publish } from '../../../api/test/support/posts';
 import { sampleVideo } from '../../../api/test/support/videos';
-import { button, photoFile, sharePost } from '../../support/feed';
-import { expect, test } from '../../support/feed-members';
+import { photoFile, sharePost, test } from '../../support/feed';
+import { button, expect } from '../../support/fixtures';
 
 const UPLOAD = { name: 'Uploading post' };
 

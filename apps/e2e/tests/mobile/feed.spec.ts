@@ -1,8 +1,8 @@
 import { feedEndpoints } from '@pet-friends/contracts/feed';
 import { publish } from '../../../api/test/support/posts';
 import { sampleVideo } from '../../../api/test/support/videos';
-import { button, photoFile, pickFiles, sharePost } from '../../support/feed';
-import { expect, test } from '../../support/feed-members';
+import { photoFile, pickFiles, sharePost, test } from '../../support/feed';
+import { button, expect } from '../../support/fixtures';
 
 test('acceptance check 7: a photo post tops another open feed within 10 s', async ({ join }) => {
   const [ada, ben] = [await join('ada'), await join('ben')];

@@ -2,7 +2,7 @@ import { cityEndpoints } from '@pet-friends/contracts/cities';
 import { memberEndpoints } from '@pet-friends/contracts/members';
 import { metresBetween } from '@pet-friends/core/distance';
 import type { Locator, Page } from '@playwright/test';
-import { expect, test } from './harness';
+import { expect, test } from '../../support/fixtures';
 
 const BERLIN = { latitude: 52.52, longitude: 13.4 };
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { accountEndpoints } from '@pet-friends/contracts/account';
 import { chatEndpoints } from '@pet-friends/contracts/chat';
-import { expect, type Page } from '@playwright/test';
-import { button, test, type Owner } from './social-support';
+import type { Page } from '@playwright/test';
+import { button, expect } from '../../support/fixtures';
+import { test, type Owner } from '../../support/social';
 
 const card = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const celebration = (page: Page) => page.getByRole('dialog', { name: "It's a friendship!" });

@@ -1,14 +1,12 @@
-import { expect, test } from '@playwright/test';
+import { button, expect, field, test } from '../../support/fixtures';
+import { PASSWORD } from '../../support/members';
 import {
   allOnDevice,
-  button,
-  field,
   joinAndOpenProfile,
   newPerson,
-  PASSWORD,
   RECOVERY_CODE,
   submitSignIn,
-} from './privacy-support';
+} from '../../support/privacy';
 
 test.use({
   permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],

@@ -1,16 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from '@playwright/test';
+import { button, expect, field, test } from '../../support/fixtures';
+import { PASSWORD } from '../../support/members';
 import {
   allOnDevice,
-  button,
-  field,
   finishOnboarding,
   joinAndOpenProfile,
   newPerson,
-  PASSWORD,
   RECOVERY_CODE,
   submitSignIn,
-} from './privacy-support';
+} from '../../support/privacy';
 
 test.use({ permissions: ['geolocation'], geolocation: { latitude: 52.52, longitude: 13.4 } });
 

@@ -5,8 +5,8 @@ import { matchEndpoints } from '@pet-friends/contracts/match';
 import { reportEndpoints } from '@pet-friends/contracts/reports';
 import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { publish } from '../../../api/test/support/posts';
-import { button } from '../../support/feed';
-import { expect, test } from '../../support/feed-members';
+import { test } from '../../support/feed';
+import { button, expect } from '../../support/fixtures';
 
 test('three reports hide a post, and the queue leads to a suspension', async ({ join }) => {
   test.slow();

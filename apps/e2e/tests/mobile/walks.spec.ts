@@ -1,8 +1,9 @@
 import { dogEndpoints } from '@pet-friends/contracts/dogs';
 import { walkEndpoints } from '@pet-friends/contracts/walks';
 import { HOUR_MS } from '@pet-friends/core/time';
-import { expect, test, type Member } from './harness';
-import { openWalkTab, setPageHidden } from './walks-support';
+import { expect, test } from '../../support/fixtures';
+import type { Member } from '../../support/members';
+import { openWalkTab, setPageHidden } from '../../support/walks';
 
 const savedWalks = async (member: Member) =>
   (await member.call(walkEndpoints.list, { query: {} })).walks;

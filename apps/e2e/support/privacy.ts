@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { button, field } from './locators';
+import { PASSWORD } from './members';
 
-export const PASSWORD = 'a long password';
 export const RECOVERY_CODE = /^\w{5}(-\w{5}){3}$/;
 
 export function newPerson() {
@@ -15,14 +16,6 @@ export function newPerson() {
   };
 }
 export type Person = ReturnType<typeof newPerson>;
-
-export function button(page: Page | Locator, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function field(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export async function submitSignIn(page: Page, email: string, password = PASSWORD) {
   await field(page, 'E-mail').fill(email);
