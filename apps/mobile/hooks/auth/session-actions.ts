@@ -4,6 +4,7 @@ import { setOwnProfile } from '@/hooks/members/use-own-profile';
 import { callApi } from '@/lib/api/call-api';
 import { useOutbox } from '@/lib/outbox/queue';
 import { forgetMember } from '@/lib/storage/forget-member';
+import { useLiveWalk } from '@/stores/live-walk-store';
 import { askToConfirm } from '@/stores/question-store';
 import { useFirstRecoveryCode } from '@/stores/recovery-code-store';
 import { prepareDeviceFor, useSession } from '@/stores/session-store';
@@ -24,16 +25,20 @@ export async function signInWithPassword(body: SignInFields): Promise<void> {
   await enterSession(await callApi(authEndpoints.signIn, { body }));
 }
 
-/** Signs out and clears the device, after a warning if writes are waiting. */
+/** Signs out and clears the device, after a warning if writes are waiting or a walk is on. */
 export async function leaveSession(): Promise<void> {
   const count = useOutbox.getState().writes.length;
+  const losses = [
+    count > 0 && t('auth.signOut.unsent', { count }),
+    useLiveWalk.getState().walk && t('auth.signOut.walking'),
+  ].filter(Boolean);
   const warning = {
     title: t('auth.signOut.title'),
-    message: t('auth.signOut.unsent', { count }),
+    message: losses.join(' '),
     confirmLabel: t('auth.signOut.anyway'),
     isDestructive: true,
   };
-  if (count > 0 && !(await askToConfirm(warning))) return;
+  if (losses.length > 0 && !(await askToConfirm(warning))) return;
   // The device is cleared also when the server cannot be told.
   callApi(authEndpoints.signOut, {}).catch(() => undefined);
   await forgetMember();

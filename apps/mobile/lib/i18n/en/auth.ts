@@ -14,6 +14,7 @@ export const auth = {
     title: 'Sign out?',
     unsent_one: '{{count}} change has not been sent yet. Signing out discards it.',
     unsent_other: '{{count}} changes have not been sent yet. Signing out discards them.',
+    walking: 'A walk is being recorded. Signing out discards the walk.',
     anyway: 'Discard and sign out',
   },
   onboarding: {
