@@ -43,6 +43,7 @@ export function SearchStatus({ search }: { search: MapSearch }): ReactNode {
       </Bubble>
     );
   }
+  if (search.isFromDevice) return <Bubble message={t('map.offline')} />;
   if (venues.length === 0) return <Bubble message={t('map.nothingHere')} />;
   return isCutShort && <Bubble message={t('map.crowded', { count: venues.length })} />;
 }

@@ -1,24 +1,32 @@
 import { venueEndpoints, type ListedVenue } from '@pet-friends/contracts/venues';
+import { searchPlaces } from '@pet-friends/core/cached-places';
 import type { LatLon } from '@pet-friends/core/distance';
 import { LIMITS } from '@pet-friends/core/limits';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useOnline } from '@/hooks/use-online';
+import { useOutingTime } from '@/hooks/venues/use-outing-time';
 import { useVenueFilters } from '@/hooks/venues/use-venue-filters';
 import { callApi } from '@/lib/api/call-api';
+import { nearestArea, useKeptAreas } from '@/stores/venue-area-store';
 
 export interface MapVenues {
   venues: ListedVenue[];
   /** More places match than the map shows. */
   isCutShort: boolean;
   isSearching: boolean;
+  /** The server cannot answer, and the places kept on the device did instead. */
+  isFromDevice: boolean;
   error: unknown;
   retry: () => void;
 }
 
 /** The places nearest to `centre` that pass Discover's filters. Old pins stay until new ones come. */
 export function useMapVenues({ lat, lon }: LatLon, radius: number): MapVenues {
-  const query = { ...useVenueFilters(), lat, lon, radius, limit: LIMITS.page.max };
+  const { at, plannedAt } = useOutingTime();
+  const limit = LIMITS.page.max;
+  const query = { ...useVenueFilters(), lat, lon, radius, at: plannedAt, limit };
   const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
     queryKey: ['map', query],
     queryFn: ({ signal }) => callApi(venueEndpoints.search, { query, signal }),
@@ -28,11 +36,27 @@ export function useMapVenues({ lat, lon }: LatLon, radius: number): MapVenues {
     subscribed: useIsFocused(),
     gcTime: 5 * MINUTE_MS,
   });
+  const retry = (): void => void refetch();
+  const area = nearestArea(useKeptAreas().areas, query);
+  const isCutOff = !useOnline() || error !== null;
+
+  if (area && isCutOff) {
+    const { venues } = searchPlaces(area.places, { ...query, at });
+    return {
+      venues: venues.slice(0, limit),
+      isCutShort: venues.length > limit,
+      isSearching: false,
+      isFromDevice: true,
+      error: null,
+      retry,
+    };
+  }
   return {
     venues: data?.venues ?? [],
     isCutShort: Boolean(data?.nextCursor),
     isSearching: isPending || isPlaceholderData,
+    isFromDevice: false,
     error,
-    retry: () => void refetch(),
+    retry,
   };
 }

@@ -3,6 +3,7 @@ export const map = {
   you: 'You are here',
   recentre: 'Centre the map again',
   searchHere: 'Search this area',
+  offline: 'Offline. Only places saved on this device are shown.',
   searching: 'Searching',
   metres: '{{metres}} m',
   km: '{{km}} km',
