@@ -7,6 +7,8 @@ export default defineConfig({
   target: 'node20',
   logLevel: 'warn',
   // Only our own workspaces are bundled. opening_hours, under the LGPL, must stay replaceable.
-  external: [/^(?!@\/|@pet-friends\/|[./\0]|[A-Z]:)/],
-  noExternal: [/^@pet-friends\//],
+  deps: {
+    neverBundle: [/^(?!@\/|@pet-friends\/|[./\0]|[A-Z]:)/],
+    alwaysBundle: [/^@pet-friends\//],
+  },
 });

@@ -12,7 +12,15 @@ type Place = [name: string, category: string, metresNorth: number, hours?: strin
 
 async function importPlaces(server: Server, places: Place[]) {
   const rows = places.map(([name, category, north, hours = '', dog = '']) =>
-    [name, category, HERE.latitude + north / 111_195, HERE.longitude, hours, dog, '+49 30 0000000'].join(),
+    [
+      name,
+      category,
+      HERE.latitude + north / 111_195,
+      HERE.longitude,
+      hours,
+      dog,
+      '+49 30 0000000',
+    ].join(),
   );
   const file = join(server.dataDir, 'places.csv');
   await writeFile(file, ['name,category,lat,lon,opening_hours,dog,phone', ...rows].join('\n'));
@@ -22,7 +30,8 @@ async function importPlaces(server: Server, places: Place[]) {
 
 const cards = (page: Page) => page.getByTestId('venue-card').filter({ visible: true });
 const chip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
-const expectCards = (page: Page, names: string[]) => expect(cards(page)).toHaveText(names.map((name) => new RegExp(name)));
+const expectCards = (page: Page, names: string[]) =>
+  expect(cards(page)).toHaveText(names.map((name) => new RegExp(name)));
 
 async function chooseDistance(page: Page, distance: string) {
   await button(page, /^Within /).click();
@@ -31,14 +40,20 @@ async function chooseDistance(page: Page, distance: string) {
 
 async function chooseTime(page: Page, weekday: string, time: string) {
   await button(page, 'Now').click();
-  await page.getByRole('radio', { name: new RegExp(`^${weekday} `) }).first().click();
+  await page
+    .getByRole('radio', { name: new RegExp(`^${weekday} `) })
+    .first()
+    .click();
   await page.getByLabel('Time at the place').selectOption({ label: time });
   await button(page, 'Show places open then').click();
 }
 
 test.beforeEach(({ member }) => expect(member.token).toBeTruthy());
 
-test('acceptance check 2: Café, 1 km and open now list only open cafés, nearest first', async ({ page, server }) => {
+test('acceptance check 2: Café, 1 km and open now list only open cafés, nearest first', async ({
+  page,
+  server,
+}) => {
   await importPlaces(server, [
     ['Second Cup', 'cafe', 700, '24/7'],
     ['First Cup', 'cafe', 200, '24/7'],
@@ -61,12 +76,17 @@ test('acceptance check 2: Café, 1 km and open now list only open cafés, neares
 });
 
 test('a slip is forgiven, and an empty list offers its ways out', async ({ page, server }) => {
-  await importPlaces(server, [['Beckmann Grooming', 'groomer', 300], ['Birch Meadow', 'dog_park', 8000]]);
+  await importPlaces(server, [
+    ['Beckmann Grooming', 'groomer', 300],
+    ['Birch Meadow', 'dog_park', 8000],
+  ]);
   await page.goto('/');
   await page.getByRole('searchbox').fill('bekmann');
   await expect(page.getByText('These are close matches')).toBeVisible();
   await page.getByRole('searchbox').fill('dog park');
-  await expect(page.getByText('No pet-friendly places found here — widen the distance.')).toBeVisible();
+  await expect(
+    page.getByText('No pet-friendly places found here — widen the distance.'),
+  ).toBeVisible();
   await button(page, '1 within 10 km').click();
   await expectCards(page, ['Birch Meadow']);
 });
@@ -116,7 +136,9 @@ test('next Saturday in another city', async ({ page }) => {
   await page.goto('/');
   await button(page, 'Near you').click();
   await page.getByRole('searchbox', { name: 'Search cities' }).fill('Tokyo');
-  await button(page, /^Tokyo, .*JP$/).first().click();
+  await button(page, /^Tokyo, .*JP$/)
+    .first()
+    .click();
   await chooseTime(page, 'Sat', '11:00');
   await expect(button(page, 'Near Tokyo')).toBeVisible();
   await expect(chip(page, 'Open then')).toBeChecked();
@@ -124,8 +146,14 @@ test('next Saturday in another city', async ({ page }) => {
   await expect(cards(page).filter({ hasText: 'Closed' })).toHaveCount(0);
 });
 
-test('offline on a cold start, a café that has closed since is closed to filter, card and page', async ({ page, server }) => {
-  await importPlaces(server, [['Daylight', 'cafe', 100, 'Mo-Su 08:00-18:00'], ['Grüne Pfote', 'cafe', 400, '24/7']]);
+test('offline on a cold start, a café that has closed since is closed to filter, card and page', async ({
+  page,
+  server,
+}) => {
+  await importPlaces(server, [
+    ['Daylight', 'cafe', 100, 'Mo-Su 08:00-18:00'],
+    ['Grüne Pfote', 'cafe', 400, '24/7'],
+  ]);
   const clock = new Date();
   await page.clock.setFixedTime(clock.setUTCHours(12, 0));
   await page.goto('/');
@@ -144,5 +172,10 @@ test('offline on a cold start, a café that has closed since is closed to filter
   await chip(page, 'Open now').click();
   await cards(page).filter({ hasText: 'Daylight' }).click();
   await expect(page.getByRole('heading', { name: 'Daylight' }).first()).toBeVisible();
-  await expect(page.getByText(/^Closed/).filter({ visible: true }).first()).toBeVisible();
+  await expect(
+    page
+      .getByText(/^Closed/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
 });
