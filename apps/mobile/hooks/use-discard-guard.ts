@@ -1,13 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm } from '@/stores/question-store';
 
-/** Asks before leaving a screen with unsaved input. Call the result once the input is saved. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+/** Asks before leaving a screen with unsaved input. */
+export function useDiscardGuard(hasUnsavedInput: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mayLeave = useRef(false);
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const question = {
       title: t('common.discard.title'),
@@ -15,9 +13,6 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
     };
-    if (mayLeave.current || (await askToConfirm(question))) navigation.dispatch(data.action);
+    if (await askToConfirm(question)) navigation.dispatch(data.action);
   });
-  return () => {
-    mayLeave.current = true;
-  };
 }
