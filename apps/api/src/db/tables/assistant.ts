@@ -1,1 +1,14 @@
-export type AssistantTables = Record<never, never>;
+export interface AssistantTables {
+  assistantMessages: {
+    id: string;
+    userId: string;
+    /** Counts up within one member's history, since a question and its answer share an instant. */
+    ordinal: number;
+    role: 'user' | 'assistant';
+    text: string;
+    /** JSON list. */
+    venueIds: string;
+    isUrgent: number;
+    createdAt: number;
+  };
+}

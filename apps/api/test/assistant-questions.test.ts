@@ -1,0 +1,34 @@
+import { progressToday, USUAL_GOAL } from '@pet-friends/core/walk-goal';
+import { expect, test } from 'vitest';
+import { builtInEngine } from '@/services/assistant/built-in/built-in-engine';
+import { readQuestion } from '@/services/assistant/built-in/read-question';
+import { EVERYDAY_QUESTIONS, HEALTH_QUESTIONS } from './support/assistant-questions';
+
+const lookups = { nearby: null, readProgress: async () => progressToday(USUAL_GOAL, [], 0, 'UTC') };
+
+test.each(HEALTH_QUESTIONS)('vet advice is given for: %s', async (question) => {
+  expect((await builtInEngine.answer(question, lookups)).text).toContain('consult a veterinarian');
+});
+
+test('at least 26 of the 30 other questions get the right kind of answer', () => {
+  const misses = Object.entries(EVERYDAY_QUESTIONS).flatMap(([kind, questions]) =>
+    questions.filter((question) => {
+      const { intent, concern } = readQuestion(question);
+      return intent.kind !== kind || concern === 'health' || concern === 'urgent';
+    }),
+  );
+  expect(misses.length, misses.join('\n')).toBeLessThanOrEqual(4);
+});
+
+test.each([
+  'Find a dog-friendly café that is open now',
+  'Plan today’s walk',
+  'Where is the nearest fenced park?',
+  'How often should I brush my dog?',
+])('an everyday question raises no alarm: %s', (question) => {
+  expect(readQuestion(question).concern).toBe('none');
+});
+
+test('it says when it does not know', async () => {
+  expect((await builtInEngine.answer('Who won the cup?', lookups)).text).toMatch(/^I don’t know/);
+});
