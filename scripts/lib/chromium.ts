@@ -1,6 +1,13 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome-stable', 'google-chrome'];
+// The headless shell comes first, since it draws no browser window around each page.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome-stable',
+  'google-chrome',
+];
 
 /** The Chromium that CHROMIUM_PATH names or that is on the PATH, if there is one. */
 export function systemChromium(): string | undefined {
