@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { causeOf } from '@/system-error';
 import { version } from '../../../../package.json';
 
 // Each command is loaded when it runs, so that none pays for the others' libraries.
@@ -34,9 +35,24 @@ program
   .argument('<username>')
   .action(async (username: string) => (await import('./reset-password')).resetPassword(username));
 
+program
+  .command('backup')
+  .description('copy the embedded database and the media into a new folder, also while serving')
+  .argument('<dir>')
+  .action(async (folder: string) => (await import('./backup')).backup(folder));
+
+program
+  .command('restore')
+  .description('fill DATA_DIR from a backup, with the server stopped')
+  .argument('<dir>')
+  .option('--force', 'replace the data that is there')
+  .action(async (folder: string, options: { force?: boolean }) =>
+    (await import('./restore')).restore(folder, options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`pet-friends-map: ${error instanceof Error ? error.message : String(error)}`);
+  console.error(`pet-friends-map: ${causeOf(error)}`);
   process.exit(1);
 }

@@ -5,6 +5,7 @@ import { createLog } from '@/log';
 import { assembleServer, type AssembledServer } from '@/server';
 import { prepareCitySearch } from '@/services/cities/search-cities';
 import { readSettings } from '@/settings';
+import { codeOf } from '@/system-error';
 
 // This code runs from dist/server, beside dist/web.
 const WEB_FOLDER = fileURLToPath(new URL('../web', import.meta.url));
@@ -19,7 +20,17 @@ export async function serve(): Promise<AssembledServer> {
     log: createLog(),
     webFolder: WEB_FOLDER,
   });
-  const address = await server.app.listen({ port: settings.port, host: settings.host });
+  const { port, host } = settings;
+  const address = await server.app.listen({ port, host }).catch((cause: unknown) => {
+    const code = codeOf(cause);
+    if (!code) throw cause;
+    throw new Error(
+      code === 'EADDRINUSE'
+        ? `port ${port} is taken: set PORT to a free one`
+        : `cannot listen on ${host}:${port} (${code}): check HOST and PORT`,
+      { cause },
+    );
+  });
   console.log(`Pet Friends Map is serving at ${address}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
   prepareCitySearch().catch((err: unknown) =>

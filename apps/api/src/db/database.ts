@@ -1,10 +1,10 @@
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Dialect, type Transaction } from 'kysely';
 import type { Pool } from 'pg';
 import type { Settings } from '@/settings';
+import { prepareDataFolder } from './data-folder';
 import { migrate } from './migrate';
-import { openPool } from './postgres';
+import { checkConnection, openPool } from './postgres';
 import type { Tables } from './schema';
 import { SQLITE_FILE_NAME, sqliteDialect } from './sqlite';
 
@@ -33,8 +33,9 @@ export async function openDatabase({
   dataDir,
   databaseUrl,
 }: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Database> {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  prepareDataFolder(dataDir);
   if (!databaseUrl) return { db: await connect(sqliteDialect(join(dataDir, SQLITE_FILE_NAME))) };
   const pool = openPool(databaseUrl);
+  await checkConnection(pool);
   return { db: await connect(new PostgresDialect({ pool })), pool };
 }

@@ -1,4 +1,5 @@
 import { PostgresAdapter, sql, type Kysely, type Transaction } from 'kysely';
+import { codeOf } from '@/system-error';
 
 // Both databases hold instants as epoch milliseconds, flags as 0 or 1, and JSON as text.
 // What still differs between them is in this file.
@@ -26,6 +27,7 @@ export async function takeTurn<T>(trx: Transaction<T>, ...things: string[]): Pro
 }
 
 export function isUniqueViolation(error: unknown): boolean {
-  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
-  return ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);
+  return ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(
+    codeOf(error),
+  );
 }

@@ -1,4 +1,4 @@
-import { Migrator, type Kysely, type Migration } from 'kysely';
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import * as members from './migrations/2027-01-06-01-members';
 import * as media from './migrations/2027-01-06-02-media';
 import * as dogs from './migrations/2027-01-06-03-dogs';
@@ -37,5 +37,16 @@ const MIGRATIONS: Record<string, Migration> = {
 export async function migrate<T>(db: Kysely<T>): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  if (await isFromNewerRelease(db))
+    throw new Error('this database was written by a newer release: upgrade to open it');
+  throw error;
+}
+
+async function isFromNewerRelease<T>(db: Kysely<T>): Promise<boolean> {
+  const applied = await sql<{ name: string }>`select name from kysely_migration`
+    .execute(db)
+    // Without that table, the migration's own error is the one to show.
+    .catch(() => undefined);
+  return applied?.rows.some(({ name }) => !(name in MIGRATIONS)) ?? false;
 }

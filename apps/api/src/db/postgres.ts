@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { causeOf } from '@/system-error';
 
 export function openPool(connectionString: string): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -10,4 +11,15 @@ export function openPool(connectionString: string): pg.Pool {
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return pool;
+}
+
+export async function checkConnection(pool: pg.Pool): Promise<void> {
+  try {
+    await pool.query('select 1');
+  } catch (cause) {
+    await pool.end();
+    throw new Error(`cannot connect to PostgreSQL (${causeOf(cause)}): check DATABASE_URL`, {
+      cause,
+    });
+  }
 }

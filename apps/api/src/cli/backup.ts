@@ -1,0 +1,7 @@
+import { makeBackup } from '@/backup/make-backup';
+import { readSettings } from '@/settings';
+
+export async function backup(folder: string): Promise<void> {
+  await makeBackup(readSettings(process.env), folder);
+  console.log(`The database and the media are backed up in ${folder}.`);
+}

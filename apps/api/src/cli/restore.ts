@@ -1,0 +1,8 @@
+import { restoreBackup } from '@/backup/restore-backup';
+import { readSettings } from '@/settings';
+
+export async function restore(folder: string, options: { force?: boolean }): Promise<void> {
+  const settings = readSettings(process.env);
+  await restoreBackup(settings, folder, options);
+  console.log(`The database and the media are restored in ${settings.dataDir}.`);
+}
