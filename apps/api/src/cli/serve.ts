@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { SECOND_MS } from '@pet-friends/core/time';
 import { openDatabase } from '@/db/database';
 import { loadSamplePlaces } from '@/import/samples/load-samples';
 import { createLog } from '@/log';
@@ -9,6 +10,8 @@ import { codeOf } from '@/system-error';
 
 // This code runs from dist/server, beside dist/web.
 const WEB_FOLDER = fileURLToPath(new URL('../web', import.meta.url));
+// The venue index's own background work goes first.
+const CITY_LIST_DELAY_MS = 15 * SECOND_MS;
 
 export async function serve(): Promise<AssembledServer> {
   const settings = readSettings(process.env);
@@ -33,8 +36,10 @@ export async function serve(): Promise<AssembledServer> {
   });
   console.log(`Pet Friends Map is serving at ${address}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
-  prepareCitySearch().catch((err: unknown) =>
-    server.context.log.error({ err }, 'The city list did not load'),
-  );
+  setTimeout(() => {
+    prepareCitySearch().catch((err: unknown) =>
+      server.context.log.error({ err }, 'The city list did not load'),
+    );
+  }, CITY_LIST_DELAY_MS).unref();
   return server;
 }
