@@ -39,12 +39,12 @@ test('at any hour, every filter finds a place within 1 km of each centre, and so
   const samples = await (await startWithSamples()).venues();
   for (const [city, centre] of Object.entries(CENTRES)) {
     const near = samples.filter((venue) => metresBetween(centre, venue) <= 1000);
+    const finest = near.filter(({ facts, rating }) => facts.policy === 'inside' && rating! >= 4.5);
+    const cafes = near.filter(
+      ({ category, facts }) => category === 'cafe' && facts.policy !== 'no',
+    );
     for (let at = TEST_NOW; at < TEST_NOW + 7 * 24 * HOUR_MS; at += HOUR_MS / 2) {
-      const inState = (state: string) =>
-        near.filter((venue) => openStatusOf(venue, at).state === state);
-      const best = inState('open').filter(
-        ({ facts, rating }) => facts.policy === 'inside' && rating! >= 4.5,
-      );
+      const best = finest.filter((venue) => openStatusOf(venue, at).state === 'open');
       expect(new Set(best.map(({ category }) => category)), city).toEqual(
         new Set(VENUE_CATEGORIES),
       );
@@ -52,11 +52,10 @@ test('at any hour, every filter finds a place within 1 km of each centre, and so
         best.some(({ facts }) => facts.fenced === 'yes' && facts.leash === 'off_leash'),
         city,
       ).toBe(true);
-      const shut = inState('closed').filter(({ facts }) => facts.policy !== 'no');
       expect(
-        shut.map(({ category }) => category),
+        cafes.some((venue) => openStatusOf(venue, at).state === 'closed'),
         city,
-      ).toContain('cafe');
+      ).toBe(true);
     }
   }
 });
