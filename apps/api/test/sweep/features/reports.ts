@@ -20,17 +20,18 @@ export const sweep: FeatureSweep = async ({ owner, friend, stranger, moderator, 
   await owner.call(reportEndpoints.suggestPlace, suggestion);
 
   const offender = await join();
-  const suspension = async () => ({
-    params: { id: (await owner.call(reportEndpoints.create, aboutDog(offender))).id },
+  const suspension = async (member: Person) => ({
+    params: { id: (await owner.call(reportEndpoints.create, aboutDog(member))).id },
     body: { action: 'suspend' as const, removeContent: false },
   });
-  await moderator.call(reportEndpoints.decide, await suspension());
+  await moderator.call(reportEndpoints.decide, await suspension(offender));
 
   return [
     exercise(reportEndpoints.create, () => aboutDog(stranger)),
     exercise(reportEndpoints.suggestPlace, () => suggestion),
     exercise(reportEndpoints.listOpen),
-    exercise(reportEndpoints.decide, suspension),
+    // A new member each time, since a verdict can remove the dog.
+    exercise(reportEndpoints.decide, async () => suspension(await join())),
     exercise(reportEndpoints.listSuspended),
     exercise(reportEndpoints.liftSuspension, () => ({ params: { id: offender.id } })),
   ];
