@@ -5,7 +5,7 @@ import { callApi } from '@/lib/api/call-api';
 import { failedWith } from '@/lib/failure';
 
 /** A server that has just started may still be reading the city list. */
-export function retryIfSlow(failures: number, error: unknown): boolean {
+export function retryIfSlow(failures: number, error: Error): boolean {
   return failures < 2 && failedWith(error, 'timeout');
 }
 
