@@ -75,7 +75,8 @@ export function VenueResults({ position, text, onClearText }: VenueResultsProps)
         />
       )}
       initialNumToRender={6}
-      windowSize={7}
+      windowSize={3}
+      maxToRenderPerBatch={4}
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={styles.content}
       ListHeaderComponent={notices || null}
