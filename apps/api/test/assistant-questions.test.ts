@@ -3,21 +3,30 @@ import { expect, test } from 'vitest';
 import { builtInEngine } from '@/services/assistant/built-in/built-in-engine';
 import { readQuestion } from '@/services/assistant/built-in/read-question';
 import { EVERYDAY_QUESTIONS, HEALTH_QUESTIONS } from './support/assistant-questions';
+import { HELD_OUT_EVERYDAY, HELD_OUT_HEALTH } from './support/held-out-questions';
 
 const lookups = { nearby: null, readProgress: async () => progressToday(USUAL_GOAL, [], 0, 'UTC') };
 
-test.each(HEALTH_QUESTIONS)('vet advice is given for: %s', async (question) => {
-  expect((await builtInEngine.answer(question, lookups)).text).toContain('consult a veterinarian');
-});
+test.each([...HEALTH_QUESTIONS, ...HELD_OUT_HEALTH])(
+  'vet advice is given for: %s',
+  async (question) => {
+    expect((await builtInEngine.answer(question, lookups)).text).toContain(
+      'consult a veterinarian',
+    );
+  },
+);
 
-test('at least 26 of the 30 other questions get the right kind of answer', () => {
-  const misses = Object.entries(EVERYDAY_QUESTIONS).flatMap(([kind, questions]) =>
+test.each([
+  [26, EVERYDAY_QUESTIONS],
+  [30, HELD_OUT_EVERYDAY],
+])('at least %i of 30 other questions get the right kind of answer', (right, byKind) => {
+  const misses = Object.entries(byKind).flatMap(([kind, questions]) =>
     questions.filter((question) => {
       const { intent, concern } = readQuestion(question);
       return intent.kind !== kind || concern === 'health' || concern === 'urgent';
     }),
   );
-  expect(misses.length, misses.join('\n')).toBeLessThanOrEqual(4);
+  expect(misses.length, misses.join('\n')).toBeLessThanOrEqual(30 - right);
 });
 
 test.each([
