@@ -5,6 +5,7 @@ export default defineConfig({
   resolve: { alias: { '@/': fileURLToPath(new URL('apps/api/src/', import.meta.url)) } },
   test: {
     include: ['packages/*/src/**/*.test.ts', 'apps/api/{src,test}/**/*.test.ts'],
+    globalSetup: 'apps/api/test/support/build-first.ts',
     setupFiles: ['apps/api/test/support/seed-properties.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -1,43 +1,30 @@
-import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { buildIfChanged } from './build-if-changed';
 import { EXPO_ENV, step } from './steps';
 
-const SHARED_INPUTS = ['packages'];
-const NOT_AN_INPUT = /^(node_modules|\..+|.+\.test\.tsx?|.+\.tsbuildinfo)$/;
+const CITY_LIST = 'apps/api/dist/cities.sqlite';
 
-function filesUnder(folder: string): string[] {
-  return readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => !NOT_AN_INPUT.test(name))
-    .flatMap((entry) =>
-      entry.isDirectory() ? filesUnder(join(folder, entry.name)) : join(folder, entry.name),
-    );
-}
-
-function buildIfChanged(name: string, inputs: string[], build: () => void): void {
-  const fingerprint = createHash('sha256');
-  for (const file of ['package-lock.json', ...[...SHARED_INPUTS, ...inputs].flatMap(filesUnder)]) {
-    fingerprint.update(file).update(readFileSync(file));
-  }
-  const wanted = fingerprint.digest('hex');
-  const stamp = `dist/${name}.stamp`;
-  if (existsSync(`dist/${name}`) && existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted)
-    return;
-  mkdirSync('dist', { recursive: true });
-  writeFileSync(stamp, '');
-  build();
-  writeFileSync(stamp, wanted);
+/** The tests need it too. */
+export function buildCityList(): void {
+  const builder = 'apps/api/src/services/cities/build';
+  buildIfChanged(CITY_LIST, [builder, 'packages/core/src/fold-text.ts'], () =>
+    step('Building the city list', `tsx ${builder}/write-city-list.ts ${CITY_LIST}`, {
+      isSetUp: true,
+    }),
+  );
 }
 
 export function buildServer(): void {
-  buildIfChanged('server', ['apps/api/src'], () =>
+  buildCityList();
+  buildIfChanged('dist/server', ['packages', 'apps/api/src', 'apps/api/tsdown.config.ts'], () =>
     step('Building the server', 'tsdown', { cwd: 'apps/api', isSetUp: true }),
   );
 }
 
 export function buildWebApp(): void {
-  buildIfChanged('web', ['apps/mobile'], () => {
+  buildIfChanged('dist/web', ['packages', 'apps/mobile'], () => {
     step(
       'Building the app for the browser',
       'expo export --platform web --output-dir ../../dist/web',

@@ -1,6 +1,6 @@
 import { cityEndpoints } from '@pet-friends/contracts/cities';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { findCity } from '@/services/cities/directory';
+import { findCity } from '@/services/cities/city-list';
 import { launchTestServer, type TestMember, type TestServer } from './support/test-server';
 
 let server: TestServer;
@@ -55,6 +55,6 @@ test.each(['', ' ,.', 'qqqqzzzz', 'berlin qqqq', '%'])('"%s" finds nothing', asy
 test('a city is found again by its id', async () => {
   const [tokyo] = await search('Tokyo');
   expect(tokyo?.timeZone).toBe('Asia/Tokyo');
-  expect(await findCity(tokyo!.id)).toEqual(tokyo);
-  expect(await findCity(1)).toBeUndefined();
+  expect(findCity(tokyo!.id)).toEqual(tokyo);
+  expect(findCity(1)).toBeUndefined();
 });

@@ -1,17 +1,13 @@
 import { fileURLToPath } from 'node:url';
-import { SECOND_MS } from '@pet-friends/core/time';
 import { openDatabase } from '@/db/database';
 import { loadSamplePlaces } from '@/import/samples/load-samples';
 import { createLog } from '@/log';
 import { assembleServer, type AssembledServer } from '@/server';
-import { prepareCitySearch } from '@/services/cities/search-cities';
 import { readSettings } from '@/settings';
 import { codeOf } from '@/system-error';
 
 // This code runs from dist/server, beside dist/web.
 const WEB_FOLDER = fileURLToPath(new URL('../web', import.meta.url));
-// The venue index's own background work goes first.
-const CITY_LIST_DELAY_MS = 15 * SECOND_MS;
 
 export async function serve(): Promise<AssembledServer> {
   const settings = readSettings(process.env);
@@ -36,10 +32,5 @@ export async function serve(): Promise<AssembledServer> {
   });
   console.log(`Pet Friends Map is serving at ${address}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
-  setTimeout(() => {
-    prepareCitySearch().catch((err: unknown) =>
-      server.context.log.error({ err }, 'The city list did not load'),
-    );
-  }, CITY_LIST_DELAY_MS).unref();
   return server;
 }

@@ -1,9 +1,7 @@
 import type { City } from '@pet-friends/contracts/cities';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { DEFAULT_RADIUS_M, MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
-import { LRUCache } from 'lru-cache';
-import { scanCities } from '@/services/cities/city-file';
-import { findCity } from '@/services/cities/directory';
+import { citiesAround } from '@/services/cities/city-list';
 import type { Context } from '@/services/context';
 import { readHits } from './answers';
 import { findVenues } from './find-venues';
@@ -12,24 +10,6 @@ const PLACES_TRIED = 50;
 /** Fewer places than this within a city's reach are strays, not coverage. */
 const PLACES_OF_A_TOWN = 5;
 const CITY_REACH_M = 30_000;
-
-interface Town extends LatLon {
-  id: number;
-  population: number;
-}
-
-/** The towns around a whole degree of latitude and longitude, largest first. */
-const townsAround = new LRUCache<string, Town[], LatLon>({
-  max: 50,
-  async fetchMethod(_key, _stale, { context: centre }) {
-    const towns: Town[] = [];
-    await scanCities(({ id, lat, lon, population }) => {
-      if (metresBetween(centre, { lat, lon }) < 110_000) towns.push({ id, lat, lon, population });
-    });
-    return towns.sort((a, b) => b.population - a.population);
-  },
-  ignoreFetchAbort: true,
-});
 
 /** For someone with no place within 50 km: the main town of the nearest region that has places. */
 export async function nearestCoveredCity(
@@ -50,13 +30,9 @@ export async function nearestCoveredCity(
     (venue) => nearest(venue, CITY_REACH_M, PLACES_OF_A_TOWN).length === PLACES_OF_A_TOWN,
   );
   for (const venue of [...inCompany, ...venues]) {
-    const centre = { lat: Math.round(venue.lat), lon: Math.round(venue.lon) };
-    const towns = await townsAround.forceFetch(`${centre.lat} ${centre.lon}`, { context: centre });
-    const town = towns.find(
-      (one) =>
-        metresBetween(venue, one) <= CITY_REACH_M && nearest(one, DEFAULT_RADIUS_M, 1).length > 0,
+    const city = citiesAround(venue, CITY_REACH_M).find(
+      (one) => nearest(one, DEFAULT_RADIUS_M, 1).length > 0,
     );
-    const city = town && (await findCity(town.id));
     if (city) return { ...city, distanceM: Math.round(metresBetween(from, city)) };
   }
   return null;

@@ -3,7 +3,6 @@ import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { searchPlaces } from '@pet-friends/core/cached-places';
 import { findWaysOut } from '@pet-friends/core/ways-out';
 import { useQuery } from '@tanstack/react-query';
-import { retryIfSlow } from '@/hooks/cities/use-city-search';
 import { callApi } from '@/lib/api/call-api';
 import type { VenueList } from './use-venue-list';
 
@@ -18,7 +17,6 @@ export function useWaysOut({
     queryFn: ({ signal }) => callApi(venueEndpoints.waysOut, { query, signal }),
     enabled: !offlineArea,
     gcTime: 0,
-    retry: retryIfSlow,
   });
   if (!offlineArea) return data ?? { waysOut: [], nearestCity: null };
   return {

@@ -5,7 +5,7 @@ import { toIsoOrNull } from '@pet-friends/core/time';
 import { isUniqueViolation } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
-import { findCity } from '@/services/cities/directory';
+import { findCity } from '@/services/cities/city-list';
 import type { Context } from '@/services/context';
 import { listDogs } from '@/services/dogs/read-dogs';
 import { SUBSCRIPTION_COLUMNS, subscriptionOf } from './subscription';
@@ -62,7 +62,7 @@ export async function updateOwnProfile(
     refuseReservedUsername(plain.username);
     await refuseRevealingUsername(context.db, caller.id, plain.username);
   }
-  const city = cityId === undefined ? undefined : await findCity(cityId);
+  const city = cityId === undefined ? undefined : findCity(cityId);
   if (cityId !== undefined && !city) throw fieldError('cityId', 'Choose a city from the list.');
   const position = lat !== undefined && lon !== undefined ? { lat, lon } : city;
   const columns = {

@@ -1,0 +1,59 @@
+import { createRequire } from 'node:module';
+import type { City } from '@pet-friends/contracts/cities';
+import { metresBetween, METRES_PER_DEGREE, type LatLon } from '@pet-friends/core/distance';
+import Sqlite from 'better-sqlite3';
+
+// The build writes this file. It is the same on every server, and no part of the operator's data.
+const list = new Sqlite(createRequire(import.meta.url).resolve('#city-list'), { readonly: true });
+
+const CITY = 'id, name, region, country, lat, lon, timeZone';
+/** Sorts after every character of a name. */
+const LAST_CHARACTER = '\u{10ffff}';
+
+export interface NamedCity extends City {
+  /** Such as `US.IL`. */
+  regionCode: string;
+}
+
+const byId = list.prepare<[number], City>(`select ${CITY} from cities where id = ?`);
+const byLatitude = list.prepare<[number, number], LatLon & { rank: number }>(
+  'select rank, lat, lon from cities where lat between ? and ? order by rank',
+);
+const byRank = list.prepare<[number], NamedCity>(
+  `select ${CITY}, regionCode from cities where rank = ?`,
+);
+const ranksByName = list
+  .prepare<[number, string, string, number], number>(
+    `select distinct rank from names where isAlternate = ? and name between ? and ?
+     order by rank limit ?`,
+  )
+  .pluck();
+
+function cityAt(rank: number): NamedCity {
+  return byRank.get(rank) as NamedCity;
+}
+
+export function findCity(id: number): City | undefined {
+  return byId.get(id);
+}
+
+/** The largest first. */
+export function citiesAround(centre: LatLon, metres: number): City[] {
+  const degrees = metres / METRES_PER_DEGREE;
+  return byLatitude
+    .all(centre.lat - degrees, centre.lat + degrees)
+    .filter((city) => metresBetween(centre, city) <= metres)
+    .map(({ rank }) => cityAt(rank));
+}
+
+/** A whole name beats a beginning, then a main name an alternate, and then population decides. */
+export function citiesNamed(foldedText: string, limit: number): NamedCity[] {
+  const ranks = new Set<number>();
+  for (const last of [foldedText, foldedText + LAST_CHARACTER]) {
+    for (const isAlternate of [0, 1]) {
+      if (ranks.size >= limit) break;
+      for (const rank of ranksByName.all(isAlternate, foldedText, last, limit)) ranks.add(rank);
+    }
+  }
+  return [...ranks].slice(0, limit).map(cityAt);
+}

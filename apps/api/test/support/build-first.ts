@@ -1,0 +1,1 @@
+export { buildCityList as setup } from '../../../../scripts/lib/builds';
