@@ -1,37 +1,63 @@
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
+import { MINUTE_MS } from '@pet-friends/core/time';
 import { askForLocation, hasLocationPermission, readPosition } from '@/lib/device/location';
 import { createMemberStore } from '@/lib/storage/member-store';
+import { useSession } from './session-store';
 
 /** Smaller moves are GPS noise, and would only make lists jump. */
 const NOTICEABLE_MOVE_M = 25;
+/** How long a fix still says where the member is, when no newer one can be had. */
+const FIX_LIFE_MS = 10 * MINUTE_MS;
 
 interface DevicePosition {
   status: 'checking' | 'allowed' | 'notAllowed';
   /** The last known position, so that a cold start need not wait for a fix. */
   position: LatLon | null;
+  /** When a fix last confirmed the position. */
+  fixedAt: number;
+  /** The position is old, and the last attempt to renew it failed. */
+  isOutdated: boolean;
 }
+
+const UNKNOWN = { position: null, fixedAt: 0, isOutdated: false };
 
 export const useDevicePosition = createMemberStore<DevicePosition>('position', {
   status: 'checking',
-  position: null,
+  ...UNKNOWN,
 });
 
+function withFix({ position, fixedAt }: DevicePosition, fix: LatLon | null): DevicePosition {
+  const now = Date.now();
+  if (!fix) {
+    const isOutdated = position !== null && now - fixedAt > FIX_LIFE_MS;
+    return { status: 'allowed', position, fixedAt, isOutdated };
+  }
+  const hasMoved = !position || metresBetween(position, fix) > NOTICEABLE_MOVE_M;
+  return {
+    status: 'allowed',
+    position: hasMoved ? fix : position,
+    fixedAt: now,
+    isOutdated: false,
+  };
+}
+
 /**
- * Refreshes the position. `quiet` never asks for permission, `ask` does, and `insist` also leads
- * to the phone's settings after an earlier refusal.
+ * Renews the position, and gives it unless it is outdated. `quiet` never shows a dialog, `ask`
+ * may, and `insist` also leads to the phone's settings after an earlier refusal.
  */
 export async function locate(manner: 'quiet' | 'ask' | 'insist'): Promise<LatLon | null> {
+  const { memberId } = useSession.getState();
   const permission =
     manner === 'quiet'
       ? hasLocationPermission()
       : askForLocation({ orOpenSettings: manner === 'insist' });
-  if (!(await permission.catch(() => false))) {
-    useDevicePosition.setState({ status: 'notAllowed', position: null });
-    return null;
-  }
-  const fix = await readPosition();
-  const known = useDevicePosition.getState().position;
-  const position = fix && (!known || metresBetween(known, fix) > NOTICEABLE_MOVE_M) ? fix : known;
-  useDevicePosition.setState({ status: 'allowed', position });
-  return position;
+  const isAllowed = await permission.catch(() => false);
+  const fix = isAllowed ? await readPosition() : null;
+  // A fix can take seconds, and must not be stored once its member has left.
+  if (useSession.getState().memberId !== memberId) return null;
+  useDevicePosition.setState((known) =>
+    isAllowed ? withFix(known, fix) : { status: 'notAllowed', ...UNKNOWN },
+  );
+  const { position, isOutdated } = useDevicePosition.getState();
+  return isOutdated ? null : position;
 }

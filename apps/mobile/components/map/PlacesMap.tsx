@@ -13,11 +13,11 @@ import { SearchStatus } from './SearchStatus';
 
 interface PlacesMapProps {
   home: LatLon;
-  /** Set where `home` is the centre of a city rather than the member's position. */
-  cityName: string | undefined;
+  /** What `home` is, where it is not the member's present position. */
+  standIn: string | undefined;
 }
 
-export function PlacesMap({ home, cityName }: PlacesMapProps): ReactNode {
+export function PlacesMap({ home, standIn }: PlacesMapProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const search = useMapSearch(home);
@@ -32,8 +32,8 @@ export function PlacesMap({ home, cityName }: PlacesMapProps): ReactNode {
     colour: palette.category[category],
     glyph: CATEGORY_GLYPHS[category],
   }));
-  const homeMark = cityName
-    ? { label: t('map.cityCentre', { city: cityName }), colour: palette.category.other }
+  const homeMark = standIn
+    ? { label: standIn, colour: palette.category.other }
     : { label: t('map.you'), colour: palette.blue };
   return (
     <GestureHandlerRootView style={styles.frame}>

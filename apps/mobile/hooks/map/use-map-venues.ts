@@ -5,8 +5,8 @@ import { LIMITS } from '@pet-friends/core/limits';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
-import { useOutingTime } from '@/hooks/venues/use-outing-time';
 import { useVenueFilters } from '@/hooks/venues/use-venue-filters';
 import { callApi } from '@/lib/api/call-api';
 import { nearestArea, useKeptAreas } from '@/stores/venue-area-store';
@@ -22,11 +22,14 @@ export interface MapVenues {
   retry: () => void;
 }
 
-/** The places nearest to `centre` that pass Discover's filters. Old pins stay until new ones come. */
+/**
+ * The places nearest to `centre` that pass Discover's filters now, whatever time is planned there.
+ * Old pins stay until new ones come.
+ */
 export function useMapVenues({ lat, lon }: LatLon, radius: number): MapVenues {
-  const { at, plannedAt } = useOutingTime();
+  const now = useNow(MINUTE_MS);
   const limit = LIMITS.page.max;
-  const query = { ...useVenueFilters(), lat, lon, radius, at: plannedAt, limit };
+  const query = { ...useVenueFilters(), lat, lon, radius, limit };
   const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
     queryKey: ['map', query],
     queryFn: ({ signal }) => callApi(venueEndpoints.search, { query, signal }),
@@ -41,7 +44,7 @@ export function useMapVenues({ lat, lon }: LatLon, radius: number): MapVenues {
   const isCutOff = !useOnline() || error !== null;
 
   if (area && isCutOff) {
-    const { venues } = searchPlaces(area.places, { ...query, at });
+    const { venues } = searchPlaces(area.places, { ...query, at: now });
     return {
       venues: venues.slice(0, limit),
       isCutShort: venues.length > limit,

@@ -1,5 +1,6 @@
 import type { City } from '@pet-friends/contracts/cities';
 import type { LatLon } from '@pet-friends/core/distance';
+import { useShallow } from 'zustand/react/shallow';
 import { useDevicePosition } from '@/stores/position-store';
 import { useOwnProfile } from './use-own-profile';
 
@@ -10,17 +11,22 @@ export interface Whereabouts {
   city: City | null;
   /** No position yet, but one may be about to come. */
   isLocating: boolean;
+  /** The position is where the member was a while ago, so it must not be called "here". */
+  isOutdated: boolean;
   isLocationAllowed: boolean;
 }
 
 export function useWhereabouts(): Whereabouts {
-  const { status, position } = useDevicePosition();
+  const { status, position, isOutdated } = useDevicePosition(
+    useShallow(({ status, position, isOutdated }) => ({ status, position, isOutdated })),
+  );
   const homeCity = useOwnProfile().data?.city ?? null;
   const city = position ? null : homeCity;
   return {
     position: position ?? (city && { lat: city.lat, lon: city.lon }),
     city,
     isLocating: !position && status === 'checking',
+    isOutdated,
     isLocationAllowed: status === 'allowed',
   };
 }

@@ -6,6 +6,7 @@ import { PlacesMap } from '@/components/map/PlacesMap';
 import { Notice } from '@/components/ui/Notice';
 import { EmptyView, LoadingView } from '@/components/ui/StatusViews';
 import { FilterChips } from '@/components/venues/FilterChips';
+import { useFreshPosition } from '@/hooks/members/use-fresh-position';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
 import { canDrawMap } from '@/lib/map/can-draw-map';
 import { locate, useDevicePosition } from '@/stores/position-store';
@@ -15,7 +16,8 @@ import { space } from '@/theme/tokens';
 export function MapScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { position, city, isLocating } = useWhereabouts();
+  useFreshPosition();
+  const { position, city, isLocating, isOutdated } = useWhereabouts();
 
   async function enableLocation(): Promise<void> {
     if (await locate('insist')) return;
@@ -45,18 +47,27 @@ export function MapScreen(): ReactNode {
       <EmptyView glyph="crosshairs-off" message={t('map.nowhere')} action={enable} />
     );
   }
+  const lastKnown = { label: t('map.lastKnown'), notice: t('map.showingLastKnown') };
+  const standIn = city
+    ? {
+        label: t('map.cityCentre', { city: city.name }),
+        notice: t('map.showingCity', { city: city.name }),
+      }
+    : isOutdated
+      ? lastKnown
+      : undefined;
   return (
     <View style={styles.screen}>
       <FilterChips />
-      {city && !isLocating && (
+      {standIn && !isLocating && (
         <Notice
           glyph="crosshairs-off"
-          message={t('map.showingCity', { city: city.name })}
+          message={standIn.notice}
           action={enable}
           style={styles.banner}
         />
       )}
-      <PlacesMap home={position} cityName={city?.name} />
+      <PlacesMap home={position} standIn={standIn?.label} />
     </View>
   );
 }

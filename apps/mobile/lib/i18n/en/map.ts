@@ -10,6 +10,8 @@ export const map = {
   credit: '© OpenStreetMap contributors',
   cityCentre: 'Centre of {{city}}',
   showingCity: 'Showing {{city}}, since your location is not known.',
+  lastKnown: 'Last known position',
+  showingLastKnown: 'Showing your last known position, which may be out of date.',
   nowhere: 'Enable location, or choose your city in Profile, to see places around you.',
   noFix: 'Your position could not be found. Check that location services are on.',
   enableLocation: 'Enable location',
