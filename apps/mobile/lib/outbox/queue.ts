@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { newId } from '@/lib/new-id';
+import { deviceStorage } from '@/lib/storage/device-storage';
 import { onForgetMember } from '@/lib/storage/forget-member';
 import type { QueuedWrite, WriteKind } from './write-kind';
 
@@ -21,14 +21,14 @@ function change(apply: (writes: QueuedWrite[]) => Promise<QueuedWrite[]>): Promi
 }
 
 async function store(write: QueuedWrite): Promise<QueuedWrite> {
-  await AsyncStorage.setItem(KEY_PREFIX + write.id, JSON.stringify(write));
+  await deviceStorage.setItem(KEY_PREFIX + write.id, JSON.stringify(write));
   return write;
 }
 
 export function loadOutbox(): Promise<void> {
   return change(async () => {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-    const stored = await AsyncStorage.multiGet(keys);
+    const keys = (await deviceStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    const stored = await deviceStorage.multiGet(keys);
     return stored
       .flatMap(([, json]) => (json ? (JSON.parse(json) as QueuedWrite) : []))
       .sort((a, b) => a.queuedAt - b.queuedAt);
@@ -54,7 +54,7 @@ export function amendWrite(id: string, changes: Partial<QueuedWrite>): Promise<v
 
 export function discardWrite(id: string): Promise<void> {
   return change(async (writes) => {
-    await AsyncStorage.removeItem(KEY_PREFIX + id);
+    await deviceStorage.removeItem(KEY_PREFIX + id);
     return writes.filter((write) => write.id !== id);
   });
 }

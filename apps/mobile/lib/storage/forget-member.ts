@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deviceStorage } from './device-storage';
 
 const cleanUps: (() => unknown)[] = [];
 
@@ -10,5 +10,5 @@ export function onForgetMember(cleanUp: () => unknown): void {
 /** Leaves nothing of the member on the device. */
 export async function forgetMember(): Promise<void> {
   await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
-  await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+  await deviceStorage.multiRemove(await deviceStorage.getAllKeys());
 }

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceStorage } from './device-storage';
 import { onForgetMember } from './forget-member';
 
 const loads: Promise<unknown>[] = [];
@@ -19,7 +19,7 @@ export function createMemberStore<State extends object>(
     persist(() => initial, {
       name,
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => deviceStorage),
       skipHydration: true,
     }),
   );

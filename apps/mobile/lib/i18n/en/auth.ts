@@ -17,6 +17,11 @@ export const auth = {
     walking: 'A walk is being recorded. Signing out discards the walk.',
     anyway: 'Discard and sign out',
   },
+  otherTab: {
+    title: 'Open in another tab',
+    message: 'Pet Friends Map runs in one tab at a time.',
+    useHere: 'Use here',
+  },
   onboarding: {
     title: 'Welcome',
     message: 'Two things, and then your dog.',
