@@ -5,7 +5,7 @@ import type { Db } from '@/db/database';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { toPublicDog } from '@/services/dogs/read-dogs';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { openChats } from './chats';
 import { toMessage } from './message-rows';
 
@@ -81,22 +81,10 @@ export async function readFriendship(db: Db, memberId: string, id: string): Prom
 export async function listFriendships(
   { db }: Context,
   memberId: string,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<FriendshipPage> {
-  const from = readCursor(cursor);
-  let query = openChats(db, memberId)
-    .select(['friendshipId', 'activeAt'])
-    .orderBy('activeAt', 'desc')
-    .orderBy('friendshipId', 'desc')
-    .limit(limit + 1);
-  if (from)
-    query = query.where((eb) =>
-      eb(eb.refTuple('activeAt', 'friendshipId'), '<', eb.tuple(...from)),
-    );
-  const { rows, nextCursor } = cutPage(await query.execute(), limit, (row) => [
-    row.activeAt,
-    row.friendshipId,
-  ]);
+  const query = openChats(db, memberId).select('friendshipId');
+  const { rows, nextCursor } = await readPage(query, ['activeAt', 'friendshipId'], 'desc', page);
   const { unread } = await openChats(db, memberId)
     .select((eb) => eb.fn.sum<number | null>('unread').as('unread'))
     .where('unread', '>', 0)

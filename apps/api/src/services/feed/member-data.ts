@@ -8,7 +8,10 @@ import { selectOwnPosts } from './read-posts';
 export const feedData: MemberData<z.output<typeof feedRecords>> = {
   tables: ['posts', 'postLikes', 'comments'],
   async export({ db }, memberId) {
-    const posts = await selectOwnPosts(db, memberId).execute();
+    const posts = await selectOwnPosts(db, memberId)
+      .orderBy('posts.createdAt', 'desc')
+      .orderBy('posts.id', 'desc')
+      .execute();
     const comments = await selectComments(db)
       .where('authorId', '=', memberId)
       .orderBy('comments.createdAt')

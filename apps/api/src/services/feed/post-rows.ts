@@ -15,7 +15,7 @@ export type PostRow = Selectable<Tables['posts']> & {
 };
 export type PostQuery = SelectQueryBuilder<Tables, 'posts', PostRow>;
 
-/** Posts with what a viewer is shown beside them, newest first. */
+/** Posts with what a viewer is shown beside them. */
 export function selectPosts(db: Db, viewerId: string): PostQuery {
   return db
     .selectFrom('posts')
@@ -37,9 +37,7 @@ export function selectPosts(db: Db, viewerId: string): PostQuery {
         .orderBy('comments.id', 'desc')
         .limit(1)
         .as('latestCommentId'),
-    ])
-    .orderBy('posts.createdAt', 'desc')
-    .orderBy('posts.id', 'desc') as PostQuery;
+    ]) as PostQuery;
 }
 
 export function toBarePost(row: PostRow): Omit<Post, 'latestComment'> {

@@ -7,7 +7,7 @@ import type { Tables } from '@/db/schema';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { notBlocked } from '@/services/match/not-blocked';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { postVisibleTo } from './visibility';
 
 type CommentRow = Selectable<Tables['comments']> & { username: string | null };
@@ -37,26 +37,22 @@ export async function listComments(
   { db }: Context,
   viewerId: string,
   postId: string,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<CommentPage> {
-  const from = readCursor(cursor);
   await db
     .selectFrom('posts')
     .select('id')
     .where('id', '=', postId)
     .where(postVisibleTo(viewerId))
     .executeTakeFirstOrThrow(() => notFound('post'));
-  let query = selectComments(db)
+  const query = selectComments(db)
     .where('postId', '=', postId)
-    .where(notBlocked(viewerId, 'comments.authorId'))
-    .orderBy('comments.createdAt')
-    .orderBy('comments.id')
-    .limit(limit + 1);
-  if (from) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('comments.createdAt', 'comments.id'), '>', eb.tuple(...from)),
-    );
-  }
-  const page = cutPage(await query.execute(), limit, (row) => [row.createdAt, row.id]);
-  return { comments: page.rows.map(toComment), nextCursor: page.nextCursor };
+    .where(notBlocked(viewerId, 'comments.authorId'));
+  const { rows, nextCursor } = await readPage(
+    query,
+    ['comments.createdAt', 'comments.id'],
+    'asc',
+    page,
+  );
+  return { comments: rows.map(toComment), nextCursor };
 }

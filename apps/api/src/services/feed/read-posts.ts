@@ -4,17 +4,12 @@ import type { Db } from '@/db/database';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { notBlocked } from '@/services/match/not-blocked';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { selectPosts, toPosts, type PostQuery } from './post-rows';
 import { postVisibleTo } from './visibility';
 
-async function readPage(db: Db, posts: PostQuery, { limit, cursor }: PageQuery): Promise<PostPage> {
-  const from = readCursor(cursor);
-  const query = from
-    ? posts.where((eb) => eb(eb.refTuple('posts.createdAt', 'posts.id'), '<', eb.tuple(...from)))
-    : posts;
-  const fetched = await query.limit(limit + 1).execute();
-  const { rows, nextCursor } = cutPage(fetched, limit, (row) => [row.createdAt, row.id]);
+async function readPostPage(db: Db, posts: PostQuery, page: PageQuery): Promise<PostPage> {
+  const { rows, nextCursor } = await readPage(posts, ['posts.createdAt', 'posts.id'], 'desc', page);
   return { posts: await toPosts(db, rows), nextCursor };
 }
 
@@ -22,7 +17,7 @@ export function listFeed({ db }: Context, viewerId: string, page: PageQuery): Pr
   const posts = selectPosts(db, viewerId)
     .where('posts.status', '=', 'published')
     .where(notBlocked(viewerId, 'posts.authorId'));
-  return readPage(db, posts, page);
+  return readPostPage(db, posts, page);
 }
 
 export function selectOwnPosts(db: Db, authorId: string): PostQuery {
@@ -36,7 +31,7 @@ export function listOwnPosts(
   authorId: string,
   page: PageQuery,
 ): Promise<PostPage> {
-  return readPage(db, selectOwnPosts(db, authorId), page);
+  return readPostPage(db, selectOwnPosts(db, authorId), page);
 }
 
 export async function requirePost(db: Db, posts: PostQuery, id: string): Promise<Post> {

@@ -5,7 +5,7 @@ import { TIER_LIMITS } from '@pet-friends/core/tiers';
 import { AppError } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { candidatesFor, requireOwnDogInMatch, toCard, unansweredBy } from './candidates';
 import { positionOf, readMatchArea } from './whereabouts';
 
@@ -13,30 +13,24 @@ import { positionOf, readMatchArea } from './whereabouts';
 export async function listAdmirers(
   { db, now }: Context,
   caller: Caller,
-  { dogId, limit, cursor }: CardQuery,
+  { dogId, ...page }: CardQuery,
 ): Promise<CardPage> {
   if (!TIER_LIMITS[caller.tier].seesWhoLiked)
     throw new AppError('premium_only', 'Seeing who liked your dog is part of Premium.');
-  const from = readCursor(cursor);
   await requireOwnDogInMatch(db, caller, dogId);
-  let query = candidatesFor(db, caller.id, now())
+  const query = candidatesFor(db, caller.id, now())
     .innerJoin('likes', 'likes.fromDogId', 'dogs.id')
-    .select(['likes.createdAt as likedAt', 'users.lat', 'users.lon'])
+    .select(['users.lat', 'users.lon'])
     .where('likes.toDogId', '=', dogId)
     .where('likes.kind', '=', 'like')
     .where('likes.lapsed', '=', 0)
-    .where(unansweredBy(dogId))
-    .orderBy('likes.createdAt', 'desc')
-    .orderBy('likes.fromDogId', 'desc')
-    .limit(limit + 1);
-  if (from)
-    query = query.where((eb) =>
-      eb(eb.refTuple('likes.createdAt', 'likes.fromDogId'), '<', eb.tuple(...from)),
-    );
-  const { rows, nextCursor } = cutPage(await query.execute(), limit, (row) => [
-    row.likedAt,
-    row.id,
-  ]);
+    .where(unansweredBy(dogId));
+  const { rows, nextCursor } = await readPage(
+    query,
+    ['likes.createdAt', 'likes.fromDogId'],
+    'desc',
+    page,
+  );
 
   const { centre } = await readMatchArea(db, caller.id);
   const dogs = rows.map((row) => {

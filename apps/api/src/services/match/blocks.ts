@@ -9,7 +9,7 @@ import type { Tables } from '@/db/schema';
 import { fieldError, notFound } from '@/services/app-error';
 import { findOpenFriendshipId } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { betweenMembers } from './pair-turn';
 
 type BlockRow = PublicMember & { createdAt: number };
@@ -22,9 +22,7 @@ export function blocksBy(
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
     .select(['users.id', 'users.username', 'blocks.createdAt'])
-    .where('blockerId', '=', blockerId)
-    .orderBy('blocks.createdAt', 'desc')
-    .orderBy('blockedId', 'desc');
+    .where('blockerId', '=', blockerId);
 }
 
 export function toBlock({ id, username, createdAt }: BlockRow): Block {
@@ -34,18 +32,15 @@ export function toBlock({ id, username, createdAt }: BlockRow): Block {
 export async function listBlocks(
   { db }: Context,
   blockerId: string,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<{ blocks: Block[]; nextCursor: string | null }> {
-  const from = readCursor(cursor);
-  let query = blocksBy(db, blockerId).limit(limit + 1);
-  if (from)
-    query = query.where((eb) =>
-      eb(eb.refTuple('blocks.createdAt', 'blockedId'), '<', eb.tuple(...from)),
-    );
-  const { rows, nextCursor } = cutPage(await query.execute(), limit, (row) => [
-    row.createdAt,
-    row.id,
-  ]);
+  const query = blocksBy(db, blockerId);
+  const { rows, nextCursor } = await readPage(
+    query,
+    ['blocks.createdAt', 'blockedId'],
+    'desc',
+    page,
+  );
   return { blocks: rows.map(toBlock), nextCursor };
 }
 

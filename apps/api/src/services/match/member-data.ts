@@ -18,7 +18,9 @@ export const matchData: MemberData<z.output<typeof matchRecords>> = {
       .execute();
     return {
       likes: likes.map((like) => ({ ...like, createdAt: toIso(like.createdAt) })),
-      blocks: (await blocksBy(db, memberId).execute()).map(toBlock),
+      blocks: (await blocksBy(db, memberId).orderBy('blocks.createdAt', 'desc').execute()).map(
+        toBlock,
+      ),
     };
   },
   /** Likes go with the member's dogs. */

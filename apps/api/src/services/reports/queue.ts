@@ -2,7 +2,7 @@ import type { PageQuery } from '@pet-friends/contracts/fields';
 import type { QueuedReport, ReportedContent } from '@pet-friends/contracts/reports';
 import type { Db } from '@/db/database';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { suggestedPlaceOf, toReport, type ReportRow } from './report-rows';
 import { NO_CONTENT, readContent } from './reported-content';
 
@@ -27,10 +27,9 @@ async function contentFinder(
 
 export async function listOpenReports(
   { db }: Context,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<{ reports: QueuedReport[]; nextCursor: string | null }> {
-  const from = readCursor(cursor);
-  let query = db
+  const query = db
     .selectFrom('reports')
     .leftJoin('users as reporter', 'reporter.id', 'reports.reporterId')
     .leftJoin('users as author', 'author.id', 'reports.authorId')
@@ -40,19 +39,13 @@ export async function listOpenReports(
       'author.username as authorName',
       'author.status as authorStatus',
     ])
-    .where('reports.status', '=', 'open')
-    .orderBy('reports.createdAt')
-    .orderBy('reports.id')
-    .limit(limit + 1);
-  if (from) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('reports.createdAt', 'reports.id'), '>', eb.tuple(...from)),
-    );
-  }
-  const { rows, nextCursor } = cutPage(await query.execute(), limit, (row) => [
-    row.createdAt,
-    row.id,
-  ]);
+    .where('reports.status', '=', 'open');
+  const { rows, nextCursor } = await readPage(
+    query,
+    ['reports.createdAt', 'reports.id'],
+    'asc',
+    page,
+  );
   const contentOf = await contentFinder(db, rows);
   const reports = rows.map((row) => ({
     ...toReport(row),

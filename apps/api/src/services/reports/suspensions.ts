@@ -3,7 +3,7 @@ import type { PublicMember } from '@pet-friends/contracts/members';
 import { sql } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 
 /** Every call and socket event reads the status afresh, so this holds at once. */
 export async function setSuspended(db: Db, memberId: string, suspended: boolean): Promise<void> {
@@ -21,21 +21,13 @@ export function liftSuspension({ db }: Context, memberId: string): Promise<void>
 
 export async function listSuspended(
   { db }: Context,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<{ members: PublicMember[]; nextCursor: string | null }> {
-  const from = readCursor(cursor);
-  let query = db
+  const query = db
     .selectFrom('users')
-    .select(['id', 'username', 'createdAt'])
+    .select(['id', 'username'])
     // A literal, since a parameter would not match the partial index.
-    .where('status', '=', sql.lit('suspended' as const))
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(limit + 1);
-  if (from) query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '>', eb.tuple(...from)));
-  const { rows, nextCursor } = cutPage(await query.execute(), limit, (row) => [
-    row.createdAt,
-    row.id,
-  ]);
+    .where('status', '=', sql.lit('suspended' as const));
+  const { rows, nextCursor } = await readPage(query, ['createdAt', 'id'], 'asc', page);
   return { members: rows.map(({ id, username }) => ({ id, username })), nextCursor };
 }

@@ -8,7 +8,7 @@ import type { Context } from '@/services/context';
 import { notBlocked } from '@/services/match/not-blocked';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holdMedia, releaseMedia } from '@/services/media/uses';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { requireVenue } from '@/services/venues/read-venues';
 import { contribute, recountVenues } from './recount';
 
@@ -77,31 +77,22 @@ export async function readPhotoPage(
   db: Db,
   viewerId: string,
   venueId: string,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<PhotoPage> {
-  const from = readCursor(cursor);
-  let query = db
+  const query = db
     .selectFrom('venuePhotos as photo')
     .innerJoin('users', 'users.id', 'photo.userId')
     .select(['photo.id', 'key', 'userId', 'username', 'photo.createdAt'])
     .where('venueId', '=', venueId)
-    .where(notBlocked(viewerId, 'photo.userId'))
-    .orderBy('photo.createdAt', 'desc')
-    .orderBy('photo.id', 'desc')
-    .limit(limit + 1);
-  if (from) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('photo.createdAt', 'photo.id'), '<', eb.tuple(...from)),
-    );
-  }
-  const page = cutPage(await query.execute(), limit, (row) => [row.createdAt, row.id]);
-  const photos = page.rows.map(({ id, key, userId, username, createdAt }) => ({
+    .where(notBlocked(viewerId, 'photo.userId'));
+  const { rows, nextCursor } = await readPage(query, ['photo.createdAt', 'photo.id'], 'desc', page);
+  const photos = rows.map(({ id, key, userId, username, createdAt }) => ({
     id,
     key,
     author: { id: userId, username },
     createdAt: toIso(createdAt),
   }));
-  return { photos, nextCursor: page.nextCursor };
+  return { photos, nextCursor };
 }
 
 export async function listPhotos(

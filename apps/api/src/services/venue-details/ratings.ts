@@ -7,7 +7,7 @@ import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import type { Context } from '@/services/context';
 import { notBlocked } from '@/services/match/not-blocked';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { requireVenue } from '@/services/venues/read-venues';
 import { contribute } from './recount';
 
@@ -67,31 +67,24 @@ export async function readTipPage(
   db: Db,
   viewerId: string,
   venueId: string,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<TipPage> {
-  const from = readCursor(cursor);
-  let query = db
+  const query = db
     .selectFrom('venueRatings as rating')
     .innerJoin('users', 'users.id', 'rating.userId')
     .select(['rating.id', 'userId', 'username', 'stars', 'tip', 'ratedAt'])
     .where('venueId', '=', venueId)
     .where('tip', 'is not', null)
-    .where(notBlocked(viewerId, 'rating.userId'))
-    .orderBy('ratedAt', 'desc')
-    .orderBy('rating.id', 'desc')
-    .limit(limit + 1);
-  if (from) {
-    query = query.where((eb) => eb(eb.refTuple('ratedAt', 'rating.id'), '<', eb.tuple(...from)));
-  }
-  const page = cutPage(await query.execute(), limit, (row) => [row.ratedAt, row.id]);
-  const tips = page.rows.map(({ id, userId, username, stars, tip, ratedAt }) => ({
+    .where(notBlocked(viewerId, 'rating.userId'));
+  const { rows, nextCursor } = await readPage(query, ['ratedAt', 'rating.id'], 'desc', page);
+  const tips = rows.map(({ id, userId, username, stars, tip, ratedAt }) => ({
     id,
     author: { id: userId, username },
     stars,
     text: tip ?? '',
     ratedAt: toIso(ratedAt),
   }));
-  return { tips, nextCursor: page.nextCursor };
+  return { tips, nextCursor };
 }
 
 export async function listTips(

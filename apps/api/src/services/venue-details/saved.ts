@@ -4,7 +4,7 @@ import type { Db } from '@/db/database';
 import { takeTurn } from '@/db/dialect';
 import { AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { readVenues, requireVenue } from '@/services/venues/read-venues';
 import { prepareProfiles } from './profiles';
 
@@ -45,23 +45,10 @@ export async function unsaveVenue({ db }: Context, userId: string, venueId: stri
 export async function listSavedVenues(
   { db, now }: Context,
   userId: string,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<{ venues: VenueProfile[]; nextCursor: string | null }> {
-  const from = readCursor(cursor);
-  let query = db
-    .selectFrom('savedVenues')
-    .select(['venueId', 'createdAt'])
-    .where('userId', '=', userId)
-    .orderBy('createdAt', 'desc')
-    .orderBy('venueId', 'desc')
-    .limit(limit + 1);
-  if (from) {
-    query = query.where((eb) => eb(eb.refTuple('createdAt', 'venueId'), '<', eb.tuple(...from)));
-  }
-  const { rows, nextCursor } = cutPage(await query.execute(), limit, (row) => [
-    row.createdAt,
-    row.venueId,
-  ]);
+  const query = db.selectFrom('savedVenues').select('venueId').where('userId', '=', userId);
+  const { rows, nextCursor } = await readPage(query, ['createdAt', 'venueId'], 'desc', page);
   if (rows.length === 0) return { venues: [], nextCursor };
   const ids = rows.map(({ venueId }) => venueId);
   const stored = await readVenues(db, ids);

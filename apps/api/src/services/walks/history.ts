@@ -5,7 +5,7 @@ import { DAY_MS } from '@pet-friends/core/time';
 import { notFound } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { readPage } from '@/services/paging';
 import { LISTED_COLUMNS, ROUTED_COLUMNS, toListedWalk, toRoutedWalk } from './walk-rows';
 
 /** Walks that started earlier are hidden from this tier, and never deleted. */
@@ -17,25 +17,13 @@ function oldestShown(tier: Tier, now: number): number {
 export async function listWalks(
   { db, now }: Context,
   caller: Caller,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<HistoryPage> {
-  const after = readCursor(cursor);
   const oldest = oldestShown(caller.tier, now());
   const own = db.selectFrom('walks').where('userId', '=', caller.id);
-  const remaining = after
-    ? own.where((eb) => eb(eb.refTuple('startedAt', 'id'), '<', eb.tuple(...after)))
-    : own;
-  const [fetched, hidden] = await Promise.all([
-    remaining
-      .select(LISTED_COLUMNS)
-      .where('startedAt', '>=', oldest)
-      .orderBy('startedAt', 'desc')
-      .orderBy('id', 'desc')
-      .limit(limit + 1)
-      .execute(),
-    own.select('id').where('startedAt', '<', oldest).limit(1).executeTakeFirst(),
-  ]);
-  const { rows, nextCursor } = cutPage(fetched, limit, (row) => [row.startedAt, row.id]);
+  const shown = own.select(LISTED_COLUMNS).where('startedAt', '>=', oldest);
+  const { rows, nextCursor } = await readPage(shown, ['startedAt', 'id'], 'desc', page);
+  const hidden = await own.select('id').where('startedAt', '<', oldest).limit(1).executeTakeFirst();
   return { walks: rows.map(toListedWalk), nextCursor, hasHidden: hidden !== undefined };
 }
 
