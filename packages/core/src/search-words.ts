@@ -13,6 +13,9 @@ const SEPARATORS = /[\s,;/]+/g;
 /** A long run without spaces is compared in pieces of this many characters. */
 const PIECE_LENGTH = 10;
 const CONJUNCTIONS = ['and', 'und'];
+/** What every search here means anyway. */
+const TAKEN_AS_READ =
+  /\b((dog|pet)s?[\s-]*friendly|(dog|pet)s? (allowed|welcome)|near (me|here)|nearby)\b/gi;
 
 /** Cuts a text into words in each way that its punctuation allows: "l osteria", "losteria". */
 function cuttingsOf(spelling: string): string[][] {
@@ -63,7 +66,7 @@ export function findableWords(text: string): string[] {
  */
 export function readingsOf(typed: string): string[][] {
   const readings = new Map<string, string[]>();
-  for (const cutting of spellingsOf(typed).flatMap(cuttingsOf)) {
+  for (const cutting of spellingsOf(typed.replace(TAKEN_AS_READ, ' ')).flatMap(cuttingsOf)) {
     const all = cutting.flatMap((word) => piecesOf(word, PIECE_LENGTH, PIECE_LENGTH));
     const telling = all.filter((term) => !CONJUNCTIONS.includes(term));
     const terms = [...new Set(telling.length > 0 ? telling : all)];

@@ -49,6 +49,19 @@ test('addresses, cuisines and names in other languages are searched', async () =
   expect(await names({ q: 'mill' })).toEqual(['Zur Mühle']);
 });
 
+test('words that only say what the app is for are passed over', async () => {
+  const { names } = await startSearching([cafe('Zinc Table'), vet('Alder Practice')]);
+  for (const q of [
+    'dog friendly cafe',
+    'Pet-Friendly cafés',
+    'cafe near me',
+    'zinc dogs allowed',
+  ]) {
+    expect(await names({ q }), q).toEqual(['Zinc Table']);
+  }
+  expect(await names({ q: 'dog friendly nearby' })).toHaveLength(2);
+});
+
 test('punctuation is never a pattern', async () => {
   const { names } = await startSearching([cafe('Zinc Table')]);
   for (const q of ['zzz%', 'z_nc', 'z.*q', '[xy]+', "' or 1=1"]) {
