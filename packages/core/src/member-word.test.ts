@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
+  addsNothingTo,
   applyMemberWord,
   DOG_FACTS,
   leadingTally,
@@ -38,6 +39,10 @@ test.each<[string, FactValue | undefined, FactValue[], FactValue | undefined]>([
   ['a tie leaves the import', 'welcome', ['inside', 'inside', 'no', 'no'], 'welcome'],
   ['a tie leaves an unknown', undefined, ['inside', 'no'], undefined],
   ['a split yes holds off a ban', 'welcome', ['no', 'no', 'inside', 'outside'], 'welcome'],
+  ['two kinds of yes confirm an unknown', undefined, ['inside', 'welcome'], 'welcome'],
+  ['a split yes overturns a ban', 'no', ['inside', 'outside', 'welcome', 'no', 'no'], 'welcome'],
+  ['a split yes leaves the imported kind', 'inside', ['inside', 'outside'], 'inside'],
+  ['a plain welcome takes no detail away', 'outside', ['welcome', 'welcome'], 'outside'],
 ])('%s', (_rule, imported, said, standing) => {
   expect(verdict('policy', imported, said)).toBe(standing);
 });
@@ -63,9 +68,13 @@ test('members change a fact only by outnumbering every other view, and never alo
     fc.property(dispute, ({ fact, imported, said }) => {
       const standing = verdict(fact, imported, said);
       fc.pre(standing !== imported);
-      for (const other of said.filter((value) => value !== standing))
-        expect(countOf(said, standing)).toBeGreaterThan(countOf(said, other));
-      expect(countOf(said, standing)).toBeGreaterThanOrEqual(imported ? 2 : 1);
+      // Every kind of yes backs a plain welcome.
+      const backs = (value: FactValue) =>
+        value === standing || (standing === 'welcome' && value !== 'no');
+      const backers = said.filter(backs).length;
+      for (const other of said.filter((value) => !backs(value)))
+        expect(backers).toBeGreaterThan(countOf(said, other));
+      expect(backers).toBeGreaterThanOrEqual(imported ? 2 : 1);
     }),
   );
 });
@@ -74,7 +83,7 @@ test('two or more members who are over half of all voices always stand', () => {
   fc.assert(
     fc.property(dispute, ({ fact, imported, said }) => {
       const majority = said.find((value) => countOf(said, value) > Math.max(1, said.length / 2));
-      fc.pre(majority !== undefined);
+      fc.pre(majority !== undefined && !addsNothingTo(imported, majority));
       expect(verdict(fact, imported, said)).toBe(majority);
     }),
   );

@@ -33,17 +33,27 @@ function bansDogs(fact: DogFact, value: FactValue): boolean {
   return fact === 'policy' && value === 'no';
 }
 
-/** The value with most voices. "No dogs" has to outnumber all the ways of saying yes together. */
-export function leadingTally<Counted extends Tally>(
-  fact: DogFact,
-  tallies: Counted[],
-): Counted | undefined {
-  const [first, ...others] = [...tallies].sort((a, b) => b.voices - a.voices);
-  if (!first) return undefined;
-  const against = bansDogs(fact, first.value)
-    ? others.reduce((sum, { voices }) => sum + voices, 0)
-    : (others[0]?.voices ?? 0);
-  return first.voices > against ? first : undefined;
+function countOf(tallies: Tally[]): number {
+  return tallies.reduce((sum, { voices }) => sum + voices, 0);
+}
+
+/**
+ * The value with most voices. "No dogs" has to outnumber all the ways of saying yes together, and
+ * a majority for yes that cannot agree on the way counts as a plain welcome.
+ */
+export function leadingTally(fact: DogFact, tallies: Tally[]): Tally | undefined {
+  const [first, second] = [...tallies].sort((a, b) => b.voices - a.voices);
+  const leading = first && first.voices > (second?.voices ?? 0) ? first : undefined;
+  if (fact !== 'policy') return leading;
+  const against = countOf(tallies.filter(({ value }) => value === 'no'));
+  const inFavour = countOf(tallies) - against;
+  if (against > inFavour || (leading && leading.value !== 'no')) return leading;
+  return inFavour > against ? { value: 'welcome', voices: inFavour } : undefined;
+}
+
+/** "Dogs welcome" gives no detail, so it does not contradict "inside" or "outside only". */
+export function addsNothingTo(known: FactValue | null | undefined, view: FactValue): boolean {
+  return view === 'welcome' && (known === 'inside' || known === 'outside');
 }
 
 /** One voice fills in an unknown. It takes two to overturn imported data or to ban dogs. */
@@ -52,7 +62,7 @@ export function standingValue(
   imported: FactValue | undefined,
   leading: Tally | undefined,
 ): FactValue | undefined {
-  if (!leading) return imported;
+  if (!leading || addsNothingTo(imported, leading.value)) return imported;
   const needed = imported !== undefined || bansDogs(fact, leading.value) ? VOICES_TO_OVERTURN : 1;
   return leading.voices >= needed ? leading.value : imported;
 }

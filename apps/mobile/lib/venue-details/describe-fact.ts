@@ -1,5 +1,5 @@
 import type { FactAccount } from '@pet-friends/contracts/venue-details';
-import type { FactValue } from '@pet-friends/core/member-word';
+import { addsNothingTo, type FactValue } from '@pet-friends/core/member-word';
 import type { DogFact } from '@pet-friends/core/venue-kinds';
 import { t, type ParseKeys } from 'i18next';
 
@@ -27,10 +27,8 @@ function statementOf({ fact, value }: FactAccount): string {
   return t('venueDetails.facts.unknown', { name: t(`venueDetails.facts.names.${fact}`) });
 }
 
-/** "Dogs welcome" gives no detail, so it does not contradict "inside" or "outside only". */
 function contradicts(view: FactValue, standing: FactValue | null): boolean {
-  const addsNothing = view === 'welcome' && (standing === 'inside' || standing === 'outside');
-  return view !== standing && !addsNothing;
+  return view !== standing && !addsNothingTo(standing, view);
 }
 
 export function describeFact(account: FactAccount): FactWording {
