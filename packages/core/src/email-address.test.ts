@@ -15,6 +15,7 @@ test.each([
   'ada@example dot net',
   'ada at gmail.com',
   'ada @gmail.com',
+  'ada @example.com',
   'ada\u200b@exam\u00adple.com',
   'ada\n(at)\nexample.com',
   'jörg@bücher.example',

@@ -14,6 +14,8 @@ const SPELLINGS = [
   String.raw`${NAME_END}@(?:${LABEL}\.){1,8}\p{L}{2}`,
   // name @ host . com
   `${NAME_END}(?:@ ?| @ )(?:${LABEL}${ANY_DOT}){1,8}${USUAL_ENDING}`,
+  // name @host.com, but not a handle such as @rex.de
+  `${NAME_END} @(?:${LABEL}\\.){1,8}(?:com|net|org)${WORD_END}`,
   // name at host dot com
   `${NAME_END}(?: at | @)(?:${LABEL}${ANY_DOT}){0,7}${LABEL} dot ${USUAL_ENDING}`,
   // name at gmail.com
