@@ -86,8 +86,3 @@ export function dateOfDay(day: number): string {
 export function dayOfDate(date: string): number {
   return Date.parse(date) / DAY_MS;
 }
-
-/** 0 is Monday. */
-export function weekdayOf(day: number): number {
-  return (day + 3) % 7;
-}

@@ -8,17 +8,8 @@ export async function readVenueRevision(db: Db): Promise<number> {
   return state.revision;
 }
 
-function importsSince(db: Db, revision: number): Promise<{ id: number; changes: number }[]> {
-  return db
-    .selectFrom('venueImports')
-    .select(['id', 'changes'])
-    .where('revision', '>', revision)
-    .execute();
-}
-
-/** How many venues imports have changed since a revision. Edits are not counted. */
-export async function countImportedSince(db: Db, revision: number): Promise<number> {
-  return (await importsSince(db, revision)).reduce((sum, { changes }) => sum + changes, 0);
+function importsSince(db: Db, revision: number): Promise<{ id: number }[]> {
+  return db.selectFrom('venueImports').select('id').where('revision', '>', revision).execute();
 }
 
 async function* numbersImportedBy(db: Db, importId: number): AsyncGenerator<number[]> {
