@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { accountEndpoints } from '@pet-friends/contracts/account';
 import { chatEndpoints } from '@pet-friends/contracts/chat';
+import { dogEndpoints } from '@pet-friends/contracts/dogs';
 import { matchEndpoints } from '@pet-friends/contracts/match';
 import { expect, test } from 'vitest';
 import { closeAccount, eraseClosedAccount } from '@/services/account/delete-account';
-import { friendsOf, listen, owner, say, startChat, swipe } from './support/friends';
-import type { TestServer } from './support/test-server';
+import { ADA, signedInDevice } from './account/support';
+import { friendsOf, listen, makeFriends, owner, say, startChat, swipe } from './support/friends';
+import { sampleDog } from './support/samples';
+import { startTestServer, type TestServer } from './support/test-server';
 
 async function eraseMember({ db, clock, context }: TestServer, id: string) {
   await db.transaction().execute((trx) => closeAccount(trx, id, clock.now));
@@ -122,4 +126,16 @@ test('a blocked friend who deletes their account does not come back', async () =
   await ada.call(matchEndpoints.block, { params: { id: bob.id } });
   await eraseMember(server, bob.id);
   expect(await friendsOf(ada)).toEqual([]);
+});
+
+test('a friend is told at once when an account is deleted', async () => {
+  const server = await startTestServer();
+  const [ada, bob] = [await signedInDevice(server), await owner(server, 'bob')];
+  const dog = await ada.call(dogEndpoints.create, { body: sampleDog() });
+  const friendshipId = await makeFriends({ ...ada, dog }, bob);
+  const socket = await server.openSocket(bob.token);
+  const heard = [listen(socket, 'friendship:changed'), listen(socket, 'feed:changed')];
+
+  await ada.call(accountEndpoints.remove, { body: { password: ADA.password } });
+  await expect.poll(() => heard).toEqual([[{ friendshipId }], [{}]]);
 });

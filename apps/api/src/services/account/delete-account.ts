@@ -1,3 +1,4 @@
+import { chatServerEvents } from '@pet-friends/contracts/chat';
 import type { Trx } from '@/db/database';
 import { lockMember } from '@/db/deleted-members';
 import { takeTurn } from '@/db/dialect';
@@ -5,7 +6,9 @@ import { eraseCredentials } from '@/services/auth/credentials';
 import { markScrubDue, scrubAddresses } from '@/services/auth/scrub';
 import { endSessions } from '@/services/auth/sessions';
 import { withPassword, type ProvenCall } from '@/services/auth/with-password';
+import { openChats } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
+import { announceFeedChange } from '@/services/feed/write-posts';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { MEMBER_DATA } from './features';
 
@@ -51,7 +54,12 @@ export async function deleteOwnAccount(context: Context, call: ProvenCall): Prom
   const { id } = call.caller;
   const ended = await withPassword(context, call, (trx) => closeAccount(trx, id));
   context.live.dropSessions(ended);
+  const chats = await openChats(context.db, id).select(['friendId', 'friendshipId']).execute();
   await eraseClosedAccount(context, id);
+  for (const { friendId, friendshipId } of chats) {
+    context.live.send([friendId], chatServerEvents.friendshipChanged, { friendshipId });
+  }
+  announceFeedChange(context);
   await purgeDeletedMedia(context);
   await scrubAddresses(context.db, 'quick');
   // Their ratings and facts leave search at once.
