@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { dogEndpoints } from '@pet-friends/contracts/dogs';
 import { mediaEndpoints } from '@pet-friends/contracts/media';
 import { memberEndpoints } from '@pet-friends/contracts/members';
 import { DAY_MS } from '@pet-friends/core/time';
 import { expect, test } from 'vitest';
+import { up as renameHolders } from '@/db/migrations/2027-01-06-16-dog-holders';
 import { sampleDog, samplePhoto } from './support/samples';
 import { startTestServer, TEST_NOW } from './support/test-server';
 
@@ -20,12 +22,13 @@ test('a dog is added, changed and deleted', async () => {
   });
   expect((await ada.call(memberEndpoints.readOwn)).dogs).toEqual([changed]);
 
-  await ada.call(dogEndpoints.remove, { params: { id } });
+  expect(await ada.call(dogEndpoints.remove, { params: { id } })).toEqual(changed);
   expect((await ada.call(memberEndpoints.readOwn)).dogs).toEqual([]);
 });
 
 test.each([
   ['name', '  '],
+  ['name', '\u200b'],
   ['name', 'Re\0x'],
   ['birthDate', '2023-02-30'],
   ['birthDate', '2999-01-01'],
@@ -41,6 +44,17 @@ test.each([
     'invalid',
     [field],
   ]);
+});
+
+test('a dog sent twice is added once, and its id is refused to others', async () => {
+  const server = await startTestServer();
+  const [ada, ben] = [await server.member('ada'), await server.member('ben')];
+  const body = { ...sampleDog(), id: randomUUID() };
+  const added = await ada.call(dogEndpoints.create, { body });
+
+  expect(await ada.call(dogEndpoints.create, { body })).toEqual(added);
+  expect((await ada.call(memberEndpoints.readOwn)).dogs).toEqual([added]);
+  expect((await ben.send(dogEndpoints.create, { body })).status).toBe(409);
 });
 
 test('the dog limit is exact under simultaneous requests', async () => {
@@ -93,4 +107,16 @@ test('after a downgrade all dogs stay, and the owner picks one for Match', async
   expect(await inMatch()).toEqual([true, false]);
   await ada.call(dogEndpoints.update, { params: { id }, body: { isMatchActive: true } });
   expect(await inMatch()).toEqual([false, true]);
+});
+
+test('a dog stored by release 0.1.0 still takes its photo with it', async () => {
+  const server = await startTestServer();
+  const ada = await server.member('ada');
+  const { key } = (await ada.upload(await samplePhoto())).body;
+  const { id } = await ada.call(dogEndpoints.create, { body: sampleDog({ photoKeys: [key] }) });
+  await server.db.updateTable('mediaUses').set({ holderId: id }).execute();
+
+  await renameHolders(server.db);
+  await ada.call(dogEndpoints.remove, { params: { id } });
+  expect((await fetch(`${server.url}/media/${key}`)).status).toBe(404);
 });

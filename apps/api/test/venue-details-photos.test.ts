@@ -1,5 +1,7 @@
+import { dogEndpoints } from '@pet-friends/contracts/dogs';
 import { venueDetailEndpoints as endpoints } from '@pet-friends/contracts/venue-details';
 import { expect, test } from 'vitest';
+import { sampleDog } from './support/samples';
 import { openCafe } from './support/venue-details';
 
 test('the newest photo is the cover, and deleting it takes the file too', async () => {
@@ -38,4 +40,12 @@ test('a member adds at most ten photos of a place, which come in pages', async (
   });
   const ids = [...first.photos, ...rest.photos].map(({ id }) => id);
   expect([ids.length, new Set(ids).size]).toEqual([10, 10]);
+});
+
+test("a dog that is given a photo's id cannot take that photo away", async () => {
+  const { server, ada, bob, addPhoto } = await openCafe();
+  const { id, key } = await addPhoto(ada);
+  await bob.call(dogEndpoints.create, { body: { ...sampleDog(), id } });
+  await bob.call(dogEndpoints.remove, { params: { id } });
+  expect((await fetch(`${server.url}/media/${key}`)).status).toBe(200);
 });

@@ -3,7 +3,7 @@ import { LIMITS } from '@pet-friends/core/limits';
 import { DAY_MS } from '@pet-friends/core/time';
 import { z } from 'zod';
 import type { Endpoint } from './declare';
-import { done, idParams, mediaKey, requiredText, typedText } from './fields';
+import { idParams, mediaKey, requiredText, typedText, uuid } from './fields';
 
 export const DOG_SIZES = ['small', 'medium', 'large'] as const;
 export const DOG_ENERGIES = ['low', 'medium', 'high'] as const;
@@ -57,9 +57,10 @@ export const dogEndpoints = {
   create: {
     method: 'POST',
     path: '/dogs',
-    summary: 'Add a dog',
+    summary: 'Add a dog; sending the same id again changes nothing',
     access: 'active',
     body: dogFields.extend({
+      id: uuid.optional(),
       bio: dogFields.shape.bio.default(''),
       photoKeys: dogFields.shape.photoKeys.default([]),
     }),
@@ -80,6 +81,6 @@ export const dogEndpoints = {
     summary: 'Delete one of your dogs; chats and walks stay',
     access: 'member',
     params: idParams,
-    output: done,
+    output: ownDog,
   },
 } as const satisfies Record<string, Endpoint>;

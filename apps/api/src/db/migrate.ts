@@ -14,6 +14,7 @@ import * as report from './migrations/2027-01-06-12-reports';
 import * as walk from './migrations/2027-01-06-13-walks';
 import * as assistant from './migrations/2027-01-06-14-assistant';
 import * as deletedMembers from './migrations/2027-01-06-15-deleted-members';
+import * as dogHolders from './migrations/2027-01-06-16-dog-holders';
 
 // A released migration is never edited: a change of format is a new one at the end.
 const MIGRATIONS: Record<string, Migration> = {
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '2027-01-06-13-walks': walk,
   '2027-01-06-14-assistant': assistant,
   '2027-01-06-15-deleted-members': deletedMembers,
+  '2027-01-06-16-dog-holders': dogHolders,
 };
 
 export async function migrate<T>(db: Kysely<T>): Promise<void> {

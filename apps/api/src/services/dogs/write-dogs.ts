@@ -3,11 +3,11 @@ import type { DogChanges, DogFields, OwnDog } from '@pet-friends/contracts/dogs'
 import { TIER_LIMITS } from '@pet-friends/core/tiers';
 import type { Trx } from '@/db/database';
 import { takeTurn, toFlag } from '@/db/dialect';
-import { AppError, notFound } from '@/services/app-error';
+import { AppError, fieldError, notFound } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
-import { holdMedia, releaseMedia } from '@/services/media/uses';
+import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
 import { dogsInMatch, listDogs, readDogRows, type DogRow } from './read-dogs';
 
 /** Runs a change to a member's dogs, which take turns so that the dog limit is exact. */
@@ -32,7 +32,7 @@ function requireDog<Found extends { id: string }>(dogs: Found[], id: string): Fo
 
 function holdPhotos(trx: Trx, caller: Caller, dogId: string, keys: string[]): Promise<void> {
   return holdMedia(trx, {
-    holderId: dogId,
+    holderId: holderOf('dog', dogId),
     ownerId: caller.id,
     keys,
     type: 'photo',
@@ -40,14 +40,21 @@ function holdPhotos(trx: Trx, caller: Caller, dogId: string, keys: string[]): Pr
   });
 }
 
-export function addDog(context: Context, caller: Caller, fields: DogFields): Promise<OwnDog> {
+async function readOwnDog(trx: Trx, caller: Caller, id: string): Promise<OwnDog> {
+  return requireDog(await listDogs(trx, caller.id, caller.tier), id);
+}
+
+export function addDog(
+  context: Context,
+  caller: Caller,
+  { id = randomUUID(), ...fields }: DogFields & { id?: string },
+): Promise<OwnDog> {
   return changeDogs(context, caller, async (trx, dogs) => {
+    if (dogs.some((dog) => dog.id === id)) return readOwnDog(trx, caller, id);
     const limit = TIER_LIMITS[caller.tier].dogs;
     if (dogs.length >= limit) {
       throw new AppError('dog_limit', `Your plan allows ${limit} ${limit === 1 ? 'dog' : 'dogs'}.`);
     }
-    const id = randomUUID();
-    await holdPhotos(trx, caller, id, fields.photoKeys);
     await trx
       .insertInto('dogs')
       .values({
@@ -58,7 +65,10 @@ export function addDog(context: Context, caller: Caller, fields: DogFields): Pro
         isMatchActive: 1,
         createdAt: context.now(),
       })
-      .execute();
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => fieldError('id', 'This id is taken.', 'conflict'));
+    await holdPhotos(trx, caller, id, fields.photoKeys);
     return { ...fields, id, isMatchActive: true };
   });
 }
@@ -83,7 +93,7 @@ export function updateDog(
       })
       .where('id', '=', id)
       .execute();
-    return requireDog(await listDogs(trx, caller.id, caller.tier), id);
+    return readOwnDog(trx, caller, id);
   });
 }
 
@@ -108,12 +118,16 @@ async function makeRoomInMatch(
     .execute();
 }
 
-export function removeDog(context: Context, caller: Caller, id: string): Promise<void> {
-  return changeDogs(context, caller, (trx, dogs) => eraseDog(trx, requireDog(dogs, id).id));
+export function removeDog(context: Context, caller: Caller, id: string): Promise<OwnDog> {
+  return changeDogs(context, caller, async (trx) => {
+    const dog = await readOwnDog(trx, caller, id);
+    await eraseDog(trx, id);
+    return dog;
+  });
 }
 
 /** Other tables say by their foreign keys what becomes of their rows. */
 export async function eraseDog(trx: Trx, id: string): Promise<void> {
-  await releaseMedia(trx, id);
+  await releaseMedia(trx, holderOf('dog', id));
   await trx.deleteFrom('dogs').where('id', '=', id).execute();
 }

@@ -5,18 +5,13 @@ import { takeTurn } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
-import { holdMedia, releaseMedia } from '@/services/media/uses';
+import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
 import { selectPosts } from './post-rows';
 import { requirePost } from './read-posts';
 
 /** Tells every open feed to look again. Call it after the commit. */
 export function announceFeedChange({ live }: Context): void {
   live.sendToAll(feedServerEvents.changed, {});
-}
-
-/** The phone chooses a post's id, so it must not be able to pass for another holder's. */
-function holderOf(postId: string): string {
-  return `post:${postId}`;
 }
 
 export async function publishPost(
@@ -37,7 +32,7 @@ export async function publishPost(
     if (!first) {
       if (dogId) await requireOwnDog(trx, authorId, dogId);
       await holdMedia(trx, {
-        holderId: holderOf(id),
+        holderId: holderOf('post', id),
         ownerId: authorId,
         keys: mediaKeys,
         type: mediaType,
@@ -105,7 +100,7 @@ export async function removePost(trx: Trx, id: string): Promise<void> {
     .execute();
   await trx.deleteFrom('postLikes').where('postId', '=', id).execute();
   await trx.deleteFrom('comments').where('postId', '=', id).execute();
-  await releaseMedia(trx, holderOf(id));
+  await releaseMedia(trx, holderOf('post', id));
 }
 
 /** Hides a published post or restores a hidden one, and says whether that changed anything. */

@@ -2,6 +2,11 @@ import type { MediaType } from '@pet-friends/contracts/media';
 import type { Trx } from '@/db/database';
 import { fieldError } from '@/services/app-error';
 
+/** Phones choose the ids of posts and dogs, which must not be able to pass for another holder's. */
+export function holderOf(kind: 'post' | 'dog', id: string): string {
+  return `${kind}:${id}`;
+}
+
 interface Holding {
   holderId: string;
   ownerId: string;
