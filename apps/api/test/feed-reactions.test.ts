@@ -49,6 +49,18 @@ test('comments run oldest first in pages, and the post shows the latest', async 
   expect(await read(ada)).toMatchObject({ commentCount: 3, latestComment: said[2] });
 });
 
+test('a late replay does not bring a removed comment back', async () => {
+  const { server, ada, ben, say, commentsSeenBy, read } = await start();
+  const [kept, removed] = [await say(ada, 'Welcome'), await say(ben, 'Rude')];
+  await ben.call(feedEndpoints.removeComment, { params: { id: removed.id } });
+
+  expect(await say(ben, 'Rude', removed.id)).toEqual(removed);
+  expect(await commentsSeenBy(ada)).toEqual(['Welcome']);
+  expect((await feedData.export(server.context, ben.id)).comments).toEqual([]);
+  await server.db.transaction().execute((trx) => feedData.erase(trx, ben.id, server.clock.now));
+  expect(await read(ada)).toMatchObject({ commentCount: 1, latestComment: kept });
+});
+
 test('a replayed comment is stored once, and only its author deletes it', async () => {
   const { ada, ben, say, read } = await start();
   const id = randomUUID();

@@ -19,5 +19,6 @@ export interface FeedTables {
     createdAt: number;
   };
   postLikes: { postId: string; userId: string };
+  /** A removed comment keeps its row with an empty body, for the same reason. */
   comments: { id: string; postId: string; authorId: string; body: string; createdAt: number };
 }

@@ -4,6 +4,7 @@ import type { MemberData } from '@/services/account/member-data';
 import { toBarePost } from './post-rows';
 import { selectComments, toComment } from './read-comments';
 import { selectOwnPosts } from './read-posts';
+import { isStanding } from './visibility';
 
 export const feedData: MemberData<z.output<typeof feedRecords>> = {
   tables: ['posts', 'postLikes', 'comments'],
@@ -14,6 +15,7 @@ export const feedData: MemberData<z.output<typeof feedRecords>> = {
       .execute();
     const comments = await selectComments(db)
       .where('authorId', '=', memberId)
+      .where(isStanding)
       .orderBy('comments.createdAt')
       .execute();
     const likes = await db
@@ -30,7 +32,10 @@ export const feedData: MemberData<z.output<typeof feedRecords>> = {
   /** The posts' files go with the rest of the member's media. */
   async erase(trx, memberId) {
     const likes = trx.selectFrom('postLikes').where('userId', '=', memberId);
-    const comments = trx.selectFrom('comments').where('comments.authorId', '=', memberId);
+    const comments = trx
+      .selectFrom('comments')
+      .where('comments.authorId', '=', memberId)
+      .where(isStanding);
     await trx
       .updateTable('posts')
       .set((eb) => ({ likeCount: eb('likeCount', '-', 1) }))

@@ -5,6 +5,7 @@ import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import { notBlocked } from '@/services/match/not-blocked';
 import { selectComments, toComment } from './read-comments';
+import { isStanding } from './visibility';
 
 export type PostRow = Selectable<Tables['posts']> & {
   username: string | null;
@@ -32,6 +33,7 @@ export function selectPosts(db: Db, viewerId: string): PostQuery {
       selectFrom('comments')
         .select('comments.id')
         .whereRef('postId', '=', 'posts.id')
+        .where(isStanding)
         .where(notBlocked(viewerId, 'comments.authorId'))
         .orderBy('comments.createdAt', 'desc')
         .orderBy('comments.id', 'desc')

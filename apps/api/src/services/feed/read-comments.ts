@@ -8,7 +8,7 @@ import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { notBlocked } from '@/services/match/not-blocked';
 import { readPage } from '@/services/paging';
-import { postVisibleTo } from './visibility';
+import { isStanding, postVisibleTo } from './visibility';
 
 type CommentRow = Selectable<Tables['comments']> & { username: string | null };
 
@@ -47,6 +47,7 @@ export async function listComments(
     .executeTakeFirstOrThrow(() => notFound('post'));
   const query = selectComments(db)
     .where('postId', '=', postId)
+    .where(isStanding)
     .where(notBlocked(viewerId, 'comments.authorId'));
   const { rows, nextCursor } = await readPage(
     query,

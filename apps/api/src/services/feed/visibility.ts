@@ -9,6 +9,9 @@ export function postVisibleTo(viewerId: string): RawBuilder<SqlBool> {
     or posts.status = 'hidden' and posts.author_id = ${viewerId})`;
 }
 
+/** A query condition: the comment has not been removed. */
+export const isStanding = sql<SqlBool>`comments.body != ''`;
+
 /** Locks the post's row, so that its counts stay exact and it cannot vanish meanwhile. */
 export function lockVisiblePost(
   trx: Trx,

@@ -5,7 +5,7 @@ import { takeTurn } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { selectComments, toComment } from './read-comments';
-import { lockVisiblePost } from './visibility';
+import { isStanding, lockVisiblePost } from './visibility';
 
 export function addComment(
   { db, now }: Context,
@@ -17,7 +17,8 @@ export function addComment(
     await takeTurn(trx, `comment:${id}`);
     const stored = selectComments(trx).where('comments.id', '=', id);
     const first = await stored.executeTakeFirst();
-    if (first?.authorId === authorId && first.postId === postId) return toComment(first);
+    if (first?.authorId === authorId && first.postId === postId)
+      return toComment({ ...first, body });
     if (first) throw fieldError('id', 'This id is taken.', 'conflict');
 
     await lockVisiblePost(trx, authorId, postId);
@@ -41,6 +42,7 @@ export function removeOwnComment({ db }: Context, authorId: string, id: string):
       .select('id')
       .where('id', '=', id)
       .where('authorId', '=', authorId)
+      .where(isStanding)
       .executeTakeFirstOrThrow(() => notFound('comment'));
     await removeComment(trx, id);
   });
@@ -52,8 +54,12 @@ export async function removeComment(trx: Trx, id: string): Promise<void> {
   await trx
     .updateTable('posts')
     .set((eb) => ({ commentCount: eb('commentCount', '-', 1) }))
-    .where('id', 'in', trx.selectFrom('comments').select('postId').where('id', '=', id))
+    .where(
+      'id',
+      'in',
+      trx.selectFrom('comments').select('postId').where('id', '=', id).where(isStanding),
+    )
     .where('status', '!=', 'removed')
     .execute();
-  await trx.deleteFrom('comments').where('id', '=', id).execute();
+  await trx.updateTable('comments').set({ body: '' }).where('id', '=', id).execute();
 }

@@ -1,5 +1,6 @@
 import type { Report, ReportedContent } from '@pet-friends/contracts/reports';
 import type { Db } from '@/db/database';
+import { isStanding } from '@/services/feed/visibility';
 import { readTips, readVenuePhotos } from '@/services/venue-details/moderation';
 import { readVenues } from '@/services/venues/read-venues';
 import { standingFacts } from '@/services/venues/standing';
@@ -48,6 +49,7 @@ const READERS: Record<Report['targetType'], Reader> = {
       .selectFrom('comments')
       .select(['id', 'authorId', 'body as text'])
       .where('id', 'in', ids)
+      .where(isStanding)
       .execute(),
   async dog(db, ids) {
     const rows = await db
