@@ -30,6 +30,8 @@ test.each([
   // The whole name of a small town beats the beginning of Yorkton, and size decides among Yorks.
   ['York', 'York', 'GB'],
   ['London, Ontario', 'London', 'CA'],
+  ['London UK', 'London', 'GB'],
+  ['New York, USA', 'New York City', 'US'],
   ['paris tx', 'Paris', 'US'],
   ['san jose costa rica', 'San José', 'CR'],
 ])('"%s" finds %s, %s first', async (q, name, country) => {
@@ -57,4 +59,9 @@ test('a city is found again by its id', async () => {
   expect(tokyo?.timeZone).toBe('Asia/Tokyo');
   expect(findCity(tokyo!.id)).toEqual(tokyo);
   expect(findCity(1)).toBeUndefined();
+});
+
+test('a list holds as many as were asked for', async () => {
+  const { cities } = await member.call(cityEndpoints.search, { query: { q: 'san', limit: 2 } });
+  expect(cities).toHaveLength(2);
 });

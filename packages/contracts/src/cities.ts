@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './declare';
-import { typedText } from './fields';
+import { listLimit, typedText } from './fields';
 
 export const city = z.object({
   id: z.number().describe('GeoNames id'),
@@ -21,7 +21,7 @@ export const cityEndpoints = {
     path: '/cities',
     summary: 'Find a city in the bundled list',
     access: 'signedIn',
-    query: z.object({ q: typedText(100) }),
+    query: z.object({ q: typedText(100), limit: listLimit.default(30) }),
     output: z.object({ cities: z.array(city) }),
   },
 } as const satisfies Record<string, Endpoint>;

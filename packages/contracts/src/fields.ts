@@ -9,10 +9,13 @@ export const mediaKey = z.string().regex(/^[\w-]{22}\.(jpg|mp4)$/, 'This is not 
 
 /** An ISO 8601 instant in a reply. */
 export const instant = z.string().meta({ format: 'date-time' });
-export const instantInput = z.iso.datetime({
-  offset: true,
-  error: 'Give an ISO 8601 date and time.',
-});
+export const instantInput = z
+  .string()
+  // Zod wants seconds, and a colon in the offset. ISO 8601 needs neither.
+  .overwrite((text) =>
+    text.replace(/(T\d\d:\d\d)(?!:)/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .check(z.iso.datetime({ offset: true, error: 'Give an ISO 8601 date and time.' }));
 
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
@@ -22,6 +25,8 @@ export const done = z.object({});
 
 // PostgreSQL stores no NUL, and UTF-8 no half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+const INVISIBLE = /^[\s\p{Cf}]+$/u;
 
 /** Typed text, trimmed. An emoji counts as one character. */
 export function typedText(maxCharacters: number): z.ZodString {
@@ -37,7 +42,9 @@ export function typedText(maxCharacters: number): z.ZodString {
 }
 
 export function requiredText(maxCharacters: number): z.ZodString {
-  return typedText(maxCharacters).min(1, 'Fill this in.');
+  return typedText(maxCharacters)
+    .min(1, 'Fill this in.')
+    .refine((text) => !INVISIBLE.test(text), 'Fill this in.');
 }
 
 /** A number in a query string. Plain coercion would read an empty value as 0. */
@@ -52,8 +59,10 @@ export function queryNumber(
   );
 }
 
+export const listLimit = queryNumber(z.number().int().min(1).max(LIMITS.page.max));
+
 export const pageQuery = z.object({
-  limit: queryNumber(z.number().int().min(1).max(LIMITS.page.max)).default(LIMITS.page.usual),
+  limit: listLimit.default(LIMITS.page.usual),
   cursor: z.string().max(400).optional(),
 });
 export type PageQuery = z.output<typeof pageQuery>;

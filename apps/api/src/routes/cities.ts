@@ -3,5 +3,5 @@ import type { Bind } from '@/http/bind';
 import { searchCities } from '@/services/cities/search-cities';
 
 export function cityRoutes(bind: Bind): void {
-  bind(cityEndpoints.search, ({ query }) => searchCities(query.q));
+  bind(cityEndpoints.search, ({ query }) => searchCities(query.q, query.limit));
 }

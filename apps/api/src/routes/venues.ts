@@ -36,8 +36,9 @@ export function venueRoutes(bind: Bind, context: Context): void {
     ),
     nearestCity: await nearestCoveredCity(context, query),
   }));
-  bind(venueEndpoints.emergency, async ({ query }) => ({
-    venues: await listEmergencyVets(context, query, askedInstant(query.at, context.now())),
-  }));
+  bind(venueEndpoints.emergency, async ({ query }) => {
+    const vets = await listEmergencyVets(context, query, askedInstant(query.at, context.now()));
+    return { venues: vets.slice(0, query.limit) };
+  });
   bind(venueEndpoints.area, ({ query }) => readArea(context, query));
 }

@@ -88,7 +88,9 @@ test('unknown hours are not open, and openNow=false filters nothing', async () =
   ]);
   const at = '2027-07-14T10:00:00Z';
   expect(await names({ openNow: true, at })).toEqual(['Lunch']);
-  expect(await names({ openNow: true, at: '2027-07-14T19:00:00+02:00' })).toEqual(['Shut']);
+  for (const at of ['2027-07-14T19:00:00+02:00', '2027-07-14T19:00+0200', '2027-07-14T17:00Z']) {
+    expect(await names({ openNow: true, at })).toEqual(['Shut']);
+  }
   expect(await names({ openNow: true, unknownHours: true, at })).toEqual([
     'Blank',
     'Garbled',
