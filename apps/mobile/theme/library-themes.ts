@@ -1,16 +1,17 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Importing MD3DarkTheme would bundle all of Paper: its Babel plugin does not know that name.
+import { configureFonts, DefaultTheme as paperDefaults, type MD3Theme } from 'react-native-paper';
 import { DARK, face, LIGHT, type Palette } from './tokens';
 
 export function paperTheme(palette: Palette): MD3Theme {
-  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
   const { background, card, fill, text, secondary, blue, red, onColour, hairline } = palette;
   const inverse = palette.isDark ? LIGHT : DARK;
   return {
-    ...base,
+    ...paperDefaults,
+    dark: palette.isDark,
     fonts: configureFonts({ config: { fontFamily: face.regular, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...paperDefaults.colors,
       primary: blue,
       onPrimary: onColour,
       primaryContainer: fill,
