@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
 import {
@@ -6,9 +5,13 @@ import {
   type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import { deviceStorage } from '@/lib/storage/device-storage';
 
-// Android reads no stored value over 2 MB, so long lists keep their first pages only.
+// Android reads no stored value over 2 MB, and a character takes up to three bytes.
+const CHARACTERS_KEPT = 600_000;
 const PAGES_KEPT = 2;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -22,25 +25,36 @@ function firstPages(data: unknown): unknown {
   };
 }
 
-/** Stored data is marked stale, so it shows at once and is then fetched again. */
-function serialize(client: PersistedClient): string {
-  const queries = client.clientState.queries.map((query) => ({
+/** Marked stale, so that it shows at once and is then fetched again. */
+function asStored({ state, ...query }: StoredQuery): StoredQuery {
+  return {
     ...query,
     state: {
-      ...query.state,
-      data: firstPages(query.state.data),
+      ...state,
+      data: firstPages(state.data),
       status: 'success',
       error: null,
       fetchFailureReason: null,
       isInvalidated: true,
     },
-  }));
+  };
+}
+
+/** The member's own profile, without which the app cannot open, and then the newest that fit. */
+function serialize(client: PersistedClient): string {
+  const rank = ({ queryKey, state }: StoredQuery): number =>
+    queryKey[0] === 'me' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+  let room = CHARACTERS_KEPT;
+  const queries = client.clientState.queries
+    .map(asStored)
+    .sort((a, b) => rank(b) - rank(a))
+    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
 export const offlineCacheOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: deviceStorage,
     key: 'query-cache',
     throttleTime: 200,
     serialize,
