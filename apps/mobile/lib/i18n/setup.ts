@@ -8,8 +8,11 @@ declare module 'i18next' {
   }
 }
 
+// Dates follow the device's kind of English.
+const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+
 void i18next.use(initReactI18next).init({
-  lng: 'en',
+  lng: locale.startsWith('en-') ? locale : 'en',
   resources: { en: { translation: english } },
   initAsync: false,
   // React shows every string as text already.
