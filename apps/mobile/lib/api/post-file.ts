@@ -10,6 +10,8 @@ export async function postFile(
   return new File(uri).upload(url, {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
+    // An iPhone's background session would wait days for a connection, and never fail.
+    sessionType: 'foreground',
     headers,
     signal,
     onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
