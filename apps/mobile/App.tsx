@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { LiveTabOnly } from '@/components/ui/LiveTabOnly';
 import { PhoneFrame } from '@/components/ui/PhoneFrame';
 import { useStartUp } from '@/hooks/use-start-up';
 import { offlineCacheOptions } from '@/lib/api/offline-cache';
@@ -14,7 +15,9 @@ export function App(): ReactNode {
     <SafeAreaProvider>
       <PersistQueryClientProvider client={queryClient} persistOptions={offlineCacheOptions}>
         <StatusBar style="auto" />
-        <PhoneFrame>{isReady && <Navigation />}</PhoneFrame>
+        <PhoneFrame>
+          <LiveTabOnly>{isReady && <Navigation />}</LiveTabOnly>
+        </PhoneFrame>
       </PersistQueryClientProvider>
     </SafeAreaProvider>
   );

@@ -14,18 +14,24 @@ export function StackHeader({ navigation, options, back }: NativeStackHeaderProp
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const palette = usePalette();
+
+  // A page that was opened by its address may have nothing beneath it.
+  function goBack(): void {
+    const [home] = navigation.getState().routeNames;
+    if (back) navigation.goBack();
+    else if (home) navigation.replace(home);
+  }
+
   return (
     <View style={{ paddingTop: top, backgroundColor: palette.background }}>
       <View style={styles.row}>
         <View style={styles.side}>
-          {back && (
-            <GlyphButton
-              glyph="chevron-left"
-              glyphSize={32}
-              label={t('common.back')}
-              onPress={() => navigation.goBack()}
-            />
-          )}
+          <GlyphButton
+            glyph="chevron-left"
+            glyphSize={32}
+            label={t('common.back')}
+            onPress={goBack}
+          />
         </View>
         <AppText role="heading" variant="headline" centred numberOfLines={1} style={styles.title}>
           {options.title}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { useVenueFilters } from '@/hooks/venues/use-venue-filters';
@@ -10,7 +11,6 @@ import { distanceText } from '@/lib/venues/wording';
 import { changeFilters, NO_FILTERS, useVenueSearchChoices } from '@/stores/venue-search-store';
 import { usePalette } from '@/theme/use-palette';
 import { CATEGORY_GLYPHS } from './category-glyphs';
-import { ChipRow } from './ChipRow';
 
 const RADII_M = [1000, 3000, 5000, 10_000];
 const RATINGS = [undefined, 3, 4, 4.5];

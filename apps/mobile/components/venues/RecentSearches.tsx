@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { useVenueSearchChoices } from '@/stores/venue-search-store';
-import { ChipRow } from './ChipRow';
 
 export function RecentSearches({ onPick }: { onPick: (text: string) => void }): ReactNode {
   const { t } = useTranslation();

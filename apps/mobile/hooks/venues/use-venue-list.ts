@@ -10,6 +10,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useOnline } from '@/hooks/use-online';
+import { byCursor } from '@/lib/api/by-cursor';
 import { callApi } from '@/lib/api/call-api';
 import { nearestArea, useKeptAreas, type KeptArea } from '@/stores/venue-area-store';
 import { useOutingTime } from './use-outing-time';
@@ -37,8 +38,7 @@ export function useVenueList(position: LatLon, q: string): VenueList {
     queryKey: [...VENUE_LIST_KEY, asked],
     queryFn: ({ pageParam, signal }) =>
       callApi(venueEndpoints.search, { query: { ...asked, cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...byCursor,
     placeholderData: keepPreviousData,
     // Places open and close while the list is on the screen.
     refetchInterval: useIsFocused() && MINUTE_MS,

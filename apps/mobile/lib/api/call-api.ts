@@ -8,12 +8,18 @@ import { readReply } from './read-reply';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 
+interface CallOptions {
+  signal?: AbortSignal;
+  /** In place of the session's own. */
+  token?: string;
+}
+
 /** Calls a declared endpoint. Its input and output types come from the declaration. */
 export async function callApi<E extends Endpoint>(
   endpoint: E,
-  { signal, ...input }: CallInput<E> & { signal?: AbortSignal },
+  { signal, token: given, ...input }: CallInput<E> & CallOptions,
 ): Promise<OutputOf<E>> {
-  const token = endpoint.access === 'public' ? undefined : currentToken();
+  const token = endpoint.access === 'public' ? undefined : (given ?? currentToken());
   const { path, ...request } = toRequest(endpoint, input, token);
   const stop = new AbortController();
   const abort = (): void => stop.abort();
