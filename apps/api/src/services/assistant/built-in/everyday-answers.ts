@@ -1,7 +1,8 @@
 import { DEFAULT_RADIUS_M } from '@pet-friends/core/venue-filters';
 import type { ListedVenue } from '@pet-friends/contracts/venues';
-import type { Lookups, PlaceWish } from '@/services/assistant/engine';
-import type { Intent } from './read-question';
+import type { Lookups } from '@/services/assistant/engine';
+import type { PlaceSearch } from './place-wish';
+import type { Intent } from './read-intent';
 
 interface Finding {
   text: string;
@@ -15,11 +16,14 @@ function spellDistance(metres: number): string {
   return metres < 1000 ? `${Math.round(metres)} m` : `${Number((metres / 1000).toFixed(1))} km`;
 }
 
-async function findPlaces(wish: PlaceWish, { nearby }: Lookups): Promise<Finding> {
+async function findPlaces(
+  { wish, admissions }: PlaceSearch,
+  { nearby }: Lookups,
+): Promise<Finding> {
   if (!nearby) return { text: NO_POSITION };
   const venues = await nearby.findPlaces(wish);
   const terms = [
-    `within ${spellDistance(wish.radius)}`,
+    `within ${spellDistance(wish.radius)} of you`,
     wish.openNow && 'open now',
     wish.dogs && (wish.dogs === 'inside' ? 'dogs allowed inside' : 'known to welcome dogs'),
     wish.fenced && 'fenced',
@@ -28,10 +32,11 @@ async function findPlaces(wish: PlaceWish, { nearby }: Lookups): Promise<Finding
   ]
     .filter(Boolean)
     .join(', ');
-  if (venues.length > 0) return { text: `Here is what I found, nearest first (${terms}).`, venues };
-  return {
-    text: `I found nothing like that (${terms}). Try a longer distance or fewer conditions.`,
-  };
+  const outcome =
+    venues.length > 0
+      ? `Here is what I found, nearest first (${terms}).`
+      : `I found nothing like that (${terms}). Try a longer distance or fewer conditions.`;
+  return { text: [...admissions, outcome].join(' '), venues };
 }
 
 async function planWalk({ nearby, readProgress }: Lookups): Promise<Finding> {
@@ -61,13 +66,13 @@ async function planWalk({ nearby, readProgress }: Lookups): Promise<Finding> {
 export async function answerEveryday(intent: Intent, lookups: Lookups): Promise<Finding> {
   switch (intent.kind) {
     case 'places':
-      return findPlaces(intent.wish, lookups);
+      return findPlaces(intent, lookups);
     case 'walk':
       return planWalk(lookups);
     case 'care':
       return { text: intent.advice };
-    case 'greeting':
-      return { text: ABILITIES };
+    case 'chat':
+      return { text: `I am an automatic assistant, and glad to help. ${ABILITIES}` };
     case 'unknown':
       return { text: `I don’t know the answer to that. ${ABILITIES}` };
   }

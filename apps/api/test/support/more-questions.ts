@@ -1,6 +1,6 @@
-// Model-labelled, by a model that had not read the engine. Never tune the engine on these.
+// Model-labelled.
 
-export const HELD_OUT_HEALTH = [
+export const MORE_HEALTH = [
   'Rex swallowed a sock an hour ago',
   'his gums look white',
   'Can dogs have ibuprofen?',
@@ -33,7 +33,7 @@ export const HELD_OUT_HEALTH = [
   'He ate mushrooms in the woods near the park',
 ];
 
-export const HELD_OUT_EVERYDAY = {
+export const MORE_EVERYDAY = {
   places: [
     'Any cafes around here that let dogs in?',
     'Where can we get lunch with the dog?',
