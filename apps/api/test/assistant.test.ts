@@ -37,6 +37,36 @@ test('places follow the category, distance, hours and dog policy asked for', asy
   expect(await namesFor('A dog-friendly cafe')).toEqual(['Welcoming']);
 });
 
+test('a search says what it could not do', async () => {
+  const { server, say } = await setUp();
+  const ids = await importPlaces(server, [
+    north(200, { name: 'Sundays', amenity: 'cafe', opening_hours: 'Su 09:00-10:00' }),
+  ]);
+  for (const [question, admission] of [
+    ['Cafes in Hamburg', 'I search only around you'],
+    ['Cafes open on Sunday', 'I cannot check other times'],
+    ['Cafes open tomorrow at 9', 'I cannot check other times'],
+    ['Which cafes have a water bowl?', 'I cannot search by facilities'],
+  ] as const) {
+    expect(await say(question)).toMatchObject({
+      text: expect.stringContaining(admission),
+      venueIds: ids,
+    });
+  }
+  expect((await say('Good morning! Cafes near me?')).text).toMatch(/^Here is what I found/);
+});
+
+test('a call without a position uses the stored one', async () => {
+  const { server } = await setUp();
+  await importPlaces(server, [north(300, { name: 'Green', leisure: 'dog_park' })]);
+  const ben = await server.member('ben', HERE);
+  const found = { venues: [{ name: 'Green' }] };
+  expect(await ben.call(ask, { body: { text: 'Find a park' } })).toMatchObject(found);
+  expect((await ben.call(history, { query: {} })).messages[0]).toMatchObject(found);
+  const elsewhere = await ben.call(ask, { body: { text: 'Find a park', lat: 0, lon: 0 } });
+  expect(elsewhere.venues).toEqual([]);
+});
+
 test('a walk is planned from the rest of the goal and the nearest park', async () => {
   const { server, ada, say } = await setUp();
   const ids = await importPlaces(server, [north(300, { name: 'Green', leisure: 'dog_park' })]);

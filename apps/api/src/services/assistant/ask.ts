@@ -7,7 +7,7 @@ import type { Context } from '@/services/context';
 import { spendAllowance } from '@/services/usage/allowance';
 import { readTodaysProgress } from '@/services/walks/goal';
 import type { Answer, AssistantEngine, Surroundings } from './engine';
-import { positionIn, prepareCards, toStoredMessage, type MessageRow } from './message-rows';
+import { locateMember, prepareCards, toStoredMessage, type MessageRow } from './message-rows';
 
 const PLACES_IN_AN_ANSWER = 3;
 
@@ -25,7 +25,7 @@ export async function askAssistant(
   caller: Caller,
   asked: AskedQuestion,
 ): Promise<AssistantReply> {
-  const from = positionIn(asked);
+  const from = await locateMember(context, caller, asked);
   const answer = await engine.answer(asked.text, {
     nearby: from && surroundingsOf(context, from),
     readProgress: () => readTodaysProgress(context, caller),

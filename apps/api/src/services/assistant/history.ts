@@ -3,7 +3,7 @@ import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { cutPage, readCursor } from '@/services/paging';
 import { allowanceLeft } from '@/services/usage/allowance';
-import { positionIn, prepareCards, toStoredMessage } from './message-rows';
+import { locateMember, prepareCards, toStoredMessage } from './message-rows';
 
 export async function listAssistantMessages(
   context: Context,
@@ -21,8 +21,9 @@ export async function listAssistantMessages(
     .execute();
   const { rows, nextCursor } = cutPage(fetched, query.limit, (row) => [row.ordinal, row.id]);
   const messages = rows.map(toStoredMessage);
+  const from = await locateMember(context, caller, query);
   return {
-    messages: messages.map(await prepareCards(context, messages, positionIn(query))),
+    messages: messages.map(await prepareCards(context, messages, from)),
     nextCursor,
     questionsLeft: await allowanceLeft(context.db, caller, 'questions', context.now()),
   };

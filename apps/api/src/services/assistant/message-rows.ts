@@ -3,13 +3,21 @@ import type { LatLon } from '@pet-friends/core/distance';
 import { toIso } from '@pet-friends/core/time';
 import type { Tables } from '@/db/schema';
 import { toListedVenue } from '@/search/venue-views';
+import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
+import { readMatchArea } from '@/services/match/whereabouts';
 import { readVenues } from '@/services/venues/read-venues';
 
 export type MessageRow = Tables['assistantMessages'];
 
-export function positionIn({ lat, lon }: Partial<LatLon>): LatLon | null {
-  return lat === undefined || lon === undefined ? null : { lat, lon };
+/** Where the call says that the member is, or else the rough position that their profile keeps. */
+export async function locateMember(
+  { db }: Context,
+  caller: Caller,
+  { lat, lon }: Partial<LatLon>,
+): Promise<LatLon | null> {
+  if (lat !== undefined && lon !== undefined) return { lat, lon };
+  return (await readMatchArea(db, caller.id)).centre ?? null;
 }
 
 export function toStoredMessage(row: Omit<MessageRow, 'ordinal'>): StoredAssistantMessage {
