@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { CallFailure, describeFailure } from '@/lib/failure';
+import { useSheetGuard } from './use-discard-guard';
 
 export interface CheckedForm<Values extends FieldValues> {
   control: Control<Values>;
@@ -32,6 +33,7 @@ export function useCheckedForm<Values extends FieldValues>(
     defaultValues: initial as DefaultValues<Values>,
   });
   const { isSubmitting, isDirty, errors } = useFormState({ control });
+  useSheetGuard(isDirty);
 
   function show(error: unknown): void {
     const problems = Object.entries(error instanceof CallFailure ? error.fields : {}).filter(

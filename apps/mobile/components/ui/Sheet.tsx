@@ -1,7 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { Activity, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { confirmDiscard, SheetGuard } from '@/hooks/use-discard-guard';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { AppText } from './AppText';
@@ -18,40 +20,50 @@ export function Sheet({
 }: PropsWithChildren<{ title: string; onClose: () => void }>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isScreenOnTop = useIsFocused();
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+
+  async function leave(): Promise<void> {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+  }
+
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.placement}
-        contentContainerStyle={styles.frame}
-      >
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[
-            styles.sheet,
-            { backgroundColor: palette.background, borderColor: palette.hairline },
-          ]}
+      {/* A portal lies over every screen, so it steps aside, with its input, for the next one. */}
+      <Activity mode={isScreenOnTop ? 'visible' : 'hidden'}>
+        <Modal
+          visible
+          onDismiss={leave}
+          overlayAccessibilityLabel={t('common.dismiss')}
+          style={styles.placement}
+          contentContainerStyle={styles.frame}
         >
-          <View style={styles.titleRow}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <GlyphButton
-              glyph="close"
-              tone="secondary"
-              label={t('common.close')}
-              onPress={onClose}
-            />
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[
+              styles.sheet,
+              { backgroundColor: palette.background, borderColor: palette.hairline },
+            ]}
+          >
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <GlyphButton
+                glyph="close"
+                tone="secondary"
+                label={t('common.close')}
+                onPress={leave}
+              />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <SheetGuard value={setHasUnsavedInput}>{children}</SheetGuard>
+            </ScrollView>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        </View>
-      </Modal>
+        </Modal>
+      </Activity>
     </Portal>
   );
 }
@@ -71,6 +83,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     padding: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
 });

@@ -3,7 +3,7 @@ import {
   ratingFields,
   type RatingFields,
 } from '@pet-friends/contracts/venue-details';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -27,12 +27,7 @@ interface RatingSheetProps {
   onClose: () => void;
 }
 
-function RatingForm({
-  own,
-  stars,
-  onClose,
-  onTyped,
-}: RatingSheetProps & { onTyped: (hasTyped: boolean) => void }): ReactNode {
+function RatingForm({ own, stars, onClose }: RatingSheetProps): ReactNode {
   const { t } = useTranslation();
   const confirmAddress = useAddressConfirmation();
   const form = useCheckedForm<RatingFields>(
@@ -45,7 +40,6 @@ function RatingForm({
     },
   );
   const { field } = useController({ control: form.control, name: 'stars' });
-  useEffect(() => onTyped(form.isDirty), [onTyped, form.isDirty]);
 
   async function withdraw(): Promise<void> {
     const question = {
@@ -85,21 +79,9 @@ function RatingForm({
 
 export function RatingSheet(props: RatingSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [hasTyped, setHasTyped] = useState(false);
-
-  async function leave(): Promise<void> {
-    const question = {
-      title: t('common.discard.title'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    };
-    if (!hasTyped || (await askToConfirm(question))) props.onClose();
-  }
-
   return (
-    <Sheet title={t('venueDetails.ratings.sheetTitle')} onClose={leave}>
-      <RatingForm {...props} onTyped={setHasTyped} />
+    <Sheet title={t('venueDetails.ratings.sheetTitle')} onClose={props.onClose}>
+      <RatingForm {...props} />
     </Sheet>
   );
 }
