@@ -10,9 +10,16 @@ import { askToConfirm } from '@/stores/question-store';
 import { showToast } from '@/stores/toast-store';
 import { space } from '@/theme/tokens';
 
-export function PlanActions({ plan }: { plan: Entitlement }): ReactNode {
+interface PlanActionsProps {
+  plan: Entitlement;
+  /** The member came for something that Plus does not give. */
+  needsPremium: boolean;
+}
+
+export function PlanActions({ plan, needsPremium }: PlanActionsProps): ReactNode {
   const { t } = useTranslation();
   const offers = useOffers().filter(({ tier }) => tier !== plan.tier || !plan.tierRenews);
+  const suggested = needsPremium || plan.tier !== 'free' ? 'premium' : 'plus';
   const { mutate, isPending, error } = useBillingAction();
 
   const onSuccess = ({ tier }: Entitlement): void =>
@@ -37,13 +44,16 @@ export function PlanActions({ plan }: { plan: Entitlement }): ReactNode {
   return (
     <View style={styles.actions}>
       <ProblemText problem={error ? describeFailure(error) : undefined} />
-      {offers.map(({ tier }, index) => (
+      {offers.map(({ tier }) => (
         <ActionButton
           key={tier}
-          look={index === 0 ? 'filled' : 'quiet'}
-          label={t(tier === plan.tier ? 'billing.resume' : 'billing.buy', {
-            tier: t(`billing.tiers.${tier}`),
-          })}
+          look={tier === suggested ? 'filled' : 'quiet'}
+          label={t(
+            `billing.${tier === plan.tier ? 'resume' : plan.tier === 'free' ? 'buy' : 'change'}`,
+            {
+              tier: t(`billing.tiers.${tier}`),
+            },
+          )}
           isDisabled={isPending}
           onPress={() => buy(tier)}
         />

@@ -34,7 +34,7 @@ export function PaywallScreen({ route }: WithParams<BillingParams['Paywall']>): 
         </AppText>
       </View>
       <TierTable current={plan.tier} />
-      <PlanActions plan={plan} />
+      <PlanActions plan={plan} needsPremium={reason === 'history' || reason === 'whoLiked'} />
       <AppText variant="footnote" tone="secondary" centred>
         {t('billing.noPayment')}
       </AppText>

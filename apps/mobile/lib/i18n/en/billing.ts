@@ -26,6 +26,7 @@ export const billing = {
   renews: 'It renews on {{date, datetime(dateStyle: long)}}.',
   ends: 'It ends on {{date, datetime(dateStyle: long)}}.',
   buy: 'Get {{tier}}',
+  change: 'Switch to {{tier}}',
   resume: 'Keep {{tier}}',
   restore: 'Restore purchase',
   cancel: 'Cancel subscription',
