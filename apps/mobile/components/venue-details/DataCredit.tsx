@@ -17,9 +17,9 @@ export function DataCredit({
   const mayBeOsm = source ? source === 'osm' : !sample;
   return (
     <View>
-      {fetchedAt && !sample && (
+      {fetchedAt && source && source !== 'sample' && (
         <AppText variant="footnote" tone="secondary" centred>
-          {t('venueDetails.credit.updated', { date: new Date(fetchedAt) })}
+          {t(`venueDetails.credit.${source}`, { date: new Date(fetchedAt) })}
         </AppText>
       )}
       {mayBeOsm && (
@@ -29,7 +29,7 @@ export function DataCredit({
           style={styles.link}
         >
           <AppText variant="footnote" tone="blue" centred>
-            {t('venueDetails.credit.osm')}
+            {t('venueDetails.credit.osmCopyright')}
           </AppText>
         </Tappable>
       )}

@@ -147,8 +147,10 @@ export const venueDetails = {
     removeQuestion: 'Delete this photo?',
   },
   credit: {
-    osm: 'Place data © OpenStreetMap contributors',
-    updated: 'Listing from {{date, datetime(dateStyle: medium)}}',
+    osm: 'Listing from {{date, datetime(dateStyle: medium)}}',
+    file: 'From a list imported by whoever runs this service · {{date, datetime(dateStyle: medium)}}',
+    moderator: 'Added by a moderator · {{date, datetime(dateStyle: medium)}}',
+    osmCopyright: 'Place data © OpenStreetMap contributors',
   },
   saved: {
     title: 'Saved places',
