@@ -9,7 +9,7 @@ import { useEffect } from 'react';
 import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/api/query-client';
 import { chatKeys, heldMessages, keepMessages } from '@/lib/chat/chat-cache';
-import { caughtUpTo, withNewestPage, type Transcript } from '@/lib/chat/transcript';
+import { caughtUpTo, withLatestHistory, type Transcript } from '@/lib/chat/transcript';
 
 /** How much of a closed chat stays on the phone. */
 const MESSAGES_KEPT = 100;
@@ -18,7 +18,7 @@ async function catchUp(id: string, signal: AbortSignal): Promise<Transcript> {
   const query = { after: caughtUpTo(heldMessages(id)) };
   const page = await callApi(chatEndpoints.history, { params: { id }, query, signal });
   // Read again, since live messages may have come in the meantime.
-  return withNewestPage(heldMessages(id), page);
+  return withLatestHistory(heldMessages(id), page);
 }
 
 export function useTranscript(id: string): UseQueryResult<Transcript> {

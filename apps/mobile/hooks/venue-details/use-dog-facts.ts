@@ -2,7 +2,6 @@ import type { FactAccount } from '@pet-friends/contracts/venue-details';
 import { DOG_FACTS, type FactValue } from '@pet-friends/core/member-word';
 import type { DogFact, VenueCategory } from '@pet-friends/core/venue-kinds';
 import { useQueuedWrites } from '@/hooks/use-queued-writes';
-import { queueWrite } from '@/lib/outbox/queue';
 import { voiceWrite } from '@/lib/outbox/writes/venue-details';
 import type { KnownVenue } from '@/lib/venue-details/known-venue';
 import { withOwnVoice } from '@/lib/venue-details/own-voice';
@@ -46,8 +45,4 @@ export function useDogFacts(venue: KnownVenue): FactAccount[] {
       ({ fact, value, tallies }) =>
         value || tallies.length > 0 || !BESIDE_THE_POINT[venue.category]?.includes(fact),
     );
-}
-
-export function answerFact(id: string, fact: DogFact, value: FactValue | null): Promise<void> {
-  return queueWrite(voiceWrite, { id, fact, value });
 }

@@ -5,6 +5,7 @@ import {
 } from '@pet-friends/contracts/venue-details';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { byCursor } from '@/lib/api/by-cursor';
 import { callApi } from '@/lib/api/call-api';
 import type { KnownVenue } from '@/lib/venue-details/known-venue';
 import { venueKey } from '@/lib/venue-details/queries';
@@ -20,7 +21,7 @@ export interface GrowingList<Item> {
 }
 
 type ReadPage<Item> = (
-  query: { limit: number; cursor: string },
+  query: { limit: number; cursor: string | undefined },
   signal: AbortSignal,
 ) => Promise<{ items: Item[]; nextCursor: string | null }>;
 
@@ -35,9 +36,9 @@ function useGrowingList<Item>(
   const rest = useInfiniteQuery({
     queryKey: [...key, cursor],
     enabled: isWanted && Boolean(cursor),
-    initialPageParam: cursor ?? '',
-    queryFn: ({ pageParam, signal }) => readPage({ limit: PAGE_SIZE, cursor: pageParam }, signal),
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...byCursor,
+    queryFn: ({ pageParam, signal }) =>
+      readPage({ limit: PAGE_SIZE, cursor: pageParam ?? cursor ?? undefined }, signal),
   });
   const pages = isWanted ? rest.data?.pages : undefined;
   const hasMore = pages ? rest.hasNextPage : Boolean(cursor);

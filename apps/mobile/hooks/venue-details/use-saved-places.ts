@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useQueuedWrites } from '@/hooks/use-queued-writes';
-import { queueWrite } from '@/lib/outbox/queue';
 import { savingWrite, withSaving } from '@/lib/outbox/writes/venue-details';
 import type { KnownVenue } from '@/lib/venue-details/known-venue';
 import { savedPlacesQuery } from '@/lib/venue-details/queries';
@@ -18,10 +17,4 @@ export function useSavedPlaces(): KnownVenue[] {
 /** Keeps the phone's copy fresh while mounted. */
 export function useSavedPlacesSync(refetchOnMount: true | 'always' = true): UseQueryResult<number> {
   return useQuery({ ...savedPlacesQuery, refetchOnMount });
-}
-
-export function setSaved(known: KnownVenue, isSaved: boolean): Promise<void> {
-  // Only the place itself is kept: not an open state that goes stale, nor others' tips and photos.
-  const { open, tips, tipsCursor, photos, photosCursor, ownRating, saved, ...venue } = known;
-  return queueWrite(savingWrite, { venue, isSaved });
 }

@@ -1,6 +1,11 @@
 import { reportEndpoints, type SuggestionFields } from '@pet-friends/contracts/reports';
 import { venueDetailEndpoints } from '@pet-friends/contracts/venue-details';
+import type { FactValue } from '@pet-friends/core/member-word';
+import type { DogFact } from '@pet-friends/core/venue-kinds';
 import { callApi } from '@/lib/api/call-api';
+import { queueWrite } from '@/lib/outbox/queue';
+import { savingWrite, voiceWrite } from '@/lib/outbox/writes/venue-details';
+import type { KnownVenue } from '@/lib/venue-details/known-venue';
 import { refreshVenue } from '@/lib/venue-details/queries';
 
 export async function addVenuePhoto(id: string, key: string): Promise<void> {
@@ -15,4 +20,14 @@ export async function deleteVenuePhoto(venueId: string, id: string): Promise<voi
 
 export async function suggestPlace(body: SuggestionFields): Promise<void> {
   await callApi(reportEndpoints.suggestPlace, { body });
+}
+
+export function setSaved(known: KnownVenue, isSaved: boolean): Promise<void> {
+  // Only the place itself is kept: not an open state that goes stale, nor others' tips and photos.
+  const { open, tips, tipsCursor, photos, photosCursor, ownRating, saved, ...venue } = known;
+  return queueWrite(savingWrite, { venue, isSaved });
+}
+
+export function answerFact(id: string, fact: DogFact, value: FactValue | null): Promise<void> {
+  return queueWrite(voiceWrite, { id, fact, value });
 }

@@ -1,5 +1,5 @@
 import type { Message } from '@pet-friends/contracts/chat';
-import { caughtUpTo, hasGap, withMessages, withNewestPage, type Transcript } from './transcript';
+import { caughtUpTo, hasGap, withMessages, withLatestHistory, type Transcript } from './transcript';
 
 function messages(...seqs: number[]): Message[] {
   return seqs.map((seq) => ({
@@ -29,7 +29,7 @@ test.each([
 });
 
 test('a page fills the gap, and blanks what a moderator removed meanwhile', () => {
-  const transcript = withNewestPage(messages(4, 1), {
+  const transcript = withLatestHistory(messages(4, 1), {
     messages: messages(3, 2),
     removedSeqs: [1],
     nextCursor: null,
@@ -39,5 +39,5 @@ test('a page fills the gap, and blanks what a moderator removed meanwhile', () =
 
 test('when more was missed than a page holds, no gap is left in what is shown', () => {
   const page = { messages: messages(90, 89), removedSeqs: [], nextCursor: 'more' };
-  expect(seqsOf(withNewestPage(messages(91, 2, 1), page))).toEqual([91, 90, 89]);
+  expect(seqsOf(withLatestHistory(messages(91, 2, 1), page))).toEqual([91, 90, 89]);
 });

@@ -20,7 +20,7 @@ export function hasGap(held: Transcript): boolean {
 }
 
 /** Adds the newest page. If more was missed than it holds, older history is left to scrolling. */
-export function withNewestPage(held: Transcript, page: HistoryPage): Transcript {
+export function withLatestHistory(held: Transcript, page: HistoryPage): Transcript {
   const keptFrom = page.nextCursor ? (page.messages.at(-1)?.seq ?? 0) : 0;
   return withMessages(held, page.messages)
     .filter(({ seq }) => seq >= keptFrom)

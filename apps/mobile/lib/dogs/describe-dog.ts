@@ -1,7 +1,7 @@
 import type { PublicDog } from '@pet-friends/contracts/dogs';
 import { t } from 'i18next';
 
-export function describeAge(birthDate: string, today: Date = new Date()): string {
+function ageText(birthDate: string, today: Date = new Date()): string {
   const [year = 0, month = 1, day = 1] = birthDate.split('-').map(Number);
   const months =
     (today.getFullYear() - year) * 12 +
@@ -17,5 +17,5 @@ export function describeAge(birthDate: string, today: Date = new Date()): string
 
 /** "Beagle · 4 years" */
 export function describeDog({ breed, birthDate }: PublicDog): string {
-  return `${breed} · ${describeAge(birthDate)}`;
+  return `${breed} · ${ageText(birthDate)}`;
 }

@@ -4,6 +4,7 @@ import { HOUR_MS } from '@pet-friends/core/time';
 import { queryOptions } from '@tanstack/react-query';
 import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/api/query-client';
+import { refresh } from '@/lib/api/refresh';
 import { useSavedStore } from '@/stores/saved-places-store';
 
 /** Every query about one venue starts with this key. */
@@ -30,16 +31,13 @@ export const savedPlacesQuery = queryOptions({
   },
 });
 
-/** Calls off a fetch that began before a change, whose answer would undo it. */
-export async function refreshSavedPlaces(): Promise<void> {
-  await queryClient.cancelQueries(savedPlacesQuery);
-  await queryClient.invalidateQueries(savedPlacesQuery);
+export function refreshSavedPlaces(): Promise<void> {
+  return refresh(savedPlacesQuery.queryKey);
 }
 
 /** After a member's word on a venue: its page first, then wherever else it shows. */
 export async function refreshVenue(id: string): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: venueKey(id) });
-  await queryClient.invalidateQueries({ queryKey: venueKey(id) });
+  await refresh(venueKey(id));
   void queryClient.invalidateQueries({ queryKey: ['venues'] });
   if (useSavedStore.getState().venues.some((venue) => venue.id === id)) void refreshSavedPlaces();
 }
