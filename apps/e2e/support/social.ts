@@ -7,7 +7,7 @@ import type { Member } from './members';
 
 export type Owner = ReturnType<typeof asOwner>;
 
-function asOwner(member: Member) {
+export function asOwner(member: Member) {
   return {
     ...member,
     like: (other: Member) =>

@@ -6,8 +6,7 @@ const GATE = { latitude: 52.52, longitude: 13.4, accuracy: 8 };
 const METRES_A_MINUTE = 75;
 
 /** Opens the Walk tab, with a clock and a position that move only when the test moves them. */
-export async function openWalkTab(page: Page) {
-  let now = Date.now();
+export async function openWalkTab(page: Page, now = Date.now()) {
   let metres = 0;
   await page.clock.setFixedTime(now);
   await page.context().grantPermissions(['geolocation']);

@@ -3,6 +3,7 @@ import { memberEndpoints } from '@pet-friends/contracts/members';
 import { metresBetween } from '@pet-friends/core/distance';
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from '../../support/fixtures';
+import { cutLink } from '../../support/social';
 
 const BERLIN = { latitude: 52.52, longitude: 13.4 };
 
@@ -106,4 +107,25 @@ test('a pin opens a card for its place', async ({ page, member: _ }) => {
   await expect(page.getByText(name, { exact: true }).filter({ visible: true })).toHaveCount(0);
   await pin.press('Enter');
   await expect(page.getByText(name, { exact: true }).filter({ visible: true })).toBeInViewport();
+});
+
+test('after a cold start with no network, the map shows and filters the kept places', async ({
+  page,
+  member: _,
+}) => {
+  await openMapInBerlin(page);
+  await page.waitForFunction(() => localStorage.getItem('venue-areas')?.includes('"cafe"'));
+  await page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('"Rex"'));
+  await cutLink(page);
+  await page.reload();
+
+  await expect(page.getByText('Offline. Only places saved')).toBeVisible();
+  await expect(pinsOf(page, /, Park$/).first()).toBeAttached();
+  await page.getByRole('checkbox', { name: 'Café' }).click();
+  await expect(pinsOf(page, /, Park$/)).toHaveCount(0);
+  await pinsOf(page, /, Café$/)
+    .first()
+    .press('Enter');
+  await page.getByTestId('venue-card').filter({ visible: true }).click();
+  await expect(page.getByText('You are offline')).toBeVisible();
 });

@@ -46,7 +46,7 @@ test("a place shows its details, and a member's rating, photo and answer reach o
   await expect(page.getByText('08:00–18:00')).toHaveCount(7);
 
   await button(page, /^Dogs outside only/).click();
-  await button(page.getByRole('dialog'), /^Dogs allowed inside/).click();
+  await page.getByRole('radio', { name: 'Dogs allowed inside' }).click();
   await expect(button(page, /^Dogs outside only/)).toContainText('1 member says');
 
   await page.getByRole('radio', { name: '4 stars' }).click();
@@ -96,4 +96,32 @@ test('wrong information can be reported, and a missing place suggested', async (
   await field(page, 'Name').fill('New Nook');
   await button(page, 'Send suggestion').click();
   await expect(page.getByText('Thanks. A moderator will look at it.')).toBeVisible();
+});
+
+test('Call, Directions and Share lead to the number, the position and the page', async ({
+  page,
+  context,
+  cafeId,
+}) => {
+  // In place of the dialler and the maps site.
+  await page.addInitScript(() => {
+    window.open = (url) => (console.info(`opened ${url}`), null);
+  });
+  const opened: string[] = [];
+  page.on('console', (line) => opened.push(...(/^opened (.+)/.exec(line.text())?.slice(1) ?? [])));
+  const phone = await context.newCDPSession(page);
+  await phone.send('Page.enable');
+  phone.on('Page.frameRequestedNavigation', ({ url }) => opened.push(url));
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto(`/app/places/${cafeId}`);
+  await expect(page.getByText(/^From a list imported/)).toBeVisible();
+
+  await button(page, 'Directions').click();
+  await button(page, 'Share').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
+  await button(page, 'Call').click();
+  await expect
+    .poll(() => opened)
+    .toEqual([expect.stringContaining(`to=${PLACE.lat},${PLACE.lon}`), 'tel:+3545550100']);
 });

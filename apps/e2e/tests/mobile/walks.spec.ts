@@ -3,6 +3,7 @@ import { walkEndpoints } from '@pet-friends/contracts/walks';
 import { HOUR_MS } from '@pet-friends/core/time';
 import { expect, test } from '../../support/fixtures';
 import type { Member } from '../../support/members';
+import { submitSignIn } from '../../support/privacy';
 import { openWalkTab, setPageHidden } from '../../support/walks';
 
 const savedWalks = async (member: Member) =>
@@ -155,4 +156,26 @@ test('a goal out of bounds is refused beside its field, and a decimal comma is t
   await walk.button('Save').click();
   await expect(walk.button('Daily goal, 45 min · 3.5 km')).toBeVisible();
   expect(await member.call(walkEndpoints.readGoal)).toEqual({ dailyMinutes: 45, dailyKm: 3.5 });
+});
+
+test('signing out during a walk warns first, and then discards the walk', async ({
+  page,
+  member,
+}) => {
+  const walk = await openWalkTab(page);
+  await walk.start();
+  await walk.stroll(2);
+  await walk.button('Back').click();
+  await walk.button('Profile').click();
+  await walk.button('Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText(/A walk .*Signing out discards/);
+  await walk.button('Cancel').click();
+  await walk.stroll(2);
+
+  await walk.button('Sign out').click();
+  await walk.button('Discard and sign out').click();
+  await submitSignIn(page, member.email);
+  await page.getByRole('tab', { name: 'Walk' }).click();
+  await expect(walk.button('Start walk')).toBeVisible();
+  await expect(page.getByText('Your finished walks appear here')).toBeVisible();
 });

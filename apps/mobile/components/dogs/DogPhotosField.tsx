@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { RemovableTile, SQUARE_TILE, TileGrid } from '@/components/ui/MediaTiles';
 import { Photo } from '@/components/ui/Photo';
 import { ProblemText } from '@/components/ui/ProblemText';
 import { Tappable } from '@/components/ui/Tappable';
 import { usePhotoAdder } from '@/hooks/media/use-photo-adder';
 import { describeFailure } from '@/lib/failure';
-import { corner, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
 export function DogPhotosField({ control }: { control: Control<DogFields> }): ReactNode {
@@ -29,32 +29,27 @@ export function DogPhotosField({ control }: { control: Control<DogFields> }): Re
 
   return (
     <View style={styles.field}>
-      <View style={styles.grid}>
+      <TileGrid>
         {keys.map((key, index) => (
-          <View key={key} style={styles.tile}>
+          <RemovableTile
+            key={key}
+            removeLabel={t('dogs.removePhoto', { number: index + 1 })}
+            onRemove={() => field.onChange(keys.filter((other) => other !== key))}
+          >
             <Photo
               mediaKey={key}
               size="thumb"
               alt={t('dogs.photo', { number: index + 1 })}
               style={StyleSheet.absoluteFill}
             />
-            <View style={[styles.removeDisc, { backgroundColor: palette.card }]} />
-            <GlyphButton
-              glyph="close"
-              glyphSize={16}
-              tone="text"
-              label={t('dogs.removePhoto', { number: index + 1 })}
-              onPress={() => field.onChange(keys.filter((other) => other !== key))}
-              style={styles.remove}
-            />
-          </View>
+          </RemovableTile>
         ))}
         {room > 0 && (
           <Tappable
             aria-label={t('dogs.addPhotos')}
             disabled={adder.isPending}
             onPress={() => adder.mutate(room)}
-            style={[styles.tile, { backgroundColor: palette.card }]}
+            style={[SQUARE_TILE, styles.adder, { backgroundColor: palette.card }]}
           >
             {adder.isPending ? (
               <ActivityIndicator aria-label={t('common.loading')} />
@@ -66,7 +61,7 @@ export function DogPhotosField({ control }: { control: Control<DogFields> }): Re
             </AppText>
           </Tappable>
         )}
-      </View>
+      </TileGrid>
       <ProblemText
         problem={adder.error ? describeFailure(adder.error) : fieldState.error?.message}
       />
@@ -76,23 +71,5 @@ export function DogPhotosField({ control }: { control: Control<DogFields> }): Re
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: {
-    width: '31.4%',
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    borderRadius: corner.card,
-    overflow: 'hidden',
-  },
-  removeDisc: {
-    position: 'absolute',
-    top: 9,
-    right: 9,
-    width: 26,
-    height: 26,
-    borderRadius: corner.round,
-  },
-  remove: { position: 'absolute', top: 0, right: 0 },
+  adder: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
 });

@@ -4,14 +4,13 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { RemovableTile, TileGrid } from '@/components/ui/MediaTiles';
 import { ProblemText } from '@/components/ui/ProblemText';
 import { LoadingView } from '@/components/ui/StatusViews';
 import type { MediaChoice } from '@/hooks/feed/use-media-choice';
-import { corner, space } from '@/theme/tokens';
-import { usePalette } from '@/theme/use-palette';
+import { space } from '@/theme/tokens';
 import { VideoPlayer } from './VideoPlayer';
 
 const SOURCES = ['library', 'camera'] as const;
@@ -22,7 +21,6 @@ const GLYPHS = {
 
 export function MediaChoiceField({ choice }: { choice: MediaChoice }): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { uris, mediaType } = choice;
   const addable = MEDIA_TYPES.filter(choice.canAdd);
   const hint = t('feed.compose.limits', {
@@ -33,15 +31,13 @@ export function MediaChoiceField({ choice }: { choice: MediaChoice }): ReactNode
   return (
     <View style={styles.field}>
       {uris.length > 0 && (
-        <View style={styles.grid}>
+        <TileGrid>
           {uris.map((uri, index) => (
-            <View
+            <RemovableTile
               key={index}
-              style={[
-                styles.tile,
-                mediaType === 'video' && styles.wide,
-                { backgroundColor: palette.fill },
-              ]}
+              isWide={mediaType === 'video'}
+              removeLabel={t(`feed.compose.remove.${mediaType}`, { number: index + 1 })}
+              onRemove={() => choice.remove(index)}
             >
               {mediaType === 'video' ? (
                 <VideoPlayer uri={uri} />
@@ -52,18 +48,9 @@ export function MediaChoiceField({ choice }: { choice: MediaChoice }): ReactNode
                   style={StyleSheet.absoluteFill}
                 />
               )}
-              <View style={[styles.disc, { backgroundColor: palette.card }]} />
-              <GlyphButton
-                glyph="close"
-                glyphSize={16}
-                tone="text"
-                label={t(`feed.compose.remove.${mediaType}`, { number: index + 1 })}
-                onPress={() => choice.remove(index)}
-                style={styles.remove}
-              />
-            </View>
+            </RemovableTile>
           ))}
-        </View>
+        </TileGrid>
       )}
       {choice.isPicking && <LoadingView />}
       {!choice.isPicking && addable.length > 0 && (
@@ -88,16 +75,4 @@ export function MediaChoiceField({ choice }: { choice: MediaChoice }): ReactNode
 
 const styles = StyleSheet.create({
   field: { gap: space.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { width: '31.4%', aspectRatio: 1, borderRadius: corner.card, overflow: 'hidden' },
-  wide: { width: '100%', aspectRatio: 4 / 3 },
-  disc: {
-    position: 'absolute',
-    top: 9,
-    right: 9,
-    width: 26,
-    height: 26,
-    borderRadius: corner.round,
-  },
-  remove: { position: 'absolute', top: 0, right: 0 },
 });

@@ -29,6 +29,7 @@ export function PhotoPager({
         ref={pager}
         horizontal
         pagingEnabled
+        tabIndex={total > 1 ? 0 : undefined}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}

@@ -47,7 +47,9 @@ export function UploadCard({ write }: { write: QueuedWrite<QueuedPost> }): React
             name={mediaType === 'photo' ? 'image-outline' : 'video-outline'}
             tone="secondary"
           />
-          {preview && <Image source={preview} alt="" style={StyleSheet.absoluteFill} />}
+          {preview && (
+            <Image source={preview} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+          )}
         </View>
         <View style={styles.grow}>
           <AppText strong>

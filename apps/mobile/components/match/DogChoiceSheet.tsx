@@ -3,7 +3,6 @@ import type { OwnProfile } from '@pet-friends/contracts/members';
 import { TIER_LIMITS } from '@pet-friends/core/tiers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Glyph } from '@/components/ui/Glyph';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Portrait } from '@/components/ui/Portrait';
@@ -37,10 +36,9 @@ export function DogChoiceSheet({ profile, chosenId, onClose }: DogChoiceSheetPro
           <ListRow
             key={dog.id}
             label={dog.name}
-            tone="text"
             detail={dog.isMatchActive ? undefined : t('match.dogChoice.notInMatch')}
             leading={<Portrait photoKey={dog.photoKeys[0]} />}
-            trailing={dog.id === chosenId && <Glyph name="check" tone="blue" />}
+            isChosen={dog.id === chosenId}
             onPress={() => choose(dog)}
           />
         ))}

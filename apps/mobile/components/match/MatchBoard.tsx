@@ -41,7 +41,6 @@ export function MatchBoard({ profile }: { profile: OwnProfile }): ReactNode {
             {profile.dogs.length > 1 && (
               <ChoiceChip
                 role="button"
-                glyph="dog"
                 label={dog.name}
                 isSelected={false}
                 onPress={() => setSheet('dog')}

@@ -23,8 +23,7 @@ export function RadiusSheet({
       onClose={onClose}
       items={RADII_M.map((matchRadius) => ({
         label: describeBand(matchRadius),
-        glyph: matchRadius === radiusM ? 'radiobox-marked' : 'radiobox-blank',
-        tone: matchRadius === radiusM ? 'blue' : 'text',
+        isChosen: matchRadius === radiusM,
         onPress: () => saveProfile({ matchRadius }).catch(showFailure),
       }))}
     />

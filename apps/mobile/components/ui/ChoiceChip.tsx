@@ -47,7 +47,7 @@ export function ChoiceChip({
         {glyph && (
           <Glyph name={glyph} size={16} tone={tone} colour={isSelected ? undefined : glyphColour} />
         )}
-        <AppText variant="detail" tone={tone}>
+        <AppText variant="detail" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
         {role === 'button' && <Glyph name="chevron-down" size={16} tone={tone} />}
@@ -57,7 +57,8 @@ export function ChoiceChip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  label: { flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,8 @@ interface ListRowProps {
   label: string;
   /** A second line. */
   detail?: string;
+  /** A last line, in orange. */
+  caution?: string;
   /** Shown at the right. */
   value?: string;
   glyph?: GlyphName;
@@ -18,26 +20,42 @@ interface ListRowProps {
   /** In place of the chevron. It may be a control only where the row itself is none. */
   trailing?: ReactNode;
   tone?: Tone;
+  /** Where it differs from the label's. */
+  glyphTone?: Tone;
+  /** Makes the row one of several choices. */
+  isChosen?: boolean;
   onPress?: () => void;
 }
 
 export function ListRow({
   label,
   detail,
+  caution,
   value,
   glyph,
   leading,
   trailing,
   tone,
+  glyphTone = tone,
+  isChosen,
   onPress,
 }: ListRowProps): ReactNode {
   const palette = usePalette();
+  const isChoice = isChosen !== undefined;
+  const mark = isChoice ? (
+    <Glyph
+      name={isChosen ? 'check-circle' : 'circle-outline'}
+      tone={isChosen ? 'blue' : 'secondary'}
+    />
+  ) : (
+    onPress && !tone && <Glyph name="chevron-right" size={20} tone="secondary" />
+  );
   const content = (
     <>
       {leading}
       {glyph && (
         <View style={[styles.tile, { backgroundColor: palette.fill }]}>
-          <Glyph name={glyph} size={18} tone={tone} />
+          <Glyph name={glyph} size={18} tone={glyphTone} />
         </View>
       )}
       <View style={styles.text}>
@@ -47,19 +65,26 @@ export function ListRow({
             {detail}
           </AppText>
         ) : null}
+        {caution ? (
+          <AppText variant="footnote" tone="orange">
+            {caution}
+          </AppText>
+        ) : null}
       </View>
       {value ? (
         <AppText variant="detail" tone="secondary" style={styles.value}>
           {value}
         </AppText>
       ) : null}
-      {trailing ?? (onPress && !tone && <Glyph name="chevron-right" size={20} tone="secondary" />)}
+      {trailing ?? mark}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Tappable
-      aria-label={[label, detail, value].filter(Boolean).join(', ')}
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={isChosen}
+      aria-label={[label, detail, caution, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >

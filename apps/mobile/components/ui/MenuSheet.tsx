@@ -9,6 +9,8 @@ export interface MenuItem {
   label: string;
   glyph?: GlyphName;
   tone?: Tone;
+  /** Set on every item of a menu that is a choice. */
+  isChosen?: boolean;
   onPress: () => unknown;
 }
 

@@ -4,7 +4,6 @@ import { DOG_FACT_VALUES } from '@pet-friends/core/venue-kinds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Glyph } from '@/components/ui/Glyph';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -41,12 +40,7 @@ export function FactSheet({ account, onAnswer, onClose }: FactSheetProps): React
             key={value}
             label={claimOf(fact, value)}
             detail={backersOf(value)}
-            trailing={
-              <Glyph
-                name={own === value ? 'check-circle' : 'circle-outline'}
-                tone={own === value ? 'blue' : 'secondary'}
-              />
-            }
+            isChosen={own === value}
             onPress={() => onAnswer(value)}
           />
         ))}

@@ -12,6 +12,7 @@ import { useNow } from '@/hooks/use-now';
 import { useVenuePhotos } from '@/hooks/venue-details/use-growing-lists';
 import { isGone, type KnownVenue } from '@/lib/venue-details/known-venue';
 import { size, space } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
 import { ContactGroup } from './ContactGroup';
 import { DataCredit } from './DataCredit';
 import { DogFactsGroup } from './DogFactsGroup';
@@ -35,6 +36,7 @@ interface VenuePageProps extends PropsWithChildren {
 export function VenuePage({ venue, plannedAt, children }: VenuePageProps): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const { background } = usePalette();
   const now = useNow(15 * SECOND_MS);
   const photos = useVenuePhotos(venue);
   const isSuspended = useOwnProfile().data?.suspended;
@@ -58,7 +60,7 @@ export function VenuePage({ venue, plannedAt, children }: VenuePageProps): React
           onOpen={(index) => venue.photos && setShownPhoto(index)}
           onEndReached={photos.loadMore}
         />
-        <View style={styles.body}>
+        <View style={[styles.body, { backgroundColor: background }]}>
           <View style={styles.summary}>
             <VenueHeading venue={venue} />
             <FactStrip venue={venue} now={now} plannedAt={plannedAt} />

@@ -27,7 +27,11 @@ export function Figure({
       <AppText variant="metric">
         {value}
         {unit ? (
-          <AppText variant="footnote" tone="secondary" style={styles.unit}>{` ${unit}`}</AppText>
+          <AppText
+            variant="footnote"
+            tone="secondary"
+            style={styles.unit}
+          >{`\u2002${unit}`}</AppText>
         ) : null}
       </AppText>
     </View>
