@@ -2,10 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { Database } from '@/db/database';
 import { buildApp } from '@/http/app';
+import { prepareDrain } from '@/http/drain';
 import { createEventBinder } from '@/realtime/bind-events';
 import { bindChatEvents } from '@/realtime/chat';
+import { admitSockets } from '@/realtime/handshake';
 import { createLive } from '@/realtime/live';
-import { createSocketServer } from '@/realtime/sockets';
+import { openSocketServer } from '@/realtime/sockets';
 import { openVenueSearch } from '@/search/venue-search';
 import { KnownSessions } from '@/services/auth/known-sessions';
 import { startChores } from '@/services/chores';
@@ -32,25 +34,28 @@ export interface AssembledServer {
 export async function assembleServer(parts: ServerParts): Promise<AssembledServer> {
   const { settings, log, webFolder, now = Date.now } = parts;
   const { db, pool } = parts.database;
-  const io = createSocketServer(pool, log);
   const knownSessions = new KnownSessions();
+  const sockets = await openSocketServer(pool, knownSessions, log);
+  const { io } = sockets;
   const live = createLive(io, knownSessions, { hasPeers: pool !== undefined });
   const venueSearch = await openVenueSearch({ db, log });
   const context: Context = { db, settings, log, now, live, knownSessions, venueSearch };
 
   const app = await buildApp(context, webFolder);
-  bindChatEvents(createEventBinder(io, context), context);
-  io.attach(app.server);
+  const drainCalls = prepareDrain(app, log);
+  admitSockets(io, context);
+  const events = createEventBinder(io, context);
+  bindChatEvents(events.bind, context);
+  sockets.attach(app.server);
   const stopChores = startChores(context);
 
   return {
     app,
     context,
     async close() {
-      // Closing the transports, unlike disconnecting, tells phones to reconnect.
-      io.engine.close();
-      await app.close();
-      await Promise.all([io.of('/').adapter.close(), venueSearch.close(), stopChores()]);
+      await Promise.all([drainCalls(), events.drain().then(sockets.hangUp)]);
+      await Promise.all([venueSearch.close(), stopChores()]);
+      await sockets.close();
       await db.destroy();
     },
   };

@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import { LIMITS } from '@pet-friends/core/limits';
+import { MINUTE_MS } from '@pet-friends/core/time';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { FEATURE_ROUTES } from '@/routes/features';
@@ -8,14 +9,12 @@ import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { createBinder } from './bind';
 import { createErrorHandler, sendRefusal } from './errors';
+import { API_HEADERS } from './headers';
 import { serveOpenApi } from './openapi';
 import { serveWebApp } from './web-app';
 
-const API_HEADERS = {
-  'cache-control': 'private, no-store',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'x-content-type-options': 'nosniff',
-};
+/** Time for the largest video on a slow connection. */
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** Builds the HTTP app, without listening. */
 export async function buildApp(context: Context, webFolder: string): Promise<FastifyInstance> {
@@ -26,6 +25,9 @@ export async function buildApp(context: Context, webFolder: string): Promise<Fas
     logger: false,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: handleError,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A call that arrives on an open connection during a shutdown is the last on it, and is served.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

@@ -5,77 +5,79 @@ import {
 } from '@pet-friends/contracts/declare';
 import type { Server } from 'socket.io';
 import type { z } from 'zod';
-import { notFound } from '@/services/app-error';
-import { admit, bearerToken, sessionFromToken, type Caller } from '@/services/auth/access';
+import { AppError, notFound } from '@/services/app-error';
+import { admit, type Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { invalidInput, toAppError, toErrorReply } from '@/services/error-reply';
 import { createRateLimit } from '@/services/rate-limit';
-import { memberRoom, sessionRoom } from './live';
+import { WorkInProgress } from './work-in-progress';
 
 export type BindEvent = <E extends ClientEvent>(
   event: E,
   handle: (call: { caller: Caller; input: z.output<E['input']> }) => Promise<OutputOf<E>>,
 ) => void;
 
-type Responder = (sessionId: string, payload: unknown) => Promise<unknown>;
+interface EventBinder {
+  bind: BindEvent;
+  /** Finishes the events in progress, and refuses the rest. */
+  drain(): Promise<void>;
+}
+
+/** The sender is the member as they were at the handshake. */
+type Responder = (sender: Caller, payload: unknown) => Promise<unknown>;
 
 /** Serves declared events, with the same checks as their HTTP counterparts. */
-export function createEventBinder(io: Server, context: Context): BindEvent {
+export function createEventBinder(io: Server, context: Context): EventBinder {
   const responders = new Map<string, Responder>();
+  const events = new WorkInProgress();
+  let isDraining = false;
 
-  async function respond(name: string, sessionId: string, payload: unknown): Promise<unknown> {
+  async function respond(name: string, sender: Caller, payload: unknown): Promise<unknown> {
     try {
+      if (isDraining) throw new AppError('unavailable', 'The server is stopping. Try again.');
       const responder = responders.get(name);
       if (!responder) throw notFound('event');
-      return await responder(sessionId, payload);
+      return await responder(sender, payload);
     } catch (error) {
       return toErrorReply(toAppError(error, context.log, name));
     }
   }
 
-  io.use(async (socket, next) => {
-    try {
-      const { auth, headers } = socket.handshake;
-      const sessionId = sessionFromToken(auth.token ?? bearerToken(headers.authorization));
-      socket.data = await admit(context, sessionId, 'member');
-      next();
-    } catch (error) {
-      const refusal = toAppError(error, context.log, 'handshake');
-      next(Object.assign(new Error(refusal.message), { data: toErrorReply(refusal) }));
-    }
-  });
-
   io.on('connection', (socket) => {
-    const { id, sessionId } = socket.data as Caller;
-    void socket.join([memberRoom(id), sessionRoom(sessionId)]);
     // One socket's events run one after another, so that messages keep the order of their sending.
     let earlier = Promise.resolve();
     socket.onAny((name: string, ...args: unknown[]) => {
       const acknowledge = args.at(-1);
       earlier = earlier.then(async () => {
-        const answer = await respond(name, sessionId, args[0]);
+        const answer = await respond(name, socket.data as Caller, args[0]);
         if (typeof acknowledge === 'function') acknowledge(answer);
       });
+      void events.track(earlier);
     });
   });
 
-  return <E extends ClientEvent>(
-    event: E,
-    handle: (call: { caller: Caller; input: z.output<E['input']> }) => Promise<OutputOf<E>>,
-  ): void => {
-    const limitRate = createRateLimit(
-      context.settings,
-      event.ratePerMinute ?? DEFAULT_WRITES_PER_MINUTE,
-    );
-    responders.set(event.name, async (sessionId, payload) => {
-      const caller = await admit(context, sessionId, event.access);
-      await limitRate?.(caller.id);
-      const { data, error } = event.input.safeParse(payload);
-      if (error)
-        throw invalidInput(
-          error.issues.map(({ path, message }) => ({ field: String(path[0] ?? ''), message })),
-        );
-      return event.output.parse(await handle({ caller, input: data as z.output<E['input']> }));
-    });
+  return {
+    bind<E extends ClientEvent>(
+      event: E,
+      handle: (call: { caller: Caller; input: z.output<E['input']> }) => Promise<OutputOf<E>>,
+    ) {
+      const perMinute = event.ratePerMinute ?? DEFAULT_WRITES_PER_MINUTE;
+      const limitRate = createRateLimit(context.settings, perMinute);
+      responders.set(event.name, async (sender, payload) => {
+        // Before the database is asked, or a flood would queue up faster than it is refused.
+        await limitRate?.(sender.id);
+        const caller = await admit(context, sender.sessionId, event.access);
+        const { data, error } = event.input.safeParse(payload);
+        if (error)
+          throw invalidInput(
+            error.issues.map(({ path, message }) => ({ field: String(path[0] ?? ''), message })),
+          );
+        return event.output.parse(await handle({ caller, input: data as z.output<E['input']> }));
+      });
+    },
+    drain() {
+      isDraining = true;
+      return events.finished();
+    },
   };
 }

@@ -24,4 +24,9 @@ export class KnownSessions {
     this.signOuts += 1;
     for (const sessionId of sessionIds) this.valid.delete(sessionId);
   }
+
+  forgetAll(): void {
+    this.signOuts += 1;
+    this.valid.clear();
+  }
 }
