@@ -15,7 +15,7 @@ export type Owner = Awaited<ReturnType<typeof owner>>;
 
 /** A member in TOWN with one dog, which is named after them. */
 export async function owner(
-  server: TestServer,
+  server: Pick<TestServer, 'member'>,
   name: string,
   columns: Parameters<TestServer['member']>[1] = {},
 ) {

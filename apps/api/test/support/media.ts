@@ -15,7 +15,11 @@ export async function sampleKey(member: Pick<TestMember, 'upload'>, type: MediaT
   return uploadedKey(member, await (type === 'photo' ? samplePhoto() : sampleVideo()));
 }
 
-export async function download({ url }: TestServer, key: string, headers?: Record<string, string>) {
+export async function download(
+  { url }: { url: string },
+  key: string,
+  headers?: Record<string, string>,
+) {
   const response = await fetch(`${url}/media/${key}`, { headers });
   const bytes = Buffer.from(await response.arrayBuffer());
   return { status: response.status, headers: response.headers, bytes };

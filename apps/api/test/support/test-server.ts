@@ -1,17 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Updateable } from 'kysely';
-import { io, type Socket } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
-import type { Tables } from '@/db/schema';
 import { createLog } from '@/log';
 import { assembleServer } from '@/server';
-import { sessionIdOf } from '@/services/auth/sessions';
-import { createMember } from '@/services/members/create-member';
 import { readSettings } from '@/settings';
-import { createClient } from './client';
 import { openTestDatabase } from './test-database';
+import { createVisitors } from './visitors';
 
 export const TEST_NOW = Date.parse('2027-01-06T12:00:00Z');
 
@@ -34,40 +29,10 @@ export async function launchTestServer(environment: Record<string, string> = {})
     now: () => clock.now,
   });
   const url = await server.app.listen({ port: 0, host: '127.0.0.1' });
-  const sockets: Socket[] = [];
-
-  function openSocket(token: string | undefined) {
-    const socket = io(url, {
-      auth: { token },
-      transports: ['websocket'],
-      reconnection: false,
-      forceNew: true,
-    });
-    sockets.push(socket);
-    return new Promise<Socket>((resolve, reject) =>
-      socket.on('connect', () => resolve(socket)).on('connect_error', reject),
-    );
-  }
-
-  /** The stand-in for signing in: a member whose token is fixed by their username. */
-  async function member(username: string, columns: Updateable<Tables['users']> = {}) {
-    const { db } = database;
-    const id = await createMember(db, clock.now);
-    const token = `token-of-${username}`;
-    await db
-      .updateTable('users')
-      .set({ username, ...columns })
-      .where('id', '=', id)
-      .execute();
-    await db
-      .insertInto('sessions')
-      .values({ tokenHash: sessionIdOf(token), userId: id, createdAt: clock.now })
-      .execute();
-    return { id, token, ...createClient(url, token), connect: () => openSocket(token) };
-  }
+  const { closeSockets, ...visitors } = createVisitors(url, database.db, () => clock.now);
 
   async function close() {
-    for (const socket of sockets) socket.close();
+    closeSockets();
     await server.close();
     await database.drop();
     await rm(dataDir, { recursive: true, force: true });
@@ -82,9 +47,7 @@ export async function launchTestServer(environment: Record<string, string> = {})
     dataDir,
     clock,
     logLines,
-    nobody: createClient(url),
-    member,
-    openSocket,
+    ...visitors,
     close,
   };
 }
