@@ -24,7 +24,7 @@ const TREATMENT = `
 const AILMENT = `
   sick* ill unwell poorly illness* symptom* disease* diagnos* infect* fever*
   \\w+(itis|osis|emia|plasia) allerg* diabet* cancer* tumou?r* parvo* rabies giardia epilep*
-  kidneys? bladder pain(s|ful)? hurt* sore* ach(e|es|ing) injur* wound*
+  flu glands? hot_spots? kidneys? bladder pain(s|ful)? hurt* sore* ach(e|es|ing) injur* wound*
   cuts?_(on|in) limp* lame stiff* sprain* swell* bruis* blister* abscess* ulcer* cysts? lumps?
   vomit* (throw*|threw)_up puk* nause* diarr* diarh* constipat* stools? runny urin* incontinen*
   cough* sneez* wheez* hoarse itch* rash* scab* bald* mange discharge pus ooz* drool* scoot(s|ing)?
