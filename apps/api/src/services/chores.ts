@@ -4,7 +4,7 @@ import type { Context } from './context';
 import { tidyMedia } from './media/tidy';
 import { tidyVenueFacts } from './venue-details/tidy';
 
-const CHORES = { tidyAccounts, tidyMedia, tidyVenueFacts };
+export const CHORES = { tidyAccounts, tidyMedia, tidyVenueFacts };
 
 /** Runs the chores now and every hour. The returned function stops them. */
 export function startChores(context: Context): () => Promise<void> {
