@@ -18,6 +18,9 @@ interface Lane {
   kind: string;
   waiting?: Write;
   acknowledged: object[];
+  last?: Write;
+  /** Few kills fall between a commit and its ack, so one phone acts as if each did. */
+  missesLastAck: boolean;
 }
 
 async function populate(server: ServerProcess) {
@@ -36,7 +39,9 @@ async function populate(server: ServerProcess) {
 }
 
 async function sendWaiting(lane: Lane, phone: Phone) {
-  if (lane.waiting) lane.acknowledged.push(await lane.waiting(phone));
+  if (!lane.waiting) return;
+  lane.acknowledged.push(await lane.waiting(phone));
+  lane.last = lane.waiting;
   lane.waiting = undefined;
 }
 
@@ -46,6 +51,7 @@ function reconnect(server: ServerProcess, lanes: Lane[]) {
     lanes.map(async (lane) => {
       const member = server.visit(lane.member);
       const phone = { ...member, socket: await member.connect() };
+      if (lane.missesLastAck) await lane.last?.(phone);
       await sendWaiting(lane, phone);
       return { lane, phone };
     }),
@@ -97,8 +103,13 @@ test(
     const site = await startSite();
     let server = await site.serve();
     const { members, targets } = await populate(server);
-    const lanes: Lane[] = members.flatMap((member) =>
-      Object.keys(WRITE_KINDS).map((kind) => ({ member, kind, acknowledged: [] })),
+    const lanes: Lane[] = members.flatMap((member, index) =>
+      Object.keys(WRITE_KINDS).map((kind) => ({
+        member,
+        kind,
+        acknowledged: [],
+        missesLastAck: index === 0,
+      })),
     );
     const resent = new Set<string>();
 

@@ -66,7 +66,7 @@ export const WRITE_KINDS: Record<string, WriteKind> = {
         // An upload is slow, and would keep most kills away from the posting itself.
         key ??= n % 3 ? phone.photoKey : await sampleKey(phone);
         await phone.call(feedEndpoints.create, { body: { ...fields, mediaKeys: [key] } });
-        postIds.push(fields.id);
+        if (!postIds.includes(fields.id)) postIds.push(fields.id);
         return { authorId: phone.id, caption: fields.caption, mediaKeys: JSON.stringify([key]) };
       };
     },
