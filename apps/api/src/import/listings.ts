@@ -9,6 +9,8 @@ export interface Listing {
   origin: string;
   /** The file's own id for the row. */
   rowId?: string;
+  /** The OpenStreetMap element that a file's row is about. */
+  osmId?: string;
   /** OpenStreetMap now has it as closed or private. */
   isGone?: true;
   details: PlaceDetails;
@@ -16,6 +18,10 @@ export interface Listing {
 
 export function isOsmId(text: string): boolean {
   return /^(node|way|relation)\/[1-9]\d*$/.test(text);
+}
+
+export function osmIdOf({ origin, osmId }: Omit<Listing, 'details'>): string | undefined {
+  return isOsmId(origin) ? origin : osmId;
 }
 
 function detailsOf(place: Place): PlaceDetails {
@@ -74,7 +80,7 @@ export function overlay(older: PlaceDetails, newer: PlaceDetails): PlaceDetails 
 
 function sourceOf(listings: Listing[]): VenueSource {
   // OpenStreetMap's licence asks for credit wherever any of its data shows.
-  if (listings.some(({ origin }) => isOsmId(origin))) return 'osm';
+  if (listings.some(osmIdOf)) return 'osm';
   return listings.some(({ origin }) => origin.startsWith('file:')) ? 'file' : 'moderator';
 }
 

@@ -2,12 +2,11 @@ import { basename } from 'node:path';
 import type { LatLon } from '@pet-friends/core/distance';
 import type { Entry, Source } from './entry';
 import type { Intake } from './intake';
-import { isOsmId } from './listings';
+import { kindOfTags } from './kinds';
+import { isOsmId, osmIdOf, type Listing } from './listings';
 import { readEntry, type Problem } from './read-entry';
 import { SKIP_REASONS, tally, type ImportReport } from './report';
-import { textOf } from './tags';
-
-const QUOTED_LENGTH = 40;
+import { excerptOf, textOf } from './tags';
 
 interface Destination {
   intake: Intake;
@@ -20,8 +19,15 @@ interface Destination {
 }
 
 function exampleOf({ where }: Entry, { value }: Problem<unknown>): string {
-  const quotable = textOf({ value }, 'value')?.slice(0, QUOTED_LENGTH);
+  const quotable = excerptOf(value);
   return quotable ? `${where} ("${quotable}")` : where;
+}
+
+/** Only OpenStreetMap's own tags speak for its element. A row in our columns is the file's word. */
+function identityOf({ tags }: Entry, fileOrigin: string): Omit<Listing, 'details'> {
+  const id = textOf(tags, 'id');
+  if (!id || !isOsmId(id)) return { origin: fileOrigin, rowId: id };
+  return kindOfTags(tags) ? { origin: id } : { origin: fileOrigin, osmId: id };
 }
 
 /** Reads one file into the intake. It throws on a file that holds faulty rows and no good one. */
@@ -32,13 +38,13 @@ export async function readSource(source: Source, destination: Destination): Prom
   let firstFault: string | undefined;
 
   for await (const entry of source.entries) {
-    const id = textOf(entry.tags, 'id');
-    const osmId = id && isOsmId(id) ? id : undefined;
+    const identity = identityOf(entry, fileOrigin);
     const reading = readEntry(entry);
     if ('skipped' in reading) {
       const { cause } = reading.skipped;
       const example = exampleOf(entry, reading.skipped);
       tally(report.skipped, cause, prefix + example);
+      const osmId = osmIdOf(identity);
       if (osmId && (cause === 'closed' || cause === 'private')) intake.addGone(osmId, file);
       if (cause === 'position' || cause === 'category') {
         firstFault ??= `${example} has ${SKIP_REASONS[cause]}`;
@@ -50,7 +56,6 @@ export async function readSource(source: Source, destination: Destination): Prom
     for (const warning of warnings) {
       tally(report.warnings, warning.cause, prefix + exampleOf(entry, warning));
     }
-    const identity = osmId ? { origin: osmId } : { origin: fileOrigin, rowId: id };
     if (!intake.add({ ...identity, details }, file)) {
       tally(report.skipped, 'repeated', prefix + entry.where);
     }

@@ -6,10 +6,13 @@ const BLANKS = /[\s\p{Control}\p{Surrogate}]+/gu;
 
 const TIDY_ASCII = /^[!-~]+( [!-~]+)*$/;
 
+/** Far over any value's limit. The time to normalise or match a text can grow with its square. */
+const LONGEST_READ = 8000;
+
 function tidyText(text: string): string {
   // Most values need nothing done, and this test costs a fraction of doing it.
   if (text.length < 256 && TIDY_ASCII.test(text)) return text;
-  return text.replace(BLANKS, ' ').trim().normalize();
+  return text.replace(BLANKS, ' ').trim().slice(0, LONGEST_READ).normalize();
 }
 
 /** The first of these tags that holds any text. */
@@ -36,7 +39,12 @@ export function wordsOf(tags: Tags, key: string): string[] {
 /** A decimal number, written with a point or a comma. */
 export function numberOf(tags: Tags, key: string): number | undefined {
   const text = textOf(tags, key)?.normalize('NFKC').replace(',', '.').replace('−', '-');
-  return text && /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : undefined;
+  return text && /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : undefined;
+}
+
+/** The start of a value, fit for one line of a message. */
+export function excerptOf(value: string | undefined, length = 40): string | undefined {
+  return textOf({ value }, 'value')?.slice(0, length);
 }
 
 const COLUMN_ALIASES = new Map([

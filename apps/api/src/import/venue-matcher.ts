@@ -6,7 +6,7 @@ import {
 } from '@pet-friends/core/distance';
 import { foldedForms } from '@pet-friends/core/fold-text';
 import type Sqlite from 'better-sqlite3';
-import { isOsmId, type Listing } from './listings';
+import { osmIdOf, type Listing } from './listings';
 
 const SAME_SPOT_M = 30;
 const SAME_AREA_M = 50_000;
@@ -77,16 +77,17 @@ export function createVenueMatcher(scratch: Sqlite.Database): VenueMatcher {
       const { lat, lon } = listing.details;
       const likeness = likenessOf(listing);
       addSpot.run(likeness, lat, lon, number, file);
-      if (isOsmId(listing.origin)) addId.run(listing.origin, number, file, likeness, lat, lon);
+      const osmId = osmIdOf(listing);
+      if (osmId) addId.run(osmId, number, file, likeness, lat, lon);
       // Row ids only follow a place from one import to the next.
       if (listing.rowId !== undefined && file === EARLIER_IMPORTS) {
         addId.run(listing.rowId, number, file, likeness, lat, lon);
       }
     },
-    matchesOf: (listing) => [
-      ...(isOsmId(listing.origin) ? withId.all(listing.origin) : []),
-      ...atSameSpot(listing),
-    ],
+    matchesOf(listing) {
+      const osmId = osmIdOf(listing);
+      return [...(osmId ? withId.all(osmId) : []), ...atSameSpot(listing)];
+    },
     matchesOfRowId: withSameRowId,
     matchesOfOsmId: (osmId) => withId.all(osmId),
   };

@@ -57,6 +57,29 @@ test("overlapping files fill each other's gaps, and a file can take back its own
   expect(await venues()).toMatchObject([{ phone: null, facts: { policy: 'outside' } }]);
 });
 
+test("a row with an OpenStreetMap id adds to the element's word, and keeps its credit", async () => {
+  const { importFiles, venues } = await startImporter();
+  const vet = { amenity: 'veterinary', name: 'Night Vet', emergency: 'yes', phone: '555 0100' };
+  const rows = { 'b.csv': csv(HEADER, 'node/1,Night Vet,vet,50,10,,no', 'way/2,Elm,park,9,9,,') };
+  await importFiles({ 'a.json': osmNodes([1, 50, 10, vet]) });
+  await importFiles(rows);
+  await importFiles({ 'a.json': osmNodes([1, 50, 10, { ...vet, phone: '555 0199' }]) });
+  expect(await importFiles(rows)).toMatchObject({ added: 0, updated: 0, unchanged: 2 });
+  expect(await venues()).toMatchObject([
+    { emergency: true, phone: '555 0199', facts: { policy: 'no' }, source: 'osm' },
+    { name: 'Elm', source: 'osm' },
+  ]);
+});
+
+test('a place known only from such a row follows its id, and retires with the element', async () => {
+  const { importFiles, names } = await startImporter();
+  await importFiles({ 'a.csv': csv(HEADER, 'node/1,Amber,cafe,50,10,,') });
+  await importFiles({ 'b.csv': csv(HEADER, 'node/1,Basil,bar,51,11,,') });
+  expect(await names()).toEqual(['Basil']);
+  await importFiles({ 'c.json': osmNodes([1, 51, 11, { 'disused:amenity': 'bar' }]) });
+  expect(await names()).toEqual([]);
+});
+
 test('a repeated row adds what the first lacked', async () => {
   const { importFiles, venues } = await startImporter();
   await importFiles({

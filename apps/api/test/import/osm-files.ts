@@ -44,7 +44,15 @@ function fileBlock(type: string, content: number[]) {
   return [0, 0, 0, header.length, ...header, ...blob];
 }
 
-function dataBlock({ type, id, lat = 0, lon = 0, tags = {}, refs = [], members = [] }: OsmElement) {
+function blockContent({
+  type,
+  id,
+  lat = 0,
+  lon = 0,
+  tags = {},
+  refs = [],
+  members = [],
+}: OsmElement) {
   const strings = ['', ...Object.entries(tags).flat()];
   const keys = Object.keys(tags).map((_, at) => 2 * at + 1);
   const tagFields = [
@@ -80,11 +88,12 @@ function dataBlock({ type, id, lat = 0, lon = 0, tags = {}, refs = [], members =
     ),
   }[type]!;
   const table = nested(1, ...strings.map((text) => nested(1, Buffer.from(text!))));
-  return fileBlock('OSMData', [...table, ...nested(2, group)]);
+  return [...table, ...nested(2, group)];
 }
 
-/** One element a block. */
-export function toPbf(elements: OsmElement[]) {
+/** One element a block. `spoil` changes a block before it is compressed and gets its checksum. */
+export function toPbf(elements: OsmElement[], spoil = (content: number[]) => content) {
   const header = fileBlock('OSMHeader', nested(4, Buffer.from('OsmSchema-V0.6')));
-  return Buffer.from([...header, ...elements.flatMap(dataBlock)]);
+  const blocks = elements.flatMap((one) => fileBlock('OSMData', spoil(blockContent(one))));
+  return Buffer.from([...header, ...blocks]);
 }

@@ -101,6 +101,7 @@ test.each([
   ['<html><body>Too many requests</body></html>', 'not OpenStreetMap XML'],
   ['{"venues": []}', 'neither Overpass JSON nor a GeoJSON'],
   ['PK\x03\x04\0\0', 'unpack an archive'],
+  ['// Vets\n{"elements": []}', 'it starts neither as JSON or XML, nor with a CSV header'],
   [' \n', 'it is empty'],
 ])('%j is refused', async (content, fault) => {
   const { importFiles } = await startImporter();

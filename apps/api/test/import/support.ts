@@ -26,6 +26,10 @@ export async function startImporter() {
   const folder = await temporaryFolder();
   const { db, drop } = await openTestDatabase(folder);
   onTestFinished(() => db.destroy().then(drop));
+  return createImporter(db, folder);
+}
+
+export function createImporter(db: Db, folder: string) {
   let now = TEST_NOW;
 
   async function importFiles(files: Record<string, string | Uint8Array>) {

@@ -49,5 +49,9 @@ export function findHeader(text: string): CsvHeader {
       if (missing.length < closest.missing.length) closest = { row, missing };
     }
   }
+  if (closest.missing === REQUIRED)
+    throw new Error(
+      `it starts neither as JSON or XML, nor with a CSV header of ${REQUIRED.join(', ')}`,
+    );
   throw new Error(`the CSV header in row ${closest.row} lacks ${closest.missing.join(', ')}`);
 }

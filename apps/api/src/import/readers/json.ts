@@ -4,13 +4,14 @@ import Parser from 'stream-json/Parser.js';
 import StreamValues from 'stream-json/streamers/StreamValues.js';
 import { readText } from './text';
 
-/** The values whose path, such as `features.0`, matches. Only one is in memory at a time. */
+/** The values whose path of one or two steps, such as `features.0`, matches. One is held at a time. */
 export async function* readJsonValues(path: string, paths: RegExp): AsyncGenerator<unknown> {
   // A failure of any stage is thrown by the loop below.
   const values = pipeline(
     readText(path),
     new Parser({ streamValues: false }),
-    new Pick({ filter: paths }),
+    // Spelling out every path of a deeply nested file would take hours.
+    new Pick({ filter: (steps) => steps.length <= 2 && paths.test(steps.join('.')) }),
     new StreamValues(),
     () => undefined,
   );

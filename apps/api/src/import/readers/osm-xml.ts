@@ -1,5 +1,6 @@
 import type { LatLon } from '@pet-friends/core/distance';
 import { SaxesParser } from 'saxes';
+import { excerptOf } from '../tags';
 import { centreOf } from './centre';
 import type { OsmElement } from './osm';
 import { refuseIncomplete } from './overpass';
@@ -40,11 +41,12 @@ export async function* scanXml(path: string): AsyncGenerator<OsmElement[]> {
   let text = '';
 
   parser.on('error', ({ message }) => {
-    const fault = message.replace(/^\d+:\d+: |\.$/g, '');
+    const fault = excerptOf(message.replace(/^\d+:\d+: |\.$/g, ''), 120);
     throw new Error(`its XML is broken or cut off at line ${parser.line} (${fault})`);
   });
   parser.on('opentag', ({ name, attributes }) => {
-    if (!hasRoot && name !== 'osm') throw new Error(`it is <${name}>, not OpenStreetMap XML`);
+    if (!hasRoot && name !== 'osm')
+      throw new Error(`it is <${excerptOf(name)}>, not OpenStreetMap XML`);
     hasRoot = true;
     // Editors keep deleted elements in their files.
     if (

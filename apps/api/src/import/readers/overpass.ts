@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textOf } from '../tags';
+import { excerptOf } from '../tags';
 import { centreOf } from './centre';
 import { readJsonValues, textValuesOf } from './json';
 import type { OsmElement } from './osm';
@@ -21,7 +21,7 @@ const element = point.partial().extend({
 /** When a query times out, Overpass still answers well-formed, with part of the data and a remark. */
 export function refuseIncomplete(remark: string): void {
   if (!/error/i.test(remark)) return;
-  throw new Error(`Overpass did not finish this answer ("${textOf({ remark }, 'remark')}")`);
+  throw new Error(`Overpass did not finish this answer ("${excerptOf(remark, 120)}")`);
 }
 
 function toElement(given: z.output<typeof element>): OsmElement {
