@@ -6,7 +6,7 @@ import { AppError } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readPage } from '@/services/paging';
-import { candidatesFor, requireOwnDogInMatch, toCard, unansweredBy } from './candidates';
+import { requireOwnDogInMatch, toCard, unansweredFor } from './candidates';
 import { positionOf, readMatchArea } from './whereabouts';
 
 /** "Who liked my dog", at any distance. */
@@ -18,13 +18,12 @@ export async function listAdmirers(
   if (!TIER_LIMITS[caller.tier].seesWhoLiked)
     throw new AppError('premium_only', 'Seeing who liked your dog is part of Premium.');
   await requireOwnDogInMatch(db, caller, dogId);
-  const query = candidatesFor(db, caller.id, now())
+  const query = unansweredFor(db, caller.id, dogId, now())
     .innerJoin('likes', 'likes.fromDogId', 'dogs.id')
     .select(['users.lat', 'users.lon'])
     .where('likes.toDogId', '=', dogId)
     .where('likes.kind', '=', 'like')
-    .where('likes.lapsed', '=', 0)
-    .where(unansweredBy(dogId));
+    .where('likes.lapsed', '=', 0);
   const { rows, nextCursor } = await readPage(
     query,
     ['likes.createdAt', 'likes.fromDogId'],

@@ -26,24 +26,32 @@ function takesPartInMatch(now: number): RawBuilder<SqlBool> {
   end`;
 }
 
-/** The dogs that a member may see in Match, and like, wherever they are. */
-export function candidatesFor(db: Db, viewerId: string, now: number): Candidates {
+function isCandidateFor(viewerId: string, now: number): RawBuilder<SqlBool> {
+  return sql`users.id != ${viewerId} and users.status = 'active'
+    and ${notBlocked(viewerId, 'users.id')} and ${takesPartInMatch(now)}`;
+}
+
+function dogsWithOwners(db: Db): Candidates {
   return db
     .selectFrom('users')
     .innerJoin('dogs', 'dogs.ownerId', 'users.id')
     .selectAll('dogs')
-    .select('users.username')
-    .where('users.id', '!=', viewerId)
-    .where('users.status', '=', 'active')
-    .where(notBlocked(viewerId, 'users.id'))
-    .where(takesPartInMatch(now));
+    .select('users.username');
 }
 
-/** As a plain `not exists`, PostgreSQL may compare every dog with every answer. */
-export function unansweredBy(dogId: string): RawBuilder<SqlBool> {
-  return sql`case when exists (
-    select 1 from likes as answer where answer.from_dog_id = ${dogId} and answer.to_dog_id = dogs.id
-  ) then false else true end`;
+/** The dogs that a member may see in Match, and like, wherever they are. */
+export function candidatesFor(db: Db, viewerId: string, now: number): Candidates {
+  return dogsWithOwners(db).where(isCandidateFor(viewerId, now));
+}
+
+/**
+ * Those that the member's dog has not answered. A keen member has answered thousands nearby, and
+ * the case makes both databases drop each of those before they look up anything else about it.
+ */
+export function unansweredFor(db: Db, viewerId: string, dogId: string, now: number): Candidates {
+  return dogsWithOwners(db).where(sql<SqlBool>`case
+    when exists (select 1 from likes as answer where answer.from_dog_id = ${dogId} and answer.to_dog_id = dogs.id) then false
+    else ${isCandidateFor(viewerId, now)} end`);
 }
 
 export function toCard(row: CandidateRow, withinM: number | null): MatchCard {

@@ -5,13 +5,7 @@ import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { cutPage, readCursor } from '@/services/paging';
 import { allowanceLeft } from '@/services/usage/allowance';
-import {
-  candidatesFor,
-  requireOwnDogInMatch,
-  toCard,
-  unansweredBy,
-  type Candidates,
-} from './candidates';
+import { requireOwnDogInMatch, toCard, unansweredFor, type Candidates } from './candidates';
 import { inRing, ringsWithin } from './rings';
 import { readMatchArea } from './whereabouts';
 
@@ -45,7 +39,7 @@ export async function readDeck(
   const { centre, radiusM } = await readMatchArea(db, caller.id);
   if (!centre) return { dogs: [], nextCursor: null, likesLeft };
 
-  const unanswered = candidatesFor(db, caller.id, now()).where(unansweredBy(dogId));
+  const unanswered = unansweredFor(db, caller.id, dogId, now());
   const cards: MatchCard[] = [];
   for (const ring of ringsWithin(radiusM).filter(({ band }) => band >= fromBand)) {
     if (cards.length > limit) break;
