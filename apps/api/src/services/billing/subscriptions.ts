@@ -1,9 +1,10 @@
 import type { Entitlement, PaidTier } from '@pet-friends/contracts/billing';
 import { addMonths, type Subscription } from '@pet-friends/core/subscription';
 import { toIsoOrNull } from '@pet-friends/core/time';
-import { takeTurn, toFlag } from '@/db/dialect';
+import { toFlag } from '@/db/dialect';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
+import { inTurnOf } from '@/services/member-turn';
 import { SUBSCRIPTION_COLUMNS, subscriptionOf } from '@/services/members/subscription';
 
 function changeSubscription(
@@ -11,8 +12,7 @@ function changeSubscription(
   { id }: Caller,
   change: (current: Subscription) => Subscription,
 ): Promise<Entitlement> {
-  return db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${id}`);
+  return inTurnOf(db, [id], async (trx) => {
     const row = await trx
       .selectFrom('users')
       .select(SUBSCRIPTION_COLUMNS)

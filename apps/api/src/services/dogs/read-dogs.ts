@@ -3,6 +3,7 @@ import { TIER_LIMITS, type Tier } from '@pet-friends/core/tiers';
 import type { Selectable } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
+import { notFound } from '@/services/app-error';
 
 export type DogRow = Selectable<Tables['dogs']>;
 
@@ -28,6 +29,12 @@ export function readDogRows(db: Db, ownerId: string): Promise<DogRow[]> {
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
+}
+
+export function requireDog<Found extends { id: string }>(dogs: Found[], id: string): Found {
+  const dog = dogs.find((candidate) => candidate.id === id);
+  if (!dog) throw notFound('dog');
+  return dog;
 }
 
 /** After a downgrade all dogs stay, but only as many as the tier allows take part in Match. */

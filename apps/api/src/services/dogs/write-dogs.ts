@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { DogChanges, DogFields, OwnDog } from '@pet-friends/contracts/dogs';
 import { TIER_LIMITS } from '@pet-friends/core/tiers';
 import type { Trx } from '@/db/database';
-import { takeTurn, toFlag } from '@/db/dialect';
-import { AppError, fieldError, notFound } from '@/services/app-error';
+import { toFlag } from '@/db/dialect';
+import { AppError, fieldError } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
-import { dogsInMatch, listDogs, readDogRows, type DogRow } from './read-dogs';
+import { inTurnOf } from '@/services/member-turn';
+import { dogsInMatch, listDogs, readDogRows, requireDog, type DogRow } from './read-dogs';
 
 /** Runs a change to a member's dogs, which take turns so that the dog limit is exact. */
 async function changeDogs<Result>(
@@ -16,18 +17,11 @@ async function changeDogs<Result>(
   caller: Caller,
   change: (trx: Trx, dogs: DogRow[]) => Promise<Result>,
 ): Promise<Result> {
-  const result = await context.db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${caller.id}`);
+  const result = await inTurnOf(context.db, [caller.id], async (trx) => {
     return change(trx, await readDogRows(trx, caller.id));
   });
   await purgeDeletedMedia(context);
   return result;
-}
-
-function requireDog<Found extends { id: string }>(dogs: Found[], id: string): Found {
-  const dog = dogs.find((candidate) => candidate.id === id);
-  if (!dog) throw notFound('dog');
-  return dog;
 }
 
 function holdPhotos(trx: Trx, caller: Caller, dogId: string, keys: string[]): Promise<void> {

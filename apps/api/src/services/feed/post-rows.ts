@@ -3,7 +3,7 @@ import { toIso } from '@pet-friends/core/time';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
-import { notBlocked } from '@/services/match/not-blocked';
+import { notBlocked } from '@/services/not-blocked';
 import { selectComments, toComment } from './read-comments';
 import { isStanding } from './visibility';
 

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Trx } from '@/db/database';
 import { notFound } from '@/services/app-error';
-import { notBlocked } from '@/services/match/not-blocked';
+import { notBlocked } from '@/services/not-blocked';
 
 /** A query condition: the post is published and no block stands between, or is one's own. */
 export function postVisibleTo(viewerId: string): RawBuilder<SqlBool> {

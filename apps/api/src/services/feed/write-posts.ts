@@ -6,6 +6,7 @@ import { fieldError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
+import { inTurnOf, turnOf } from '@/services/member-turn';
 import { selectPosts } from './post-rows';
 import { requirePost } from './read-posts';
 
@@ -21,7 +22,7 @@ export async function publishPost(
 ): Promise<Post> {
   const { id = randomUUID(), mediaKeys, mediaType, caption, dogId = null } = fields;
   const { post, isNew } = await context.db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${authorId}`, `post:${id}`);
+    await takeTurn(trx, turnOf(authorId), `post:${id}`);
     const first = await trx
       .selectFrom('posts')
       .select('authorId')
@@ -70,8 +71,7 @@ async function requireOwnDog(trx: Trx, ownerId: string, id: string): Promise<voi
 }
 
 export async function removeOwnPost(context: Context, authorId: string, id: string): Promise<void> {
-  await context.db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${authorId}`);
+  await inTurnOf(context.db, [authorId], async (trx) => {
     await trx
       .selectFrom('posts')
       .select('id')

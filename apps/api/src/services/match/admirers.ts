@@ -6,7 +6,8 @@ import { AppError } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readPage } from '@/services/paging';
-import { requireOwnDogInMatch, toCard, unansweredFor } from './candidates';
+import { toCard, unansweredFor } from './candidates';
+import { requireOwnDogInMatch } from './own-dog';
 import { positionOf, readMatchArea } from './whereabouts';
 
 /** "Who liked my dog", at any distance. */

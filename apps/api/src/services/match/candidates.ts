@@ -3,12 +3,10 @@ import { TIER_LIMITS, TIERS } from '@pet-friends/core/tiers';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
-import { AppError, notFound } from '@/services/app-error';
-import type { Caller } from '@/services/auth/access';
-import { dogsInMatch, readDogRows, toPublicDog, type DogRow } from '@/services/dogs/read-dogs';
-import { notBlocked } from './not-blocked';
+import { toPublicDog, type DogRow } from '@/services/dogs/read-dogs';
+import { notBlocked } from '@/services/not-blocked';
 
-export type CandidateRow = DogRow & { username: string | null };
+type CandidateRow = DogRow & { username: string | null };
 export type Candidates = SelectQueryBuilder<Tables, 'users' | 'dogs', CandidateRow>;
 
 /** `dogsInMatch` under the owner's tier of the moment, as a query condition. */
@@ -50,20 +48,12 @@ export function candidatesFor(db: Db, viewerId: string, now: number): Candidates
  */
 export function unansweredFor(db: Db, viewerId: string, dogId: string, now: number): Candidates {
   return dogsWithOwners(db).where(sql<SqlBool>`case
-    when exists (select 1 from likes as answer where answer.from_dog_id = ${dogId} and answer.to_dog_id = dogs.id) then false
+    when exists (
+      select 1 from likes as answer where answer.from_dog_id = ${dogId} and answer.to_dog_id = dogs.id
+    ) then false
     else ${isCandidateFor(viewerId, now)} end`);
 }
 
 export function toCard(row: CandidateRow, withinM: number | null): MatchCard {
   return { ...toPublicDog(row), owner: { id: row.ownerId, username: row.username }, withinM };
-}
-
-export async function requireOwnDogInMatch(db: Db, caller: Caller, dogId: string): Promise<void> {
-  const dogs = await readDogRows(db, caller.id);
-  if (!dogs.some((dog) => dog.id === dogId)) throw notFound('dog');
-  const inMatch = dogsInMatch(dogs, caller.tier);
-  if (inMatch.some((dog) => dog.id === dogId)) return;
-  throw inMatch.length < TIER_LIMITS[caller.tier].dogs
-    ? new AppError('forbidden', 'This dog is not taking part in Match.')
-    : new AppError('dog_limit', 'Your plan has no room for this dog in Match. Pick it first.');
 }

@@ -5,7 +5,8 @@ import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { cutPage, readCursor } from '@/services/paging';
 import { allowanceLeft } from '@/services/usage/allowance';
-import { requireOwnDogInMatch, toCard, unansweredFor, type Candidates } from './candidates';
+import { toCard, unansweredFor, type Candidates } from './candidates';
+import { requireOwnDogInMatch } from './own-dog';
 import { inRing, ringsWithin } from './rings';
 import { readMatchArea } from './whereabouts';
 

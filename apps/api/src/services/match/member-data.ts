@@ -3,8 +3,8 @@ import { toIso } from '@pet-friends/core/time';
 import type { z } from 'zod';
 import type { MemberData } from '@/services/account/member-data';
 import { endFriendship } from '@/services/chat/write-friendships';
+import { notBlocked } from '@/services/not-blocked';
 import { blocksBy, toBlock } from './blocks';
-import { notBlocked } from './not-blocked';
 
 export const matchData: MemberData<z.output<typeof matchRecords>> = {
   tables: ['likes', 'blocks'],

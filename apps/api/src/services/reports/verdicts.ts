@@ -8,6 +8,7 @@ import { eraseDog } from '@/services/dogs/write-dogs';
 import { removeComment } from '@/services/feed/write-comments';
 import { announceFeedChange, removePost, setPostHidden } from '@/services/feed/write-posts';
 import { purgeDeletedMedia } from '@/services/media/purge';
+import { turnOf } from '@/services/member-turn';
 import { removeTip } from '@/services/venue-details/moderation';
 import { removeVenuePhoto } from '@/services/venue-details/photos';
 import { closeVenue } from '@/services/venues/write-venues';
@@ -92,7 +93,7 @@ export async function decideReport(
 
   const status = verdict.action === 'dismiss' ? 'dismissed' : 'actioned';
   const announce = await db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `matter:${matter}`, ...(authorId ? [`member:${authorId}`] : []));
+    await takeTurn(trx, `matter:${matter}`, ...(authorId ? [turnOf(authorId)] : []));
     const closed = await trx
       .updateTable('reports')
       .set({ status })

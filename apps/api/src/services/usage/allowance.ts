@@ -6,6 +6,7 @@ import { takeTurn } from '@/db/dialect';
 import type { Tables } from '@/db/schema';
 import { AppError } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
+import { turnOf } from '@/services/member-turn';
 
 const ALLOWANCES = {
   likes: { limit: 'likesPerDay', code: 'like_limit' },
@@ -56,7 +57,7 @@ export async function spendAllowance(
   kind: Allowance,
   now: number,
 ): Promise<number | null> {
-  await takeTurn(trx, `member:${caller.id}`);
+  await takeTurn(trx, turnOf(caller.id));
   const today = await readToday(trx, caller, now);
   if (leftAfter(today[kind], caller, kind) === 0) {
     throw new AppError(ALLOWANCES[kind].code, `You have used today’s ${kind}.`);

@@ -5,12 +5,13 @@ import { toIso } from '@pet-friends/core/time';
 import type { Db, Trx } from '@/db/database';
 import { AppError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { notBlocked } from '@/services/match/not-blocked';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holdMedia, releaseMedia } from '@/services/media/uses';
+import { notBlocked } from '@/services/not-blocked';
 import { readPage } from '@/services/paging';
 import { requireVenue } from '@/services/venues/read-venues';
-import { contribute, recountVenues } from './recount';
+import { contribute } from './contribute';
+import { recountVenues } from './recount';
 
 type PhotoPage = { photos: VenuePhoto[]; nextCursor: string | null };
 

@@ -6,10 +6,10 @@ import type { Selectable } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import type { Context } from '@/services/context';
-import { notBlocked } from '@/services/match/not-blocked';
+import { notBlocked } from '@/services/not-blocked';
 import { readPage } from '@/services/paging';
 import { requireVenue } from '@/services/venues/read-venues';
-import { contribute } from './recount';
+import { contribute } from './contribute';
 
 type OwnRating = NonNullable<VenueDetail['ownRating']>;
 type TipPage = { tips: Tip[]; nextCursor: string | null };

@@ -1,8 +1,5 @@
 import { DOG_FACTS, leadingTally, type LeadingFacts } from '@pet-friends/core/member-word';
 import type { Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
-import type { Context } from '@/services/context';
-import { requireVenue } from '@/services/venues/read-venues';
 import { nextRevision, setCommunityWord } from '@/services/venues/write-venues';
 import { readTallies } from './tallies';
 
@@ -49,22 +46,4 @@ export async function recountVenues(trx: Trx, rows: { venueId: string }[]): Prom
   // Takes the store's lock before counting, so that no other member's write is missed.
   await nextRevision(trx);
   for (const venueId of new Set(rows.map((row) => row.venueId))) await recount(trx, venueId);
-}
-
-/** Runs a change to what a member says of a venue. Search knows of it before this returns. */
-export async function contribute<Result>(
-  { db, venueSearch }: Context,
-  memberId: string,
-  venueId: string,
-  change: (trx: Trx) => Promise<Result>,
-): Promise<Result> {
-  const result = await db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${memberId}`);
-    await requireVenue(trx, venueId);
-    const changed = await change(trx);
-    await recountVenues(trx, [{ venueId }]);
-    return changed;
-  });
-  await venueSearch.catchUp();
-  return result;
 }

@@ -1,9 +1,9 @@
 import type { PageQuery } from '@pet-friends/contracts/fields';
 import { MAX_SAVED_VENUES, type VenueProfile } from '@pet-friends/contracts/venue-details';
 import type { Db } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
 import { AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
+import { inTurnOf } from '@/services/member-turn';
 import { readPage } from '@/services/paging';
 import { readVenues, requireVenue } from '@/services/venues/read-venues';
 import { prepareProfiles } from './profiles';
@@ -18,8 +18,7 @@ export async function isSaved(db: Db, userId: string, venueId: string): Promise<
 }
 
 export function saveVenue({ db, now }: Context, userId: string, venueId: string): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${userId}`);
+  return inTurnOf(db, [userId], async (trx) => {
     await requireVenue(trx, venueId);
     if (await isSaved(trx, userId, venueId)) return;
     const { count } = await trx

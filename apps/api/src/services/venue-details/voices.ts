@@ -3,7 +3,8 @@ import { DOG_FACT_VALUES, type DogFact } from '@pet-friends/core/venue-kinds';
 import type { Trx } from '@/db/database';
 import { fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { contribute, recountVenues } from './recount';
+import { contribute } from './contribute';
+import { recountVenues } from './recount';
 
 export async function giveVoice(
   context: Context,

@@ -5,7 +5,8 @@ import { takeTurn } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
-import { readDogRows } from '@/services/dogs/read-dogs';
+import { readDogRows, requireDog } from '@/services/dogs/read-dogs';
+import { turnOf } from '@/services/member-turn';
 import { LISTED_COLUMNS, toListedWalk } from './walk-rows';
 
 function toRow(id: string, userId: string, { dogIds, segments }: RecordedWalk): Tables['walks'] {
@@ -35,7 +36,7 @@ export function saveWalk(
 ): Promise<ListedWalk> {
   const row = toRow(id, caller.id, walk);
   return db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${caller.id}`, `walk:${id}`);
+    await takeTurn(trx, turnOf(caller.id), `walk:${id}`);
     const saved = await trx
       .selectFrom('walks')
       .select(['userId', ...LISTED_COLUMNS])
@@ -47,8 +48,8 @@ export function saveWalk(
     if (row.durationSec < SHORTEST_WALK_SEC) {
       throw fieldError('segments', `A walk under ${SHORTEST_WALK_SEC} seconds is not saved.`);
     }
-    const ownDogIds = (await readDogRows(trx, caller.id)).map((dog) => dog.id);
-    if (!walk.dogIds.every((dogId) => ownDogIds.includes(dogId))) throw notFound('dog');
+    const ownDogs = await readDogRows(trx, caller.id);
+    for (const dogId of walk.dogIds) requireDog(ownDogs, dogId);
     await trx.insertInto('walks').values(row).execute();
     return toListedWalk(row);
   });
