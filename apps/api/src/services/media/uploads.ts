@@ -8,7 +8,7 @@ import type { MediaType } from '@pet-friends/contracts/media';
 import { AppError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import type { CleanedMedia } from './cleaned-media';
-import { isDiskFull } from './disk';
+import { flushFolder, isDiskFull } from './disk';
 import { mediaTypeOf } from './file-types';
 import { incomingFolder, mediaPath } from './paths';
 import { cleanPhoto } from './photos';
@@ -64,8 +64,11 @@ async function keep(
     .values({ key, ownerId, type, aspectRatio, state: 'unused', createdAt: now() })
     .execute();
   try {
-    await mkdir(dirname(mediaPath(dataDir, key)), { recursive: true });
+    const folder = dirname(mediaPath(dataDir, key));
+    const created = await mkdir(folder, { recursive: true });
     for (const { path, size } of files) await rename(path, mediaPath(dataDir, key, size));
+    await flushFolder(folder);
+    if (created) await flushFolder(dirname(folder));
     // The account may have been deleted while the upload ran.
     await db
       .selectFrom('users')
