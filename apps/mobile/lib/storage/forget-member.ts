@@ -1,6 +1,7 @@
+import { dropCachedMedia } from '@/lib/media/cached-media';
 import { deviceStorage } from './device-storage';
 
-const cleanUps: (() => unknown)[] = [];
+const cleanUps: (() => unknown)[] = [dropCachedMedia];
 
 /** Registers a clean-up for member data that lives in memory or in files. */
 export function onForgetMember(cleanUp: () => unknown): void {
