@@ -3,7 +3,7 @@ import { createMemberStore } from '@/lib/storage/member-store';
 
 interface LiveWalk {
   walk: Recording | null;
-  /** False while a walk is only timed, for want of permission. */
+  /** False while a walk is only timed, since location is not permitted or is switched off. */
   hasPositions: boolean;
   /** What the 4 h rule did, kept until the member has read it. */
   overdue: 'saved' | 'discarded' | null;

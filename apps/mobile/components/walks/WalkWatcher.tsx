@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
-import { superviseRecording } from '@/lib/walks/recorder';
+import { superviseRecording } from '@/lib/walks/supervisor';
 import { useLiveWalk } from '@/stores/live-walk-store';
 import { showToast } from '@/stores/toast-store';
 

@@ -5,11 +5,24 @@ import { Linking, Platform } from 'react-native';
 
 const FIX_TIMEOUT_MS = 12 * SECOND_MS;
 
+/**
+ * With location switched off, Android offers to switch it on at every reading. Closing that dialog
+ * makes the app active again, which starts the next reading, so only `askForLocation` may show it.
+ */
+export const WITHOUT_DIALOG: Location.LocationOptions = { mayShowUserSettingsDialog: false };
+
 export async function hasLocationPermission(): Promise<boolean> {
   return (await Location.getForegroundPermissionsAsync()).granted;
 }
 
-/** A phone stops asking after a refusal; `orOpenSettings` then leads to its settings. */
+export function isLocationSwitchedOn(): Promise<boolean> {
+  return Location.hasServicesEnabledAsync();
+}
+
+/**
+ * Asks for permission and, on Android, for location to be switched on. A phone stops asking after
+ * a refusal; `orOpenSettings` then leads to its settings.
+ */
 export async function askForLocation({
   orOpenSettings,
 }: {
@@ -18,13 +31,14 @@ export async function askForLocation({
   const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
   if (!granted && !canAskAgain && orOpenSettings && Platform.OS !== 'web')
     await Linking.openSettings();
+  if (granted) await Location.enableNetworkProviderAsync().catch(() => undefined);
   return granted;
 }
 
 /** `null` where the device cannot tell in time. */
 export async function readPosition(): Promise<LatLon | null> {
   // Without maximumAge, the browser build returns its first fix for ever.
-  const options = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
+  const options = { ...WITHOUT_DIALOG, accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
   const fix = await Promise.race([
     Location.getCurrentPositionAsync(options).catch(() => null),
     new Promise<null>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, null)),

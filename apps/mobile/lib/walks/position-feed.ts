@@ -5,13 +5,14 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { t } from 'i18next';
 import { Linking } from 'react-native';
-import { hasLocationPermission } from '@/lib/device/location';
+import { hasLocationPermission, WITHOUT_DIALOG } from '@/lib/device/location';
 import { toFixes, type FeedReach, type FixListener } from './fixes';
 
 /** Registered with the phone's system, so it never changes. */
 const TASK = 'walk-positions';
 
 const PRECISION: Location.LocationOptions = {
+  ...WITHOUT_DIALOG,
   accuracy: Location.Accuracy.Highest,
   timeInterval: FIX_INTERVAL_MS,
   distanceInterval: 5,

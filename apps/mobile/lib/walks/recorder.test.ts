@@ -7,6 +7,8 @@ import type * as Recorder from './recorder';
 const mockDisk = new Map<string, string>();
 const mockPhone = {
   permission: 'always' as 'always' | 'whileInUse' | 'never',
+  isSwitchedOn: true,
+  dialogs: 0,
   tasks: new Map<string, (body: unknown) => Promise<void>>(),
   runningTask: undefined as string | undefined,
   watcher: undefined as ((reading: unknown) => Promise<void>) | undefined,
@@ -18,6 +20,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   getAllKeys: async () => [...mockDisk.keys()],
   multiRemove: async (keys: string[]) => keys.forEach((key) => mockDisk.delete(key)),
 }));
+jest.mock('@/lib/media/cached-media', () => ({ dropCachedMedia: async () => {} }));
 jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('crypto').randomBytes }));
 jest.mock('expo-task-manager', () => ({
@@ -31,7 +34,9 @@ jest.mock('expo-location', () => ({
   hasStartedLocationUpdatesAsync: async (name: string) => mockPhone.runningTask === name,
   startLocationUpdatesAsync: async (name: string) => void (mockPhone.runningTask = name),
   stopLocationUpdatesAsync: async () => void (mockPhone.runningTask = undefined),
-  watchPositionAsync: async (_options: unknown, watcher: never) => {
+  hasServicesEnabledAsync: async () => mockPhone.isSwitchedOn,
+  watchPositionAsync: async ({ mayShowUserSettingsDialog = true }, watcher: never) => {
+    if (mayShowUserSettingsDialog && !mockPhone.isSwitchedOn) mockPhone.dialogs += 1;
     mockPhone.watcher = watcher;
     return { remove: () => (mockPhone.watcher = undefined) };
   },
@@ -53,7 +58,7 @@ function launch() {
 
 async function openApp(onBackFromPause = () => {}) {
   const recorder = launch();
-  recorder.superviseRecording(onBackFromPause);
+  jest.requireActual('./supervisor').superviseRecording(onBackFromPause);
   await jest.advanceTimersByTimeAsync(0);
   return recorder;
 }
@@ -87,7 +92,12 @@ const isLocating = () => Boolean(mockPhone.runningTask ?? mockPhone.watcher);
 beforeEach(() => {
   jest.useFakeTimers({ now: START });
   mockDisk.clear();
-  Object.assign(mockPhone, { permission: 'always', runningTask: undefined });
+  Object.assign(mockPhone, {
+    permission: 'always',
+    runningTask: undefined,
+    isSwitchedOn: true,
+    dialogs: 0,
+  });
 });
 afterEach(() => jest.useRealTimers());
 
@@ -191,6 +201,16 @@ test('without location the walk is timed, and a double tap on Finish saves it on
   expect(onDisk().hasPositions).toBe(false);
   await Promise.all([recorder.endRecording(), recorder.endRecording()]);
   expect(queuedWalks()).toMatchObject([{ durationSec: 300, distanceM: 0 }]);
+});
+
+test('with location switched off the walk shows no dialog, and takes up positions when they come', async () => {
+  Object.assign(mockPhone, { permission: 'whileInUse', isSwitchedOn: false });
+  await (await openApp()).beginRecording([]);
+  await moveApp('background');
+  await moveApp('active');
+  expect([mockPhone.dialogs, onDisk().hasPositions]).toEqual([0, false]);
+  await stroll(2);
+  expect(onDisk().hasPositions).toBe(true);
 });
 
 test('signing out stops the task and leaves no route on the device', async () => {

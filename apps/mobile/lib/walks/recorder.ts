@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@pet-friends/core/time';
 import type { Fix } from '@pet-friends/core/walk-filter';
 import {
   movingSeconds,
@@ -14,16 +13,13 @@ import {
   resumed,
   type Recording,
 } from '@pet-friends/core/walk-recording';
-import { AppState } from 'react-native';
+import { isLocationSwitchedOn } from '@/lib/device/location';
 import { newId } from '@/lib/new-id';
 import { queueWrite } from '@/lib/outbox/queue';
 import { walkUpload } from '@/lib/outbox/writes/walks';
 import { onForgetMember } from '@/lib/storage/forget-member';
 import { useLiveWalk } from '@/stores/live-walk-store';
 import { startPositionFeed, stopPositionFeed } from './position-feed';
-
-/** The most time that a kill can cost a walker who stands still. */
-const HEARTBEAT_MS = 5 * SECOND_MS;
 
 export type WalkOutcome = 'saved' | 'discarded';
 
@@ -46,7 +42,8 @@ function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
 async function tuneFeed(): Promise<void> {
   if (useLiveWalk.getState().walk?.pausedBy !== null) return stopPositionFeed();
   const reach = await startPositionFeed(recordFixes).catch(() => 'none');
-  useLiveWalk.setState({ hasPositions: reach !== 'none' });
+  // With location switched off the feed runs all the same, and delivers once it is switched on.
+  useLiveWalk.setState({ hasPositions: reach !== 'none' && (await isLocationSwitchedOn()) });
   change((walk) => ({ ...walk, tracksInBackground: reach === 'background' }));
 }
 
@@ -79,6 +76,8 @@ function steer(apply: (walk: Recording, now: number) => Recording): Promise<void
 export function recordFixes(fixes: Fix[]): Promise<void> {
   return inTurn(async () => {
     change((walk, now) => advanced(walk, now, fixes));
+    if (fixes.length > 0 && !useLiveWalk.getState().hasPositions)
+      useLiveWalk.setState({ hasPositions: true });
     await concludeIfOverdue();
     // The system's task outlives a kill, also where the walk did not.
     if (useLiveWalk.getState().walk?.pausedBy !== null) await stopPositionFeed();
@@ -115,34 +114,19 @@ export function endRecording(): Promise<WalkOutcome | null> {
   });
 }
 
-/** Keeps the walk in step with the clock and the app's visibility, until the result is called. */
-export function superviseRecording(onBackFromPause: () => void): () => void {
-  function leave(): void {
-    // Not in turn, since the app may be frozen before that turn comes.
-    change((walk, now) => (walk.tracksInBackground ? walk : paused(walk, now, 'background')));
-    if (useLiveWalk.getState().walk?.pausedBy === 'background') void inTurn(tuneFeed);
-  }
-  function comeBack(): void {
-    void steer((walk, now) => {
-      if (walk.pausedBy !== 'background') return walk;
-      onBackFromPause();
-      return resumed(walk, now);
-    });
-  }
+/** Pauses a walk that cannot be tracked out of sight. */
+export function noteAppLeft(): void {
+  // Not in turn, since the app may be frozen before that turn comes.
+  change((walk, now) => (walk.tracksInBackground ? walk : paused(walk, now, 'background')));
+  if (useLiveWalk.getState().walk?.pausedBy === 'background') void inTurn(tuneFeed);
+}
 
-  comeBack();
-  const heartbeat = setInterval(() => {
-    if (useLiveWalk.getState().walk) void recordFixes([]);
-  }, HEARTBEAT_MS);
-  const visibility = AppState.addEventListener('change', (state) => {
-    if (state === 'background') leave();
-    if (state === 'active') comeBack();
+export function noteAppReturned(onBackFromPause: () => void): void {
+  void steer((walk, now) => {
+    if (walk.pausedBy !== 'background') return walk;
+    onBackFromPause();
+    return resumed(walk, now);
   });
-  return () => {
-    clearInterval(heartbeat);
-    visibility.remove();
-    leave();
-  };
 }
 
 onForgetMember(() => inTurn(stopPositionFeed));

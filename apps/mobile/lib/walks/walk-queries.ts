@@ -1,5 +1,6 @@
 import { walkEndpoints, type ListedWalk } from '@pet-friends/contracts/walks';
 import { infiniteQueryOptions } from '@tanstack/react-query';
+import { byCursor } from '@/lib/api/by-cursor';
 import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/api/query-client';
 
@@ -7,8 +8,7 @@ export const historyQuery = infiniteQueryOptions({
   queryKey: ['walks', 'history'],
   queryFn: ({ pageParam, signal }) =>
     callApi(walkEndpoints.list, { query: { cursor: pageParam ?? undefined }, signal }),
-  initialPageParam: null as string | null,
-  getNextPageParam: (page) => page.nextCursor,
+  ...byCursor,
   meta: { keepOffline: true },
 });
 
