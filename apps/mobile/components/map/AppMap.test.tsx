@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
+import { PositionPicker } from '@/components/venue-details/PositionPicker';
 import { RouteMap } from '@/components/walks/RouteMap';
 import { LIGHT } from '@/theme/tokens';
 import { AppMap } from './AppMap';
@@ -19,6 +20,8 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: NativeMap, Marker: View, Polyline: View };
 });
+
+beforeEach(() => void (Constants.expoConfig!.extra = { hasMapsKey: true }));
 
 const HOME = { lat: 48.2, lon: 16.37 };
 const CAFE = {
@@ -100,3 +103,14 @@ test.each([true, false])(
     expect(screen.queryByText(/without a Google Maps key/) !== null).toBe(!hasMap);
   },
 );
+
+test.each([
+  [/No map in this build/, <AppMap key="map" label="Map" area={{ centre: HOME, radiusM: 1000 }} />],
+  [/give its exact address/, <PositionPicker key="picker" start={HOME} onPick={() => {}} />],
+])('without a maps key, Android says %s in place of a map', (message, element) => {
+  Constants.expoConfig!.extra = { hasMapsKey: false };
+  render(element);
+  const hasMap = Platform.OS === 'ios';
+  expect(screen.queryByTestId('map-ground') !== null).toBe(hasMap);
+  expect(screen.queryByText(message) !== null).toBe(!hasMap);
+});

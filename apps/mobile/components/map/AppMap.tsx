@@ -3,6 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/ui/GlyphButton';
+import { EmptyView } from '@/components/ui/StatusViews';
+import { canDrawMap } from '@/lib/map/can-draw-map';
 import { placesWithRoom, type MapArea, type Viewport } from '@/lib/map/geometry';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
@@ -51,6 +53,8 @@ export function AppMap(props: AppMapProps): ReactNode {
     setMetresPerPoint(viewport.metresPerPoint);
     if (isByMember) steering?.onMove(viewport);
   }
+
+  if (!canDrawMap()) return <EmptyView glyph="map-outline" message={t('map.noKey.title')} />;
 
   const gapM = metresPerPoint && metresPerPoint * (PIN_SIZE.pin + space.sm);
   return (

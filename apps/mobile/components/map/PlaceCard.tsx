@@ -1,11 +1,26 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import type { ListedVenue } from '@pet-friends/contracts/venues';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { VenueCard } from '@/components/venues/VenueCard';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { FLOATING_SHADOW } from './MapMarks';
+
+// The library's own background and handle are announced as sliders with no value.
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { card } = usePalette();
+  return <View style={[style, styles.sheet, FLOATING_SHADOW, { backgroundColor: card }]} />;
+}
+
+function Grabber(): ReactNode {
+  const { hairline } = usePalette();
+  return <View aria-hidden style={[styles.grabber, { backgroundColor: hairline }]} />;
+}
 
 /** The chosen pin's place, at the foot of the map. Dragging it down puts it away. */
 export function PlaceCard({
@@ -15,7 +30,6 @@ export function PlaceCard({
   venue: ListedVenue;
   onClose: () => void;
 }): ReactNode {
-  const palette = usePalette();
   return (
     <BottomSheet
       enablePanDownToClose
@@ -24,8 +38,8 @@ export function PlaceCard({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      backgroundStyle={[styles.sheet, FLOATING_SHADOW, { backgroundColor: palette.card }]}
-      handleIndicatorStyle={{ backgroundColor: palette.hairline }}
+      backgroundComponent={Background}
+      handleComponent={Grabber}
     >
       <BottomSheetView style={styles.content}>
         <VenueCard venue={venue} />
@@ -35,6 +49,17 @@ export function PlaceCard({
 }
 
 const styles = StyleSheet.create({
-  sheet: { borderRadius: 0, borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet },
+  sheet: {
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+    pointerEvents: 'none',
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    margin: space.md,
+    borderRadius: corner.round,
+  },
   content: { paddingBottom: space.sm },
 });

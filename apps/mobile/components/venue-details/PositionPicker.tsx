@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppMap } from '@/components/map/AppMap';
 import { Glyph } from '@/components/ui/Glyph';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { Notice } from '@/components/ui/Notice';
+import { canDrawMap } from '@/lib/map/can-draw-map';
 
 const PIN_SIZE = 40;
 const VIEW_RADIUS_M = 250;
@@ -19,6 +21,7 @@ export function PositionPicker({
 }): ReactNode {
   const { t } = useTranslation();
   const [hasMoved, setHasMoved] = useState(false);
+  if (!canDrawMap()) return <Notice glyph="map-outline" message={t('map.noKey.picker')} />;
   return (
     <ListGroup
       title={t('venueDetails.suggest.position')}

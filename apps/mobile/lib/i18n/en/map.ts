@@ -11,7 +11,7 @@ export const map = {
   cityCentre: 'Centre of {{city}}',
   showingCity: 'Showing {{city}}, since your location is not known.',
   lastKnown: 'Last known position',
-  showingLastKnown: 'Showing your last known position, which may be out of date.',
+  showingLastKnown: 'Showing your last known position.',
   nowhere: 'Enable location, or choose your city in Profile, to see places around you.',
   noFix: 'Your position could not be found. Check that location services are on.',
   enableLocation: 'Enable location',
@@ -23,6 +23,7 @@ export const map = {
     places:
       'On Android the map needs a Google Maps key, and this app was built without one. Every place is in Discover.',
     route: 'There is no map behind the route, since this app was built without a Google Maps key.',
+    picker: 'This build has no map to mark the place on, so give its exact address.',
     toDiscover: 'Open Discover',
   },
 };
