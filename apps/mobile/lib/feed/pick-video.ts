@@ -1,6 +1,6 @@
 import { LIMITS } from '@pet-friends/core/limits';
 import { SECOND_MS } from '@pet-friends/core/time';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { CallFailure } from '@/lib/failure';
@@ -10,7 +10,12 @@ import { requireCamera, type PhotoSource } from '@/lib/media/pick-photos';
 export async function pickVideo(source: PhotoSource): Promise<string[]> {
   if (source === 'camera') await requireCamera();
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const { assets } = await launch({ mediaTypes: 'videos', videoMaxDuration: LIMITS.videoSeconds });
+  const { assets } = await launch({
+    mediaTypes: 'videos',
+    videoMaxDuration: LIMITS.videoSeconds,
+    // An iPhone records HEVC, which many devices cannot play, and in 4K a minute is past the size limit.
+    videoExportPreset: VideoExportPreset.H264_1280x720,
+  });
   const [video] = assets ?? [];
   if (!video) return [];
 
