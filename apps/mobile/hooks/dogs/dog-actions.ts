@@ -1,11 +1,6 @@
-import { dogEndpoints, type DogChanges, type DogFields } from '@pet-friends/contracts/dogs';
+import { dogEndpoints, type DogChanges } from '@pet-friends/contracts/dogs';
 import { refreshOwnProfile } from '@/hooks/members/use-own-profile';
 import { callApi } from '@/lib/api/call-api';
-
-export async function addOwnDog(body: DogFields): Promise<void> {
-  await callApi(dogEndpoints.create, { body });
-  await refreshOwnProfile();
-}
 
 export async function changeOwnDog(id: string, body: DogChanges): Promise<void> {
   await callApi(dogEndpoints.update, { params: { id }, body });

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { DogEditor } from '@/components/dogs/DogEditor';
 import { ScrollPage } from '@/components/ui/ScrollPage';
-import { addOwnDog } from '@/hooks/dogs/dog-actions';
+import { useDogAdder } from '@/hooks/dogs/use-dog-adder';
 import { useGoToDiscover } from '@/hooks/use-go-to-discover';
 
 export function AddDogScreen(): ReactNode {
   const goToDiscover = useGoToDiscover();
+  const addDog = useDogAdder();
   return (
     <ScrollPage>
-      <DogEditor save={addOwnDog} onSaved={goToDiscover} />
+      <DogEditor save={addDog} onSaved={goToDiscover} />
     </ScrollPage>
   );
 }
