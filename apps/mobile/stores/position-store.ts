@@ -2,7 +2,7 @@ import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { askForLocation, hasLocationPermission, readPosition } from '@/lib/device/location';
 import { createMemberStore } from '@/lib/storage/member-store';
-import { useSession } from './session-store';
+import { noteMember } from './session-store';
 
 /** Smaller moves are GPS noise, and would only make lists jump. */
 const NOTICEABLE_MOVE_M = 25;
@@ -46,7 +46,7 @@ function withFix({ position, fixedAt }: DevicePosition, fix: LatLon | null): Dev
  * may, and `insist` also leads to the phone's settings after an earlier refusal.
  */
 export async function locate(manner: 'quiet' | 'ask' | 'insist'): Promise<LatLon | null> {
-  const { memberId } = useSession.getState();
+  const isSameMember = noteMember();
   const permission =
     manner === 'quiet'
       ? hasLocationPermission()
@@ -54,7 +54,7 @@ export async function locate(manner: 'quiet' | 'ask' | 'insist'): Promise<LatLon
   const isAllowed = await permission.catch(() => false);
   const fix = isAllowed ? await readPosition() : null;
   // A fix can take seconds, and must not be stored once its member has left.
-  if (useSession.getState().memberId !== memberId) return null;
+  if (!isSameMember()) return null;
   useDevicePosition.setState((known) =>
     isAllowed ? withFix(known, fix) : { status: 'notAllowed', ...UNKNOWN },
   );

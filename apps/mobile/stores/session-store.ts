@@ -1,4 +1,3 @@
-import { forgetMember } from '@/lib/storage/forget-member';
 import { createMemberStore } from '@/lib/storage/member-store';
 
 interface Session {
@@ -19,9 +18,10 @@ export function currentToken(): string | undefined {
   return useSession.getState().token ?? undefined;
 }
 
-/** Clears the device first, unless it holds this same member's data. */
-export async function prepareDeviceFor(memberId: string): Promise<void> {
-  if (useSession.getState().memberId !== memberId) await forgetMember();
+/** For work that may outlast its member: the result says whether the device is still theirs. */
+export function noteMember(): () => boolean {
+  const { memberId } = useSession.getState();
+  return () => useSession.getState().memberId === memberId;
 }
 
 /** A late refusal of an old token must not end the session that followed it. */

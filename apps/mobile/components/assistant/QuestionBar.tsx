@@ -1,58 +1,48 @@
 import { assistantEndpoints } from '@pet-friends/contracts/assistant';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { BareInput } from '@/components/ui/BareInput';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppText } from '@/components/ui/AppText';
+import { ComposerBar } from '@/components/ui/ComposerBar';
+import { Notice } from '@/components/ui/Notice';
 import { ProblemText } from '@/components/ui/ProblemText';
-import { size, space } from '@/theme/tokens';
-import { usePalette } from '@/theme/use-palette';
+import type { Asking } from '@/hooks/assistant/use-asking';
+import { useOnline } from '@/hooks/use-online';
+import { QUESTION_DRAFT } from '@/stores/draft-store';
 
 interface QuestionBarProps {
-  draft: string;
-  canAsk: boolean;
-  onChange: (draft: string) => void;
-  onAsk: (text: string) => void;
+  asking: Asking;
+  questionsLeft: number | null | undefined;
 }
 
-export function QuestionBar({ draft, canAsk, onChange, onAsk }: QuestionBarProps): ReactNode {
+export function QuestionBar({ asking, questionsLeft }: QuestionBarProps): ReactNode {
   const { t } = useTranslation();
-  const { card, blue } = usePalette();
-  const { data: text, error } = assistantEndpoints.ask.body.shape.text.safeParse(draft);
-
-  function submit(): void {
-    if (!text || !canAsk) return;
-    onChange('');
-    onAsk(text);
-  }
-
+  const navigation = useNavigation();
+  const isOnline = useOnline();
   return (
-    <>
-      {draft.trim() ? <ProblemText problem={error?.issues[0]?.message} /> : null}
-      <View style={styles.bar}>
-        <BareInput
-          label={t('assistant.field')}
-          placeholder={t('assistant.field')}
-          enterKeyHint="send"
-          value={draft}
-          onChangeText={onChange}
-          onSubmitEditing={submit}
-          style={[styles.input, { backgroundColor: card }]}
+    <ComposerBar
+      draftKey={QUESTION_DRAFT}
+      schema={assistantEndpoints.ask.body.shape.text}
+      label={t('assistant.field')}
+      sendLabel={t('assistant.send')}
+      canSend={isOnline && !asking.pending}
+      onSend={asking.ask}
+    >
+      {!isOnline || questionsLeft === 0 ? (
+        <Notice
+          message={t(isOnline ? 'assistant.usedUp' : 'assistant.offline')}
+          action={{
+            label: t('assistant.emergency'),
+            onPress: () => navigation.navigate('Emergency'),
+          }}
         />
-        <GlyphButton
-          label={t('assistant.send')}
-          glyph="arrow-up"
-          tone="onColour"
-          style={{ backgroundColor: blue }}
-          disabled={!text || !canAsk}
-          onPress={submit}
-        />
-      </View>
-    </>
+      ) : null}
+      {questionsLeft && isOnline ? (
+        <AppText variant="caption" tone="secondary" centred>
+          {t('assistant.left', { count: questionsLeft })}
+        </AppText>
+      ) : null}
+      <ProblemText problem={isOnline ? asking.problem : undefined} />
+    </ComposerBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: space.sm },
-  input: { flex: 1, paddingHorizontal: space.lg, borderRadius: size.target / 2 },
-});

@@ -4,6 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReportDialog } from '@/components/reports/ReportDialog';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
@@ -17,6 +18,7 @@ import { MessageList } from './MessageList';
 export function Conversation({ friendship }: { friendship: Friendship }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [chosen, setChosen] = useState<Message>();
   const [reported, setReported] = useState<Message>();
@@ -38,7 +40,10 @@ export function Conversation({ friendship }: { friendship: Friendship }): ReactN
     <>
       <MessageList friendship={friendship} onChoose={setChosen} />
       {friendship.friend.username === null ? (
-        <Notice message={t('chat.friendDeleted')} style={styles.notice} />
+        <Notice
+          message={t('chat.friendDeleted')}
+          style={[styles.notice, { marginBottom: bottom + space.lg }]}
+        />
       ) : (
         <Composer friendshipId={friendship.id} />
       )}

@@ -5,14 +5,13 @@ import {
 } from '@pet-friends/contracts/assistant';
 import {
   useInfiniteQuery,
-  useMutation,
-  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
 } from '@tanstack/react-query';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
+import { byCursor } from '@/lib/api/by-cursor';
 import { callApi } from '@/lib/api/call-api';
+import { queryClient } from '@/lib/api/query-client';
 
 type History = InfiniteData<AssistantHistoryPage>;
 
@@ -22,10 +21,12 @@ export function useAssistantHistory(): UseInfiniteQueryResult<History> {
   const { position, isLocating } = useWhereabouts();
   return useInfiniteQuery({
     queryKey: HISTORY_KEY,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      callApi(assistantEndpoints.history, { query: { ...position, cursor }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam, signal }) =>
+      callApi(assistantEndpoints.history, {
+        query: { ...position, cursor: pageParam ?? undefined },
+        signal,
+      }),
+    ...byCursor,
     // Cards need a position.
     enabled: !isLocating,
     meta: { keepOffline: true },
@@ -46,18 +47,13 @@ function withReply(history: History, reply: AssistantReply): History {
   return { ...history, pages };
 }
 
-export function useAskAssistant(): UseMutationResult<AssistantReply, Error, string> {
-  const { position } = useWhereabouts();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (text) => callApi(assistantEndpoints.ask, { body: { text, ...position } }),
-    async onSuccess(reply) {
-      await queryClient.cancelQueries({ queryKey: HISTORY_KEY });
-      const history = queryClient.getQueryData<History>(HISTORY_KEY);
-      if (history) queryClient.setQueryData(HISTORY_KEY, withReply(history, reply));
-      else await queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
-    },
-    // The allowance may have run out, or an answer may have been lost on its way.
-    onError: () => void queryClient.invalidateQueries({ queryKey: HISTORY_KEY }),
-  });
+export function refreshHistory(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+}
+
+export async function keepReply(reply: AssistantReply): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: HISTORY_KEY });
+  const history = queryClient.getQueryData<History>(HISTORY_KEY);
+  if (history) queryClient.setQueryData(HISTORY_KEY, withReply(history, reply));
+  else await refreshHistory();
 }

@@ -1,45 +1,51 @@
+import { accountEndpoints } from '@pet-friends/contracts/account';
 import { authEndpoints, type NewSession, type SignInFields } from '@pet-friends/contracts/auth';
-import { t } from 'i18next';
 import { setOwnProfile } from '@/hooks/members/use-own-profile';
 import { callApi } from '@/lib/api/call-api';
-import { useOutbox } from '@/lib/outbox/queue';
 import { forgetMember } from '@/lib/storage/forget-member';
-import { useLiveWalk } from '@/stores/live-walk-store';
-import { askToConfirm } from '@/stores/question-store';
 import { useFirstRecoveryCode } from '@/stores/recovery-code-store';
-import { prepareDeviceFor, useSession } from '@/stores/session-store';
+import { useSession } from '@/stores/session-store';
+import { confirmLosses } from './confirm-losses';
 
+/** Clears the device first, unless it holds this member's data. False if they choose to keep it. */
 export async function enterSession({
   token,
   user,
   isNew,
   recoveryCode,
-}: NewSession): Promise<void> {
-  await prepareDeviceFor(user.id);
+}: NewSession): Promise<boolean> {
+  if (useSession.getState().memberId !== user.id) {
+    if (!(await confirmLosses('otherMember'))) return false;
+    await forgetMember();
+  }
   if (isNew) useFirstRecoveryCode.setState({ code: recoveryCode });
   setOwnProfile(user);
   useSession.setState({ token, memberId: user.id });
+  return true;
+}
+
+/** An account that a mistyped address has just made is deleted, so that the address stays free. */
+function undoSignIn({ token, isNew }: NewSession, password: string): Promise<unknown> {
+  return isNew
+    ? callApi(accountEndpoints.remove, { token, body: { password } })
+    : callApi(authEndpoints.signOut, { token });
 }
 
 export async function signInWithPassword(body: SignInFields): Promise<void> {
-  await enterSession(await callApi(authEndpoints.signIn, { body }));
+  const session = await callApi(authEndpoints.signIn, { body });
+  if (await enterSession(session)) return;
+  // The token was stored nowhere, so a failure costs the member nothing.
+  await undoSignIn(session, body.password).catch(() => undefined);
 }
 
-/** Signs out and clears the device, after a warning if writes are waiting or a walk is on. */
 export async function leaveSession(): Promise<void> {
-  const count = useOutbox.getState().writes.length;
-  const losses = [
-    count > 0 && t('auth.signOut.unsent', { count }),
-    useLiveWalk.getState().walk && t('auth.signOut.walking'),
-  ].filter(Boolean);
-  const warning = {
-    title: t('auth.signOut.title'),
-    message: losses.join(' '),
-    confirmLabel: t('auth.signOut.anyway'),
-    isDestructive: true,
-  };
-  if (losses.length > 0 && !(await askToConfirm(warning))) return;
+  if (!(await confirmLosses('signOut'))) return;
   // The device is cleared also when the server cannot be told.
   callApi(authEndpoints.signOut, {}).catch(() => undefined);
   await forgetMember();
+}
+
+/** For a member whose token has expired, and who does not mean to sign in here again. */
+export async function removeOwnData(): Promise<void> {
+  if (await confirmLosses('removal')) await forgetMember();
 }

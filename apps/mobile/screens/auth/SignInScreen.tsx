@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { signInWithPassword } from '@/hooks/auth/session-actions';
+import { removeOwnData, signInWithPassword } from '@/hooks/auth/session-actions';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useSession } from '@/stores/session-store';
 import { space } from '@/theme/tokens';
@@ -37,6 +37,15 @@ export function SignInScreen(): ReactNode {
         label={t('account.recover.link')}
         onPress={() => navigate('RecoverAccount')}
       />
+      {hasExpired && (
+        <ActionButton
+          look="plain"
+          tone="red"
+          isCompact
+          label={t('auth.removal.button')}
+          onPress={removeOwnData}
+        />
+      )}
     </ScrollPage>
   );
 }

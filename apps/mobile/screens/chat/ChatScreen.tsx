@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Conversation } from '@/components/chat/Conversation';
 import { UnsentBubbles } from '@/components/chat/UnsentBubbles';
 import { QueryView } from '@/components/ui/QueryView';
@@ -28,13 +27,12 @@ function EndedChat({ id }: { id: string }): ReactNode {
 
 export function ChatScreen({ route }: WithParams<{ id: string }>): ReactNode {
   const { id } = route.params;
-  const { bottom } = useSafeAreaInsets();
   const friendship = useChatFriendship(id);
   return (
     <QueryView query={friendship}>
       {(found) =>
         found ? (
-          <View key={id} style={[styles.screen, { paddingBottom: bottom }]}>
+          <View key={id} style={styles.screen}>
             <Conversation friendship={found} />
           </View>
         ) : (

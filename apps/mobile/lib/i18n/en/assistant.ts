@@ -11,6 +11,7 @@ export const assistant = {
   send: 'Send',
   sent: 'Sent',
   typing: 'Looking into it…',
+  unanswered: 'Your question to the assistant was not answered. {{cause}}',
   emergency: 'All emergency vets',
   offline: 'The assistant needs a connection.',
   left_one: '{{count}} question left today',

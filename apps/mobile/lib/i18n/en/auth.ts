@@ -12,10 +12,25 @@ export const auth = {
   signOut: {
     button: 'Sign out',
     title: 'Sign out?',
-    unsent_one: '{{count}} change has not been sent yet. Signing out discards it.',
-    unsent_other: '{{count}} changes have not been sent yet. Signing out discards them.',
-    walking: 'A walk is being recorded. Signing out discards the walk.',
+    outcome: 'Signing out discards this.',
     anyway: 'Discard and sign out',
+  },
+  otherMember: {
+    title: 'This is a different account',
+    outcome: 'Continuing discards this. If you mistyped your address, cancel and correct it.',
+    anyway: 'Discard and continue',
+  },
+  removal: {
+    button: 'Remove my data from this device',
+    title: 'Remove your data?',
+    outcome: 'Removing your data discards this. Your account stays as it is.',
+    anyway: 'Discard and remove',
+  },
+  losses: {
+    unsent_one: '{{count}} change has not been sent yet.',
+    unsent_other: '{{count}} changes have not been sent yet.',
+    walking: 'A walk has not been finished.',
+    drafts: 'Some text was typed and not sent.',
   },
   otherTab: {
     title: 'Open in another tab',

@@ -8,7 +8,7 @@ import { dropAllKeptFiles } from '@/lib/feed/post-files';
 import { sendPost, type QueuedPost } from '@/lib/feed/send-post';
 import type { WriteKind } from '@/lib/outbox/write-kind';
 import { onForgetMember } from '@/lib/storage/forget-member';
-import { restoreCommentDraft } from '@/stores/comment-draft-store';
+import { restoreDraft } from '@/stores/draft-store';
 import { showToast } from '@/stores/toast-store';
 
 export const postWrite: WriteKind<QueuedPost> = {
@@ -36,7 +36,7 @@ export const commentWrite: WriteKind<{ id: string; postId: string; body: string 
     );
   },
   onRefused(error, { postId, body }) {
-    restoreCommentDraft(postId, body);
+    void restoreDraft(postId, body);
     // The post may be gone, and its comment field with it.
     showToast(t('feed.comments.refused', { cause: describeFailure(error) }), {
       label: t('feed.comments.copy'),
