@@ -23,7 +23,7 @@ export function useAssistantHistory(): UseInfiniteQueryResult<History> {
     queryKey: HISTORY_KEY,
     queryFn: ({ pageParam, signal }) =>
       callApi(assistantEndpoints.history, {
-        query: { ...position, cursor: pageParam ?? undefined },
+        query: { ...position, cursor: pageParam },
         signal,
       }),
     ...byCursor,

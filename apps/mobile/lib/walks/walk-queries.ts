@@ -7,7 +7,7 @@ import { queryClient } from '@/lib/api/query-client';
 export const historyQuery = infiniteQueryOptions({
   queryKey: ['walks', 'history'],
   queryFn: ({ pageParam, signal }) =>
-    callApi(walkEndpoints.list, { query: { cursor: pageParam ?? undefined }, signal }),
+    callApi(walkEndpoints.list, { query: { cursor: pageParam }, signal }),
   ...byCursor,
   meta: { keepOffline: true },
 });
