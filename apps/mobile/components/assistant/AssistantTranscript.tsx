@@ -36,6 +36,7 @@ export function AssistantTranscript({
       ref={list}
       inverted
       role="log"
+      tabIndex={0}
       data={messages}
       keyExtractor={(message) => message.id}
       renderItem={({ item }) => <AssistantTurn message={item} />}

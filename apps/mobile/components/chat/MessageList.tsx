@@ -69,6 +69,7 @@ export function MessageList({
       ref={list}
       inverted
       role="log"
+      tabIndex={0}
       data={messages}
       keyExtractor={(message) => message.id}
       renderItem={({ item, index }) => (

@@ -1,7 +1,7 @@
 import type { MatchCard } from '@pet-friends/contracts/match';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
@@ -20,12 +20,14 @@ export function MatchCardView({
 }): ReactNode {
   const { t } = useTranslation();
   const { hairline } = usePalette();
+  // On a short phone the photo needs the room, and the bio is on the profile.
+  const isShort = useWindowDimensions().height < 640;
   return (
     <Panel aria-hidden={isBehind} style={[styles.card, { borderColor: hairline }]}>
       <CardPhotos photoKeys={isBehind ? card.photoKeys.slice(0, 1) : card.photoKeys} />
-      <View style={styles.words}>
+      <View style={[styles.words, isShort && styles.tight]}>
         <View>
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText role="heading" variant={isShort ? 'heading' : 'title'} numberOfLines={1}>
             {card.name}
           </AppText>
           <AppText variant="detail" tone="secondary" numberOfLines={1}>
@@ -37,7 +39,7 @@ export function MatchCardView({
           <Pill label={t(`match.size.${card.size}`)} />
           <Pill label={t(`match.energy.${card.energy}`)} />
         </View>
-        {card.bio ? (
+        {card.bio && !isShort ? (
           <AppText variant="detail" numberOfLines={2}>
             {card.bio}
           </AppText>
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   words: { gap: space.sm, padding: space.lg },
+  tight: { gap: space.xs, padding: space.md },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -6,6 +6,8 @@ import { Panel } from '@/components/ui/Panel';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
+const LONG_NAME = 14;
+
 /** The head of a profile. Its avatar is drawn from the username alone. */
 export function MemberCard({
   username,
@@ -25,7 +27,7 @@ export function MemberCard({
           {username.charAt(0).toUpperCase()}
         </AppText>
       </LinearGradient>
-      <AppText variant="heading" style={styles.name}>
+      <AppText variant={username.length > LONG_NAME ? 'headline' : 'heading'} style={styles.name}>
         {username}
       </AppText>
       {children}

@@ -87,6 +87,6 @@ export function TodayCard({ goal, walks }: { goal: DailyGoal; walks: HistoryEntr
 }
 
 const styles = StyleSheet.create({
-  today: { flexDirection: 'row', alignItems: 'center', gap: space.xl, padding: space.lg },
+  today: { flexDirection: 'row', alignItems: 'center', gap: space.lg, padding: space.lg },
   figures: { flex: 1, gap: space.md },
 });

@@ -24,16 +24,14 @@ export function Figure({
       <AppText variant="sectionLabel" tone="secondary">
         {label}
       </AppText>
-      <AppText variant="metric">
-        {value}
+      <View style={styles.reading}>
+        <AppText variant="metric">{value}</AppText>
         {unit ? (
-          <AppText
-            variant="footnote"
-            tone="secondary"
-            style={styles.unit}
-          >{`\u2002${unit}`}</AppText>
+          <AppText variant="footnote" tone="secondary">
+            {unit}
+          </AppText>
         ) : null}
-      </AppText>
+      </View>
     </View>
   );
 }
@@ -59,6 +57,6 @@ export function WalkMetrics({ seconds, metres }: { seconds: number; metres: numb
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
-  figure: { minWidth: 80 },
-  unit: { letterSpacing: 0 },
+  figure: { minWidth: 72 },
+  reading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
 });

@@ -17,7 +17,7 @@ export function useFriendships(): {
   const query = useInfiniteQuery({
     queryKey: chatKeys.list,
     queryFn: ({ pageParam, signal }) =>
-      callApi(chatEndpoints.friendships, { query: { cursor: pageParam ?? undefined }, signal }),
+      callApi(chatEndpoints.friendships, { query: { cursor: pageParam }, signal }),
     ...byCursor,
     meta: { keepOffline: true },
   });

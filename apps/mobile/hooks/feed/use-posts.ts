@@ -21,7 +21,7 @@ export function usePostList(list: keyof typeof ENDPOINTS): UseInfiniteQueryResul
     queryKey: feedKeys[list],
     queryFn: ({ pageParam, signal }) =>
       callApi(ENDPOINTS[list], {
-        query: { limit: POSTS_PER_PAGE, cursor: pageParam ?? undefined },
+        query: { limit: POSTS_PER_PAGE, cursor: pageParam },
         signal,
       }),
     meta: { keepOffline: true },
@@ -46,7 +46,7 @@ export function useComments(postId: string): UseInfiniteQueryResult<InfiniteData
     queryFn: ({ pageParam, signal }) =>
       callApi(feedEndpoints.listComments, {
         params: { id: postId },
-        query: { cursor: pageParam ?? undefined },
+        query: { cursor: pageParam },
         signal,
       }),
     staleTime: 0,

@@ -9,7 +9,7 @@ export function useBlockedMembers(): UseInfiniteQueryResult<PublicMember[]> {
     queryKey: ['blocks'],
     queryFn: ({ pageParam, signal }) =>
       callApi(matchEndpoints.blocks, {
-        query: { cursor: pageParam ?? undefined, limit: 20 },
+        query: { cursor: pageParam, limit: 20 },
         signal,
       }),
     ...byCursor,

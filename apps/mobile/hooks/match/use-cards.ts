@@ -53,7 +53,7 @@ export function useAdmirers(dogId: string): Cards & { query: UseInfiniteQueryRes
     queryKey: matchKeys.admirers(dogId),
     queryFn: ({ pageParam, signal }) =>
       callApi(matchEndpoints.admirers, {
-        query: { dogId, cursor: pageParam ?? undefined },
+        query: { dogId, cursor: pageParam },
         signal,
       }),
     ...byCursor,

@@ -14,7 +14,7 @@ export function useOpenMatters(): UseInfiniteQueryResult<Matter[]> {
     ...byCursor,
     queryKey: [...MODERATION, 'reports'],
     queryFn: ({ pageParam, signal }) =>
-      callApi(reportEndpoints.listOpen, { query: { cursor: pageParam ?? undefined }, signal }),
+      callApi(reportEndpoints.listOpen, { query: { cursor: pageParam }, signal }),
     select: ({ pages }) => groupByMatter(pages.flatMap((page) => page.reports)),
     staleTime: 0,
   });
@@ -25,7 +25,7 @@ export function useSuspendedMembers(): UseInfiniteQueryResult<PublicMember[]> {
     ...byCursor,
     queryKey: [...MODERATION, 'suspended'],
     queryFn: ({ pageParam, signal }) =>
-      callApi(reportEndpoints.listSuspended, { query: { cursor: pageParam ?? undefined }, signal }),
+      callApi(reportEndpoints.listSuspended, { query: { cursor: pageParam }, signal }),
     select: ({ pages }) => pages.flatMap((page) => page.members),
     staleTime: 0,
   });

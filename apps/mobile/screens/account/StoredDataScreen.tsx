@@ -7,7 +7,7 @@ import { ScrollPage } from '@/components/ui/ScrollPage';
 export function StoredDataScreen(): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.stored' });
   return (
-    <ScrollPage>
+    <ScrollPage tabIndex={0}>
       <ListGroup title={t('nobody')}>
         <ListRow glyph="email-outline" label={t('email')} detail={t('emailNote')} />
         <ListRow glyph="lock-outline" label={t('password')} detail={t('passwordNote')} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GroupLabel } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
+import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { HistoryRow } from '@/components/walks/HistoryRow';
 import { TodayCard } from '@/components/walks/TodayCard';
@@ -37,7 +38,13 @@ export function WalkHomeScreen(): ReactNode {
           action={{ label: t('common.dismiss'), onPress: dismissOverdueNotice }}
         />
       )}
-      <QueryView query={goal}>{(daily) => <TodayCard goal={daily} walks={walks} />}</QueryView>
+      {goal.data ? (
+        <TodayCard goal={goal.data} walks={walks} />
+      ) : (
+        <Panel style={styles.todayToCome}>
+          <QueryView query={goal}>{() => null}</QueryView>
+        </Panel>
+      )}
       <LiveOrReady />
       <GroupLabel>{t('walks.history.title')}</GroupLabel>
     </View>
@@ -67,5 +74,7 @@ export function WalkHomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: space.lg },
+  // As tall as the card, so that Start does not move under the thumb.
+  todayToCome: { minHeight: 207 },
   list: { gap: space.sm },
 });

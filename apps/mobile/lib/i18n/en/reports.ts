@@ -2,7 +2,7 @@ export const reports = {
   title: {
     post: 'Report post',
     comment: 'Report comment',
-    dog: 'Report profile',
+    dog: 'Report dog',
     message: 'Report message',
     venue: 'Report wrong info',
     tip: 'Report tip',
