@@ -7,3 +7,7 @@ export function button(scope: Page | Locator, name: string | RegExp) {
 export function field(scope: Page | Locator, name: string) {
   return scope.getByRole('textbox', { name, exact: true });
 }
+
+export function tab(page: Page, name: string) {
+  return page.getByRole('tab', { name });
+}
