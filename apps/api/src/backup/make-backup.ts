@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import pLimit from 'p-limit';
 import { SQLITE_FILE_NAME } from '@/db/sqlite';
 import { mediaPath, SMALLER_SIZES } from '@/services/media/paths';
 import { removeFiles } from '@/services/media/purge';
@@ -10,6 +11,7 @@ import { backupFolderFor, type DataSettings } from './folders';
 
 // A copy in several steps starts over whenever the server writes, and so might never end.
 const ALL_PAGES = 2 ** 31 - 1;
+const COPIES_AT_ONCE = 8;
 
 /** Copies the database as of one instant, and the media that it names, while a server may run. */
 export async function makeBackup(settings: DataSettings, into: string): Promise<void> {
@@ -46,7 +48,7 @@ function mediaKeysIn(file: string): Set<string> {
 }
 
 async function copyMedia(keys: Set<string>, from: string, to: string): Promise<void> {
-  for (const key of keys) {
+  await pLimit(COPIES_AT_ONCE).map(keys, async (key) => {
     await mkdir(dirname(mediaPath(to, key)), { recursive: true });
     for (const size of [undefined, ...SMALLER_SIZES]) {
       const copy = mediaPath(to, key, size);
@@ -56,5 +58,5 @@ async function copyMedia(keys: Set<string>, from: string, to: string): Promise<v
         if (codeOf(error) !== 'ENOENT') throw error;
       });
     }
-  }
+  });
 }
