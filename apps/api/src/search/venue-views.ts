@@ -42,14 +42,13 @@ export function isOnCall({ category, emergency }: StoredVenue): boolean {
 
 /** With its hours for the week that starts at `at`. */
 export function toCachedPlace(venue: StoredVenue, at: number): CachedPlace {
-  return {
-    ...toVenueSummary(venue),
-    ...parkTraitsOf(venue),
+  // Spreading is several times slower, and an area has hundreds of these.
+  return Object.assign(toVenueSummary(venue), parkTraitsOf(venue), {
     otherNames: [...venue.otherNames],
     cuisine: venue.cuisine,
     phone: venue.phone,
     isDogPark: venue.isDogPark,
     callFirst: isOnCall(venue),
     hours: weekHoursOf(venue, at),
-  };
+  });
 }

@@ -1,6 +1,7 @@
 import { venueSummary } from '@pet-friends/contracts/venues';
 import { DOG_POLICIES } from '@pet-friends/core/venue-kinds';
 import { kindOf, textsOfVenue } from '@pet-friends/core/venue-text';
+import { z } from 'zod';
 import type { StoredVenue } from '@/services/venues/stored-venue';
 import { hoursSourceOf, scheduleKeyOf } from '../hours/venue-hours';
 import { isOnCall, parkTraitsOf, toVenueSummary } from '../venue-views';
@@ -8,9 +9,11 @@ import { TEXT_BREAK, type Entry } from './rows';
 import { SharedHours, type Pools, type Traits } from './shared-parts';
 import { pointOf } from './sphere';
 
+const allowList = z.compile(venueSummary);
+
 /** A venue holds no member data, so it passes its allow-list once, here, for all replies. */
 export function entryOf(venue: StoredVenue, pools: Pools): Entry {
-  const summary = venueSummary.parse(toVenueSummary(venue));
+  const summary = allowList.parse(toVenueSummary(venue));
   const { id, name, lat, lon, address, photoRefs, ratingCount } = summary;
   const { category, rating, petFriendly, dogPolicy, sample } = summary;
   const { fenced, offLeash } = parkTraitsOf(venue);
