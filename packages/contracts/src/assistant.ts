@@ -11,7 +11,7 @@ import {
 } from './fields';
 import { listedVenue } from './venues';
 
-export const MAX_QUESTION_LENGTH = 500;
+const MAX_QUESTION_LENGTH = 500;
 
 const question = z.object({
   text: requiredText(MAX_QUESTION_LENGTH),

@@ -30,7 +30,6 @@ export type ReportTarget = (typeof REPORT_TARGETS)[number];
 
 /** What is wrong with a reported venue. */
 export const VENUE_PROBLEMS = ['closed_down', 'hours', 'dog_policy', 'position'] as const;
-export type VenueProblem = (typeof VENUE_PROBLEMS)[number];
 
 /** This many different members' reports hide a post until a moderator has seen it. */
 export const REPORTS_THAT_HIDE = 3;

@@ -28,7 +28,7 @@ export const openStatus = z.object({
   late: z.literal(true).optional().describe('Open with no fixed closing time'),
 });
 
-export const weekHours = z.object({
+const weekHours = z.object({
   firstDate: z.string().describe('The date of the first day, at the venue'),
   days: z
     .array(

@@ -7,7 +7,7 @@ export interface Subscription {
   renews: boolean;
 }
 
-export const NO_SUBSCRIPTION: Subscription = { tier: 'free', expiresAt: null, renews: false };
+const NO_SUBSCRIPTION: Subscription = { tier: 'free', expiresAt: null, renews: false };
 
 /** The same day and time some months on, or that month's last day where it is shorter. */
 export function addMonths(epochMs: number, months: number): number {

@@ -8,7 +8,7 @@ export interface Fix extends LatLon {
 }
 
 export const WORST_ACCURACY_M = 50;
-export const TOP_SPEED_KMH = 15;
+const TOP_SPEED_KMH = 15;
 
 const TOP_METRES_PER_MS = (TOP_SPEED_KMH * 1000) / HOUR_MS;
 /** A longer run of fast fixes is a ride, even one that ends where it began. */

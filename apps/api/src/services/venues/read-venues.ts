@@ -15,14 +15,14 @@ interface VenueRow {
   edits: string | null;
 }
 
-export function selectVenues(db: Db): SelectQueryBuilder<Tables, 'venues', VenueRow> {
+function selectVenues(db: Db): SelectQueryBuilder<Tables, 'venues', VenueRow> {
   return db
     .selectFrom('venues')
     .leftJoin('venueEdits', 'venueEdits.number', 'venues.number')
     .select(['venues.number', 'place', 'edits']) as SelectQueryBuilder<Tables, 'venues', VenueRow>;
 }
 
-export function toStoredVenue({ number, place, edits }: VenueRow): StoredVenue {
+function toStoredVenue({ number, place, edits }: VenueRow): StoredVenue {
   const imported = decodePlace(number, place);
   return assumeWelcome(edits ? applyEdits(imported, JSON.parse(edits) as VenueEdits) : imported);
 }
