@@ -22,6 +22,10 @@ export function readCursor(cursor: string | undefined): ListPosition | undefined
   }
 }
 
+export function cursorAt(position: ListPosition): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
 /** Cuts a page from rows that were fetched with `limit + 1`. */
 export function cutPage<Row>(
   fetched: Row[],
@@ -30,10 +34,7 @@ export function cutPage<Row>(
 ): Page<Row> {
   const rows = fetched.slice(0, limit);
   const last = fetched.length > limit ? rows.at(-1) : undefined;
-  const nextCursor = last
-    ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url')
-    : null;
-  return { rows, nextCursor };
+  return { rows, nextCursor: last ? cursorAt(positionOf(last)) : null };
 }
 
 /** Reads one page of a query in the order of two columns, which an index should end with. */
