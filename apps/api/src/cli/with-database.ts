@@ -1,11 +1,18 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { openDatabase, type Db } from '@/db/database';
+import { SQLITE_FILE_NAME } from '@/db/sqlite';
 import { readSettings, type Settings } from '@/settings';
 
 /** Runs a command's work on the operator's database, which a server may be using too. */
 export async function withDatabase(
   work: (db: Db, settings: Settings) => Promise<void>,
+  { mayCreate = false } = {},
 ): Promise<void> {
   const settings = readSettings(process.env);
+  const { dataDir, databaseUrl } = settings;
+  if (!mayCreate && !databaseUrl && !existsSync(join(dataDir, SQLITE_FILE_NAME)))
+    throw new Error(`there is no database in ${dataDir}: check DATA_DIR`);
   const { db } = await openDatabase(settings);
   try {
     await work(db, settings);

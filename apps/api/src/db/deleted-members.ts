@@ -1,4 +1,5 @@
 import { sql, type Kysely, type Transaction } from 'kysely';
+import { codeOf } from '@/system-error';
 import { isPostgres } from './dialect';
 
 // A deleted member's row in `users` stays, so foreign keys cannot stop a write that was admitted
@@ -86,6 +87,5 @@ export async function lockMember<T>(trx: Transaction<T>, id: string): Promise<vo
 }
 
 export function namesDeletedMember(error: unknown): boolean {
-  const code = error instanceof Error && 'code' in error ? error.code : undefined;
-  return code === POSTGRES_CODE || code === 'SQLITE_CONSTRAINT_TRIGGER';
+  return [POSTGRES_CODE, 'SQLITE_CONSTRAINT_TRIGGER'].includes(codeOf(error));
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -39,6 +39,13 @@ test('a data folder that cannot be written is named', async () => {
 test('a PostgreSQL that does not answer is named', async () => {
   const DATABASE_URL = `postgres://pets@127.0.0.1:${await takenPort()}/pets`;
   await expectOneLine({ DATABASE_URL }, 'cannot connect to PostgreSQL .*: check DATABASE_URL');
+});
+
+test('a command that needs members makes no database in a mistyped folder', async () => {
+  const parent = await temporaryFolder();
+  const granting = run(['grant-moderator', 'ada'], { DATA_DIR: join(parent, 'dtaa') });
+  await expect(granting).rejects.toThrow(/there is no database in .*dtaa: check DATA_DIR/);
+  expect(await readdir(parent)).toEqual([]);
 });
 
 test('a database from a newer release is refused', async () => {
