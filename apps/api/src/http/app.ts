@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
-import { LIMITS } from '@pet-friends/core/limits';
+import { DEFAULT_MAX_BODY_BYTES } from '@pet-friends/contracts/declare';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -8,7 +8,8 @@ import { FEATURE_ROUTES } from '@/routes/features';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { createBinder } from './bind';
-import { createErrorHandler, sendRefusal } from './errors';
+import { createErrorHandler, refuseUnreadable, sendRefusal } from './errors';
+import { createGate, PUBLIC_READ } from './gate';
 import { API_HEADERS } from './headers';
 import { serveOpenApi } from './openapi';
 import { serveWebApp } from './web-app';
@@ -25,6 +26,8 @@ export async function buildApp(context: Context, webFolder: string): Promise<Fas
     logger: false,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: handleError,
+    clientErrorHandler: refuseUnreadable,
+    bodyLimit: DEFAULT_MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // A call that arrives on an open connection during a shutdown is the last on it, and is served.
     return503OnClosing: false,
@@ -32,16 +35,18 @@ export async function buildApp(context: Context, webFolder: string): Promise<Fas
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler((_request, reply) =>
-    sendRefusal(reply.headers(API_HEADERS), notFound('address')),
-  );
+  app.setNotFoundHandler((_request, reply) => sendRefusal(reply, notFound('address')));
   app.decorateRequest('caller', null);
   acceptEmptyJsonBodies(app);
 
   await app.register(fastifyStatic, { serve: false, preCompressed: true });
-  await app.register(multipart, { limits: { fileSize: LIMITS.videoBytes, files: 1, fields: 0 } });
-  await serveOpenApi(app);
-  await app.register(serveWebApp, { folder: webFolder, mapTileUrl: settings.mapTileUrl });
+  await app.register(multipart);
+  await serveOpenApi(app, context);
+  await app.register(serveWebApp, {
+    folder: webFolder,
+    mapTileUrl: settings.mapTileUrl,
+    gate: createGate(context, PUBLIC_READ),
+  });
   await app.register(async (api) => {
     api.addHook('onRequest', (_request, reply, next) => {
       reply.headers(API_HEADERS);

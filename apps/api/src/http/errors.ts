@@ -1,8 +1,10 @@
+import type { Socket } from 'node:net';
 import { ERROR_STATUS } from '@pet-friends/contracts/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
 import { AppError, notFound } from '@/services/app-error';
 import { invalidInput, toAppError, toErrorReply } from '@/services/error-reply';
+import { API_HEADERS } from './headers';
 
 /** Fastify's own messages can quote the request, so they are replaced by ours. */
 function refusalByFastify(error: FastifyError): AppError | undefined {
@@ -33,8 +35,23 @@ export function sendRefusal(reply: FastifyReply, refusal: AppError): FastifyRepl
   if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
   return reply
     .status(ERROR_STATUS[refusal.code])
+    .headers(API_HEADERS)
     .type('application/json')
     .send(toErrorReply(refusal));
+}
+
+/** For what Node turns away before there is a request to reply to. */
+export function refuseUnreadable({ code }: { code: string }, connection: Socket): void {
+  const refusal =
+    code === 'HPE_HEADER_OVERFLOW'
+      ? new AppError('too_large', 'The address and the headers are over 16 KiB.')
+      : new AppError('invalid', 'This request is not valid HTTP, or did not arrive in time.');
+  const body = JSON.stringify(toErrorReply(refusal));
+  const headers = { ...API_HEADERS, 'content-type': 'application/json', connection: 'close' };
+  const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}`);
+  if (connection.writable)
+    connection.write([`HTTP/1.1 ${ERROR_STATUS[refusal.code]} `, ...lines, '', body].join('\r\n'));
+  connection.destroy();
 }
 
 export function createErrorHandler(

@@ -14,7 +14,13 @@ declare module 'fastify' {
   }
 }
 
-export function ratePerMinuteOf(endpoint: Endpoint): number {
+export type Guarded = Pick<Endpoint, 'method' | 'access' | 'ratePerMinute'>;
+export type Gate = (request: FastifyRequest) => Promise<void>;
+
+/** For the routes that no contract declares: the browser app, and the API's description. */
+export const PUBLIC_READ: Guarded = { method: 'GET', access: 'public' };
+
+export function ratePerMinuteOf(endpoint: Guarded): number {
   return (
     endpoint.ratePerMinute ??
     (endpoint.method === 'GET' ? DEFAULT_READS_PER_MINUTE : DEFAULT_WRITES_PER_MINUTE)
@@ -22,10 +28,7 @@ export function ratePerMinuteOf(endpoint: Endpoint): number {
 }
 
 /** Holds a request to its endpoint's access level and rate, before its body is read. */
-export function createGate(
-  context: Context,
-  endpoint: Endpoint,
-): (request: FastifyRequest) => Promise<void> {
+export function createGate(context: Context, endpoint: Guarded): Gate {
   const { access } = endpoint;
   const limitRate = createRateLimit(context.settings, ratePerMinuteOf(endpoint));
   const { knownSessions } = context;

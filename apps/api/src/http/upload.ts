@@ -1,12 +1,22 @@
-import type { Readable } from 'node:stream';
+import { PassThrough, type Readable } from 'node:stream';
 import { LIMITS } from '@pet-friends/core/limits';
 import type { FastifyRequest } from 'fastify';
 import { AppError, fieldError } from '@/services/app-error';
-import { fileTooLarge } from '@/services/media/refusals';
+import { brokenUpload, fileTooLarge } from '@/services/media/refusals';
 
 /** Room for the multipart framing around a file of the largest size. */
 const FRAMING_BYTES = 64 * 1024;
 const PART_LIMITS = { fileSize: LIMITS.videoBytes, files: 1, fields: 10, fieldSize: 1024 };
+
+/** The parser both destroys and ends a part that is cut off, on which `pipeline` waits forever. */
+function contentOf(file: Readable): Readable {
+  // Whoever reads it later still finds the error.
+  const content = new PassThrough().on('error', () => undefined);
+  const failIfCutOff = (): unknown => file.readableEnded || content.destroy(brokenUpload());
+  if (file.destroyed) failIfCutOff();
+  file.once('close', failIfCutOff).once('limit', () => content.destroy(fileTooLarge()));
+  return file.pipe(content);
+}
 
 /** The content of the part named `file`. Its name and its claimed type go no further. */
 export async function receiveUpload(request: FastifyRequest): Promise<Readable> {
@@ -24,6 +34,5 @@ export async function receiveUpload(request: FastifyRequest): Promise<Readable> 
     discardRest();
     throw fieldError('file', 'Send one multipart part named "file".');
   }
-  const { file } = part;
-  return file.once('limit', () => file.destroy(fileTooLarge())).once('close', discardRest);
+  return contentOf(part.file).once('close', discardRest);
 }

@@ -1,5 +1,6 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { Gate } from './gate';
 
 const HIDDEN = { schema: { hide: true } };
 const NAMED_BY_CONTENT = { maxAge: '1y', immutable: true };
@@ -7,7 +8,7 @@ const NAMED_BY_CONTENT = { maxAge: '1y', immutable: true };
 /** Serves the browser build. Its pages live under /app, clear of the API's routes. */
 export async function serveWebApp(
   app: FastifyInstance,
-  { folder, mapTileUrl }: { folder: string; mapTileUrl?: string },
+  { folder, mapTileUrl, gate }: { folder: string; mapTileUrl?: string; gate: Gate },
 ): Promise<void> {
   const tileOrigin = mapTileUrl?.replace('{s}', '*').split('/').slice(0, 3).join('/');
   await app.register(helmet, {
@@ -22,6 +23,7 @@ export async function serveWebApp(
       },
     },
   });
+  app.addHook('onRequest', gate);
 
   const sendPage = (_request: unknown, reply: FastifyReply): FastifyReply =>
     reply.sendFile('index.html', folder);

@@ -3,6 +3,7 @@ import { venueEndpoints } from '@pet-friends/contracts/venues';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { describeReport } from '@/import/report';
+import { flipped, flips } from '../support/damage';
 import { startTestServer } from '../support/test-server';
 import { oddValue, pathsIn, withPart } from '../sweep/malformed';
 import { CAFE_TAGS, elementsWith, FORMATS } from './formats';
@@ -23,14 +24,6 @@ const HUGE_VALUES = [
 ] as const;
 
 const sample = <T>(arbitrary: fc.Arbitrary<T>) => fc.sample(fc.noBias(arbitrary), FILES_PER_TEST);
-
-const flips = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1, maxLength: 3 });
-
-function flipped(bytes: Iterable<number>, changes: [at: number, byte: number][]) {
-  const copy = [...bytes];
-  for (const [at, byte] of changes) copy[at % copy.length] = byte;
-  return copy;
-}
 
 /** Imports each file beside a running server, and returns how many were refused. */
 async function importEach(files: File[]) {
