@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeFailure } from '@/lib/failure';
 import { space } from '@/theme/tokens';
@@ -14,6 +14,8 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   items: Item[];
   ref?: Ref<FlatList<Item>>;
   empty: ReactElement;
+  /** What else a pull renews. */
+  onPull?: () => unknown;
 }
 
 /** An endless list with pull to refresh, and its loading, empty and error states. */
@@ -21,6 +23,8 @@ export function PagedList<Item extends { id: string }>({
   query,
   items,
   empty,
+  onPull,
+  renderItem,
   contentContainerStyle,
   ...list
 }: PagedListProps<Item>): ReactNode {
@@ -30,9 +34,19 @@ export function PagedList<Item extends { id: string }>({
 
   async function refresh(): Promise<void> {
     setIsPulled(true);
+    onPull?.();
     await query.refetch();
     setIsPulled(false);
   }
+
+  // The space between rows must be part of them. Where the edge of its window falls in a true gap,
+  // FlatList finds no row there, and mounts the whole list.
+  const { gap, ...content } = StyleSheet.flatten<ViewStyle>([
+    styles.content,
+    { paddingBottom: bottom + space.lg },
+    contentContainerStyle,
+  ]);
+  const spaced = { paddingBottom: gap as number };
 
   const footer = query.isFetchNextPageError ? (
     <Notice
@@ -45,9 +59,11 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlatList
       data={items}
+      renderItem={(row) => <View style={spaced}>{renderItem?.(row)}</View>}
       keyExtractor={(item) => item.id}
       refreshing={isPulled}
       onRefresh={refresh}
+      onEndReachedThreshold={2}
       onEndReached={() =>
         query.hasNextPage &&
         !query.isFetchingNextPage &&
@@ -57,11 +73,8 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
       ListFooterComponent={footer || null}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: bottom + space.lg },
-        contentContainerStyle,
-      ]}
+      ListHeaderComponentStyle={spaced}
+      contentContainerStyle={content}
       {...list}
     />
   );
