@@ -1,41 +1,12 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { cards, chip, expectCards, HERE, importPlaces } from '../../support/discover';
 import { button, expect, test } from '../../support/fixtures';
-import type { Server } from '../../support/server';
 
-// Far from every sample place.
-const HERE = { latitude: 49.3, longitude: 8.8 };
 test.use({ geolocation: HERE, permissions: ['geolocation'], timezoneId: 'Europe/Berlin' });
-
-type Place = [name: string, category: string, metresNorth: number, hours?: string, dog?: string];
-
-async function importPlaces(server: Server, places: Place[]) {
-  const rows = places.map(([name, category, north, hours = '', dog = '']) =>
-    [
-      name,
-      category,
-      HERE.latitude + north / 111_195,
-      HERE.longitude,
-      hours,
-      dog,
-      '+49 30 0000000',
-    ].join(),
-  );
-  const file = join(server.dataDir, 'places.csv');
-  await writeFile(file, ['name,category,lat,lon,opening_hours,dog,phone', ...rows].join('\n'));
-  await server.cli('import-venues', file);
-  await server.restart();
-}
-
-const cards = (page: Page) => page.getByTestId('venue-card').filter({ visible: true });
-const chip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
-const expectCards = (page: Page, names: string[]) =>
-  expect(cards(page)).toHaveText(names.map((name) => new RegExp(name)));
 
 async function chooseDistance(page: Page, distance: string) {
   await button(page, /^Within /).click();
-  await button(page, distance).click();
+  await page.getByRole('radio', { name: distance, exact: true }).click();
 }
 
 async function chooseTime(page: Page, weekday: string, time: string) {

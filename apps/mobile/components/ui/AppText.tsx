@@ -23,7 +23,7 @@ export function AppText({
     <Text
       style={[
         textStyles[variant],
-        { color: palette[tone] },
+        { color: palette[tone], minWidth: 0 },
         strong && { fontFamily: face.semibold },
         centred && { textAlign: 'center' },
         style,

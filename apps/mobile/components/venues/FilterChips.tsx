@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useVenueFilters } from '@/hooks/venues/use-venue-filters';
 import { distanceText } from '@/lib/venues/wording';
 import { changeFilters, NO_FILTERS, useVenueSearchChoices } from '@/stores/venue-search-store';
@@ -46,17 +46,15 @@ export function FilterChips({ isPlanning }: { isPlanning?: boolean }): ReactNode
   }
   const ratingText = (rating?: number): string =>
     rating ? t('venues.filters.minRating', { rating }) : t('venues.filters.anyRating');
-  const radio = (isChosen: boolean): MenuItem['glyph'] =>
-    isChosen ? 'radiobox-marked' : 'radiobox-blank';
   const menus = {
     distance: RADII_M.map((metres) => ({
       label: distanceText(metres),
-      glyph: radio(metres === radius),
+      isChosen: metres === radius,
       onPress: () => changeFilters({ radius: metres }),
     })),
     rating: RATINGS.map((rating) => ({
       label: ratingText(rating),
-      glyph: radio(rating === minRating),
+      isChosen: rating === minRating,
       onPress: () => changeFilters({ minRating: rating }),
     })),
   };

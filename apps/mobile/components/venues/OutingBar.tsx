@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOrigin } from '@/hooks/venues/use-origin';
@@ -11,29 +11,33 @@ import { space } from '@/theme/tokens';
 import { WhenChoice } from './WhenChoice';
 import { WhereSheet } from './WhereSheet';
 
+const WIDTH_FOR_GLYPHS = 360;
+
 /** Where and when the list is for, and the way to an emergency vet. */
 export function OutingBar(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { city, position } = useOrigin();
+  const { city, position, isOutdated } = useOrigin();
   const { when } = useOutingTime();
   const [asking, setAsking] = useState<'where' | 'when' | null>(null);
   const close = (): void => setAsking(null);
+  const here = isOutdated ? 'map.lastKnown' : 'venues.where.here';
   const where = city
     ? t('venues.where.city', { city: city.name })
-    : t(position ? 'venues.where.here' : 'venues.where.choose');
+    : t(position ? here : 'venues.where.choose');
+  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_GLYPHS;
   const button = { look: 'plain', isCompact: true, style: styles.button } as const;
   return (
     <View style={styles.bar}>
       <ActionButton
         {...button}
-        glyph="map-marker-outline"
+        glyph={hasRoom ? 'map-marker-outline' : undefined}
         label={where}
         onPress={() => setAsking('where')}
       />
       <ActionButton
         {...button}
-        glyph="clock-outline"
+        glyph={hasRoom ? 'clock-outline' : undefined}
         label={
           when ? `${dayText(when.day, true)}, ${clockText(when.minute)}` : t('venues.when.now')
         }
@@ -42,7 +46,7 @@ export function OutingBar(): ReactNode {
       <ActionButton
         {...button}
         tone="red"
-        glyph="medical-bag"
+        glyph={hasRoom ? 'medical-bag' : undefined}
         label={t('venues.emergency.title')}
         onPress={() => navigation.navigate('Emergency')}
       />

@@ -1,16 +1,18 @@
+import type { ListedVenue } from '@pet-friends/contracts/venues';
 import { reachFrom } from '@pet-friends/core/cached-places';
 import type { LatLon } from '@pet-friends/core/distance';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type FlatList } from 'react-native';
-import type { ListedVenue } from '@pet-friends/contracts/venues';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
+import { LoadingView } from '@/components/ui/StatusViews';
 import { useVenueList } from '@/hooks/venues/use-venue-list';
 import { distanceText, momentText } from '@/lib/venues/wording';
+import { locate } from '@/stores/position-store';
 import { rememberSearch } from '@/stores/venue-search-store';
 import { space } from '@/theme/tokens';
 import { NothingFound } from './NothingFound';
@@ -26,7 +28,7 @@ export function VenueResults({ position, text, onClearText }: VenueResultsProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = useVenueList(position, text);
-  const { query, venues, search, plannedAt, offlineArea, closeMatches } = list;
+  const { query, venues, search, plannedAt, offlineArea, closeMatches, isAwaited } = list;
 
   const scroller = useRef<FlatList<ListedVenue>>(null);
   const asked = JSON.stringify({ ...search, at: plannedAt });
@@ -66,6 +68,9 @@ export function VenueResults({ position, text, onClearText }: VenueResultsProps)
       ref={scroller}
       query={query}
       items={venues}
+      // New results then fill the cards that are there, which is quicker than mounting others.
+      keyExtractor={(_venue, index) => String(index)}
+      onPull={() => locate('quiet')}
       renderItem={({ item }) => (
         <VenueCard
           venue={item}
@@ -80,10 +85,10 @@ export function VenueResults({ position, text, onClearText }: VenueResultsProps)
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={styles.content}
       ListHeaderComponent={notices || null}
-      empty={nothing}
+      empty={isAwaited ? <LoadingView /> : nothing}
       {...(offlineArea && { ListEmptyComponent: nothing })}
       {...(venues.length > 0 &&
-        (offlineArea || !query.hasNextPage) && { ListFooterComponent: end })}
+        (offlineArea || !(isAwaited || query.hasNextPage)) && { ListFooterComponent: end })}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useDebounced } from '@/hooks/use-debounced';
 import { useOnline } from '@/hooks/use-online';
 import { byCursor } from '@/lib/api/by-cursor';
 import { callApi } from '@/lib/api/call-api';
@@ -18,12 +19,17 @@ import { useVenueFilters } from './use-venue-filters';
 
 export const VENUE_LIST_KEY = ['venues', 'list'];
 
+/** How long the last search's results may stand while the next are on their way. */
+const PATIENCE_MS = 400;
+
 export interface VenueList {
   search: VenueQuery;
   plannedAt: string | undefined;
   query: UseInfiniteQueryResult<unknown>;
   venues: ListedVenue[];
   closeMatches: boolean;
+  /** The server has yet to answer this search, so an empty list means nothing. */
+  isAwaited: boolean;
   /** Set where the server cannot answer, and these places did instead. */
   offlineArea?: KeptArea;
 }
@@ -46,16 +52,19 @@ export function useVenueList(position: LatLon, q: string): VenueList {
   });
   const area = nearestArea(useKeptAreas().areas, position);
   const isCutOff = !useOnline() || (query.isError && !query.isFetchNextPageError);
-  const list = { search, plannedAt, query };
+  const replacing = query.isPlaceholderData && JSON.stringify(asked);
+  const isOverdue = useDebounced(replacing, PATIENCE_MS) === replacing && replacing !== false;
+  const answer = isOverdue ? undefined : query.data;
+  const list = { search, plannedAt, query, isAwaited: !answer && !query.isError };
 
-  if (area && (isCutOff || !query.data)) {
+  if (area && (isCutOff || !answer)) {
     return {
       ...list,
       ...searchPlaces(area.places, search),
       offlineArea: isCutOff ? area : undefined,
     };
   }
-  const pages = query.data?.pages ?? [];
+  const pages = answer?.pages ?? [];
   return {
     ...list,
     venues: pages.flatMap((page) => page.venues),

@@ -12,10 +12,14 @@ export function clockText(minute: number): string {
     .join(':');
 }
 
+// Making a formatter takes longer than drawing a card.
+let weekdays: Intl.DateTimeFormat | undefined;
+
 /** "Sat", or "Sat 9" with its date. */
 export function dayText(day: number, withDate = false): string {
   const date = new Date(day * DAY_MS);
-  const weekday = date.toLocaleDateString(i18next.language, { weekday: 'short', timeZone: 'UTC' });
+  weekdays ??= new Intl.DateTimeFormat(i18next.language, { weekday: 'short', timeZone: 'UTC' });
+  const weekday = weekdays.format(date);
   return withDate ? `${weekday} ${date.getUTCDate()}` : weekday;
 }
 

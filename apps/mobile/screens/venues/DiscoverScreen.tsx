@@ -1,8 +1,11 @@
 import { isEmergencySearch } from '@pet-friends/core/venue-text';
-import { useState, type ReactNode } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, type ParamListBase } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/ui/SearchField';
+import { EmergencyList } from '@/components/venues/EmergencyList';
 import { FilterChips } from '@/components/venues/FilterChips';
 import { OutingBar } from '@/components/venues/OutingBar';
 import { RecentSearches } from '@/components/venues/RecentSearches';
@@ -11,9 +14,9 @@ import { WhereNeeded } from '@/components/venues/WhereNeeded';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useOrigin } from '@/hooks/venues/use-origin';
 import { useOutingTime } from '@/hooks/venues/use-outing-time';
+import { locate } from '@/stores/position-store';
 import { rememberSearch } from '@/stores/venue-search-store';
 import { space } from '@/theme/tokens';
-import { EmergencyScreen } from './EmergencyScreen';
 
 const TYPING_PAUSE_MS = 60;
 
@@ -24,6 +27,10 @@ export function DiscoverScreen(): ReactNode {
   const [text, setText] = useState('');
   const [hasStartedSearching, setHasStartedSearching] = useState(false);
   const settled = useDebounced(text.trim(), TYPING_PAUSE_MS);
+  // Not on focus: coming back from a place's page must find the list as it was left.
+  const tab = useNavigation<BottomTabNavigationProp<ParamListBase>>();
+  useEffect(() => tab.addListener('tabPress', () => void locate('quiet')), [tab]);
+
   const results = position ? (
     <VenueResults position={position} text={settled} onClearText={() => setText('')} />
   ) : (
@@ -42,7 +49,7 @@ export function DiscoverScreen(): ReactNode {
       </View>
       {hasStartedSearching && text === '' && <RecentSearches onPick={setText} />}
       {isEmergencySearch(settled) ? (
-        <EmergencyScreen />
+        <EmergencyList />
       ) : (
         <>
           <OutingBar />

@@ -83,6 +83,7 @@ export const venues = {
     intro: 'Vets within 50 km, open ones first. Call before you set out.',
     offline: 'Offline. This list was saved {{when}}.',
     none: 'We know of no vet within 50 km. Phone a local emergency vet now.',
+    unreachable: 'If it is urgent, phone a local emergency vet now.',
     callFirst: 'Takes emergencies, call first',
     call: 'Call',
     callPlace: 'Call {{name}}',

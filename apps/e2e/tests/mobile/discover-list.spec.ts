@@ -1,0 +1,67 @@
+import { cards, chip, expectCards, HERE, importPlaces, type Place } from '../../support/discover';
+import { button, expect, test } from '../../support/fixtures';
+
+test.use({ geolocation: HERE, permissions: ['geolocation'] });
+test.beforeEach(({ member }) => expect(member.token).toBeTruthy());
+
+const SEARCH = /\/venues\?/;
+const CUP_AND_TABLE: Place[] = [
+  ['Near Cup', 'cafe', 100],
+  ['Far Table', 'restaurant', 2000],
+];
+
+test('a long list mounts only the cards near the screen, and scrolls to its end', async ({
+  page,
+  server,
+}) => {
+  await importPlaces(
+    server,
+    Array.from({ length: 70 }, (_, index) => [`Cup ${index + 1}`, 'cafe', 40 * (index + 1)]),
+  );
+  await page.goto('/');
+  await cards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(button(page, 'Suggest a missing place')).toBeInViewport({ timeout: 200 });
+    await expect(cards(page).last()).toContainText('Cup 70', { timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  await expect.poll(() => cards(page).count()).toBeLessThan(25);
+});
+
+test('on a stalled link, the kept places answer a new filter', async ({ page, server }) => {
+  await importPlaces(server, CUP_AND_TABLE);
+  await page.goto('/');
+  await page.waitForFunction(() => localStorage.getItem('venue-areas')?.includes('Near Cup'));
+  await expectCards(page, ['Near Cup', 'Far Table']);
+
+  await page.route(SEARCH, () => undefined);
+  await chip(page, 'Restaurant').click();
+  await expectCards(page, ['Far Table']);
+  await expect(page.getByText(/^Offline/)).toBeHidden();
+});
+
+test('with no kept places, a stalled search shows that it is waiting', async ({ page, server }) => {
+  await importPlaces(server, CUP_AND_TABLE);
+  await page.route(/\/venues\/area/, (route) => route.abort());
+  await page.goto('/');
+  await expectCards(page, ['Near Cup', 'Far Table']);
+
+  await page.route(SEARCH, () => undefined);
+  await chip(page, 'Restaurant').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expectCards(page, []);
+});
+
+test('a tap on the tab measures from where the member is now', async ({
+  page,
+  server,
+  context,
+}) => {
+  await importPlaces(server, CUP_AND_TABLE);
+  await page.goto('/');
+  await expectCards(page, ['Near Cup', 'Far Table']);
+
+  await context.setGeolocation({ ...HERE, latitude: HERE.latitude + 0.018 });
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  await expectCards(page, ['Far Table', 'Near Cup']);
+});
