@@ -19,7 +19,7 @@ afterEach(() => act(forgetMember));
 test('two taps fill in a fact, which shows before it is sent', async () => {
   show(sampleVenue());
   await press('Dog policy not confirmed');
-  await press('Dogs allowed inside');
+  await press('Dogs allowed inside', 'radio');
   await screen.findByRole('button', { name: /^Dogs allowed inside, Reported by 1 member/ });
   expect(queued()).toEqual([{ id: 'v_1', fact: 'policy', value: 'inside' }]);
 });
