@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useOrigin } from '@/hooks/venues/use-origin';
 import { useOutingTime } from '@/hooks/venues/use-outing-time';
 import { clockText, dayText } from '@/lib/venues/wording';
 import { space } from '@/theme/tokens';
 import { WhenChoice } from './WhenChoice';
 import { WhereSheet } from './WhereSheet';
-
-const WIDTH_FOR_GLYPHS = 360;
 
 /** Where and when the list is for, and the way to an emergency vet. */
 export function OutingBar(): ReactNode {
@@ -25,7 +24,7 @@ export function OutingBar(): ReactNode {
   const where = city
     ? t('venues.where.city', { city: city.name })
     : t(position ? here : 'venues.where.choose');
-  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_GLYPHS;
+  const hasRoom = !useIsNarrow();
   const button = { look: 'plain', isCompact: true, style: styles.button } as const;
   return (
     <View style={styles.bar}>
@@ -33,6 +32,7 @@ export function OutingBar(): ReactNode {
         {...button}
         glyph={hasRoom ? 'map-marker-outline' : undefined}
         label={where}
+        style={[styles.button, styles.where]}
         onPress={() => setAsking('where')}
       />
       <ActionButton
@@ -62,5 +62,6 @@ export function OutingBar(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.md },
-  button: { flexShrink: 1, gap: space.xs, paddingHorizontal: space.xs },
+  button: { gap: space.xs, paddingHorizontal: space.xs },
+  where: { flexShrink: 1 },
 });

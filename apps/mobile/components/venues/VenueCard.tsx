@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { describeOpen, distanceText } from '@/lib/venues/wording';
 import { corner, space } from '@/theme/tokens';
 import { VenueArtwork } from './VenueArtwork';
@@ -24,6 +25,7 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [appearedAt] = useState(Date.now);
+  const side = useIsNarrow() ? 52 : 84;
   const open = describeOpen(venue.open, venue.timeZone, at ?? appearedAt);
   const rating =
     venue.rating === null
@@ -38,7 +40,7 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
   return (
     <Panel>
       <Tappable testID="venue-card" onPress={openPage} style={styles.row}>
-        <VenueArtwork venue={venue} style={styles.artwork} />
+        <VenueArtwork venue={venue} style={[styles.artwork, { width: side, height: side }]} />
         <View style={styles.text}>
           <AppText variant="headline" numberOfLines={2}>
             {venue.name}
@@ -61,6 +63,6 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  artwork: { width: 84, height: 84, borderRadius: corner.control },
+  artwork: { borderRadius: corner.control },
   text: { flex: 1, gap: 2 },
 });
