@@ -1,6 +1,7 @@
 import type { Friendship, FriendshipPage, MatchedDog } from '@pet-friends/contracts/chat';
 import type { PageQuery } from '@pet-friends/contracts/fields';
 import { toIso } from '@pet-friends/core/time';
+import { sql } from 'kysely';
 import type { Db } from '@/db/database';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
@@ -87,7 +88,8 @@ export async function listFriendships(
   const { rows, nextCursor } = await readPage(query, ['activeAt', 'friendshipId'], 'desc', page);
   const { unread } = await openChats(db, memberId)
     .select((eb) => eb.fn.sum<number | null>('unread').as('unread'))
-    .where('unread', '>', 0)
+    // A literal, since a parameter would not match the partial index.
+    .where('unread', '>', sql.lit(0))
     .executeTakeFirstOrThrow();
   const ids = rows.map((row) => row.friendshipId);
   return { friendships: await describe(db, memberId, ids), unread: unread ?? 0, nextCursor };
