@@ -6,6 +6,11 @@ import { type, type Leg } from './stop';
 
 const failPosts = (page: Page) => page.route('**/posts?*', (route) => route.abort());
 const holdPosts = (page: Page) => page.route('**/posts?*', () => undefined);
+const expireSession = (page: Page) =>
+  page.route('**/me', (route) =>
+    route.fulfill({ status: 401, json: { error: { code: 'unauthenticated', message: '' } } }),
+  );
+const visitInNewTab = async (page: Page) => (await page.context().newPage()).goto('/');
 const reload = (page: Page) => page.reload();
 
 /** From a new install to the first dog. */
@@ -57,5 +62,7 @@ export const NEWCOMER_LEGS: Record<string, Leg> = {
       shows: 'no longer works',
     },
     delete: { path: 'profile/delete', shows: 'Deleted for good' },
+    'other-tab': { steps: [visitInNewTab], shows: 'Open in another tab' },
+    expired: { steps: [expireSession, reload], shows: 'You were signed out' },
   },
 };

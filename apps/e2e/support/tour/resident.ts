@@ -16,6 +16,7 @@ export const RESIDENT_LEGS: Record<string, Leg> = {
   discover: {
     list: { path: 'discover', shows: 'Lindenwiese' },
     distance: { steps: ['Within 3 km'], shows: '10 km' },
+    rating: { steps: ['Close', 'Rating'], shows: 'Any rating' },
     when: { steps: ['Close', 'Now'], shows: 'When are you going?' },
     where: { steps: ['Close', 'Near you'], shows: 'Use my location' },
     cities: { steps: [type('Search cities', 'Spring')], shows: 'Springfield' },

@@ -40,3 +40,12 @@ test("acceptance check 10: another member's username is refused, and nothing cha
   await expect(field(page, 'Username')).toBeHidden();
   await expect(page.getByText('still_free')).toBeVisible();
 });
+
+test('the longest username can still be edited on the narrowest phone', async ({
+  register,
+  open,
+}) => {
+  const member = await register({ username: 'w'.repeat(20) });
+  const page = await open(member, 'profile', { viewport: { width: 320, height: 568 } });
+  await expect(button(page, 'Edit username')).toBeInViewport({ ratio: 1 });
+});
