@@ -1,14 +1,15 @@
 import { TIER_LIMITS, TIERS, type Tier, type TierLimits } from '@pet-friends/core/tiers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { space } from '@/theme/tokens';
 
 export function TierTable({ current }: { current: Tier }): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrow();
   const rows: [label: string, cellOf: (limits: TierLimits) => string | number][] = [
     [t('billing.rows.likes'), ({ likesPerDay }) => likesPerDay ?? t('billing.unlimited')],
     [t('billing.rows.questions'), ({ questionsPerDay }) => questionsPerDay],
