@@ -1,13 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
 import { chatServerEvents } from '@pet-friends/contracts/chat';
 import type { Trx } from '@/db/database';
 import { lockMember } from '@/db/deleted-members';
-import { takeTurn } from '@/db/dialect';
 import { eraseCredentials } from '@/services/auth/credentials';
 import { markScrubDue, scrubAddresses } from '@/services/auth/scrub';
 import { endSessions } from '@/services/auth/sessions';
 import { withPassword, type ProvenCall } from '@/services/auth/with-password';
 import { openChats } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
+import { inTurnOf } from '@/services/member-turn';
 import { announceFeedChange } from '@/services/feed/write-posts';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { MEMBER_DATA } from './features';
@@ -43,11 +44,12 @@ export async function closeAccount(trx: Trx, id: string): Promise<string[]> {
 
 /** Erases a closed account's data. If it is cut short, the hourly chore runs it again. */
 export async function eraseClosedAccount({ db, now }: Context, id: string): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${id}`);
-    for (const feature of MEMBER_DATA) await feature.erase(trx, id, now());
-    await trx.deleteFrom('erasures').where('userId', '=', id).execute();
-  });
+  for (const feature of MEMBER_DATA) {
+    await inTurnOf(db, [id], (trx) => feature.erase(trx, id, now()));
+    // On SQLite, other members' calls get in only between transactions.
+    await setImmediate();
+  }
+  await db.deleteFrom('erasures').where('userId', '=', id).execute();
 }
 
 export async function deleteOwnAccount(context: Context, call: ProvenCall): Promise<void> {

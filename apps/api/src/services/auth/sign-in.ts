@@ -3,6 +3,7 @@ import type { Trx } from '@/db/database';
 import { takeTurn } from '@/db/dialect';
 import { fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
+import { inTurnOf } from '@/services/member-turn';
 import { createMember } from '@/services/members/create-member';
 import { readOwnProfile } from '@/services/members/profiles';
 import { isKnownClient, networkOf, rememberClient } from './clients';
@@ -50,8 +51,7 @@ async function signIn(
   if (!(await passwordMatches(passwordHash, password))) {
     throw fieldError('password', 'This is not the password for this address.', 'unauthenticated');
   }
-  return context.db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `member:${userId}`);
+  return inTurnOf(context.db, [userId], async (trx) => {
     if ((await findSecrets(trx, { email }))?.passwordHash !== passwordHash) return undefined;
     const session = await startSession(context, trx, userId, client);
     return { ...session, isNew: false, recoveryCode: null };
