@@ -1,4 +1,5 @@
 import { DEFAULT_WRITES_PER_MINUTE } from '@pet-friends/contracts/declare';
+import { MINUTE_MS } from '@pet-friends/core/time';
 import type { Server } from 'socket.io';
 import { admit, bearerToken, sessionFromToken, type Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
@@ -27,7 +28,11 @@ export function admitSockets(io: Server, context: Context): void {
   io.on('connection', (socket) => {
     const { id, sessionId } = socket.data as Caller;
     void socket.join([memberRoom(id), sessionRoom(sessionId)]);
-    // A sign-out during the handshake came too early to find this socket in its room.
-    admit(context, sessionId, 'member').catch(() => socket.conn.close());
+    // A sign-out misses this socket if it came during the handshake, or if its process then died.
+    const closeIfSignedOut = (): void =>
+      void admit(context, sessionId, 'member').catch(() => socket.conn.close());
+    const timer = setInterval(closeIfSignedOut, MINUTE_MS).unref();
+    socket.once('disconnect', () => clearInterval(timer));
+    closeIfSignedOut();
   });
 }

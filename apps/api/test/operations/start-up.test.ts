@@ -4,9 +4,10 @@ import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '@/db/database';
 import { migrate } from '@/db/migrate';
 import { temporaryFolder } from '../import/support';
-import { openTestDatabase } from '../support/test-database';
+import { createPostgresDatabase, HAS_POSTGRES, openTestDatabase } from '../support/test-database';
 import { run } from './support';
 
 /** A port whose owner hangs up on everyone. */
@@ -46,6 +47,20 @@ test('a command that needs members makes no database in a mistyped folder', asyn
   const granting = run(['grant-moderator', 'ada'], { DATA_DIR: join(parent, 'dtaa') });
   await expect(granting).rejects.toThrow(/there is no database in .*dtaa: check DATA_DIR/);
   expect(await readdir(parent)).toEqual([]);
+});
+
+test.runIf(HAS_POSTGRES)('six that open an empty PostgreSQL at once all succeed', async () => {
+  const dataDir = await temporaryFolder();
+  for (let round = 0; round < 3; round++) {
+    const { databaseUrl, drop } = await createPostgresDatabase();
+    onTestFinished(drop);
+    const opening = Array.from({ length: 6 }, async () => {
+      const { db } = await openDatabase({ dataDir, databaseUrl });
+      await db.destroy();
+    });
+    const outcomes = await Promise.allSettled(opening);
+    expect(outcomes.filter(({ status }) => status === 'rejected')).toEqual([]);
+  }
 });
 
 test('a database from a newer release is refused', async () => {
