@@ -1,6 +1,7 @@
 import { DEFAULT_WRITES_PER_MINUTE } from '@pet-friends/contracts/declare';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import type { Server } from 'socket.io';
+import { AppError } from '@/services/app-error';
 import { admit, bearerToken, sessionFromToken, type Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { toAppError, toErrorReply } from '@/services/error-reply';
@@ -30,7 +31,10 @@ export function admitSockets(io: Server, context: Context): void {
     void socket.join([memberRoom(id), sessionRoom(sessionId)]);
     // A sign-out misses this socket if it came during the handshake, or if its process then died.
     const closeIfSignedOut = (): void =>
-      void admit(context, sessionId, 'member').catch(() => socket.conn.close());
+      void admit(context, sessionId, 'member').catch((error: unknown) => {
+        // While the database is down, the next check has to do.
+        if (error instanceof AppError) socket.conn.close();
+      });
     const timer = setInterval(closeIfSignedOut, MINUTE_MS).unref();
     socket.once('disconnect', () => clearInterval(timer));
     closeIfSignedOut();

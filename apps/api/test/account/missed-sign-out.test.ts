@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { endSessions } from '@/services/auth/sessions';
-import { nextEvent } from '../operations/site';
+import { nextEvent } from '../support/friends';
 import { startTestServer } from '../support/test-server';
 
 test('a socket whose sign-out was never announced is closed within a minute', async () => {

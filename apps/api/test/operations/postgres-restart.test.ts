@@ -7,10 +7,10 @@ import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { temporaryFolder } from '../import/support';
-import { makeFriends, owner, say, TOWN } from '../support/friends';
+import { makeFriends, nextEvent, owner, say, TOWN } from '../support/friends';
 import { startPostgres } from '../support/private-postgres';
 import { HAS_POSTGRES } from '../support/test-database';
-import { eventually, nextEvent, startSite } from './site';
+import { eventually, startSite } from './site';
 
 async function startOwnPostgres() {
   const parent = await temporaryFolder();

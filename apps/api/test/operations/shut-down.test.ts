@@ -4,9 +4,9 @@ import { Agent, request, type IncomingMessage } from 'node:http';
 import { connect } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { makeFriends, owner } from '../support/friends';
+import { makeFriends, nextEvent, owner } from '../support/friends';
 import { sampleDog } from '../support/samples';
-import { eventually, nextEvent, startSite } from './site';
+import { eventually, startSite } from './site';
 
 async function openConnection(url: string, firstWords = '') {
   const connection = connect({ host: '127.0.0.1', port: Number(new URL(url).port) });

@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MINUTE_MS } from '@pet-friends/core/time';
-import type { Socket } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
 import { openDatabase, type Database } from '@/db/database';
 import type { Running } from '../support/programs';
@@ -57,8 +56,4 @@ export async function startSite(settings?: Record<string, string>) {
 /** Tries until it passes, with patience enough for a busy machine. */
 export function eventually<T>(check: () => T | Promise<T>) {
   return vi.waitFor(check, { timeout: MINUTE_MS, interval: 50 });
-}
-
-export function nextEvent(socket: Socket, name: string) {
-  return new Promise<unknown>((resolve) => socket.once(name, resolve));
 }

@@ -11,11 +11,20 @@ import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { generateSamplePlaces } from '@/import/samples/generate';
 import { activeVenues, csv } from '../import/support';
-import { friendsOf, listen, makeFriends, owner, say, swipe, TOWN } from '../support/friends';
+import {
+  friendsOf,
+  listen,
+  makeFriends,
+  nextEvent,
+  owner,
+  say,
+  swipe,
+  TOWN,
+} from '../support/friends';
 import { download, sampleKey } from '../support/media';
 import { publish } from '../support/posts';
 import { HAS_POSTGRES } from '../support/test-database';
-import { eventually, launchSite, nextEvent, type ServerProcess, type Site } from './site';
+import { eventually, launchSite, type ServerProcess, type Site } from './site';
 
 describe.runIf(HAS_POSTGRES)('two processes on one PostgreSQL', () => {
   let site: Site;

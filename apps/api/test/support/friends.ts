@@ -60,6 +60,10 @@ export function listen(socket: Socket, name: string) {
   return heard;
 }
 
+export function nextEvent(socket: Socket, name: string) {
+  return new Promise<unknown>((resolve) => socket.once(name, resolve));
+}
+
 /** A server with two friends. */
 export async function startChat() {
   const server = await startTestServer();

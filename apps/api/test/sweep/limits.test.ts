@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { ALL_CLIENT_EVENTS, ALL_ENDPOINTS } from '@pet-friends/contracts/catalog';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { nextEvent } from '../operations/site';
+import { nextEvent } from '../support/friends';
 import { startTestServer } from '../support/test-server';
 
 const SAFE_HEADERS = {
