@@ -3,7 +3,7 @@ import fastifyStatic from '@fastify/static';
 import { DEFAULT_MAX_BODY_BYTES } from '@pet-friends/contracts/declare';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { FEATURE_ROUTES } from '@/routes/features';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
@@ -12,6 +12,7 @@ import { createErrorHandler, refuseUnreadable, sendRefusal } from './errors';
 import { createGate, PUBLIC_READ } from './gate';
 import { API_HEADERS } from './headers';
 import { serveOpenApi } from './openapi';
+import { createSerializer } from './replies';
 import { serveWebApp } from './web-app';
 
 /** Time for the largest video on a slow connection. */
@@ -33,7 +34,7 @@ export async function buildApp(context: Context, webFolder: string): Promise<Fas
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(createSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, notFound('address')));
   app.decorateRequest('caller', null);
