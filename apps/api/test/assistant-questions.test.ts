@@ -56,3 +56,16 @@ test.each([
 test('it says when it does not know', async () => {
   expect((await builtInEngine.answer('Who won the cup?', lookups)).text).toMatch(/^I don’t know/);
 });
+
+test.each([
+  ["My dog won't move", true],
+  ["My dog won't stand", true],
+  ['My dog ate a little foxglove', true],
+  ['He ate so much salt', true],
+  ['She ate water beads', true],
+  ['He ate very little', false],
+  ['She ate a little cheese', false],
+  ["My dog won't stand still for brushing", false],
+])('"%s" is urgent: %s', (question, isUrgent) => {
+  expect(readQuestion(question).concern === 'urgent').toBe(isUrgent);
+});

@@ -12,6 +12,7 @@ const GRAVE_STATE = `
   ${NOT_THE_MEMBER}(cant|cannot|can_not|unable_to)_(stand(?!_(the|other|being))|use_(his|her))
   ${NOT_THE_MEMBER}(cant|cannot|can_not|unable_to)_(get_up|move|walk|pee|wee|urinat*)
   (wont|not|isnt|stopped)_((stand|get)*_up|moving|responding) (cant|cannot|wont|not|isnt)_wak*
+  wont_(move|stand(?!_(still|for)))
 `;
 
 const ACCIDENT = `
@@ -34,10 +35,10 @@ const GOT_AT = oneOf(`
   had took got(ten)?_(in|into|a?hold|at) been_(in|into|at) chew(ed|ing) nibbled licked stole*
   ate eaten eating drank drunk consumed
 `);
-const HOW_MUCH = `(${oneOf('his her the an? some any all of too so very dog')}_){0,3}`;
+const HOW_MUCH = `(${oneOf('his her the an? some any all of too so very dog less little much')}_){0,3}`;
 const HARMLESS = oneOf(`
-  breakfast lunch dinner supper meals? food kibble treats? biscuits? water milk grass poo* carrots?
-  apples? cheese chicken(?!_bone) nothing anything less little much well fast
+  breakfast lunch dinner supper meals? food kibble treats? biscuits? water(?!_bead) milk grass poo* carrots?
+  apples? cheese chicken(?!_bone) nothing anything (less|little|much)$ less_than well fast
   today yet since already earlier at hours? this_morning
 `);
 
