@@ -13,9 +13,9 @@ const SEPARATORS = /[\s,;/]+/g;
 /** A long run without spaces is compared in pieces of this many characters. */
 const PIECE_LENGTH = 10;
 const CONJUNCTIONS = ['and', 'und'];
-/** What every search here means anyway. */
-const TAKEN_AS_READ =
-  /\b((dog|pet)s?[\s-]*friendly|(dog|pet)s? (allowed|welcome)|near (me|here)|nearby)\b/gi;
+// What every search here means anyway.
+const DOGS_WELCOME = /\b(dog|pet)s?([\s-]*friendly| allowed| welcome)\b/gi;
+const NEARBY = /\b(near (me|here)|nearby)\b/gi;
 
 /** Cuts a text into words in each way that its punctuation allows: "l osteria", "losteria". */
 function cuttingsOf(spelling: string): string[][] {
@@ -65,12 +65,17 @@ export function findableWords(text: string): string[] {
  * every term starts one of its words. Text without a letter or digit has no reading.
  */
 export function readingsOf(typed: string): string[][] {
+  const sought = typed.replace(DOGS_WELCOME, ' ').replace(NEARBY, ' ');
   const readings = new Map<string, string[]>();
-  for (const cutting of spellingsOf(typed.replace(TAKEN_AS_READ, ' ')).flatMap(cuttingsOf)) {
+  for (const cutting of spellingsOf(sought).flatMap(cuttingsOf)) {
     const all = cutting.flatMap((word) => piecesOf(word, PIECE_LENGTH, PIECE_LENGTH));
     const telling = all.filter((term) => !CONJUNCTIONS.includes(term));
     const terms = [...new Set(telling.length > 0 ? telling : all)];
     if (terms.length > 0) readings.set(terms.join(' '), terms);
   }
   return [...readings.values()];
+}
+
+export function asksThatDogsAreWelcome(typed: string): boolean {
+  return typed.search(DOGS_WELCOME) >= 0;
 }

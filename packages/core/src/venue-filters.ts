@@ -1,5 +1,6 @@
 import type { LatLon } from './distance';
 import type { OpenState } from './hours';
+import { asksThatDogsAreWelcome } from './search-words';
 import type { DogPolicy, VenueCategory } from './venue-kinds';
 
 export const DEFAULT_RADIUS_M = 3000;
@@ -36,11 +37,15 @@ export interface VenueTraits {
 }
 
 /** `fenced` and `offLeash` judge parks. Other places pass them only if their category was chosen. */
-export function traitsPass(filters: VenueFilters, venue: VenueTraits): boolean {
+export function traitsPass(
+  filters: VenueFilters & Pick<VenueQuery, 'q'>,
+  venue: VenueTraits,
+): boolean {
   const { category, minRating, dogs, fenced, offLeash } = filters;
   if (category?.length && !category.includes(venue.category)) return false;
   if (minRating && (venue.rating ?? 0) < minRating) return false;
   if (dogs === 'inside' && venue.dogPolicy !== 'inside') return false;
+  if (venue.dogPolicy === 'no' && filters.q && asksThatDogsAreWelcome(filters.q)) return false;
   if (dogs && (venue.dogPolicy === 'no' || venue.dogPolicy === 'unknown')) return false;
   if (!fenced && !offLeash) return true;
   if (venue.category !== 'park') return Boolean(category?.length);

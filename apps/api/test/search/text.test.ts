@@ -62,6 +62,12 @@ test('words that only say what the app is for are passed over', async () => {
   expect(await names({ q: 'dog friendly nearby' })).toHaveLength(2);
 });
 
+test('a place that bans dogs is not found by its name in a search for dog-friendly ones', async () => {
+  const { names } = await startSearching([cafe('Café Strict', { dog: 'no' })]);
+  expect(await names({ q: 'cafe near me' })).toEqual(['Café Strict']);
+  expect(await names({ q: 'dog friendly cafe' })).toEqual([]);
+});
+
 test('punctuation is never a pattern', async () => {
   const { names } = await startSearching([cafe('Zinc Table')]);
   for (const q of ['zzz%', 'z_nc', 'z.*q', '[xy]+', "' or 1=1"]) {
