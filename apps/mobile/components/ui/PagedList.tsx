@@ -1,18 +1,15 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type FlatListProps, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeFailure } from '@/lib/failure';
-import { space } from '@/theme/tokens';
 import { Notice } from './Notice';
 import { QueryView } from './QueryView';
+import { SpacedList, type SpacedListProps } from './SpacedList';
 import { LoadingView } from './StatusViews';
 
-interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+interface PagedListProps<Item> extends Omit<SpacedListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<unknown>;
   items: Item[];
-  ref?: Ref<FlatList<Item>>;
   empty: ReactElement;
   /** What else a pull renews. */
   onPull?: () => unknown;
@@ -24,12 +21,9 @@ export function PagedList<Item extends { id: string }>({
   items,
   empty,
   onPull,
-  renderItem,
-  contentContainerStyle,
   ...list
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const [isPulled, setIsPulled] = useState(false);
 
   async function refresh(): Promise<void> {
@@ -38,15 +32,6 @@ export function PagedList<Item extends { id: string }>({
     await query.refetch();
     setIsPulled(false);
   }
-
-  // The space between rows must be part of them. Where the edge of its window falls in a true gap,
-  // FlatList finds no row there, and mounts the whole list.
-  const { gap, ...content } = StyleSheet.flatten<ViewStyle>([
-    styles.content,
-    { paddingBottom: bottom + space.lg },
-    contentContainerStyle,
-  ]);
-  const spaced = { paddingBottom: gap as number };
 
   const footer = query.isFetchNextPageError ? (
     <Notice
@@ -57,10 +42,8 @@ export function PagedList<Item extends { id: string }>({
     query.isFetchingNextPage && <LoadingView />
   );
   return (
-    <FlatList
+    <SpacedList
       data={items}
-      renderItem={(row) => <View style={spaced}>{renderItem?.(row)}</View>}
-      keyExtractor={(item) => item.id}
       refreshing={isPulled}
       onRefresh={refresh}
       onEndReachedThreshold={2}
@@ -70,16 +53,9 @@ export function PagedList<Item extends { id: string }>({
         !query.isError &&
         void query.fetchNextPage()
       }
-      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
       ListFooterComponent={footer || null}
-      ListHeaderComponentStyle={spaced}
-      contentContainerStyle={content}
       {...list}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.md, padding: space.lg },
-});

@@ -1,10 +1,10 @@
 import type { LatLon } from '@pet-friends/core/distance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
+import { SpacedList } from '@/components/ui/SpacedList';
 import { EmptyView } from '@/components/ui/StatusViews';
 import { useFreshPosition } from '@/hooks/members/use-fresh-position';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
@@ -37,7 +37,6 @@ function VetsAround({
   isOutdated: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const vets = useEmergencyVets(position);
 
   function advice(): string | undefined {
@@ -50,7 +49,7 @@ function VetsAround({
   const message = advice();
   const none = <EmptyView glyph="phone-alert" message={t('venues.emergency.none')} />;
   return (
-    <FlatList
+    <SpacedList
       data={vets.data}
       renderItem={({ item }) => (
         <VenueCard venue={item} at={vets.now}>
@@ -65,13 +64,10 @@ function VetsAround({
       }
       ListEmptyComponent={<QueryView query={vets}>{() => none}</QueryView>}
       initialNumToRender={4}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.md, padding: space.lg },
   notices: { gap: space.sm },
 });

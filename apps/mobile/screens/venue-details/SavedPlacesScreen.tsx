@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@pet-friends/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
+import { SpacedList } from '@/components/ui/SpacedList';
 import { EmptyView } from '@/components/ui/StatusViews';
 import { SavedPlaceRow } from '@/components/venue-details/SavedPlaceRow';
 import { useNow } from '@/hooks/use-now';
@@ -13,11 +13,10 @@ import { space } from '@/theme/tokens';
 
 export function SavedPlacesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const now = useNow(MINUTE_MS);
   const sync = useSavedPlacesSync();
   return (
-    <FlatList
+    <SpacedList
       data={useSavedPlaces()}
       renderItem={({ item }) => (
         <Panel>
@@ -35,11 +34,11 @@ export function SavedPlacesScreen(): ReactNode {
           )}
         </QueryView>
       }
-      contentContainerStyle={[styles.list, { paddingBottom: bottom + space.lg }]}
+      contentContainerStyle={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: space.sm, padding: space.lg },
+  list: { gap: space.sm },
 });
