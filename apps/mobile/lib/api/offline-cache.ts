@@ -48,7 +48,12 @@ function serialize(client: PersistedClient): string {
   const queries = client.clientState.queries
     .map(asStored)
     .sort((a, b) => rank(b) - rank(a))
-    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
