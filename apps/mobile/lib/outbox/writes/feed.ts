@@ -2,7 +2,7 @@ import { feedEndpoints } from '@pet-friends/contracts/feed';
 import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { callApi } from '@/lib/api/call-api';
-import { describeFailure } from '@/lib/failure';
+import { describeFailure, failedWith } from '@/lib/failure';
 import { addCachedComment, changeCachedPost } from '@/lib/feed/feed-cache';
 import { dropAllKeptFiles } from '@/lib/feed/post-files';
 import { sendPost, type QueuedPost } from '@/lib/feed/send-post';
@@ -36,8 +36,8 @@ export const commentWrite: WriteKind<{ id: string; postId: string; body: string 
     );
   },
   onRefused(error, { postId, body }) {
-    void restoreDraft(postId, body);
-    // The post may be gone, and its comment field with it.
+    // A post that is gone has no comment field, so there the text can only be copied.
+    if (!failedWith(error, 'not_found')) void restoreDraft(postId, body);
     showToast(t('feed.comments.refused', { cause: describeFailure(error) }), {
       label: t('feed.comments.copy'),
       onPress: () => void setStringAsync(body),
