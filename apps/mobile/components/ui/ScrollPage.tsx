@@ -17,8 +17,6 @@ export function ScrollPage({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      // On an iPhone, nothing else scrolls a low field out from under the keyboard.
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={[styles.content, clearance, contentContainerStyle]}
       {...rest}
     />
