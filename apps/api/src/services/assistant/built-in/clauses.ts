@@ -12,7 +12,7 @@ const DOG_AS_SUBJECT = oneOf(`
 
 /** People type without full stops, so a new subject or question starts a clause too. */
 const CLAUSE_START = anyOf(`
-  and but so(?!_(much|many|little)) because if although then i_think
+  and but (?<!(ate|eaten|drank)_)so because if although then i_think
   (?=where|how\\b|what|(can|should|do)_(i|we)\\b|(i|we)_(need|want)\\b)
   (?<!(where|when|while|that|time)_)(?=${DOG_AS_SUBJECT}\\b)
 `);
