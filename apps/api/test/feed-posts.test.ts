@@ -35,6 +35,14 @@ test('a post reaches another member, whose open socket is told', async () => {
   });
 });
 
+test('each socket of a crowd is told of a post', async () => {
+  const { ada, ben } = await start();
+  const crowd = await Promise.all(Array.from({ length: 50 }, () => ben.connect()));
+  const told = crowd.map((socket) => once(socket as never, 'feed:changed'));
+  await publish(ada, {});
+  expect(await Promise.all(told)).toEqual(crowd.map(() => [{}]));
+});
+
 test('an upright video has an upright post', async () => {
   const { ada } = await start();
   const mediaKeys = [await uploadedKey(ada, await sampleVideo({ rotation: 90 }))];

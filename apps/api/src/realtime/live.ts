@@ -1,8 +1,11 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Server } from 'socket.io';
 import type { KnownSessions } from '@/services/auth/known-sessions';
 import type { Live } from '@/services/context';
 
 const SESSIONS_DROPPED = 'sessions:dropped';
+const SENT_TO_ALL = 'sent:all';
+const SOCKETS_AT_ONCE = 20;
 
 export function memberRoom(memberId: string): string {
   return `member:${memberId}`;
@@ -12,6 +15,15 @@ export function sessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
 
+/** Writing to thousands of sockets in one go would hold up every chat message meanwhile. */
+async function sendToOwnSockets(io: Server, name: string, payload: unknown): Promise<void> {
+  let sent = 0;
+  for (const socket of [...io.sockets.sockets.values()]) {
+    socket.emit(name, payload);
+    if (++sent % SOCKETS_AT_ONCE === 0) await pause(1);
+  }
+}
+
 /** Every payload passes through its event's allow-list. */
 export function createLive(
   io: Server,
@@ -19,6 +31,7 @@ export function createLive(
   { hasPeers }: { hasPeers: boolean },
 ): Live {
   io.on(SESSIONS_DROPPED, (sessionIds: string[]) => knownSessions.forget(sessionIds));
+  io.on(SENT_TO_ALL, (name: string, payload: unknown) => sendToOwnSockets(io, name, payload));
   // To Socket.IO an empty list of rooms means everyone, hence the length checks.
   return {
     send(memberIds, event, payload) {
@@ -26,7 +39,9 @@ export function createLive(
         io.to(memberIds.map(memberRoom)).emit(event.name, event.output.parse(payload));
     },
     sendToAll(event, payload) {
-      io.emit(event.name, event.output.parse(payload));
+      const allowed = event.output.parse(payload);
+      void sendToOwnSockets(io, event.name, allowed);
+      if (hasPeers) io.serverSideEmit(SENT_TO_ALL, event.name, allowed);
     },
     dropSessions(sessionIds) {
       if (sessionIds.length === 0) return;
