@@ -16,6 +16,11 @@ interface PlanActionsProps {
   needsPremium: boolean;
 }
 
+function stepTo(tier: PaidTier, plan: Entitlement): 'resume' | 'buy' | 'change' {
+  if (tier === plan.tier) return 'resume';
+  return plan.tier === 'free' ? 'buy' : 'change';
+}
+
 export function PlanActions({ plan, needsPremium }: PlanActionsProps): ReactNode {
   const { t } = useTranslation();
   const offers = useOffers().filter(({ tier }) => tier !== plan.tier || !plan.tierRenews);
@@ -48,12 +53,7 @@ export function PlanActions({ plan, needsPremium }: PlanActionsProps): ReactNode
         <ActionButton
           key={tier}
           look={tier === suggested ? 'filled' : 'quiet'}
-          label={t(
-            `billing.${tier === plan.tier ? 'resume' : plan.tier === 'free' ? 'buy' : 'change'}`,
-            {
-              tier: t(`billing.tiers.${tier}`),
-            },
-          )}
+          label={t(`billing.${stepTo(tier, plan)}`, { tier: t(`billing.tiers.${tier}`) })}
           isDisabled={isPending}
           onPress={() => buy(tier)}
         />

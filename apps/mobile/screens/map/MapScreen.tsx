@@ -47,15 +47,15 @@ export function MapScreen(): ReactNode {
       <EmptyView glyph="crosshairs-off" message={t('map.nowhere')} action={enable} />
     );
   }
-  const lastKnown = { label: t('map.lastKnown'), notice: t('map.showingLastKnown') };
+  const lastKnown = isOutdated
+    ? { label: t('map.lastKnown'), notice: t('map.showingLastKnown') }
+    : undefined;
   const standIn = city
     ? {
         label: t('map.cityCentre', { city: city.name }),
         notice: t('map.showingCity', { city: city.name }),
       }
-    : isOutdated
-      ? lastKnown
-      : undefined;
+    : lastKnown;
   return (
     <View style={styles.screen}>
       <FilterChips />

@@ -17,9 +17,9 @@ async function changeDogs<Result>(
   caller: Caller,
   change: (trx: Trx, dogs: DogRow[]) => Promise<Result>,
 ): Promise<Result> {
-  const result = await inTurnOf(context.db, [caller.id], async (trx) => {
-    return change(trx, await readDogRows(trx, caller.id));
-  });
+  const result = await inTurnOf(context.db, [caller.id], async (trx) =>
+    change(trx, await readDogRows(trx, caller.id)),
+  );
   await purgeDeletedMedia(context);
   return result;
 }
