@@ -84,6 +84,11 @@ export default defineConfig(
     '(^@|\\.\\.)/lib/api/',
     'Screens and components reach the server through hooks.',
   ),
+  layer(
+    ['apps/mobile/lib/**'],
+    '(^@|\\.\\.)/navigation/|^@react-navigation/',
+    'lib never navigates: report what happened, and let a hook decide.',
+  ),
 
   {
     files: ['apps/api/src/**'],

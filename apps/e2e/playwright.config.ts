@@ -6,16 +6,15 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 3,
-  retries: 1,
+  retries: 0,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
+    locale: 'en-IE',
     actionTimeout: 45_000,
     launchOptions: { executablePath: systemChromium() },
     screenshot: 'only-on-failure',
-    trace: 'on-first-retry',
   },
 });

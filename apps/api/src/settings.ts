@@ -23,6 +23,13 @@ const environment = z.object({
       'must be an http(s) address with {z}, {x} and {y}',
     )
     .optional(),
+  OPERATOR_CONTACT: z.string().trim().max(200).optional(),
+  HOUSE_RULES: z.string().trim().max(5000).optional(),
+  EMERGENCY_PHONE: z
+    .string()
+    .trim()
+    .regex(/^\+?[\d ()./-]{3,30}$/, 'must be a phone number')
+    .optional(),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(',').map((entry) => entry.trim()))
@@ -41,6 +48,9 @@ export interface Settings {
   databaseUrl: string | undefined;
   rateLimits: boolean;
   mapTileUrl: string | undefined;
+  operatorContact: string | undefined;
+  houseRules: string | undefined;
+  emergencyPhone: string | undefined;
   trustedProxies: string[];
 }
 
@@ -59,6 +69,9 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL,
     rateLimits: data.RATE_LIMITS,
     mapTileUrl: data.MAP_TILE_URL,
+    operatorContact: data.OPERATOR_CONTACT,
+    houseRules: data.HOUSE_RULES,
+    emergencyPhone: data.EMERGENCY_PHONE,
     trustedProxies: data.TRUSTED_PROXIES,
   };
 }

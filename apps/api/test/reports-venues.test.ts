@@ -1,5 +1,5 @@
 import { reportEndpoints } from '@pet-friends/contracts/reports';
-import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { expect, test } from 'vitest';
 import { TOWN } from './support/friends';
 import { startModeration } from './support/reports';
@@ -11,7 +11,8 @@ async function startWithCafe() {
   const importCafe = (more = {}) =>
     importPlaces(cast.server, [{ ...TOWN, tags: { ...tags, ...more } }]);
   const [id] = await importCafe();
-  const search = async () => (await cast.dan.call(venueEndpoints.search, { query: TOWN })).venues;
+  const search = async () =>
+    (await cast.dan.call(venueSearchEndpoints.search, { query: TOWN })).venues;
   return { ...cast, id: id!, importCafe, search };
 }
 

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { expect } from '@playwright/test';
 import type { Member } from './members';
 import type { Server } from './server';
@@ -9,7 +9,8 @@ export const CENTRE = { lat: 52.52, lon: 13.4 };
 /** Puts a few invented places round the centre, in place of the samples. Gives their ids by name. */
 export async function importPlaces(server: Server, member: Member) {
   await server.cli('import-venues', fileURLToPath(new URL('places.csv', import.meta.url)));
-  const nearby = async () => (await member.call(venueEndpoints.search, { query: CENTRE })).venues;
+  const nearby = async () =>
+    (await member.call(venueSearchEndpoints.search, { query: CENTRE })).venues;
   await expect
     .poll(async () => (await nearby()).map(({ sample }) => sample))
     .toEqual(Array(8).fill(false));

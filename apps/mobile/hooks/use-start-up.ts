@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { watchConnectivity } from '@/lib/device/connectivity';
 import { loadOutbox } from '@/lib/outbox/queue';
-import { memberStoresLoaded } from '@/lib/storage/member-store';
+import { keptStoresLoaded } from '@/lib/storage/kept-store';
 import { FONTS } from '@/theme/fonts';
 
 /** Whether the fonts and what the device holds have been read. It needs no network. */
@@ -12,7 +12,7 @@ export function useStartUp(): boolean {
   const [hasStorage, setHasStorage] = useState(false);
   useEffect(() => {
     watchConnectivity();
-    void Promise.allSettled([memberStoresLoaded(), loadOutbox()]).then(() => setHasStorage(true));
+    void Promise.allSettled([keptStoresLoaded(), loadOutbox()]).then(() => setHasStorage(true));
   }, []);
   return hasStorage && (hasFonts || fontError !== null || Platform.OS === 'web');
 }

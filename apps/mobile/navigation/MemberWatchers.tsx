@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { SocialWatcher } from '@/components/chat/SocialWatcher';
-import { SavedPlacesWatcher } from '@/components/venue-details/SavedPlacesWatcher';
+import { SavedPlacesWatcher } from '@/components/venues/SavedPlacesWatcher';
 import { VenueWatcher } from '@/components/venues/VenueWatcher';
 import { WalkWatcher } from '@/components/walks/WalkWatcher';
+import { useLikeLimitOffer } from '@/hooks/match/use-like-limit-offer';
 import { usePresence } from '@/hooks/members/use-presence';
 import { useServerLink } from '@/hooks/use-server-link';
 import { ScreenPreloader } from './ScreenPreloader';
@@ -11,6 +12,7 @@ import { ScreenPreloader } from './ScreenPreloader';
 export function MemberWatchers(): ReactNode {
   useServerLink();
   usePresence();
+  useLikeLimitOffer();
   return (
     <>
       <VenueWatcher />

@@ -7,7 +7,6 @@ import { feedRoutes, type FeedParams } from './routes/feed';
 import { matchRoutes, type MatchParams } from './routes/match';
 import { memberRoutes, type MemberParams } from './routes/members';
 import { reportRoutes, type ReportParams } from './routes/reports';
-import { venueDetailRoutes, type VenueDetailParams } from './routes/venue-details';
 import { venueRoutes, type VenueParams } from './routes/venues';
 import { walkRoutes, type WalkParams } from './routes/walks';
 import type { TabParams } from './tab-routes';
@@ -17,7 +16,6 @@ export const STACK_ROUTES = {
   ...memberRoutes,
   ...accountRoutes,
   ...venueRoutes,
-  ...venueDetailRoutes,
   ...matchRoutes,
   ...chatRoutes,
   ...feedRoutes,
@@ -36,7 +34,6 @@ export type RootParams = {
   MemberParams &
   AccountParams &
   VenueParams &
-  VenueDetailParams &
   MatchParams &
   ChatParams &
   FeedParams &

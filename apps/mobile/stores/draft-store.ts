@@ -1,4 +1,4 @@
-import { createMemberStore } from '@/lib/storage/member-store';
+import { createMemberStore } from '@/lib/storage/kept-store';
 
 /** The key of the question to the assistant. A chat's key is its friendship's id, a comment's its post's. */
 export const QUESTION_DRAFT = 'assistant';

@@ -1,5 +1,5 @@
 import type { Recording } from '@pet-friends/core/walk-recording';
-import { createMemberStore } from '@/lib/storage/member-store';
+import { createMemberStore } from '@/lib/storage/kept-store';
 
 interface LiveWalk {
   walk: Recording | null;

@@ -1,4 +1,4 @@
-import { createMemberStore } from '@/lib/storage/member-store';
+import { createMemberStore } from '@/lib/storage/kept-store';
 
 export const useMatchDogChoice = createMemberStore<{ dogId: string | null }>('match-dog', {
   dogId: null,

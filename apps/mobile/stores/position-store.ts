@@ -1,7 +1,7 @@
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { askForLocation, hasLocationPermission, readPosition } from '@/lib/device/location';
-import { createMemberStore } from '@/lib/storage/member-store';
+import { createMemberStore } from '@/lib/storage/kept-store';
 import { noteMember } from './session-store';
 
 /** Smaller moves are GPS noise, and would only make lists jump. */

@@ -1,5 +1,5 @@
-import { createMemberStore } from '@/lib/storage/member-store';
-import type { KnownVenue } from '@/lib/venue-details/known-venue';
+import { createMemberStore } from '@/lib/storage/kept-store';
+import type { KnownVenue } from '@/lib/venues/known-venue';
 
 /** Last saved first. Kept apart from the query cache, which may drop what it holds. */
 export const useSavedStore = createMemberStore<{ venues: KnownVenue[] }>('saved-places', {

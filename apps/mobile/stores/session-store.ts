@@ -1,4 +1,4 @@
-import { createMemberStore } from '@/lib/storage/member-store';
+import { createMemberStore } from '@/lib/storage/kept-store';
 
 interface Session {
   token: string | null;

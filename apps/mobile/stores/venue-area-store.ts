@@ -1,7 +1,8 @@
-import type { CachedPlace, VenueArea } from '@pet-friends/contracts/venues';
+import type { VenueArea } from '@pet-friends/contracts/venue-search';
+import type { CachedPlace } from '@pet-friends/contracts/venues';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
-import { createMemberStore } from '@/lib/storage/member-store';
+import { createMemberStore } from '@/lib/storage/kept-store';
 
 // Three areas stay well below the 2 MB that Android reads as one value.
 const AREAS_KEPT = 3;

@@ -1,7 +1,7 @@
 import type { City } from '@pet-friends/contracts/cities';
 import { DEFAULT_RADIUS_M, type VenueFilters } from '@pet-friends/core/venue-filters';
 import type { LocalTime } from '@pet-friends/core/zoned-time';
-import { createMemberStore } from '@/lib/storage/member-store';
+import { createMemberStore } from '@/lib/storage/kept-store';
 
 const RECENT_KEPT = 6;
 

@@ -12,5 +12,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'IE', measurementSystem: 'metric' }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('crypto').randomBytes }));
 jest.mock('@/lib/server-address', () => ({ SERVER_URL: 'http://server.test' }));

@@ -1,5 +1,5 @@
-import type { VenueDetail } from '@pet-friends/contracts/venue-details';
-import { DOG_FACTS } from '@pet-friends/core/member-word';
+import type { FullVenue } from '@pet-friends/contracts/venues';
+import { DOG_FACTS } from '@pet-friends/core/votes';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
@@ -8,7 +8,7 @@ import { QuestionHost } from '@/components/ui/QuestionHost';
 import { queryClient } from '@/lib/api/query-client';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
-export function sampleVenue(changes: Partial<VenueDetail> = {}): VenueDetail {
+export function sampleVenue(changes: Partial<FullVenue> = {}): FullVenue {
   return {
     id: 'v_1',
     name: 'Corner Cup',

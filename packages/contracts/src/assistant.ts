@@ -9,7 +9,7 @@ import {
   queryNumber,
   requiredText,
 } from './fields';
-import { listedVenue } from './venues';
+import { listedVenue } from './venue-search';
 
 const MAX_QUESTION_LENGTH = 500;
 

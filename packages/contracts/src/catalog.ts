@@ -11,7 +11,7 @@ import { mediaEndpoints } from './media';
 import { memberEndpoints } from './members';
 import { reportEndpoints } from './reports';
 import { systemEndpoints } from './system';
-import { venueDetailEndpoints } from './venue-details';
+import { venueSearchEndpoints } from './venue-search';
 import { venueEndpoints } from './venues';
 import { walkEndpoints } from './walks';
 import type { ClientEvent, Endpoint, ServerEvent } from './declare';
@@ -26,8 +26,8 @@ export const ALL_ENDPOINTS: Endpoint[] = [
   dogEndpoints,
   mediaEndpoints,
   cityEndpoints,
+  venueSearchEndpoints,
   venueEndpoints,
-  venueDetailEndpoints,
   matchEndpoints,
   chatEndpoints,
   feedEndpoints,

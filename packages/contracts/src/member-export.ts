@@ -9,7 +9,7 @@ import { matchRecords } from './match';
 import { mediaRecords } from './media';
 import { ownProfile } from './members';
 import { reportRecords } from './reports';
-import { venueDetailRecords } from './venue-details';
+import { venueRecords } from './venues';
 import { walkRecords } from './walks';
 
 export const memberExport = z.object({
@@ -24,7 +24,7 @@ export const memberExport = z.object({
   knownNetworks: z.array(z.object({ lastSignInAt: instant })),
   ...dogRecords.shape,
   ...mediaRecords.shape,
-  ...venueDetailRecords.shape,
+  ...venueRecords.shape,
   ...usageRecords.shape,
   ...matchRecords.shape,
   ...chatRecords.shape,

@@ -14,6 +14,11 @@ export const systemEndpoints = {
     path: '/settings',
     summary: 'What the operator has set for the app',
     access: 'signedIn',
-    output: z.object({ mapTileUrl: z.string().nullable() }),
+    output: z.object({
+      mapTileUrl: z.string().nullable(),
+      operatorContact: z.string().nullable(),
+      houseRules: z.string().nullable(),
+      emergencyPhone: z.string().nullable().describe('To call when no vet is known'),
+    }),
   },
 } as const satisfies Record<string, Endpoint>;

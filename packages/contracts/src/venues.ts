@@ -1,26 +1,24 @@
 import { OPEN_STATES } from '@pet-friends/core/hours';
-import {
-  DEFAULT_RADIUS_M,
-  DOG_FILTERS,
-  MAX_RADIUS_M,
-  MAX_SEARCH_TEXT,
-} from '@pet-friends/core/venue-filters';
-import { DOG_POLICIES, VENUE_CATEGORIES, type VenueCategory } from '@pet-friends/core/venue-kinds';
-import { WAYS_OUT } from '@pet-friends/core/ways-out';
+import { DOG_FACTS } from '@pet-friends/core/votes';
+import { DOG_FACT_VALUES, DOG_POLICIES, VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
 import { z } from 'zod';
-import { city } from './cities';
 import type { Endpoint } from './declare';
 import {
+  done,
+  idParams,
   instant,
   instantInput,
-  latitude,
-  listLimit,
-  longitude,
+  mediaKey,
   nextCursor,
   pageQuery,
-  queryNumber,
   typedText,
 } from './fields';
+import { publicMember } from './members';
+
+export const MAX_TIP_LENGTH = 280;
+export const MAX_SAVED_VENUES = 500;
+/** For one member at one venue. */
+export const MAX_VENUE_PHOTOS = 10;
 
 export const openStatus = z.object({
   state: z.enum(OPEN_STATES),
@@ -62,11 +60,6 @@ export const venueSummary = z.object({
 });
 export type VenueSummary = z.output<typeof venueSummary>;
 
-const sighting = { distanceM: z.number(), open: openStatus };
-
-export const listedVenue = venueSummary.extend(sighting);
-export type ListedVenue = z.output<typeof listedVenue>;
-
 /** A venue with all that the phone needs to search for it offline. */
 export const cachedPlace = venueSummary.extend({
   otherNames: z.array(z.string()),
@@ -80,90 +73,195 @@ export const cachedPlace = venueSummary.extend({
 });
 export type CachedPlace = z.output<typeof cachedPlace>;
 
-export const emergencyVet = cachedPlace.extend(sighting);
-export type EmergencyVet = z.output<typeof emergencyVet>;
+const VENUE_SOURCES = ['osm', 'file', 'sample', 'moderator'] as const;
 
-const metresByCategory = Object.fromEntries(
-  VENUE_CATEGORIES.map((category) => [category, z.number()]),
-) as Record<VenueCategory, z.ZodNumber>;
+const fact = z.enum(DOG_FACTS);
+const factValue = z.enum([...new Set(Object.values(DOG_FACT_VALUES).flat())]);
 
-export const venueArea = z.object({
-  centre: z.object({ lat: z.number(), lon: z.number() }),
-  reachM: z.object(metresByCategory).describe('Within this distance no place is missing'),
-  places: z.array(cachedPlace),
+const factAccount = z.object({
+  fact,
+  value: factValue.nullable().describe('What stands; null when unknown'),
+  recorded: z
+    .object({
+      value: factValue,
+      source: z.enum([...VENUE_SOURCES, 'assumed']),
+      at: instant.nullable(),
+    })
+    .nullable()
+    .describe("The imported data or a moderator's correction, whether or not it stands"),
+  tallies: z
+    .array(z.object({ value: factValue, voices: z.number(), latestAt: instant }))
+    .describe('What members say, most voices first'),
+  own: factValue.nullable().describe('What you say'),
 });
-export type VenueArea = z.output<typeof venueArea>;
+export type FactAccount = z.output<typeof factAccount>;
 
-const categoryList = z.pipe(
-  z.transform<readonly VenueCategory[] | string, unknown>((list) =>
-    typeof list === 'string' ? list.split(/ *, */).filter(Boolean) : list,
-  ),
-  z.array(z.enum(VENUE_CATEGORIES)) as z.ZodArray<z.ZodEnum<{ [C in VenueCategory]: C }>> &
-    z.ZodType<VenueCategory[], unknown>,
-);
-const queryFlag = z.union([z.stringbool(), z.boolean()], 'Use true or false.').optional();
-
-const position = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
-const at = instantInput.optional().describe('Within a year of now; now by default');
-
-const venueSearch = position.extend({
-  radius: queryNumber(z.number().positive().max(MAX_RADIUS_M)).default(DEFAULT_RADIUS_M),
-  q: typedText(MAX_SEARCH_TEXT).optional(),
-  category: categoryList.optional().describe('Comma-separated'),
-  openNow: queryFlag,
-  unknownHours: queryFlag.describe('Lets places with unknown hours pass openNow'),
-  minRating: queryNumber(z.number().min(0).max(5)).optional(),
-  dogs: z.enum(DOG_FILTERS).optional(),
-  fenced: queryFlag,
-  offLeash: queryFlag,
-  at,
+/** All that is known of a place itself, which is what the phone keeps of a saved one. */
+const venueProfile = cachedPlace.extend({
+  website: z.string().nullable(),
+  status: z.enum(['active', 'retired', 'closed']),
+  source: z.enum(VENUE_SOURCES),
+  fetchedAt: instant,
+  facts: z.array(factAccount),
 });
-export type VenueSearchInput = z.output<typeof venueSearch>;
+export type VenueProfile = z.output<typeof venueProfile>;
+
+const tip = z.object({
+  id: z.string(),
+  author: publicMember,
+  stars: z.number(),
+  text: z.string(),
+  ratedAt: instant,
+});
+export type Tip = z.output<typeof tip>;
+
+const venuePhoto = z.object({
+  id: z.string(),
+  key: z.string(),
+  author: publicMember,
+  createdAt: instant,
+});
+export type VenuePhoto = z.output<typeof venuePhoto>;
+
+const ownRating = z.object({ stars: z.number(), tip: z.string(), ratedAt: instant });
+
+const fullVenue = venueProfile.extend({
+  open: openStatus,
+  saved: z.boolean(),
+  ownRating: ownRating.nullable(),
+  tips: z.array(tip).describe('The newest few'),
+  tipsCursor: nextCursor,
+  photos: z.array(venuePhoto).describe('The newest few'),
+  photosCursor: nextCursor,
+});
+export type FullVenue = z.output<typeof fullVenue>;
+
+const STARS_PROBLEM = 'Choose 1 to 5 stars.';
+export const ratingFields = z.object({
+  stars: z.int(STARS_PROBLEM).min(1, STARS_PROBLEM).max(5, STARS_PROBLEM),
+  tip: typedText(MAX_TIP_LENGTH).default(''),
+});
+export type RatingFields = z.output<typeof ratingFields>;
+
+const venueId = z.string();
+export const venueRecords = z.object({
+  savedVenues: z.array(z.object({ venueId, createdAt: instant })),
+  venueFacts: z.array(z.object({ venueId, fact, value: factValue, saidAt: instant })),
+  venueRatings: z.array(ownRating.extend({ venueId })),
+  venuePhotos: z.array(z.object({ venueId, key: z.string(), createdAt: instant })),
+});
+
+const venueParams = z.object({ id: venueId });
+const factParams = venueParams.extend({ fact });
 
 export const venueEndpoints = {
-  search: {
+  read: {
     method: 'GET',
-    path: '/venues',
-    summary: 'Find places, nearest first',
-    access: 'signedIn',
-    query: venueSearch.extend(pageQuery.shape),
-    output: z.object({
-      venues: z.array(listedVenue),
-      closeMatches: z.boolean().describe('Nothing matched as typed, so slips were forgiven'),
-      nextCursor,
+    path: '/venues/:id',
+    summary: 'A place in full, also when it is retired or has closed down',
+    access: 'member',
+    params: venueParams,
+    query: z.object({
+      at: instantInput.optional().describe('What open and hours refer to; within a year of now'),
     }),
+    output: fullVenue,
   },
-  waysOut: {
+  listTips: {
     method: 'GET',
-    path: '/venues/ways-out',
-    summary: 'Count what each change to an empty search would find',
-    access: 'signedIn',
-    query: venueSearch,
-    output: z.object({
-      waysOut: z.array(z.object({ kind: z.enum(WAYS_OUT), count: z.number(), radius: z.number() })),
-      nearestCity: city
-        .extend({ distanceM: z.number() })
-        .nullable()
-        .describe('The nearest city with places, when there is no place within 50 km'),
-    }),
-    ratePerMinute: 300,
+    path: '/venues/:id/tips',
+    summary: "Members' tips on a place, newest first",
+    access: 'member',
+    params: venueParams,
+    query: pageQuery,
+    output: z.object({ tips: z.array(tip), nextCursor }),
   },
-  emergency: {
+  listPhotos: {
     method: 'GET',
-    path: '/venues/emergency',
-    summary: 'Vets within 50 km: open first, then unknown hours, then closed',
-    access: 'signedIn',
-    query: position.extend({ at, limit: listLimit.optional() }),
-    output: z.object({ venues: z.array(emergencyVet) }),
-    ratePerMinute: 300,
+    path: '/venues/:id/photos',
+    summary: "Members' photos of a place, newest first",
+    access: 'member',
+    params: venueParams,
+    query: pageQuery,
+    output: z.object({ photos: z.array(venuePhoto), nextCursor }),
   },
-  area: {
+  setFact: {
+    method: 'PUT',
+    path: '/venues/:id/facts/:fact',
+    summary: 'Confirm or correct a fact about bringing a dog; you have one voice on each',
+    access: 'active',
+    params: factParams,
+    body: z.object({ value: factValue }),
+    ratePerMinute: 120,
+    output: done,
+  },
+  withdrawFact: {
+    method: 'DELETE',
+    path: '/venues/:id/facts/:fact',
+    summary: 'Take back what you said on a fact',
+    access: 'member',
+    params: factParams,
+    ratePerMinute: 120,
+    output: done,
+  },
+  rate: {
+    method: 'PUT',
+    path: '/venues/:id/rating',
+    summary: 'Rate a place, with an optional tip, in place of your earlier rating',
+    access: 'active',
+    params: venueParams,
+    body: ratingFields,
+    ratePerMinute: 60,
+    output: done,
+  },
+  withdrawRating: {
+    method: 'DELETE',
+    path: '/venues/:id/rating',
+    summary: 'Take back your rating and its tip',
+    access: 'member',
+    params: venueParams,
+    ratePerMinute: 60,
+    output: done,
+  },
+  addPhoto: {
+    method: 'POST',
+    path: '/venues/:id/photos',
+    summary: 'Add one of your uploads to the photos of a place',
+    access: 'active',
+    params: venueParams,
+    body: z.object({ key: mediaKey }),
+    ratePerMinute: 60,
+    output: z.object({ id: z.string() }),
+  },
+  removePhoto: {
+    method: 'DELETE',
+    path: '/venue-photos/:id',
+    summary: 'Delete a photo that you added to a place',
+    access: 'member',
+    params: idParams,
+    output: done,
+  },
+  listSaved: {
     method: 'GET',
-    path: '/venues/area',
-    summary: 'The nearest places of every category with a week of hours, to keep for offline use',
-    access: 'signedIn',
-    query: position,
-    output: venueArea,
-    ratePerMinute: 300,
+    path: '/me/saved-venues',
+    summary: 'Your saved places, last saved first, with what a phone needs to show them offline',
+    access: 'member',
+    query: pageQuery,
+    output: z.object({ venues: z.array(venueProfile), nextCursor }),
+  },
+  save: {
+    method: 'PUT',
+    path: '/me/saved-venues/:id',
+    summary: 'Save a place',
+    access: 'member',
+    params: venueParams,
+    output: done,
+  },
+  unsave: {
+    method: 'DELETE',
+    path: '/me/saved-venues/:id',
+    summary: 'Take a place off your saved places',
+    access: 'member',
+    params: venueParams,
+    output: done,
   },
 } as const satisfies Record<string, Endpoint>;

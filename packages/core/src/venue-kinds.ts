@@ -9,6 +9,26 @@ export const VENUE_CATEGORIES = [
 ] as const;
 export type VenueCategory = (typeof VENUE_CATEGORIES)[number];
 
+/** The finer kinds of place, each with the category that it falls under. */
+export const CATEGORY_OF_KIND = {
+  cafe: 'cafe',
+  ice_cream: 'cafe',
+  restaurant: 'restaurant',
+  pub: 'restaurant',
+  park: 'park',
+  dog_park: 'park',
+  beach: 'park',
+  vet: 'vet',
+  groomer: 'groomer',
+  pet_shop: 'pet_shop',
+  stay: 'other',
+  boarding: 'other',
+  training: 'other',
+  other: 'other',
+} as const satisfies Record<string, VenueCategory>;
+export type VenueKind = keyof typeof CATEGORY_OF_KIND;
+export const VENUE_KINDS = Object.keys(CATEGORY_OF_KIND) as VenueKind[];
+
 /** `outside` means outside only; `welcome` means allowed, with no detail. */
 export const DOG_POLICIES = ['inside', 'outside', 'welcome', 'no', 'unknown'] as const;
 export type DogPolicy = (typeof DOG_POLICIES)[number];

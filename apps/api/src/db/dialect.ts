@@ -15,11 +15,11 @@ export function isPostgres<T>(db: Kysely<T>): boolean {
 }
 
 /**
- * Makes transactions that name the same thing take turns, so that a check and the write that
+ * Locks each name until the transaction ends, so that a check and the write that
  * rests on it are atomic. Name all things in one call: they are taken in an order that cannot
- * deadlock. SQLite's transactions take turns as it is.
+ * deadlock. SQLite locks the whole database as it is.
  */
-export async function takeTurn<T>(trx: Transaction<T>, ...things: string[]): Promise<void> {
+export async function lockNames<T>(trx: Transaction<T>, ...things: string[]): Promise<void> {
   if (!isPostgres(trx)) return;
   for (const thing of things.toSorted()) {
     await sql`select pg_advisory_xact_lock(hashtextextended(${thing}, 0))`.execute(trx);

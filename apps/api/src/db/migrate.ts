@@ -5,7 +5,7 @@ import * as dogs from './migrations/2027-01-06-03-dogs';
 import * as sockets from './migrations/2027-01-06-04-sockets';
 import * as account from './migrations/2027-01-06-05-account';
 import * as venue from './migrations/2027-01-06-06-venues';
-import * as venueDetail from './migrations/2027-01-06-07-venue-details';
+import * as venueVisits from './migrations/2027-01-06-07-venue-details';
 import * as usage from './migrations/2027-01-06-08-usage';
 import * as match from './migrations/2027-01-06-09-match';
 import * as chat from './migrations/2027-01-06-10-chat';
@@ -25,7 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '2027-01-06-04-sockets': sockets,
   '2027-01-06-05-account': account,
   '2027-01-06-06-venues': venue,
-  '2027-01-06-07-venue-details': venueDetail,
+  '2027-01-06-07-venue-details': venueVisits,
   '2027-01-06-08-usage': usage,
   '2027-01-06-09-match': match,
   '2027-01-06-10-chat': chat,

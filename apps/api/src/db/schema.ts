@@ -8,7 +8,6 @@ import type { MediaTables } from './tables/media';
 import type { MemberTables } from './tables/members';
 import type { ReportTables } from './tables/reports';
 import type { UsageTables } from './tables/usage';
-import type { VenueDetailTables } from './tables/venue-details';
 import type { VenueTables } from './tables/venues';
 import type { WalkTables } from './tables/walks';
 
@@ -17,7 +16,6 @@ export type Tables = MemberTables &
   DogTables &
   AccountTables &
   VenueTables &
-  VenueDetailTables &
   UsageTables &
   MatchTables &
   ChatTables &

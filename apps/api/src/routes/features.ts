@@ -11,8 +11,8 @@ import { mediaRoutes } from './media';
 import { memberRoutes } from './members';
 import { reportRoutes } from './reports';
 import { systemRoutes } from './system';
-import { venueDetailRoutes } from './venue-details';
 import { venueRoutes } from './venues';
+import { venueSearchRoutes } from './venue-search';
 import { walkRoutes } from './walks';
 
 export const FEATURE_ROUTES = [
@@ -23,8 +23,8 @@ export const FEATURE_ROUTES = [
   dogRoutes,
   mediaRoutes,
   cityRoutes,
+  venueSearchRoutes,
   venueRoutes,
-  venueDetailRoutes,
   matchRoutes,
   chatRoutes,
   feedRoutes,

@@ -1,44 +1,45 @@
-import { venueEndpoints, type VenueSearchInput } from '@pet-friends/contracts/venues';
-import type { VenueQuery } from '@pet-friends/core/venue-filters';
-import { findWaysOut } from '@pet-friends/core/ways-out';
+import { venueEndpoints as endpoints } from '@pet-friends/contracts/venues';
 import type { Bind } from '@/http/bind';
-import { PreparedJson } from '@/http/replies';
-import { listEmergencyVets, readArea, venuePageJson } from '@/search/answers';
-import { nearestCoveredCity } from '@/search/covered-city';
-import { countVenues } from '@/search/find-venues';
-import { askedInstant } from '@/search/hours/venue-hours';
 import type { Context } from '@/services/context';
+import { addPhoto, listPhotos, removeOwnPhoto } from '@/services/venues/photos';
+import { listTips, rateVenue, withdrawRating } from '@/services/venues/ratings';
+import { readFullVenue } from '@/services/venues/read-page';
+import { listSavedVenues, saveVenue, unsaveVenue } from '@/services/venues/saved';
+import { giveVoice, withdrawVoice } from '@/services/venues/voices';
 
 export function venueRoutes(bind: Bind, context: Context): void {
-  // Every field is spelled out: queries of one shape keep the search's inner loop fast.
-  const toQuery = (input: VenueSearchInput): VenueQuery => ({
-    lat: input.lat,
-    lon: input.lon,
-    radius: input.radius,
-    q: input.q,
-    category: input.category,
-    openNow: input.openNow,
-    unknownHours: input.unknownHours,
-    minRating: input.minRating,
-    dogs: input.dogs,
-    fenced: input.fenced,
-    offLeash: input.offLeash,
-    at: askedInstant(input.at, context.now()),
-  });
-
-  bind(
-    venueEndpoints.search,
-    ({ query }) => new PreparedJson(venuePageJson(context, toQuery(query), query)),
+  bind(endpoints.read, ({ caller, params, query }) =>
+    readFullVenue(context, caller.id, params.id, query.at),
   );
-  bind(venueEndpoints.waysOut, async ({ query }) => ({
-    waysOut: findWaysOut(toQuery(query), (changed) =>
-      countVenues(context.venueSearch.index, changed),
-    ),
-    nearestCity: await nearestCoveredCity(context, query),
-  }));
-  bind(venueEndpoints.emergency, async ({ query }) => {
-    const vets = await listEmergencyVets(context, query, askedInstant(query.at, context.now()));
-    return { venues: vets.slice(0, query.limit) };
-  });
-  bind(venueEndpoints.area, ({ query }) => readArea(context, query));
+
+  bind(endpoints.setFact, ({ caller, params, body }) =>
+    giveVoice(context, caller.id, params.id, params.fact, body.value),
+  );
+  bind(endpoints.withdrawFact, ({ caller, params }) =>
+    withdrawVoice(context, caller.id, params.id, params.fact),
+  );
+
+  bind(endpoints.listTips, ({ caller, params, query }) =>
+    listTips(context, caller.id, params.id, query),
+  );
+  bind(endpoints.rate, ({ caller, params, body }) =>
+    rateVenue(context, caller.id, params.id, body),
+  );
+  bind(endpoints.withdrawRating, ({ caller, params }) =>
+    withdrawRating(context, caller.id, params.id),
+  );
+
+  bind(endpoints.listPhotos, ({ caller, params, query }) =>
+    listPhotos(context, caller.id, params.id, query),
+  );
+  bind(endpoints.addPhoto, ({ caller, params, body }) =>
+    addPhoto(context, caller.id, params.id, body.key),
+  );
+  bind(endpoints.removePhoto, ({ caller, params }) =>
+    removeOwnPhoto(context, caller.id, params.id),
+  );
+
+  bind(endpoints.listSaved, ({ caller, query }) => listSavedVenues(context, caller.id, query));
+  bind(endpoints.save, ({ caller, params }) => saveVenue(context, caller.id, params.id));
+  bind(endpoints.unsave, ({ caller, params }) => unsaveVenue(context, caller.id, params.id));
 }

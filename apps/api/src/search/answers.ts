@@ -1,5 +1,5 @@
 import type { PageQuery } from '@pet-friends/contracts/fields';
-import type { EmergencyVet, ListedVenue, VenueArea } from '@pet-friends/contracts/venues';
+import type { EmergencyVet, ListedVenue, VenueArea } from '@pet-friends/contracts/venue-search';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { EMERGENCY_RADIUS_M, emergencyRank } from '@pet-friends/core/emergency';
 import { LIMITS } from '@pet-friends/core/limits';

@@ -1,4 +1,5 @@
-import type { CachedPlace, ListedVenue, VenueSummary } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
+import type { CachedPlace, VenueSummary } from '@pet-friends/contracts/venues';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import type { VenueTraits } from '@pet-friends/core/venue-filters';
 import { isPetFriendly } from '@pet-friends/core/venue-kinds';

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@pet-friends/core/time';
 import { tidyAccounts } from './account/tidy';
 import type { Context } from './context';
 import { tidyMedia } from './media/tidy';
-import { tidyVenueFacts } from './venue-details/tidy';
+import { tidyVenueFacts } from './venues/tidy';
 
 export const CHORES = { tidyAccounts, tidyMedia, tidyVenueFacts };
 

@@ -1,4 +1,4 @@
-import { venueDetailEndpoints } from '@pet-friends/contracts/venue-details';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { venueEndpoints } from '@pet-friends/contracts/venues';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -44,9 +44,9 @@ async function importEach(files: File[]) {
     }
     expect(describeReport(outcome).length).toBeLessThan(1000);
     await server.context.venueSearch.catchUp();
-    await ada.call(venueEndpoints.search, { query: { lat: 48.5, lon: 2.5, q: 'café' } });
+    await ada.call(venueSearchEndpoints.search, { query: { lat: 48.5, lon: 2.5, q: 'café' } });
     for (const { id } of (await venues()).slice(-3)) {
-      await ada.call(venueDetailEndpoints.read, { params: { id }, query: {} });
+      await ada.call(venueEndpoints.read, { params: { id }, query: {} });
     }
   }
   expect(server.logLines).toEqual([]);

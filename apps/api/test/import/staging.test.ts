@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import type { Db } from '@/db/database';
 import { readAllVersions } from '@/import/staging/live-versions';
 import { stageImport, type Stage } from '@/import/staging/stage';
-import { SILENCE_MS } from '@/import/staging/turn';
+import { SILENCE_MS } from '@/import/staging/lease';
 import { readVenueRevision } from '@/services/venues/changes';
 import { addVenue, closeVenue } from '@/services/venues/write-venues';
 import { csv, startImporter } from './support';
@@ -49,7 +49,7 @@ test('what a failed import staged never goes live, even with the next', async ()
   expect(await names()).toEqual(['Amber', 'Basil']);
 });
 
-test('an import that falls silent loses its turn, and cannot go live afterwards', async () => {
+test('an import that falls silent loses its lease, and cannot go live afterwards', async () => {
   const { db, importFiles, names } = await startImporter();
   await importFiles(AMBER);
   const stalled = stageImport(db, async (stage) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { feedEndpoints } from '@pet-friends/contracts/feed';
 import { matchEndpoints } from '@pet-friends/contracts/match';
-import { venueDetailEndpoints } from '@pet-friends/contracts/venue-details';
+import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { walkEndpoints } from '@pet-friends/contracts/walks';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import type { Socket } from 'socket.io-client';
@@ -109,7 +109,7 @@ export const WRITE_KINDS: Record<string, WriteKind> = {
     make(n) {
       const [venueId, stars] = [venueIdOf(n + 1), 1 + (n % 5)];
       return async ({ id: userId, call }) => {
-        await call(venueDetailEndpoints.rate, { params: { id: venueId }, body: { stars } });
+        await call(venueEndpoints.rate, { params: { id: venueId }, body: { stars } });
         return { userId, venueId, stars };
       };
     },

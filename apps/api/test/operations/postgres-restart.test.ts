@@ -2,7 +2,7 @@ import { chmod } from 'node:fs/promises';
 import { join } from 'node:path';
 import { authEndpoints } from '@pet-friends/contracts/auth';
 import { memberEndpoints } from '@pet-friends/contracts/members';
-import { venueDetailEndpoints } from '@pet-friends/contracts/venue-details';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -47,9 +47,10 @@ describe.runIf(HAS_POSTGRES)('without a restart of their own', () => {
     await say(ada, friendshipId, 'Back again');
     expect(await arrived).toMatchObject({ body: 'Back again', seq: 1 });
 
-    const nearest = async () => (await bob.call(venueEndpoints.search, { query: TOWN })).venues[0]!;
+    const nearest = async () =>
+      (await bob.call(venueSearchEndpoints.search, { query: TOWN })).venues[0]!;
     const { id, ratingCount } = await nearest();
-    await ada.call(venueDetailEndpoints.rate, { params: { id }, body: { stars: 5 } });
+    await ada.call(venueEndpoints.rate, { params: { id }, body: { stars: 5 } });
     await eventually(async () => expect((await nearest()).ratingCount).toBe(ratingCount + 1));
     expect(await Promise.all([east.stop('SIGTERM'), west.stop('SIGTERM')])).toEqual([0, 0]);
   });
@@ -60,12 +61,12 @@ describe.runIf(HAS_POSTGRES)('without a restart of their own', () => {
     for (let round = 0; round < 2; round++) {
       const bob = await west.member(`bob${round}`);
       const closed = nextEvent(await bob.connect(), 'disconnect');
-      await bob.call(venueEndpoints.search, { query: TOWN });
+      await bob.call(venueSearchEndpoints.search, { query: TOWN });
       await sql`select pg_terminate_backend(pid, 60000) from pg_stat_activity
         where datname = current_database() and query ilike 'listen%'`.execute(east.db);
       await east.visit(bob).call(authEndpoints.signOut);
       await closed;
-      expect((await bob.send(venueEndpoints.search, { query: TOWN })).status).toBe(401);
+      expect((await bob.send(venueSearchEndpoints.search, { query: TOWN })).status).toBe(401);
     }
   });
 

@@ -6,7 +6,7 @@ import { chatEndpoints } from '@pet-friends/contracts/chat';
 import { feedEndpoints } from '@pet-friends/contracts/feed';
 import { matchEndpoints } from '@pet-friends/contracts/match';
 import { reportEndpoints } from '@pet-friends/contracts/reports';
-import { venueDetailEndpoints } from '@pet-friends/contracts/venue-details';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { generateSamplePlaces } from '@/import/samples/generate';
@@ -52,8 +52,8 @@ describe.runIf(HAS_POSTGRES)('two processes on one PostgreSQL', () => {
   test('started at once on an empty database, they load the samples once', async () => {
     expect(await activeVenues(east.db)).toHaveLength(generateSamplePlaces().length);
     const ada = await east.member('early');
-    const seenEast = await ada.call(venueEndpoints.search, { query: TOWN });
-    const seenWest = await west.visit(ada).call(venueEndpoints.search, { query: TOWN });
+    const seenEast = await ada.call(venueSearchEndpoints.search, { query: TOWN });
+    const seenWest = await west.visit(ada).call(venueSearchEndpoints.search, { query: TOWN });
     expect(seenEast.venues).toHaveLength(50);
     expect(seenWest.venues.map(({ id }) => id)).toEqual(seenEast.venues.map(({ id }) => id));
   });
@@ -126,11 +126,11 @@ describe.runIf(HAS_POSTGRES)('two processes on one PostgreSQL', () => {
 
   test('a sign-out closes the socket on the other, which forgets the token', async () => {
     const { bob, bobSocket } = await strangers();
-    await bob.call(venueEndpoints.search, { query: TOWN });
+    await bob.call(venueSearchEndpoints.search, { query: TOWN });
     const closed = nextEvent(bobSocket, 'disconnect');
     await east.visit(bob).call(authEndpoints.signOut);
     await closed;
-    expect((await bob.send(venueEndpoints.search, { query: TOWN })).status).toBe(401);
+    expect((await bob.send(venueSearchEndpoints.search, { query: TOWN })).status).toBe(401);
   });
 
   test("an import, a rating and a moderator's edit reach both searches", async () => {
@@ -138,7 +138,7 @@ describe.runIf(HAS_POSTGRES)('two processes on one PostgreSQL', () => {
     const query = { lat: 10, lon: 10 };
     async function expectEverywhere(venue: object) {
       for (const server of [east, west]) {
-        const search = () => server.visit(max).call(venueEndpoints.search, { query });
+        const search = () => server.visit(max).call(venueSearchEndpoints.search, { query });
         await eventually(async () => expect((await search()).venues).toMatchObject([venue]));
       }
     }
@@ -147,8 +147,8 @@ describe.runIf(HAS_POSTGRES)('two processes on one PostgreSQL', () => {
     await site.command('import-venues', file);
     await expectEverywhere({ name: 'Far Bowl', ratingCount: 0 });
 
-    const { id } = (await max.call(venueEndpoints.search, { query })).venues[0]!;
-    await max.call(venueDetailEndpoints.rate, { params: { id }, body: { stars: 4 } });
+    const { id } = (await max.call(venueSearchEndpoints.search, { query })).venues[0]!;
+    await max.call(venueEndpoints.rate, { params: { id }, body: { stars: 4 } });
     await expectEverywhere({ rating: 4, ratingCount: 1 });
 
     const report = await max.call(reportEndpoints.create, {

@@ -1,4 +1,4 @@
-import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { reachFrom, searchPlaces } from '@pet-friends/core/cached-places';
 import { rankEmergencyVets } from '@pet-friends/core/emergency';
 import { takeWayOut } from '@pet-friends/core/ways-out';
@@ -22,7 +22,7 @@ test('an emergency lists open and on-call vets, then unknown hours, then closed 
   await importSamples(server, [
     { ...north(100), tags: vet('Invented', { opening_hours: '24/7' }) },
   ]);
-  const { venues } = await member.call(venueEndpoints.emergency, {
+  const { venues } = await member.call(venueSearchEndpoints.emergency, {
     query: { ...HERE, at: '2027-07-14T21:30:00Z' },
   });
   expect(venues).toMatchObject([
@@ -50,7 +50,7 @@ test('each way out of an empty list has the count that taking it gives', async (
   ]);
   await importPlaces(server, [{ ...north(7000), tags: cafe('Far', { opening_hours: '24/7' }) }]);
   const query = { ...HERE, radius: 1000, category: ['cafe' as const], openNow: true };
-  const { waysOut, nearestCity } = await member.call(venueEndpoints.waysOut, { query });
+  const { waysOut, nearestCity } = await member.call(venueSearchEndpoints.waysOut, { query });
   expect(nearestCity).toBeNull();
   expect(waysOut).toEqual([
     { kind: 'wider', count: 1, radius: 10_000 },
@@ -61,7 +61,7 @@ test('each way out of an empty list has the count that taking it gives', async (
   for (const way of waysOut) expect(await names(takeWayOut(query, way))).toHaveLength(way.count);
 
   const hopeless = { ...query, minRating: 5, dogs: 'inside' as const };
-  expect((await member.call(venueEndpoints.waysOut, { query: hopeless })).waysOut).toEqual([
+  expect((await member.call(venueSearchEndpoints.waysOut, { query: hopeless })).waysOut).toEqual([
     { kind: 'noFilters', count: 4, radius: 1000 },
   ]);
 });
@@ -73,7 +73,7 @@ test('someone far from any place is offered the nearest covered city, not a stra
     berlin,
   );
   await importPlaces(server, [{ lat: 50.11, lon: 8.68, tags: cafe('Stray') }]);
-  const { nearestCity } = await member.call(venueEndpoints.waysOut, {
+  const { nearestCity } = await member.call(venueSearchEndpoints.waysOut, {
     query: { lat: 48.85, lon: 2.35 },
   });
   expect(nearestCity).toMatchObject({ name: 'Berlin', country: 'DE' });
@@ -93,7 +93,7 @@ test('within its reach, a fetched area answers as the server does, later on too'
     { ...north(9000), tags: vet('Distant Vet') },
   ]);
   server.clock.now = Date.parse('2027-01-06T16:55:00Z');
-  const area = await member.call(venueEndpoints.area, { query: HERE });
+  const area = await member.call(venueSearchEndpoints.area, { query: HERE });
   expect(area.places).toHaveLength(251);
   expect(reachFrom(area, HERE, ['vet'])).toBe(50_000);
 

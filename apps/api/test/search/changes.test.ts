@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { runImport } from '@/import/run-import';
 import { pointOf } from '@/search/index/sphere';
-import { closeVenue, correctVenue, setCommunityWord } from '@/services/venues/write-venues';
+import { closeVenue, correctVenue, setContributions } from '@/services/venues/write-venues';
 import { cafe, north, startSearching } from './searching';
 
 test("a rating and members' word show at once, and leave the index's tiles as they are", async () => {
@@ -10,7 +10,7 @@ test("a rating and members' word show at once, and leave the index's tiles as th
   const tile = () => venueSearch.index.globe.leafAt(pointOf(north(100))).tile;
   const tileBefore = tile();
   await server.db.transaction().execute((trx) =>
-    setCommunityWord(trx, ids[0]!, {
+    setContributions(trx, ids[0]!, {
       facts: { policy: { value: 'inside', voices: 1 } },
       ratingSum: 54,
       ratingCount: 12,

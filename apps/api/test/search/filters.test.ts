@@ -1,4 +1,4 @@
-import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { expect, test } from 'vitest';
 import { importPlaces } from '../support/venues';
 import { cafe, HERE, north, startSearching, vet } from './searching';
@@ -8,7 +8,7 @@ test('a listed venue has exactly the declared fields', async () => {
     cafe('"Ümit\'s" \\ </b> 🐶', { dog: 'outside', rating: '4.5', opening_hours: '09:00-18:00' }),
   ]);
   const reply = await search();
-  expect(venueEndpoints.search.output.parse(reply)).toEqual(reply);
+  expect(venueSearchEndpoints.search.output.parse(reply)).toEqual(reply);
   expect(reply.venues).toEqual([
     {
       id: ids[0],
@@ -172,7 +172,7 @@ test('a wrong query is refused with the field at fault', async () => {
     { cursor: 'page-2' },
   ];
   for (const fault of faults) {
-    const { status, body } = await member.send(venueEndpoints.search, {
+    const { status, body } = await member.send(venueSearchEndpoints.search, {
       query: { ...HERE, ...fault },
     });
     const [field = ''] = Object.keys(fault);

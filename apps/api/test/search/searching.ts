@@ -1,4 +1,4 @@
-import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { METRES_PER_DEGREE } from '@pet-friends/core/distance';
 import { startTestServer } from '../support/test-server';
 import { importPlaces } from '../support/venues';
@@ -21,7 +21,7 @@ export async function startSearching(places: Record<string, string>[] = [], from
     places.map((tags, index) => ({ ...north(100 * (index + 1), from), tags })),
   );
   const search = (query = {}) =>
-    member.call(venueEndpoints.search, { query: { ...from, ...query } });
+    member.call(venueSearchEndpoints.search, { query: { ...from, ...query } });
   const names = async (query = {}) => (await search(query)).venues.map(({ name }) => name);
   return { server, member, ids, search, names };
 }

@@ -1,5 +1,5 @@
 import { chatEndpoints } from '@pet-friends/contracts/chat';
-import { venueDetailEndpoints } from '@pet-friends/contracts/venue-details';
+import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { HOUR_MS } from '@pet-friends/core/time';
 import { expect, type Page } from '@playwright/test';
 import { publish } from '../../../api/test/support/posts';
@@ -25,7 +25,7 @@ export async function setScene(server: Server) {
   ];
   const idOf = await importPlaces(server, ada);
   const [cafe, park] = [idOf('Café Wasserturm'), idOf('Lindenwiese')];
-  await ada.call(venueDetailEndpoints.save, { params: { id: park } });
+  await ada.call(venueEndpoints.save, { params: { id: park } });
   await ada.like(ben);
   const chat = (await ben.like(ada)).friendship!;
   const { message } = await ben.say(chat.id, 'Park at five?');

@@ -6,7 +6,7 @@ import { dogEndpoints } from '@pet-friends/contracts/dogs';
 import { feedEndpoints } from '@pet-friends/contracts/feed';
 import { matchEndpoints } from '@pet-friends/contracts/match';
 import { reportEndpoints, type ReportTarget } from '@pet-friends/contracts/reports';
-import { venueDetailEndpoints } from '@pet-friends/contracts/venue-details';
+import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { walkEndpoints } from '@pet-friends/contracts/walks';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { drawPortrait } from '../../../api/src/demo/portraits';
@@ -60,16 +60,16 @@ export async function buildTown(server: Server) {
 
   const idOf = await importPlaces(server, ada);
   const [cafe, garden] = [{ id: idOf('Café') }, { id: idOf('Beer Garden') }];
-  for (const params of [cafe, garden]) await ada.call(venueDetailEndpoints.save, { params });
+  for (const params of [cafe, garden]) await ada.call(venueEndpoints.save, { params });
   const tip = 'Shady tables, and a water bowl by the door.';
-  await max.call(venueDetailEndpoints.rate, { params: cafe, body: { stars: 5, tip } });
-  await max.call(venueDetailEndpoints.setFact, {
+  await max.call(venueEndpoints.rate, { params: cafe, body: { stars: 5, tip } });
+  await max.call(venueEndpoints.setFact, {
     params: { ...cafe, fact: 'policy' },
     body: { value: 'inside' },
   });
   for (const index of [5, 6]) {
     const body = { key: await portrait(max, index) };
-    await max.call(venueDetailEndpoints.addPhoto, { params: cafe, body });
+    await max.call(venueEndpoints.addPhoto, { params: cafe, body });
   }
 
   await ada.like(ben);

@@ -3,7 +3,7 @@ import { chatEndpoints } from '@pet-friends/contracts/chat';
 import { feedEndpoints } from '@pet-friends/contracts/feed';
 import { matchEndpoints } from '@pet-friends/contracts/match';
 import { reportEndpoints } from '@pet-friends/contracts/reports';
-import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { publish } from '../../../api/test/support/posts';
 import { test } from '../../support/feed';
 import { button, expect } from '../../support/fixtures';
@@ -89,6 +89,6 @@ test('only a moderator opens the queue, and adds a suggested place from it', asy
   await button(page, 'Save').click();
   await expect(page.getByText('No open reports')).toBeVisible();
 
-  const { venues } = await ben.call(venueEndpoints.search, { query: position });
+  const { venues } = await ben.call(venueSearchEndpoints.search, { query: position });
   expect(venues).toMatchObject([{ name: 'Dr Wolf', open: { state: 'open' } }]);
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Bubble } from '@/components/chat/Bubble';
 import { space } from '@/theme/tokens';
-import { AssistantTurn } from './AssistantTurn';
+import { AssistantBubble } from './AssistantBubble';
 
 interface AssistantTranscriptProps {
   /** Newest first. */
@@ -39,7 +39,7 @@ export function AssistantTranscript({
       tabIndex={0}
       data={messages}
       keyExtractor={(message) => message.id}
-      renderItem={({ item }) => <AssistantTurn message={item} />}
+      renderItem={({ item }) => <AssistantBubble message={item} />}
       ListHeaderComponent={waiting}
       onEndReached={onReachOldest}
       keyboardShouldPersistTaps="handled"

@@ -7,13 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Portrait } from '@/components/ui/Portrait';
 import { Tappable } from '@/components/ui/Tappable';
-import {
-  dayName,
-  friendshipTitle,
-  isSameDay,
-  messageText,
-  timeOfDay,
-} from '@/lib/chat/describe-chat';
+import { dayName, friendshipTitle, isSameDay, messageText } from '@/lib/chat/describe-chat';
+import { timeText } from '@/lib/format';
 import { face, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
@@ -32,7 +27,7 @@ export function FriendshipRow({ friendship, today, onPress }: FriendshipRowProps
   const preview =
     lastMessage && lastMessage.senderId !== friend.id ? t('chat.ownPreview', { body }) : body;
   const at = new Date(lastMessage?.sentAt ?? friendship.createdAt);
-  const when = isSameDay(at, today) ? timeOfDay(at) : dayName(at, today);
+  const when = isSameDay(at, today) ? timeText(at) : dayName(at, today);
   const spoken = [title, unread > 0 && t('chat.unread', { count: unread }), preview, when];
   return (
     <Panel>

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { dayName, isSameDay, messageText, timeOfDay } from '@/lib/chat/describe-chat';
+import { dayName, isSameDay, messageText } from '@/lib/chat/describe-chat';
+import { timeText } from '@/lib/format';
 import { space } from '@/theme/tokens';
 import { Bubble } from './Bubble';
 
@@ -39,7 +40,7 @@ export function MessageRow({
       <Bubble
         text={messageText(message)}
         isOwn={isOwn}
-        note={isOwn ? `${timeOfDay(sentAt)} · ${status}` : timeOfDay(sentAt)}
+        note={isOwn ? `${timeText(sentAt)} · ${status}` : timeText(sentAt)}
         look={message.removed ? 'removed' : undefined}
         onPress={isOwn || message.removed ? undefined : () => onChoose(message)}
       />

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
-import { PositionPicker } from '@/components/venue-details/PositionPicker';
+import { PositionPicker } from '@/components/venues/PositionPicker';
 import { RouteMap } from '@/components/walks/RouteMap';
 import { LIGHT } from '@/theme/tokens';
 import { AppMap } from './AppMap';

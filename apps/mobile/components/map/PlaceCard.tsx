@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ListedVenue } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VenueCard } from '@/components/venues/VenueCard';

@@ -41,9 +41,9 @@ export function SwipeDeck({ top, next, onAnswer }: SwipeDeckProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const swiper = useRef<Swiper<MatchCard>>(null);
-  // The swiper can only move on, while a refused card must come back, so each turn has its own.
-  const [turn, setTurn] = useState(0);
-  const key = `${turn} ${top.id}`;
+  // The swiper can only move on, while a refused card must come back, so each deal has its own.
+  const [deal, setDeal] = useState(0);
+  const key = `${deal} ${top.id}`;
   const pressedFor = useRef<string>(undefined);
 
   function press(kind: Answer): void {
@@ -54,7 +54,7 @@ export function SwipeDeck({ top, next, onAnswer }: SwipeDeckProps): ReactNode {
   }
 
   function answer(kind: Answer, index: number): void {
-    if (index === 0) void onAnswer(top, kind).then(() => setTurn(turn + 1));
+    if (index === 0) void onAnswer(top, kind).then(() => setDeal(deal + 1));
   }
 
   return (

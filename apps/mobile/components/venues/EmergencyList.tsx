@@ -10,7 +10,7 @@ import { useFreshPosition } from '@/hooks/members/use-fresh-position';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
 import { useEmergencyVets } from '@/hooks/venues/use-emergency-vets';
 import { useOrigin } from '@/hooks/venues/use-origin';
-import { momentText } from '@/lib/venues/wording';
+import { momentText } from '@/lib/format';
 import { space } from '@/theme/tokens';
 import { VenueCard } from './VenueCard';
 import { VetActions } from './VetActions';

@@ -7,7 +7,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useVenueFilters } from '@/hooks/venues/use-venue-filters';
-import { distanceText } from '@/lib/venues/wording';
+import { distanceText } from '@/lib/format';
 import { changeFilters, NO_FILTERS, useVenueSearchChoices } from '@/stores/venue-search-store';
 import { usePalette } from '@/theme/use-palette';
 import { CATEGORY_GLYPHS } from './category-glyphs';

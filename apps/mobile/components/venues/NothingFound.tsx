@@ -7,7 +7,7 @@ import { EmptyView } from '@/components/ui/StatusViews';
 import { useVenueFilters } from '@/hooks/venues/use-venue-filters';
 import type { VenueList } from '@/hooks/venues/use-venue-list';
 import { useWaysOut } from '@/hooks/venues/use-ways-out';
-import { distanceText } from '@/lib/venues/wording';
+import { distanceText } from '@/lib/format';
 import { useVenueSearchChoices } from '@/stores/venue-search-store';
 
 /** The empty list, with each change that would find something. */

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useOrigin } from '@/hooks/venues/use-origin';
 import { useOutingTime } from '@/hooks/venues/use-outing-time';
-import { clockText, dayText } from '@/lib/venues/wording';
+import { clockText, dayText } from '@/lib/format';
 import { space } from '@/theme/tokens';
 import { WhenChoice } from './WhenChoice';
 import { WhereSheet } from './WhereSheet';

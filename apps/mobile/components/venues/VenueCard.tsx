@@ -1,4 +1,4 @@
-import type { ListedVenue } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { describeOpen, distanceText } from '@/lib/venues/wording';
+import { distanceText } from '@/lib/format';
+import { describeOpen } from '@/lib/venues/wording';
 import { corner, space } from '@/theme/tokens';
 import { VenueArtwork } from './VenueArtwork';
 import { VenueLabels } from './VenueLabels';
@@ -34,7 +35,7 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
 
   function openPage(): void {
     onOpen?.();
-    navigation.navigate('VenueDetail', { id: venue.id, ...(plannedAt && { at: plannedAt }) });
+    navigation.navigate('Venue', { id: venue.id, ...(plannedAt && { at: plannedAt }) });
   }
 
   return (

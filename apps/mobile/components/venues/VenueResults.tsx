@@ -1,4 +1,4 @@
-import type { ListedVenue } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import { reachFrom } from '@pet-friends/core/cached-places';
 import type { LatLon } from '@pet-friends/core/distance';
 import { useNavigation } from '@react-navigation/native';
@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { LoadingView } from '@/components/ui/StatusViews';
 import { useVenueList } from '@/hooks/venues/use-venue-list';
-import { distanceText, momentText } from '@/lib/venues/wording';
+import { distanceText, momentText } from '@/lib/format';
 import { locate } from '@/stores/position-store';
 import { rememberSearch } from '@/stores/venue-search-store';
 import { space } from '@/theme/tokens';

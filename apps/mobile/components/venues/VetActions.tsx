@@ -1,4 +1,4 @@
-import type { EmergencyVet } from '@pet-friends/contracts/venues';
+import type { EmergencyVet } from '@pet-friends/contracts/venue-search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -8,7 +8,7 @@ import { FieldRow } from '@/components/ui/FieldRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Select } from '@/components/ui/Select';
 import { useOutingTime } from '@/hooks/venues/use-outing-time';
-import { clockText, dayText } from '@/lib/venues/wording';
+import { clockText, dayText } from '@/lib/format';
 import { changeFilters, useVenueSearchChoices } from '@/stores/venue-search-store';
 import { space } from '@/theme/tokens';
 

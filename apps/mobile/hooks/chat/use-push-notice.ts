@@ -1,8 +1,7 @@
 import { SECOND_MS } from '@pet-friends/core/time';
 import { useEffect, useState } from 'react';
-import { isMatching } from '@/lib/match/is-matching';
 import type { Push, PushNotice } from '@/lib/push/push';
-import { navigationRef } from '@/navigation/navigation-ref';
+import { isMatching, navigationRef } from '@/navigation/navigation-ref';
 
 const SHOWN_FOR_MS = 6 * SECOND_MS;
 

@@ -1,4 +1,4 @@
-import type { ListedVenue } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { useState } from 'react';

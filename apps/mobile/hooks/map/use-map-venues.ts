@@ -1,4 +1,4 @@
-import { venueEndpoints, type ListedVenue } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints, type ListedVenue } from '@pet-friends/contracts/venue-search';
 import { searchPlaces } from '@pet-friends/core/cached-places';
 import type { LatLon } from '@pet-friends/core/distance';
 import { LIMITS } from '@pet-friends/core/limits';
@@ -32,7 +32,7 @@ export function useMapVenues({ lat, lon }: LatLon, radius: number): MapVenues {
   const query = { ...useVenueFilters(), lat, lon, radius, limit };
   const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
     queryKey: ['map', query],
-    queryFn: ({ signal }) => callApi(venueEndpoints.search, { query, signal }),
+    queryFn: ({ signal }) => callApi(venueSearchEndpoints.search, { query, signal }),
     placeholderData: keepPreviousData,
     // Places open and close while the map is on the screen.
     refetchInterval: MINUTE_MS,

@@ -1,4 +1,4 @@
-import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { snapToGrid } from '@pet-friends/core/grid';
 import { DAY_MS, HOUR_MS } from '@pet-friends/core/time';
 import { skipToken, useQuery } from '@tanstack/react-query';
@@ -23,7 +23,7 @@ export function useAreaKeeping(): void {
     enabled: !isFresh,
     queryFn: centre
       ? async ({ signal }) => {
-          const area = await callApi(venueEndpoints.area, { query: centre, signal });
+          const area = await callApi(venueSearchEndpoints.area, { query: centre, signal });
           keepArea({ ...area, cell, fetchedAt: Date.now() });
           return area.places.length;
         }

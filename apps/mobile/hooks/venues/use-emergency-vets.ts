@@ -1,4 +1,4 @@
-import { venueEndpoints, type EmergencyVet } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints, type EmergencyVet } from '@pet-friends/contracts/venue-search';
 import type { LatLon } from '@pet-friends/core/distance';
 import { rankEmergencyVets } from '@pet-friends/core/emergency';
 import { SECOND_MS } from '@pet-friends/core/time';
@@ -8,7 +8,7 @@ import { callApi } from '@/lib/api/call-api';
 import { useKeptVets } from '@/stores/venue-area-store';
 
 export async function fetchAndKeepVets(query: LatLon, signal: AbortSignal): Promise<number> {
-  const { venues } = await callApi(venueEndpoints.emergency, { query, signal });
+  const { venues } = await callApi(venueSearchEndpoints.emergency, { query, signal });
   useKeptVets.setState({ vets: venues, fetchedAt: Date.now() });
   return venues.length;
 }

@@ -1,4 +1,4 @@
-import type { ListedVenue } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import { sight } from '@pet-friends/core/cached-places';
 import { SECOND_MS } from '@pet-friends/core/time';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';

@@ -1,4 +1,4 @@
-import { venueEndpoints, type ListedVenue } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints, type ListedVenue } from '@pet-friends/contracts/venue-search';
 import { searchPlaces } from '@pet-friends/core/cached-places';
 import type { LatLon } from '@pet-friends/core/distance';
 import { MINUTE_MS } from '@pet-friends/core/time';
@@ -43,7 +43,7 @@ export function useVenueList(position: LatLon, q: string): VenueList {
     // Each search has its own key, so a slow old reply cannot replace a newer one.
     queryKey: [...VENUE_LIST_KEY, asked],
     queryFn: ({ pageParam, signal }) =>
-      callApi(venueEndpoints.search, { query: { ...asked, cursor: pageParam }, signal }),
+      callApi(venueSearchEndpoints.search, { query: { ...asked, cursor: pageParam }, signal }),
     ...byCursor,
     placeholderData: keepPreviousData,
     // Places open and close while the list is on the screen.

@@ -1,5 +1,5 @@
 import type { OutputOf } from '@pet-friends/contracts/declare';
-import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { searchPlaces } from '@pet-friends/core/cached-places';
 import { findWaysOut } from '@pet-friends/core/ways-out';
 import { useQuery } from '@tanstack/react-query';
@@ -10,11 +10,11 @@ export function useWaysOut({
   search,
   plannedAt,
   offlineArea,
-}: VenueList): OutputOf<typeof venueEndpoints.waysOut> {
+}: VenueList): OutputOf<typeof venueSearchEndpoints.waysOut> {
   const query = { ...search, at: plannedAt };
   const { data } = useQuery({
     queryKey: ['venues', 'ways-out', query],
-    queryFn: ({ signal }) => callApi(venueEndpoints.waysOut, { query, signal }),
+    queryFn: ({ signal }) => callApi(venueSearchEndpoints.waysOut, { query, signal }),
     enabled: !offlineArea,
     gcTime: 0,
   });

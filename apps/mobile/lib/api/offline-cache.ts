@@ -6,6 +6,8 @@ import {
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { deviceStorage } from '@/lib/storage/device-storage';
+import { latestVersion, upgrade } from '@/lib/storage/versions';
+import { CACHE_MIGRATIONS } from './cache-migrations';
 
 // Android reads no stored value over 2 MB, and a character takes up to three bytes.
 const CHARACTERS_KEPT = 600_000;
@@ -54,7 +56,14 @@ function serialize(client: PersistedClient): string {
       room -= length;
       return true;
     });
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+  const version = latestVersion(CACHE_MIGRATIONS);
+  return JSON.stringify({ ...client, version, clientState: { queries, mutations: [] } });
+}
+
+async function deserialize(text: string): Promise<PersistedClient> {
+  const { version = 1, ...client } = JSON.parse(text) as PersistedClient & { version?: number };
+  const queries = await upgrade(client.clientState.queries, version, CACHE_MIGRATIONS);
+  return { ...client, clientState: { queries: queries as StoredQuery[], mutations: [] } };
 }
 
 export const offlineCacheOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
@@ -63,6 +72,7 @@ export const offlineCacheOptions: Omit<PersistQueryClientOptions, 'queryClient'>
     key: 'query-cache',
     throttleTime: 200,
     serialize,
+    deserialize,
     retry: removeOldestQuery,
   }),
   maxAge: Infinity,

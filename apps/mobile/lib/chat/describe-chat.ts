@@ -1,6 +1,7 @@
 import type { Friendship, Message } from '@pet-friends/contracts/chat';
 import type { PublicMember } from '@pet-friends/contracts/members';
 import { t } from 'i18next';
+import { dateText } from '@/lib/format';
 
 export function memberName({ username }: PublicMember): string {
   return username ?? t('members.deleted');
@@ -19,14 +20,10 @@ export function isSameDay(a: Date, b: Date): boolean {
   return a.toDateString() === b.toDateString();
 }
 
-export function timeOfDay(date: Date): string {
-  return date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
-}
-
 export function dayName(date: Date, today: Date): string {
   const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
   if (isSameDay(date, today)) return t('chat.today');
   if (isSameDay(date, yesterday)) return t('chat.yesterday');
   const year = date.getFullYear() === today.getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year });
+  return dateText(date, { day: 'numeric', month: 'short', year });
 }

@@ -11,7 +11,6 @@ import { map } from './en/map';
 import { match } from './en/match';
 import { members } from './en/members';
 import { reports } from './en/reports';
-import { venueDetails } from './en/venue-details';
 import { venues } from './en/venues';
 import { walks } from './en/walks';
 
@@ -29,7 +28,6 @@ export const english = {
   match,
   members,
   reports,
-  venueDetails,
   venues,
   walks,
 };

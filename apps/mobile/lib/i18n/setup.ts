@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { distanceText, LOCALE } from '@/lib/format';
 import { english } from './english';
 
 declare module 'i18next' {
@@ -8,13 +9,13 @@ declare module 'i18next' {
   }
 }
 
-// Dates follow the device's kind of English.
-const { locale } = new Intl.DateTimeFormat().resolvedOptions();
-
 void i18next.use(initReactI18next).init({
-  lng: locale.startsWith('en-') ? locale : 'en',
+  lng: LOCALE,
   resources: { en: { translation: english } },
   initAsync: false,
   // React shows every string as text already.
   interpolation: { escapeValue: false },
 });
+
+// For `{{metres, distance}}` in a string.
+i18next.services.formatter?.add('distance', (metres) => distanceText(metres));

@@ -2,7 +2,7 @@ import type { WriteKind } from './write-kind';
 import { chatWrites } from './writes/chat';
 import { feedWrites } from './writes/feed';
 import { matchWrites } from './writes/match';
-import { venueDetailWrites } from './writes/venue-details';
+import { venueWrites } from './writes/venues';
 import { walkWrites } from './writes/walks';
 
 export const ALL_WRITES: WriteKind[] = [
@@ -10,5 +10,5 @@ export const ALL_WRITES: WriteKind[] = [
   ...chatWrites,
   ...feedWrites,
   ...walkWrites,
-  ...venueDetailWrites,
+  ...venueWrites,
 ];

@@ -35,7 +35,7 @@ export function loadOutbox(): Promise<void> {
   });
 }
 
-/** Resolves once the write is safe on the device. It is sent when its turn comes. */
+/** Resolves once the write is safe on the device. It is sent after those before it. */
 export function queueWrite<Input>(
   { name, lane = 'main' }: WriteKind<Input>,
   input: Input,

@@ -5,5 +5,5 @@ export type DeviceStorage = Pick<
   'getItem' | 'multiGet' | 'getAllKeys' | 'setItem' | 'removeItem' | 'multiRemove'
 >;
 
-/** All that the app stores by key goes through this, so that a browser's tabs can take turns. */
+/** All that the app stores by key goes through this, so that a browser's tabs can hand it over. */
 export const deviceStorage: DeviceStorage = AsyncStorage;

@@ -1,4 +1,5 @@
-import { describeOpen, distanceText } from './wording';
+import { distanceText } from '@/lib/format';
+import { describeOpen } from './wording';
 
 const SATURDAY_1740_IN_BERLIN = Date.parse('2027-01-09T16:40:00Z');
 

@@ -1,41 +1,11 @@
 import type { OpenStatus } from '@pet-friends/core/hours';
-import { DAY_MS, MINUTE_MS } from '@pet-friends/core/time';
+import { MINUTE_MS } from '@pet-friends/core/time';
 import { localTimeAt } from '@pet-friends/core/zoned-time';
-import i18next, { t } from 'i18next';
+import { t } from 'i18next';
+import { clockText, dayText } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
 
 const OPEN_TONES = { open: 'green', closed: 'red', unknown: 'secondary' } as const;
-
-export function clockText(minute: number): string {
-  return [Math.floor(minute / 60), minute % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
-}
-
-// Making a formatter takes longer than drawing a card.
-let weekdays: Intl.DateTimeFormat | undefined;
-
-/** "Sat", or "Sat 9" with its date. */
-export function dayText(day: number, withDate = false): string {
-  const date = new Date(day * DAY_MS);
-  weekdays ??= new Intl.DateTimeFormat(i18next.language, { weekday: 'short', timeZone: 'UTC' });
-  const weekday = weekdays.format(date);
-  return withDate ? `${weekday} ${date.getUTCDate()}` : weekday;
-}
-
-export function momentText(epochMs: number): string {
-  return new Date(epochMs).toLocaleString(i18next.language, {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-  });
-}
-
-export function distanceText(metres: number): string {
-  if (metres < 995) return t('venues.metres', { value: Math.round(metres / 10) * 10 });
-  return t('venues.kilometres', {
-    value: Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0)),
-  });
-}
 
 function describeChange(
   { state, until, late }: OpenStatus,

@@ -31,8 +31,8 @@ function change(apply: (walk: Recording, now: number) => Recording): void {
 
 let lastStep: Promise<unknown> = useLiveWalk.loaded.then(() => change(recovered));
 
-/** Taps, fixes and timers take turns, after the stored walk has been read back. */
-function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+/** Taps, fixes and timers run one by one, after the stored walk has been read back. */
+function oneByOne<Result>(step: () => Promise<Result>): Promise<Result> {
   const done = lastStep.then(step);
   lastStep = done.catch(() => undefined);
   return done;
@@ -66,7 +66,7 @@ async function concludeIfOverdue(): Promise<void> {
 }
 
 function steer(apply: (walk: Recording, now: number) => Recording): Promise<void> {
-  return inTurn(async () => {
+  return oneByOne(async () => {
     await concludeIfOverdue();
     change(apply);
     await tuneFeed();
@@ -74,7 +74,7 @@ function steer(apply: (walk: Recording, now: number) => Recording): Promise<void
 }
 
 export function recordFixes(fixes: Fix[]): Promise<void> {
-  return inTurn(async () => {
+  return oneByOne(async () => {
     change((walk, now) => advanced(walk, now, fixes));
     if (fixes.length > 0 && !useLiveWalk.getState().hasPositions)
       useLiveWalk.setState({ hasPositions: true });
@@ -85,7 +85,7 @@ export function recordFixes(fixes: Fix[]): Promise<void> {
 }
 
 export function beginRecording(dogIds: string[]): Promise<void> {
-  return inTurn(async () => {
+  return oneByOne(async () => {
     if (useLiveWalk.getState().walk) return;
     const walk = newRecording(newId(), dogIds, Date.now());
     useLiveWalk.setState({ walk, hasPositions: true, overdue: null });
@@ -108,7 +108,7 @@ export function retuneRecording(): Promise<void> {
 
 /** `null` where the walk had ended already. */
 export function endRecording(): Promise<WalkOutcome | null> {
-  return inTurn(async () => {
+  return oneByOne(async () => {
     const { walk } = useLiveWalk.getState();
     return walk && conclude(walk);
   });
@@ -116,9 +116,9 @@ export function endRecording(): Promise<WalkOutcome | null> {
 
 /** Pauses a walk that cannot be tracked out of sight. */
 export function noteAppLeft(): void {
-  // Not in turn, since the app may be frozen before that turn comes.
+  // Not queued, since the app may be frozen before the queue gets to it.
   change((walk, now) => (walk.tracksInBackground ? walk : paused(walk, now, 'background')));
-  if (useLiveWalk.getState().walk?.pausedBy === 'background') void inTurn(tuneFeed);
+  if (useLiveWalk.getState().walk?.pausedBy === 'background') void oneByOne(tuneFeed);
 }
 
 export function noteAppReturned(onBackFromPause: () => void): void {
@@ -129,4 +129,4 @@ export function noteAppReturned(onBackFromPause: () => void): void {
   });
 }
 
-onForgetMember(() => inTurn(stopPositionFeed));
+onForgetMember(() => oneByOne(stopPositionFeed));

@@ -1,3 +1,11 @@
+import type { FactValue } from '@pet-friends/core/votes';
+import type { DogFact } from '@pet-friends/core/venue-kinds';
+
+interface MemberAtVenue {
+  userId: string;
+  venueId: string;
+}
+
 interface VenueVersion {
   /** The number in the venue's id. */
   number: number;
@@ -28,4 +36,10 @@ export interface VenueTables {
   venues: VenueVersion;
   /** What members and moderators added, as JSON. Imports never write here. */
   venueEdits: { number: number; revision: number; edits: string };
+  savedVenues: MemberAtVenue & { createdAt: number };
+  /** What one member says about one fact of a venue. */
+  venueVoices: MemberAtVenue & { fact: DogFact; value: FactValue; saidAt: number };
+  /** A tip is known by the id of its rating. */
+  venueRatings: MemberAtVenue & { id: string; stars: number; tip: string | null; ratedAt: number };
+  venuePhotos: MemberAtVenue & { id: string; key: string; createdAt: number };
 }

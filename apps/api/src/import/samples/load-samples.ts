@@ -35,7 +35,7 @@ export async function stageSamples(
 export async function loadSamplePlaces(db: Db, now: number): Promise<void> {
   if (await hasImports(db)) return;
   await stageImport(db, async (stage) => {
-    // Another process may have loaded them while this one waited its turn.
+    // Another process may have loaded them while this one waited its lease.
     if (!(await hasImports(db))) await stageSamples(stage, generateSamplePlaces(), now);
   });
 }

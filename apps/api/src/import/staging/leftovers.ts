@@ -1,4 +1,4 @@
-import type { ImportTurn } from './turn';
+import type { ImportLease } from './lease';
 
 const BATCH_SIZE = 500;
 
@@ -7,13 +7,13 @@ async function repeatWhileFull(batch: () => Promise<bigint>): Promise<void> {
 }
 
 function deleteVersions(
-  turn: ImportTurn,
+  lease: ImportLease,
   column: 'addedBy' | 'replacedBy',
   comparison: '>' | '<=',
   importId: number,
 ): Promise<void> {
   return repeatWhileFull(() =>
-    turn.write(async (trx) => {
+    lease.write(async (trx) => {
       const batch = trx
         .selectFrom('venueVersions')
         .select(['number', 'addedBy'])
@@ -30,14 +30,14 @@ function deleteVersions(
 }
 
 /** Undoes what failed or killed imports staged, which would otherwise go live with this one. */
-export async function discardUnfinished(turn: ImportTurn): Promise<void> {
-  await deleteVersions(turn, 'addedBy', '>', turn.liveImport);
+export async function discardUnfinished(lease: ImportLease): Promise<void> {
+  await deleteVersions(lease, 'addedBy', '>', lease.liveImport);
   await repeatWhileFull(() =>
-    turn.write(async (trx) => {
+    lease.write(async (trx) => {
       const batch = trx
         .selectFrom('venueVersions')
         .select(['number', 'addedBy'])
-        .where('replacedBy', '>', turn.liveImport)
+        .where('replacedBy', '>', lease.liveImport)
         .limit(BATCH_SIZE)
         .$asTuple('number', 'addedBy');
       const result = await trx
@@ -51,6 +51,6 @@ export async function discardUnfinished(turn: ImportTurn): Promise<void> {
 }
 
 /** Frees the versions that live imports have replaced. */
-export function discardReplaced(turn: ImportTurn): Promise<void> {
-  return deleteVersions(turn, 'replacedBy', '<=', turn.importId);
+export function discardReplaced(lease: ImportLease): Promise<void> {
+  return deleteVersions(lease, 'replacedBy', '<=', lease.importId);
 }

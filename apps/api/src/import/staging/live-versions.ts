@@ -22,7 +22,7 @@ export async function* readAllVersions(db: Db): AsyncGenerator<Version[]> {
       .where((eb) => eb.between('number', first, last))
       .execute();
     yield rows.map(toVersion);
-    // SQLite answers at once, and the turn's heartbeat needs the event loop.
+    // SQLite answers at once, and the lease's heartbeat needs the event loop.
     await setImmediate();
   }
 }

@@ -4,7 +4,7 @@ import type { Place } from '@/services/venues/stored-venue';
 import { nextRevision, reserveNumbers } from '@/services/venues/write-venues';
 import { encodeListings, type Listing } from '../listings';
 import { discardReplaced, discardUnfinished } from './leftovers';
-import { waitForImportTurn, type ImportTurn } from './turn';
+import { acquireImportLease, type ImportLease } from './lease';
 
 /** Rows in one transaction: few enough that a member's write waits only milliseconds. */
 export const STAGE_BATCH_SIZE = 500;
@@ -22,20 +22,20 @@ export interface Stage {
   put(versions: Version[]): Promise<void>;
 }
 
-async function putBatch(db: Db, turn: ImportTurn, versions: Version[]): Promise<void> {
+async function putBatch(db: Db, lease: ImportLease, versions: Version[]): Promise<void> {
   const replaced = versions.filter(({ isNew }) => !isNew).map(({ number }) => number);
   const rows = versions.map(({ number, place, listings }) => ({
     number,
-    addedBy: turn.importId,
+    addedBy: lease.importId,
     place: encodePlace(place),
     listings: encodeListings(listings),
   }));
   const insert = db.insertInto('venueVersions').values(rows).compile();
-  await turn.write(async (trx) => {
+  await lease.write(async (trx) => {
     if (replaced.length > 0) {
       await trx
         .updateTable('venueVersions')
-        .set({ replacedBy: turn.importId })
+        .set({ replacedBy: lease.importId })
         .where('number', 'in', replaced)
         .where('replacedBy', 'is', null)
         .execute();
@@ -44,11 +44,14 @@ async function putBatch(db: Db, turn: ImportTurn, versions: Version[]): Promise<
   });
 }
 
-function goLive(turn: ImportTurn, changes: number): Promise<void> {
-  return turn.write(async (trx) => {
+function goLive(lease: ImportLease, changes: number): Promise<void> {
+  return lease.write(async (trx) => {
     const revision = await nextRevision(trx);
-    await trx.updateTable('venueState').set({ liveImport: turn.importId }).execute();
-    await trx.insertInto('venueImports').values({ id: turn.importId, revision, changes }).execute();
+    await trx.updateTable('venueState').set({ liveImport: lease.importId }).execute();
+    await trx
+      .insertInto('venueImports')
+      .values({ id: lease.importId, revision, changes })
+      .execute();
   });
 }
 
@@ -58,22 +61,22 @@ export async function stageImport(
   work: (stage: Stage) => Promise<void>,
   onWait: () => void = () => undefined,
 ): Promise<void> {
-  const turn = await waitForImportTurn(db, onWait);
+  const lease = await acquireImportLease(db, onWait);
   try {
-    await discardUnfinished(turn);
+    await discardUnfinished(lease);
     let changes = 0;
     await work({
-      reserve: (count) => turn.write((trx) => reserveNumbers(trx, count)),
+      reserve: (count) => lease.write((trx) => reserveNumbers(trx, count)),
       async put(versions) {
         for (let start = 0; start < versions.length; start += STAGE_BATCH_SIZE) {
-          await putBatch(db, turn, versions.slice(start, start + STAGE_BATCH_SIZE));
+          await putBatch(db, lease, versions.slice(start, start + STAGE_BATCH_SIZE));
         }
         changes += versions.length;
       },
     });
-    if (changes > 0) await goLive(turn, changes);
-    await discardReplaced(turn);
+    if (changes > 0) await goLive(lease, changes);
+    await discardReplaced(lease);
   } finally {
-    await turn.end();
+    await lease.end();
   }
 }

@@ -8,7 +8,7 @@ import { endSessions } from '@/services/auth/sessions';
 import { withPassword, type ProvenCall } from '@/services/auth/with-password';
 import { openChats } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { announceFeedChange } from '@/services/feed/write-posts';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { MEMBER_DATA } from './features';
@@ -16,7 +16,7 @@ import { MEMBER_DATA } from './features';
 // An account goes in two steps. Once it is closed, the database refuses new rows that name the
 // member, so erasing cannot miss a write that raced it.
 
-/** Call it in the member's turn. Returns the ended sessions, for `live.dropSessions`. */
+/** Call it with the member locked. Returns the ended sessions, for `live.dropSessions`. */
 export async function closeAccount(trx: Trx, id: string): Promise<string[]> {
   await lockMember(trx, id);
   await trx.insertInto('erasures').values({ userId: id }).execute();
@@ -45,7 +45,7 @@ export async function closeAccount(trx: Trx, id: string): Promise<string[]> {
 /** Erases a closed account's data. If it is cut short, the hourly chore runs it again. */
 export async function eraseClosedAccount({ db, now }: Context, id: string): Promise<void> {
   for (const feature of MEMBER_DATA) {
-    await inTurnOf(db, [id], (trx) => feature.erase(trx, id, now()));
+    await withMembersLocked(db, [id], (trx) => feature.erase(trx, id, now()));
     // On SQLite, other members' calls get in only between transactions.
     await setImmediate();
   }

@@ -9,7 +9,7 @@ import { matchData } from '@/services/match/member-data';
 import { mediaData } from '@/services/media/member-data';
 import { reportData } from '@/services/reports/member-data';
 import { usageData } from '@/services/usage/member-data';
-import { venueDetailData } from '@/services/venue-details/member-data';
+import { venueData } from '@/services/venues/member-data';
 import { walkData } from '@/services/walks/member-data';
 
 /** All that is stored about members, in the order of erasing: what refers to a thing goes first. */
@@ -23,7 +23,7 @@ export const MEMBER_DATA = [
   chatData,
   matchData,
   usageData,
-  venueDetailData,
+  venueData,
   dogData,
   mediaData,
 ] as const;

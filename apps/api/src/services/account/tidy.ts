@@ -6,7 +6,7 @@ import { KNOWN_CLIENT_LIFE_MS } from '@/services/auth/clients';
 import { scrubAddresses } from '@/services/auth/scrub';
 import { ATTEMPT_LIFE_MS } from '@/services/auth/throttle';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { closeAccount, eraseClosedAccount } from './delete-account';
 
 const NAMELESS_LIFE_MS = DAY_MS;
@@ -19,7 +19,7 @@ async function closeNamelessAccounts({ db, now, live }: Context): Promise<void> 
       .and('createdAt', '<=', now() - NAMELESS_LIFE_MS);
 
   for (const { id } of await db.selectFrom('users').select('id').where(isAbandoned).execute()) {
-    const ended = await inTurnOf(db, [id], async (trx) => {
+    const ended = await withMembersLocked(db, [id], async (trx) => {
       await lockMember(trx, id);
       const stillSo = await trx
         .selectFrom('users')

@@ -1,4 +1,4 @@
-import type { ListedVenue } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { VenueFilters } from '@pet-friends/core/venue-filters';
 import type { GoalProgress } from '@pet-friends/core/walk-goal';
 

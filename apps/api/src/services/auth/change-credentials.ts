@@ -5,7 +5,7 @@ import type {
 } from '@pet-friends/contracts/account';
 import { addressInUsername } from '@pet-friends/core/email-address';
 import type { Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import { fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { forgetClients, rememberClient } from './clients';
@@ -36,7 +36,7 @@ export async function changeAddress(
   const { email } = call.body;
   const ended = await withPassword(context, call, async (trx) => {
     await refuseSpelledAddress(trx, caller.id, email);
-    await takeTurn(trx, `address:${email}`);
+    await lockNames(trx, `address:${email}`);
     const holder = await findSecrets(trx, { email });
     if (holder && holder.userId !== caller.id) {
       throw fieldError('email', 'This address already has an account.', 'email_taken');

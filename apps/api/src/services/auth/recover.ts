@@ -1,7 +1,7 @@
 import type { NewSession, RecoveryFields } from '@pet-friends/contracts/auth';
 import { fieldError, type AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { forgetClients } from './clients';
 import { findSecrets, updateCredentials } from './credentials';
 import { hashPassword } from './passwords';
@@ -33,7 +33,7 @@ export async function recoverAccount(
   return throttled(context, { client, target }, async () => {
     if (!userId) throw wrongCode();
     const passwordHash = await hashPassword(newPassword);
-    const { ended, ...session } = await inTurnOf(context.db, [userId], async (trx) => {
+    const { ended, ...session } = await withMembersLocked(context.db, [userId], async (trx) => {
       if ((await findSecrets(trx, { userId }))?.recoveryHash !== recoveryHash) throw wrongCode();
       await updateCredentials(trx, userId, { passwordHash });
       await forgetClients(trx, userId);

@@ -1,9 +1,9 @@
 import type { NewSession, SignInFields } from '@pet-friends/contracts/auth';
 import type { Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import { fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { createMember } from '@/services/members/create-member';
 import { readOwnProfile } from '@/services/members/profiles';
 import { isKnownClient, networkOf, rememberClient } from './clients';
@@ -51,7 +51,7 @@ async function signIn(
   if (!(await passwordMatches(passwordHash, password))) {
     throw fieldError('password', 'This is not the password for this address.', 'unauthenticated');
   }
-  return inTurnOf(context.db, [userId], async (trx) => {
+  return withMembersLocked(context.db, [userId], async (trx) => {
     if ((await findSecrets(trx, { email }))?.passwordHash !== passwordHash) return undefined;
     const session = await startSession(context, trx, userId, client);
     return { ...session, isNew: false, recoveryCode: null };
@@ -65,7 +65,7 @@ async function register(
 ): Promise<NewSession | undefined> {
   const passwordHash = await hashPassword(password);
   return context.db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `address:${email}`);
+    await lockNames(trx, `address:${email}`);
     if (await findSecrets(trx, { email })) return undefined;
     await chargeNewAddress(context, trx, client);
     const userId = await createMember(trx, context.now());

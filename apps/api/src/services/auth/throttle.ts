@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@pet-friends/core/time';
 import type { Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import { tooManyRequests } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { keyedHash, networkOf } from './clients';
@@ -25,10 +25,10 @@ const growingDelay: Rule = ([latest = 0, ...others]) => {
   return doublings < 0 ? 0 : latest + Math.min(SECOND_MS * 2 ** doublings, LONGEST_DELAY_MS);
 };
 
-/** Records an attempt against each subject, or refuses it. Subjects take turns, so counts are exact. */
+/** Records an attempt against each subject, or refuses it. Subjects are locked, so counts are exact. */
 async function charge(trx: Trx, rules: Map<string, Rule>, now: number): Promise<string> {
   const id = randomUUID();
-  await takeTurn(trx, ...rules.keys());
+  await lockNames(trx, ...rules.keys());
   for (const [subject, rule] of rules) {
     const earlier = await trx
       .selectFrom('attempts')

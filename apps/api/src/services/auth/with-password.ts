@@ -2,7 +2,7 @@ import type { PasswordProof } from '@pet-friends/contracts/account';
 import type { Trx } from '@/db/database';
 import { fieldError, type AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import type { Caller } from './access';
 import { findSecrets } from './credentials';
 import { passwordMatches } from './passwords';
@@ -29,7 +29,7 @@ export function withPassword<Result>(
     const passwordHash = (await findSecrets(context.db, { userId }))?.passwordHash;
     if (!passwordHash || !(await passwordMatches(passwordHash, body.password)))
       throw wrongPassword();
-    return inTurnOf(context.db, [userId], async (trx) => {
+    return withMembersLocked(context.db, [userId], async (trx) => {
       if ((await findSecrets(trx, { userId }))?.passwordHash !== passwordHash)
         throw wrongPassword();
       return change(trx);

@@ -4,7 +4,7 @@ import { toIsoOrNull } from '@pet-friends/core/time';
 import { toFlag } from '@/db/dialect';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { SUBSCRIPTION_COLUMNS, subscriptionOf } from '@/services/members/subscription';
 
 function changeSubscription(
@@ -12,7 +12,7 @@ function changeSubscription(
   { id }: Caller,
   change: (current: Subscription) => Subscription,
 ): Promise<Entitlement> {
-  return inTurnOf(db, [id], async (trx) => {
+  return withMembersLocked(db, [id], async (trx) => {
     const row = await trx
       .selectFrom('users')
       .select(SUBSCRIPTION_COLUMNS)

@@ -1,7 +1,7 @@
 import { chatServerEvents, type ReadMark } from '@pet-friends/contracts/chat';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { openChats, requireFriendId } from './chats';
 
 /** The mark only moves forward, and never past the chat's last message. */
@@ -11,7 +11,7 @@ export async function markRead(
   { friendshipId, seq: wanted }: ReadMark,
 ): Promise<void> {
   const pair: [string, string] = [readerId, await requireFriendId(db, readerId, friendshipId)];
-  const seq = await inTurnOf(db, pair, async (trx) => {
+  const seq = await withMembersLocked(db, pair, async (trx) => {
     const chat = await openChats(trx, readerId)
       .innerJoin('friendships', 'friendships.id', 'chats.friendshipId')
       .select(['readSeq', 'unread', 'lastSeq'])

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Trx } from '@/db/database';
 import { AppError, fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { openChats, requireFriendId } from './chats';
 import { toMessage, type MessageRow } from './message-rows';
 
@@ -51,7 +51,7 @@ export async function sendMessage(
 ): Promise<{ message: Message }> {
   const { id, friendshipId } = fields;
   const pair: [string, string] = [senderId, await requireFriendId(db, senderId, friendshipId)];
-  const { row, isReplay } = await inTurnOf(db, pair, async (trx) => {
+  const { row, isReplay } = await withMembersLocked(db, pair, async (trx) => {
     const first = await trx
       .selectFrom('messages')
       .selectAll()

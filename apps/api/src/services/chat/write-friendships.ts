@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { chatServerEvents } from '@pet-friends/contracts/chat';
 import type { Trx } from '@/db/database';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { requireFriendId } from './chats';
 
 interface Side {
@@ -63,7 +63,7 @@ export async function unfriend(
   friendshipId: string,
 ): Promise<void> {
   const pair: [string, string] = [memberId, await requireFriendId(db, memberId, friendshipId)];
-  const hasEnded = await inTurnOf(db, pair, async (trx) => {
+  const hasEnded = await withMembersLocked(db, pair, async (trx) => {
     if (!(await endFriendship(trx, friendshipId))) return false;
     await lapseLikes(trx, pair);
     return true;

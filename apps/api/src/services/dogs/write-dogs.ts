@@ -8,16 +8,16 @@ import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { dogsInMatch, listDogs, readDogRows, requireDog, type DogRow } from './read-dogs';
 
-/** Runs a change to a member's dogs, which take turns so that the dog limit is exact. */
+/** Runs a change to a member's dogs under a lock, so that the dog limit is exact. */
 async function changeDogs<Result>(
   context: Context,
   caller: Caller,
   change: (trx: Trx, dogs: DogRow[]) => Promise<Result>,
 ): Promise<Result> {
-  const result = await inTurnOf(context.db, [caller.id], async (trx) =>
+  const result = await withMembersLocked(context.db, [caller.id], async (trx) =>
     change(trx, await readDogRows(trx, caller.id)),
   );
   await purgeDeletedMedia(context);

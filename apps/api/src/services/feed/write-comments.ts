@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Comment, CommentFields } from '@pet-friends/contracts/feed';
 import type { Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { selectComments, toComment } from './read-comments';
@@ -14,7 +14,7 @@ export function addComment(
   { id = randomUUID(), body }: CommentFields,
 ): Promise<Comment> {
   return db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `comment:${id}`);
+    await lockNames(trx, `comment:${id}`);
     const stored = selectComments(trx).where('comments.id', '=', id);
     const first = await stored.executeTakeFirst();
     if (first?.authorId === authorId && first.postId === postId)
@@ -50,7 +50,7 @@ export function removeOwnComment({ db }: Context, authorId: string, id: string):
 
 /** The post's row is locked first, as when the whole post goes, so that the two cannot deadlock. */
 export async function removeComment(trx: Trx, id: string): Promise<void> {
-  await takeTurn(trx, `comment:${id}`);
+  await lockNames(trx, `comment:${id}`);
   await trx
     .updateTable('posts')
     .set((eb) => ({ commentCount: eb('commentCount', '-', 1) }))

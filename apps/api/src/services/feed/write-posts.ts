@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { feedServerEvents, type Post, type PostFields } from '@pet-friends/contracts/feed';
 import type { Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
-import { inTurnOf, turnOf } from '@/services/member-turn';
+import { withMembersLocked, memberLock } from '@/services/member-lock';
 import { selectPosts } from './post-rows';
 import { requirePost } from './read-posts';
 
@@ -22,7 +22,7 @@ export async function publishPost(
 ): Promise<Post> {
   const { id = randomUUID(), mediaKeys, mediaType, caption, dogId = null } = fields;
   const { post, isNew } = await context.db.transaction().execute(async (trx) => {
-    await takeTurn(trx, turnOf(authorId), `post:${id}`);
+    await lockNames(trx, memberLock(authorId), `post:${id}`);
     const first = await trx
       .selectFrom('posts')
       .select('authorId')
@@ -71,7 +71,7 @@ async function requireOwnDog(trx: Trx, ownerId: string, id: string): Promise<voi
 }
 
 export async function removeOwnPost(context: Context, authorId: string, id: string): Promise<void> {
-  await inTurnOf(context.db, [authorId], async (trx) => {
+  await withMembersLocked(context.db, [authorId], async (trx) => {
     await trx
       .selectFrom('posts')
       .select('id')

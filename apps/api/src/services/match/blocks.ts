@@ -9,7 +9,7 @@ import type { Tables } from '@/db/schema';
 import { fieldError, notFound } from '@/services/app-error';
 import { findOpenFriendshipId } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { readPage } from '@/services/paging';
 
 type BlockRow = PublicMember & { createdAt: number };
@@ -51,7 +51,7 @@ export async function blockMember(
   blockedId: string,
 ): Promise<void> {
   if (blockerId === blockedId) throw fieldError('id', 'You cannot block yourself.');
-  const friendshipId = await inTurnOf(db, [blockerId, blockedId], async (trx) => {
+  const friendshipId = await withMembersLocked(db, [blockerId, blockedId], async (trx) => {
     await trx
       .selectFrom('users')
       .select('id')

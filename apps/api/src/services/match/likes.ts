@@ -8,7 +8,7 @@ import { findOpenFriendshipId } from '@/services/chat/chats';
 import { readFriendship } from '@/services/chat/read-friendships';
 import { beginFriendship } from '@/services/chat/write-friendships';
 import type { Context, Live } from '@/services/context';
-import { inTurnOf } from '@/services/member-turn';
+import { withMembersLocked } from '@/services/member-lock';
 import { allowanceLeft, spendAllowance } from '@/services/usage/allowance';
 import { candidatesFor } from './candidates';
 import { requireOwnDogInMatch } from './own-dog';
@@ -104,11 +104,15 @@ export async function likeOrPass(
   fields: LikeFields,
 ): Promise<LikeResult> {
   const otherOwnerId = await requireOtherOwner(db, caller, fields);
-  const { announce, ...result } = await inTurnOf(db, [caller.id, otherOwnerId], async (trx) => {
-    const swipe = { ...fields, caller, otherOwnerId, now: now() };
-    const first = await findLike(trx, fields.fromDogId, fields.toDogId);
-    return first ? replay(trx, swipe, first) : record(trx, swipe);
-  });
+  const { announce, ...result } = await withMembersLocked(
+    db,
+    [caller.id, otherOwnerId],
+    async (trx) => {
+      const swipe = { ...fields, caller, otherOwnerId, now: now() };
+      const first = await findLike(trx, fields.fromDogId, fields.toDogId);
+      return first ? replay(trx, swipe, first) : record(trx, swipe);
+    },
+  );
   announce?.(live);
   return result;
 }

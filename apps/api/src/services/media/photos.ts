@@ -9,7 +9,7 @@ import { SMALLER_SIZES } from './paths';
 
 const MAX_MEGAPIXELS = 70;
 // sharp shares Node's four worker threads with file reads and password hashing.
-const inTurn = pLimit(2);
+const limited = pLimit(2);
 
 /** An upright JPEG that fits the edge. sharp writes no metadata unless it is asked to. */
 async function render(
@@ -39,7 +39,7 @@ export async function cleanPhoto(upload: string): Promise<CleanedMedia> {
   if ((await stat(upload)).size > LIMITS.photoBytes) {
     throw new AppError('too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
   }
-  return inTurn(async () => {
+  return limited(async () => {
     const { data, info } = await render(upload, LIMITS.photoEdgePx);
     const full = { path: `${upload}-full` };
     await writeFile(full.path, data, { flush: true });

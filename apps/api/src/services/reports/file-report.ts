@@ -6,7 +6,7 @@ import {
   type SuggestionFields,
 } from '@pet-friends/contracts/reports';
 import type { Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import { requireFriendId } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
@@ -56,7 +56,7 @@ export function suggestPlace(
 
 async function store(context: Context, report: NewReport): Promise<Report> {
   const { row, hidPost } = await context.db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `matter:${report.matter}`, `report:${report.id}`);
+    await lockNames(trx, `matter:${report.matter}`, `report:${report.id}`);
     const earlier = await findEarlier(trx, report);
     if (earlier) return { row: earlier, hidPost: false };
 

@@ -2,7 +2,7 @@ import type { PlaceFields } from '@pet-friends/contracts/reports';
 import type { Trx } from '@/db/database';
 import { readRules } from '@/search/hours/rules';
 import { fieldError } from '@/services/app-error';
-import { clearVoices } from '@/services/venue-details/voices';
+import { clearVoices } from '@/services/venues/voices';
 import { addVenue, correctVenue } from '@/services/venues/write-venues';
 
 /** Hours that search could not read would silently show as unknown. */

@@ -1,7 +1,7 @@
 import type { Report, ReportedContent } from '@pet-friends/contracts/reports';
 import type { Db } from '@/db/database';
 import { isStanding } from '@/services/feed/visibility';
-import { readTips, readVenuePhotos } from '@/services/venue-details/moderation';
+import { readTips, readVenuePhotos } from '@/services/venues/moderation';
 import { readVenues } from '@/services/venues/read-venues';
 import { standingFacts } from '@/services/venues/standing';
 

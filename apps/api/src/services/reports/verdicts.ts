@@ -1,6 +1,6 @@
 import type { Report, Verdict } from '@pet-friends/contracts/reports';
 import type { Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import { AppError, fieldError, notFound } from '@/services/app-error';
 import { removeMessage } from '@/services/chat/moderation';
 import type { Context, Live } from '@/services/context';
@@ -8,9 +8,9 @@ import { eraseDog } from '@/services/dogs/write-dogs';
 import { removeComment } from '@/services/feed/write-comments';
 import { announceFeedChange, removePost, setPostHidden } from '@/services/feed/write-posts';
 import { purgeDeletedMedia } from '@/services/media/purge';
-import { turnOf } from '@/services/member-turn';
-import { removeTip } from '@/services/venue-details/moderation';
-import { removeVenuePhoto } from '@/services/venue-details/photos';
+import { memberLock } from '@/services/member-lock';
+import { removeTip } from '@/services/venues/moderation';
+import { removeVenuePhoto } from '@/services/venues/photos';
 import { closeVenue } from '@/services/venues/write-venues';
 import { addPlace, correctPlace } from './place-verdicts';
 import { suggestedPlaceOf, toReport, type ReportRow } from './report-rows';
@@ -93,7 +93,7 @@ export async function decideReport(
 
   const status = verdict.action === 'dismiss' ? 'dismissed' : 'actioned';
   const announce = await db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `matter:${matter}`, ...(authorId ? [turnOf(authorId)] : []));
+    await lockNames(trx, `matter:${matter}`, ...(authorId ? [memberLock(authorId)] : []));
     const closed = await trx
       .updateTable('reports')
       .set({ status })

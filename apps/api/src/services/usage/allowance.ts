@@ -2,11 +2,11 @@ import { TIER_LIMITS } from '@pet-friends/core/tiers';
 import { DAY_MS } from '@pet-friends/core/time';
 import { instantAt, localTimeAt } from '@pet-friends/core/zoned-time';
 import type { Db, Trx } from '@/db/database';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import type { Tables } from '@/db/schema';
 import { AppError } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
-import { turnOf } from '@/services/member-turn';
+import { memberLock } from '@/services/member-lock';
 
 const ALLOWANCES = {
   likes: { limit: 'likesPerDay', code: 'like_limit' },
@@ -57,7 +57,7 @@ export async function spendAllowance(
   kind: Allowance,
   now: number,
 ): Promise<number | null> {
-  await takeTurn(trx, turnOf(caller.id));
+  await lockNames(trx, memberLock(caller.id));
   const today = await readToday(trx, caller, now);
   if (leftAfter(today[kind], caller, kind) === 0) {
     throw new AppError(ALLOWANCES[kind].code, `You have used today’s ${kind}.`);

@@ -1,5 +1,5 @@
 import type { DogFact, DogFacts } from '@pet-friends/core/venue-kinds';
-import type { CommunityWord, Place, StoredVenue } from './stored-venue';
+import type { Contributions, Place, StoredVenue } from './stored-venue';
 
 export type CorrectableField =
   'name' | 'category' | 'lat' | 'lon' | 'address' | 'phone' | 'website' | 'openingHours';
@@ -13,7 +13,7 @@ export interface VenueEdits {
   facts?: CorrectedFacts;
   factOrigins?: StoredVenue['factOrigins'];
   isClosed?: boolean;
-  community?: CommunityWord;
+  community?: Contributions;
 }
 
 const DOG_TRADES = new Set(['vet', 'groomer', 'pet_shop']);

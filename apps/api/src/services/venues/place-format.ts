@@ -44,7 +44,7 @@ const FIELDS = [
 type ValuesOf<Keys extends (keyof Place)[]> = { [At in keyof Keys]: Place[Keys[At]] };
 
 const NO_ORIGINS = {};
-const NO_WORD = { facts: {}, ratingSum: 0, ratingCount: 0, photoKeys: [] };
+const NO_CONTRIBUTIONS = { facts: {}, ratingSum: 0, ratingCount: 0, photoKeys: [] };
 
 export function encodePlace(place: Place): string {
   return JSON.stringify(FIELDS.map((field) => place[field]));
@@ -77,6 +77,6 @@ export function decodePlace(number: number, json: string): StoredVenue & Place {
     status: values[18],
     fetchedAt: values[19],
     factOrigins: NO_ORIGINS,
-    community: NO_WORD,
+    community: NO_CONTRIBUTIONS,
   };
 }

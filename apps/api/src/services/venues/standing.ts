@@ -1,10 +1,10 @@
-import { applyMemberWord } from '@pet-friends/core/member-word';
+import { applyVotes } from '@pet-friends/core/votes';
 import type { DogFact, DogFacts } from '@pet-friends/core/venue-kinds';
 import type { FactOrigin, StoredVenue } from './stored-venue';
 
 /** The imported facts, with members' word wherever it stands. */
 export function standingFacts(venue: Pick<StoredVenue, 'facts' | 'community'>): DogFacts {
-  return applyMemberWord(venue.facts, venue.community.facts);
+  return applyVotes(venue.facts, venue.community.facts);
 }
 
 /** The mean to one decimal, in which an imported rating counts as one member's. */

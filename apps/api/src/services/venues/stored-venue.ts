@@ -1,4 +1,4 @@
-import type { LeadingFacts } from '@pet-friends/core/member-word';
+import type { LeadingFacts } from '@pet-friends/core/votes';
 import type { DogFact, DogFacts, VenueCategory } from '@pet-friends/core/venue-kinds';
 
 export type VenueSource = 'osm' | 'file' | 'sample' | 'moderator';
@@ -41,7 +41,7 @@ export interface Place extends PlaceDetails {
   fetchedAt: number;
 }
 
-export interface CommunityWord {
+export interface Contributions {
   facts: LeadingFacts;
   ratingSum: number;
   ratingCount: number;
@@ -63,7 +63,7 @@ export interface StoredVenue extends Omit<Place, 'status'> {
   status: Place['status'] | 'closed';
   /** The facts that are not the import's. Read it through `originOfFact`. */
   factOrigins: Partial<Record<DogFact, FactOrigin>>;
-  community: CommunityWord;
+  community: Contributions;
 }
 
 export function venueIdOf(number: number): string {

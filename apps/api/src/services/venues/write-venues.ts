@@ -3,9 +3,9 @@ import type { CorrectableField, CorrectedFacts, VenueEdits } from './edits';
 import { localeAt } from './locale';
 import { BLANK_DETAILS, encodePlace } from './place-format';
 import { requireVenue } from './read-venues';
-import { venueIdOf, type CommunityWord, type PlaceDetails } from './stored-venue';
+import { venueIdOf, type Contributions, type PlaceDetails } from './stored-venue';
 
-// Each write locks the one row of venueState until its transaction ends, so take any turns first.
+// Each write locks the one row of venueState until its transaction ends, so take other locks first.
 // After the commit, `venueSearch.catchUp()` brings the change into this process's search at once.
 
 export type VenueCorrection = Partial<Pick<PlaceDetails, CorrectableField>> & {
@@ -58,7 +58,7 @@ async function edit(
     .execute();
 }
 
-export function setCommunityWord(trx: Trx, id: string, community: CommunityWord): Promise<void> {
+export function setContributions(trx: Trx, id: string, community: Contributions): Promise<void> {
   return edit(trx, id, () => ({ community }));
 }
 

@@ -1,12 +1,12 @@
 import type { ListedWalk, RecordedWalk } from '@pet-friends/contracts/walks';
 import { measureWalk, SHORTEST_WALK_SEC, sketchOf } from '@pet-friends/core/walk-measure';
 import type { Tables } from '@/db/schema';
-import { takeTurn } from '@/db/dialect';
+import { lockNames } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readDogRows, requireDog } from '@/services/dogs/read-dogs';
-import { turnOf } from '@/services/member-turn';
+import { memberLock } from '@/services/member-lock';
 import { LISTED_COLUMNS, toListedWalk } from './walk-rows';
 
 function toRow(id: string, userId: string, { dogIds, segments }: RecordedWalk): Tables['walks'] {
@@ -36,7 +36,7 @@ export function saveWalk(
 ): Promise<ListedWalk> {
   const row = toRow(id, caller.id, walk);
   return db.transaction().execute(async (trx) => {
-    await takeTurn(trx, turnOf(caller.id), `walk:${id}`);
+    await lockNames(trx, memberLock(caller.id), `walk:${id}`);
     const saved = await trx
       .selectFrom('walks')
       .select(['userId', ...LISTED_COLUMNS])

@@ -1,4 +1,7 @@
+import { venuePage } from './venue-page';
+
 export const venues = {
+  page: venuePage,
   search: 'Search places',
   sample: 'Sample',
   categories: {
@@ -18,8 +21,6 @@ export const venues = {
     unknown: 'Dog policy not confirmed',
   },
   notRated: 'Not rated',
-  metres: '{{value}} m',
-  kilometres: '{{value}} km',
   open: {
     open: 'Open',
     closed: 'Closed',

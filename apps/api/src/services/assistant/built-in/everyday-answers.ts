@@ -1,5 +1,5 @@
 import { DEFAULT_RADIUS_M } from '@pet-friends/core/venue-filters';
-import type { ListedVenue } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { Lookups } from '@/services/assistant/engine';
 import type { PlaceSearch } from './place-wish';
 import type { Intent } from './read-intent';

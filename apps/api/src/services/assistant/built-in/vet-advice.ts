@@ -1,4 +1,4 @@
-import type { ListedVenue } from '@pet-friends/contracts/venues';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { Answer, Surroundings } from '@/services/assistant/engine';
 import type { Concern } from './read-question';
 

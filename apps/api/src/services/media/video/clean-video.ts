@@ -26,7 +26,7 @@ const REFUSALS: Record<VideoProblem, () => AppError> = {
   disk_full: storageFull,
 };
 
-const inTurn = pLimit(2);
+const limited = pLimit(2);
 
 /** In a process of its own, no file can stall the server or exhaust its memory. */
 async function runCopier(source: string, target: string): Promise<CopyOutcome> {
@@ -46,7 +46,7 @@ async function runCopier(source: string, target: string): Promise<CopyOutcome> {
 /** Writes the video beside the upload, as an MP4. */
 export async function cleanVideo(upload: string): Promise<CleanedMedia> {
   const path = `${upload}-full`;
-  const outcome = await inTurn(() => runCopier(upload, path));
+  const outcome = await limited(() => runCopier(upload, path));
   if ('problem' in outcome) throw REFUSALS[outcome.problem]();
   return { aspectRatio: outcome.aspectRatio, files: [{ path }] };
 }

@@ -1,0 +1,56 @@
+import type { FactAccount, VenueProfile } from '@pet-friends/contracts/venues';
+import { DOG_FACTS } from '@pet-friends/core/votes';
+import { toIso, toIsoOrNull } from '@pet-friends/core/time';
+import type { DogFact } from '@pet-friends/core/venue-kinds';
+import type { Db } from '@/db/database';
+import { toCachedPlace } from '@/search/venue-views';
+import { originOfFact, standingFacts } from '@/services/venues/standing';
+import type { StoredVenue } from '@/services/venues/stored-venue';
+import { readTallies } from './tallies';
+
+function recordOf(venue: StoredVenue, fact: DogFact): FactAccount['recorded'] {
+  const value = venue.facts[fact];
+  if (value === undefined) return null;
+  const { source, at } = originOfFact(venue, fact);
+  return { value, source, at: toIsoOrNull(at) };
+}
+
+/** Reads what members say of some venues, and returns what turns each into its profile. */
+export async function prepareProfiles(
+  db: Db,
+  viewerId: string,
+  venueIds: string[],
+  at: number,
+): Promise<(venue: StoredVenue) => VenueProfile> {
+  const tallies = await readTallies(db, venueIds);
+  const ownVoices = await db
+    .selectFrom('venueVoices')
+    .select(['venueId', 'fact', 'value'])
+    .where('userId', '=', viewerId)
+    .where('venueId', 'in', venueIds)
+    .execute();
+
+  function accountsOf(venue: StoredVenue): FactAccount[] {
+    const standing = standingFacts(venue);
+    const said = tallies.filter(({ venueId }) => venueId === venue.id);
+    const own = ownVoices.filter(({ venueId }) => venueId === venue.id);
+    return DOG_FACTS.map((fact) => ({
+      fact,
+      value: standing[fact] ?? null,
+      recorded: recordOf(venue, fact),
+      tallies: said
+        .filter((tally) => tally.fact === fact)
+        .map(({ value, voices, latestAt }) => ({ value, voices, latestAt: toIso(latestAt) })),
+      own: own.find((voice) => voice.fact === fact)?.value ?? null,
+    }));
+  }
+
+  return (venue) => ({
+    ...toCachedPlace(venue, at),
+    website: venue.website,
+    status: venue.status,
+    source: venue.source,
+    fetchedAt: toIso(venue.fetchedAt),
+    facts: accountsOf(venue),
+  });
+}

@@ -1,0 +1,19 @@
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
+import { importPlaces } from '../../support/venues';
+import { exercise, type FeatureSweep } from '../exercise';
+import { HOME } from '../world';
+
+export const sweep: FeatureSweep = async ({ server }) => {
+  await importPlaces(server, [
+    { ...HOME, tags: { name: 'Corner Café', amenity: 'cafe', dog: 'yes' } },
+    { ...HOME, tags: { name: 'Night Vet', amenity: 'veterinary', opening_hours: '24/7' } },
+  ]);
+  return [
+    exercise(venueSearchEndpoints.search, () => ({
+      query: { ...HOME, radius: 1000, q: 'corner' },
+    })),
+    exercise(venueSearchEndpoints.waysOut, () => ({ query: { ...HOME, minRating: 4 } })),
+    exercise(venueSearchEndpoints.emergency, () => ({ query: HOME })),
+    exercise(venueSearchEndpoints.area, () => ({ query: HOME })),
+  ];
+};

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import type { KnownVenue } from '@/lib/venues/known-venue';
+import { websiteHost } from '@/lib/venues/links';
+import { callVenue, openDirections } from '@/lib/venues/contact';
+import { showFailure } from '@/stores/toast-store';
+
+export function ContactGroup({ venue }: { venue: KnownVenue }): ReactNode {
+  const { t } = useTranslation();
+  const { address, phone, website } = venue;
+  const host = websiteHost(website);
+  return (
+    <ListGroup title={t('venues.page.contact.title')}>
+      <ListRow
+        glyph="map-marker-outline"
+        label={address || t('venues.page.contact.noAddress')}
+        onPress={() => openDirections(venue)}
+      />
+      {phone ? (
+        <ListRow glyph="phone-outline" label={phone} onPress={() => callVenue(phone)} />
+      ) : null}
+      {website && host ? (
+        <ListRow
+          glyph="web"
+          label={host}
+          onPress={() => Linking.openURL(website).catch(showFailure)}
+        />
+      ) : null}
+    </ListGroup>
+  );
+}

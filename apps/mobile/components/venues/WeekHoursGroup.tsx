@@ -1,0 +1,89 @@
+import { weekFrom } from '@pet-friends/core/hours';
+import { DAY_MS } from '@pet-friends/core/time';
+import { localTimeAt } from '@pet-friends/core/zoned-time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { deviceTimeZone } from '@/lib/device/time-zone';
+import { describeDay } from '@/lib/venues/describe-hours';
+import type { KnownVenue } from '@/lib/venues/known-venue';
+import { space } from '@/theme/tokens';
+
+/** Seven days at the venue, from the day that holds `at`. */
+export function WeekHoursGroup({
+  venue,
+  at,
+  now,
+}: {
+  venue: KnownVenue;
+  at: number;
+  now: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { hours, timeZone } = venue;
+  if (hours === undefined || venue.status === 'closed') return null;
+  const week = hours ? weekFrom(hours, timeZone, at) : [];
+  const today = localTimeAt(now, timeZone).day;
+  const marked = localTimeAt(at, timeZone).day;
+  const isElsewhere = localTimeAt(at, timeZone).minute !== localTimeAt(at, deviceTimeZone()).minute;
+  const notes = [
+    hours?.holidaysMayDiffer && t('venues.page.hours.holidays'),
+    hours && isElsewhere && t('venues.page.hours.localTime'),
+  ];
+  return (
+    <ListGroup title={t('venues.page.hours.title')} footer={notes.filter(Boolean).join(' ')}>
+      {week.length === 0 ? (
+        <ListRow
+          glyph="clock-outline"
+          tone="secondary"
+          label={t(hours ? 'venues.page.hours.expired' : 'venues.page.hours.unknown')}
+        />
+      ) : (
+        <View role="list" style={styles.week}>
+          {week.map(({ day, spans }) => (
+            <View key={day} role="listitem" accessible style={styles.day}>
+              <View style={styles.name}>
+                <AppText variant="detail" strong={day === marked}>
+                  {t('venues.page.hours.weekday', { date: new Date(day * DAY_MS) })}
+                </AppText>
+                {day === marked && (
+                  <Pill
+                    tone="blue"
+                    label={t(
+                      day === today ? 'venues.page.hours.today' : 'venues.page.hours.chosenDay',
+                    )}
+                  />
+                )}
+              </View>
+              <AppText
+                variant="detail"
+                strong={day === marked}
+                tone={spans.length > 0 ? 'text' : 'secondary'}
+                style={styles.spans}
+              >
+                {describeDay(spans)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { gap: space.md, padding: space.lg },
+  day: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  name: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  spans: { flexGrow: 1, flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

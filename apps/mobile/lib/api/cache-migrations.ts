@@ -1,0 +1,4 @@
+import type { Migration } from '@/lib/storage/versions';
+
+/** Each takes the stored queries, `{ queryKey, queryHash, state: { data } }[]`, to the next version. */
+export const CACHE_MIGRATIONS: Migration[] = [];

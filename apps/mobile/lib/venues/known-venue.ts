@@ -1,0 +1,21 @@
+import type { FullVenue, VenueSummary } from '@pet-friends/contracts/venues';
+import { HOURS_UNKNOWN, openStatusAt, type OpenStatus } from '@pet-friends/core/hours';
+
+/** As much of a venue as the phone knows: a card's worth, a cached or saved place, or all of it. */
+export type KnownVenue = VenueSummary & Partial<FullVenue>;
+
+export function isGone({ status }: KnownVenue): boolean {
+  return status === 'closed' || status === 'retired';
+}
+
+/** Worked out afresh from the hours, since a stored answer goes stale. */
+export function openStatusOfKnown(venue: KnownVenue, at: number): OpenStatus {
+  const { hours, timeZone, open } = venue;
+  if (venue.status === 'closed') return { state: 'closed', until: null };
+  const isCurrent = open !== undefined && (open.until === null || Date.parse(open.until) > at);
+  const told = isCurrent ? open : HOURS_UNKNOWN;
+  if (hours === undefined) return told;
+  const judged = openStatusAt({ hours, timeZone }, at);
+  // The server sees further than the week of hours that it sends.
+  return judged.until === null && judged.state === told.state ? told : judged;
+}

@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '@pet-friends/core/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Panel } from '@/components/ui/Panel';
+import { QueryView } from '@/components/ui/QueryView';
+import { SpacedList } from '@/components/ui/SpacedList';
+import { EmptyView } from '@/components/ui/StatusViews';
+import { SavedPlaceRow } from '@/components/venues/SavedPlaceRow';
+import { useNow } from '@/hooks/use-now';
+import { useSavedPlaces, useSavedPlacesSync } from '@/hooks/venues/use-saved-places';
+import { space } from '@/theme/tokens';
+
+export function SavedPlacesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow(MINUTE_MS);
+  const sync = useSavedPlacesSync();
+  return (
+    <SpacedList
+      data={useSavedPlaces()}
+      renderItem={({ item }) => (
+        <Panel>
+          <SavedPlaceRow venue={item} now={now} />
+        </Panel>
+      )}
+      ListEmptyComponent={
+        <QueryView query={sync}>
+          {() => (
+            <EmptyView
+              glyph="bookmark-outline"
+              title={t('venues.page.saved.none')}
+              message={t('venues.page.saved.noneHint')}
+            />
+          )}
+        </QueryView>
+      }
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollPage } from '@/components/ui/ScrollPage';
+import { EmptyView } from '@/components/ui/StatusViews';
+import { SuggestionForm } from '@/components/venues/SuggestionForm';
+import { useOrigin } from '@/hooks/venues/use-origin';
+import { showToast } from '@/stores/toast-store';
+
+export function SuggestPlaceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { position } = useOrigin();
+  if (!position)
+    return (
+      <EmptyView
+        glyph="map-marker-question-outline"
+        message={t('venues.page.suggest.needsPosition')}
+      />
+    );
+
+  function finish(): void {
+    showToast(t('venues.page.suggest.sent'));
+    navigation.goBack();
+  }
+
+  return (
+    <ScrollPage>
+      <SuggestionForm near={position} onSent={finish} />
+    </ScrollPage>
+  );
+}
