@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-IE',
+    // A worker would hide calls from `page.route`. The tests of installing allow it.
+    serviceWorkers: 'block',
     actionTimeout: 45_000,
     launchOptions: { executablePath: systemChromium() },
     screenshot: 'only-on-failure',

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { holdTaps } from './tap-store';
 
 export interface Question {
   title: string;
@@ -15,8 +16,10 @@ export const useQuestion = create<{ question: OpenQuestion | null }>(() => ({ qu
 /** Asks in a dialog. `Alert.alert` does nothing in the browser. */
 export function askToConfirm(question: Question): Promise<boolean> {
   useQuestion.getState().question?.answer(false);
+  holdTaps();
   return new Promise((resolve) => {
     const answer = (isConfirmed: boolean): void => {
+      holdTaps();
       useQuestion.setState({ question: null });
       resolve(isConfirmed);
     };

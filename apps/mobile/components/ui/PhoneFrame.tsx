@@ -1,7 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useTapHold } from '@/stores/tap-store';
 import { size } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
+
+function TapShield(): ReactNode {
+  return useTapHold().isHeld && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 /** Keeps every screen above the keyboard and, in a wide window, in a centred column. */
 export function PhoneFrame({ children }: PropsWithChildren): ReactNode {
@@ -13,6 +18,7 @@ export function PhoneFrame({ children }: PropsWithChildren): ReactNode {
     >
       <View style={[styles.column, { boxShadow: `0 0 0 1px ${palette.hairline}` }]}>
         {children}
+        <TapShield />
       </View>
     </KeyboardAvoidingView>
   );
