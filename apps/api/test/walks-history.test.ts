@@ -5,7 +5,7 @@ import { readTodaysProgress } from '@/services/walks/goal';
 import { startTestServer, TEST_NOW } from './support/test-server';
 import { sampleStroll } from './support/walks';
 
-const { save, list, read, readGoal, setGoal } = walkEndpoints;
+const { save, list, read, remove, readGoal, setGoal } = walkEndpoints;
 
 test('history pages from newest to oldest, also through walks of one instant', async () => {
   const ada = await (await startTestServer()).member('ada');
@@ -72,4 +72,18 @@ test("what is left of today's goal follows the member's time zone", async () => 
 
   expect(await left('UTC')).toMatchObject({ minutesLeft: 18, metresLeft: 1100 });
   expect(await left('Asia/Tokyo')).toMatchObject({ minutesLeft: 10, metresLeft: 500 });
+});
+
+test('a deleted walk is gone for good, and only its owner can delete it', async () => {
+  const server = await startTestServer();
+  const [ada, ben] = [await server.member('ada'), await server.member('ben')];
+  const walk = sampleStroll(TEST_NOW - HOUR_MS, 10);
+  const { params } = walk;
+  await ada.call(save, walk);
+  await expect(ben.call(remove, { params })).rejects.toThrow(/404/);
+
+  await ada.call(remove, { params });
+  await ada.call(remove, { params });
+  await expect(ada.call(save, walk)).rejects.toThrow(/409/);
+  expect((await ada.call(list, { query: {} })).walks).toEqual([]);
 });

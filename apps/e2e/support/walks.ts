@@ -42,6 +42,10 @@ export async function openWalkTab(page: Page, now = Date.now()) {
       await expect(page.getByRole('heading', { name: 'Active walk' })).toBeVisible();
       await fixArrives();
     },
+    async finish() {
+      await button('Finish').click();
+      await button('Save walk').click();
+    },
     /** Walks north, with a fix every two minutes. */
     async stroll(minutes: number) {
       for (let done = 0; done < minutes; done += 2) {

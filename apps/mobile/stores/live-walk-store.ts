@@ -5,6 +5,8 @@ interface LiveWalk {
   walk: Recording | null;
   /** False while a walk is only timed, since location is not permitted or is switched off. */
   hasPositions: boolean;
+  /** Positions come, but too vague to measure by. */
+  isApproximate: boolean;
   /** What the 4 h rule did, kept until the member has read it. */
   overdue: 'saved' | 'discarded' | null;
   hasOfferedBackground: boolean;
@@ -14,6 +16,7 @@ interface LiveWalk {
 export const useLiveWalk = createMemberStore<LiveWalk>('live-walk', {
   walk: null,
   hasPositions: true,
+  isApproximate: false,
   overdue: null,
   hasOfferedBackground: false,
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Endpoint } from './declare';
 import {
+  done,
   idParams,
   instant,
   instantInput,
@@ -17,7 +18,7 @@ const MAX_POINTS = 20_000;
 const MAX_DOGS = 10;
 
 const MINUTES_RULE = 'Use whole minutes, from 1 to 600.';
-const KM_RULE = 'Use 0.1 to 100 km.';
+const KM_RULE = 'Use 0.1 to 100 km, or up to 62 miles.';
 export const dailyGoal = z.object({
   dailyMinutes: z.int(MINUTES_RULE).min(1, MINUTES_RULE).max(600, MINUTES_RULE),
   dailyKm: z.number(KM_RULE).min(0.1, KM_RULE).max(100, KM_RULE),
@@ -113,6 +114,14 @@ export const walkEndpoints = {
     access: 'member',
     params: idParams,
     output: routedWalk,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/walks/:id',
+    summary: 'Delete one of your walks for good; saving it again gets 409',
+    access: 'member',
+    params: idParams,
+    output: done,
   },
   readGoal: {
     method: 'GET',

@@ -9,6 +9,8 @@ export interface Fix extends LatLon {
 
 export const WORST_ACCURACY_M = 50;
 const TOP_SPEED_KMH = 15;
+/** Long enough that a few metres of error at its ends hardly lengthen it. */
+const SHORTEST_STEP_M = 20;
 
 const TOP_METRES_PER_MS = (TOP_SPEED_KMH * 1000) / HOUR_MS;
 /** A longer run of fast fixes is a ride, even one that ends where it began. */
@@ -29,6 +31,21 @@ function endOfSpike(from: Fix, cameOnFoot: boolean, following: Fix[]): number {
   });
 }
 
+/** The accurate fixes, in order, less those that differ from their neighbours only by jitter. */
+export function steadyFixes(track: Fix[]): Fix[] {
+  const fixes = track
+    .filter(({ accuracy = 0 }) => accuracy <= WORST_ACCURACY_M)
+    .sort((a, b) => a.t - b.t);
+  const kept: Fix[] = [];
+  fixes.forEach((fix, index) => {
+    const [last, next] = [kept.at(-1), fixes[index + 1]];
+    // The fix before a leap stays, so that the leap's speed is not thinned out by a wait before it.
+    const endsRun = next ? metresBetween(fix, next) >= SHORTEST_STEP_M : kept.length > 1;
+    if (!last || endsRun || metresBetween(last, fix) >= SHORTEST_STEP_M) kept.push(fix);
+  });
+  return kept;
+}
+
 /**
  * The parts of a track that were walked, each an unbroken line of at least two fixes.
  *
@@ -36,10 +53,7 @@ function endOfSpike(from: Fix, cameOnFoot: boolean, following: Fix[]): number {
  * back, the fixes between were a spike and are skipped. Otherwise the line ends and a new one
  * begins, so neither a bad first fix nor a ride is ever the yardstick for the walking after it.
  */
-export function walkedLines(track: Fix[]): Fix[][] {
-  const fixes = track
-    .filter(({ accuracy = 0 }) => accuracy <= WORST_ACCURACY_M)
-    .sort((a, b) => a.t - b.t);
+export function walkedLines(fixes: Fix[]): Fix[][] {
   const lines: Fix[][] = [];
   let resumeAt = 0;
   fixes.forEach((fix, index) => {

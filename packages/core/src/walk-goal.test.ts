@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { progressToday, USUAL_GOAL } from './walk-goal';
 
 const NOON = Date.parse('2027-03-10T12:00:00Z');
-const walk = (endedAt: string, minutes: number) => ({
-  endedAt: Date.parse(endedAt),
+const walk = (startedAt: string, minutes: number) => ({
+  startedAt: Date.parse(startedAt),
   durationSec: minutes * 60,
   distanceM: minutes * 75,
 });
@@ -35,4 +35,10 @@ test.each([
     percent,
     metresLeft: 0,
   });
+});
+
+test('a walk across midnight counts for the day that its history row shows', () => {
+  const late = [walk('2027-03-09T23:50Z', 30)];
+  expect(progressToday(USUAL_GOAL, late, NOON, 'UTC').minutes).toBe(0);
+  expect(progressToday(USUAL_GOAL, late, Date.parse('2027-03-09T23:59Z'), 'UTC').minutes).toBe(30);
 });

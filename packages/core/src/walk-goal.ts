@@ -16,13 +16,13 @@ export interface GoalProgress {
 }
 
 interface Walked {
-  endedAt: number;
+  startedAt: number;
   durationSec: number;
   distanceM: number;
 }
 
 /**
- * A walk across midnight counts for the day on which it ends, so finishing always moves the ring.
+ * A walk across midnight counts for the day on which it began, as in the history.
  * Without a time zone, the day is the device's.
  */
 export function progressToday(
@@ -32,7 +32,7 @@ export function progressToday(
   timeZone?: string,
 ): GoalProgress {
   const day = new Intl.DateTimeFormat('en', { timeZone });
-  const today = walks.filter(({ endedAt }) => day.format(endedAt) === day.format(now));
+  const today = walks.filter(({ startedAt }) => day.format(startedAt) === day.format(now));
   const minutes = Math.floor(today.reduce((sum, walk) => sum + walk.durationSec, 0) / 60);
   const metres = today.reduce((sum, walk) => sum + walk.distanceM, 0);
   const minutesLeft = Math.max(0, goal.dailyMinutes - minutes);

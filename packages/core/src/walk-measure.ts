@@ -1,5 +1,5 @@
 import { HOUR_MS, SECOND_MS } from './time';
-import { lineLength, walkedLines, type Fix } from './walk-filter';
+import { lineLength, steadyFixes, walkedLines, type Fix } from './walk-filter';
 
 /** One unpaused stretch of a walk. Instants are epoch milliseconds. */
 export interface Stretch {
@@ -23,7 +23,10 @@ export interface WalkMeasure {
 export const SHORTEST_WALK_SEC = 60;
 export const LONGEST_WALK_MS = 4 * HOUR_MS;
 
-/** The stretch that runs past the 4 h ends at its last point within them, and later ones go. */
+/**
+ * The stretch that runs past the 4 h ends at its last point within them, and later ones go. One
+ * that was only timed has no points, and ends with the 4 h.
+ */
 export function withinLongestWalk(stretches: Stretch[]): Stretch[] {
   const deadline = (stretches[0]?.startedAt ?? 0) + LONGEST_WALK_MS;
   return stretches
@@ -32,8 +35,8 @@ export function withinLongestWalk(stretches: Stretch[]): Stretch[] {
       if (stretch.endedAt <= deadline) return stretch;
       const { startedAt } = stretch;
       const points = stretch.points.filter(({ t }) => t <= deadline);
-      const endedAt = points.reduce((latest, { t }) => Math.max(latest, t), startedAt);
-      return { startedAt, endedAt, points };
+      const lastSeen = points.reduce((latest, { t }) => Math.max(latest, t), startedAt);
+      return { startedAt, endedAt: points.length > 0 ? lastSeen : deadline, points };
     });
 }
 
@@ -46,7 +49,7 @@ export function movingSeconds(stretches: Stretch[]): number {
 export function measureWalk(recorded: Stretch[]): WalkMeasure {
   const stretches = withinLongestWalk(recorded);
   const lines = stretches.flatMap(({ startedAt, endedAt, points }) =>
-    walkedLines(points.filter(({ t }) => t >= startedAt && t <= endedAt)),
+    walkedLines(steadyFixes(points.filter(({ t }) => t >= startedAt && t <= endedAt))),
   );
   return {
     startedAt: stretches[0]?.startedAt ?? 0,

@@ -55,8 +55,10 @@ export function isOverdue({ stretches: [first] }: Recording, now: number): boole
 /** A walk read back after the app was killed. The time that nobody recorded does not count. */
 export function recovered(walk: Recording, now: number): Recording {
   if (walk.pausedBy === 'member') return walk;
-  const silence = now - (walk.stretches.at(-1)?.endedAt ?? 0);
+  const open = walk.stretches.at(-1);
+  const silence = now - (open?.endedAt ?? 0);
   const keptGoing = !walk.pausedBy && walk.tracksInBackground && silence < LONGEST_SILENCE_MS;
   // An overdue walk is about to be finished at its last point, which a pause would override.
-  return keptGoing || isOverdue(walk, now) ? walk : { ...walk, pausedBy: 'interrupted' };
+  const endsAtLastPoint = isOverdue(walk, now) && open?.points.length !== 0;
+  return keptGoing || endsAtLastPoint ? walk : { ...walk, pausedBy: 'interrupted' };
 }

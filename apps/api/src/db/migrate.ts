@@ -16,6 +16,7 @@ import * as assistant from './migrations/2027-01-06-14-assistant';
 import * as deletedMembers from './migrations/2027-01-06-15-deleted-members';
 import * as dogHolders from './migrations/2027-01-06-16-dog-holders';
 import * as unreadChats from './migrations/2027-01-06-17-unread-chats';
+import * as deletedWalks from './migrations/2027-01-06-22-deleted-walks';
 
 // A released migration is never edited: a change of format is a new one at the end.
 const MIGRATIONS: Record<string, Migration> = {
@@ -36,6 +37,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '2027-01-06-15-deleted-members': deletedMembers,
   '2027-01-06-16-dog-holders': dogHolders,
   '2027-01-06-17-unread-chats': unreadChats,
+  '2027-01-06-22-deleted-walks': deletedWalks,
 };
 
 export async function migrate<T>(db: Kysely<T>): Promise<void> {

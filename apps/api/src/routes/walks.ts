@@ -3,7 +3,7 @@ import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
 import { readGoal, setGoal } from '@/services/walks/goal';
 import { listWalks, readWalk } from '@/services/walks/history';
-import { saveWalk } from '@/services/walks/save-walk';
+import { deleteWalk, saveWalk } from '@/services/walks/save-walk';
 
 export function walkRoutes(bind: Bind, context: Context): void {
   bind(walkEndpoints.save, ({ caller, params, body }) =>
@@ -11,6 +11,7 @@ export function walkRoutes(bind: Bind, context: Context): void {
   );
   bind(walkEndpoints.list, ({ caller, query }) => listWalks(context, caller, query));
   bind(walkEndpoints.read, ({ caller, params }) => readWalk(context, caller, params.id));
+  bind(walkEndpoints.remove, ({ caller, params }) => deleteWalk(context, caller, params.id));
   bind(walkEndpoints.readGoal, ({ caller }) => readGoal(context, caller.id));
   bind(walkEndpoints.setGoal, ({ caller, body }) => setGoal(context, caller, body));
 }

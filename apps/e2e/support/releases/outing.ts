@@ -94,7 +94,7 @@ export async function goOnOuting(page: Page, { ada }: Scene) {
   const walk = await openWalkTab(page, SETTING_OUT);
   await walk.start();
   await walk.stroll(2);
-  await walk.button('Finish').click();
+  await walk.finish();
   await walk.start();
   await walk.stroll(4);
 }

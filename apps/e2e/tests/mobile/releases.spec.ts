@@ -36,6 +36,7 @@ async function expectAllToSurvive(page: Page, device: DeviceStore, { ada, ids }:
   await shown('The app was closed during this walk');
   await expect(page.getByRole('group', { name: 'Distance 0.30 km' })).toBeVisible();
   await button(page, 'Finish').click();
+  await button(page, 'Save walk').click();
   await shown('2 min · 0.15 km');
   await tab(page, 'Discover').click();
   await expect(page.getByRole('checkbox', { name: 'Café' })).toBeChecked();

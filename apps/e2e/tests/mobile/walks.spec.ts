@@ -18,7 +18,7 @@ test('acceptance check 8: 20 minutes of a 30-minute goal are saved and show 67%'
   await walk.start();
   await walk.stroll(20);
   await walk.shows('20:00', '1.50');
-  await walk.button('Finish').click();
+  await walk.finish();
 
   await expect(page.getByRole('progressbar', { name: 'Today’s goal' })).toContainText('67%');
   await expect
@@ -36,10 +36,12 @@ test('acceptance check 9: a walk of 30 seconds is discarded with a toast', async
   await walk.start();
   await walk.wait(30_000);
   await walk.shows('0:30', '0.00');
-  await walk.button('Finish').click();
+  // The second tap falls where the Feed tab is about to be.
+  await walk.button('Finish').dblclick({ delay: 40 });
 
   await expect(page.getByText('Walk discarded: it was under a minute.')).toBeVisible();
   await expect(page.getByText('Your finished walks appear here')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/walk$/);
   expect(await savedWalks(member)).toEqual([]);
 });
 
@@ -63,7 +65,7 @@ test('killed 12 minutes and 900 m in, the walk is kept, and Resume and Finish ar
   await walk.button('Resume').click();
   await walk.fixArrives();
   await walk.stroll(4);
-  await walk.button('Finish').click();
+  await walk.finish();
   await expect
     .poll(() => savedWalks(member))
     .toMatchObject([{ durationSec: 960, distanceM: 1200 }]);
@@ -87,7 +89,7 @@ test('neither a pause nor time in the background counts', async ({ page, member 
     page.getByText('The walk was paused while the app was in the background.'),
   ).toBeVisible();
   await walk.shows('4:00', '0.30');
-  await walk.button('Finish').click();
+  await walk.finish();
   await expect.poll(() => savedWalks(member)).toMatchObject([{ durationSec: 240, distanceM: 300 }]);
 });
 
@@ -113,7 +115,7 @@ test('an offline walk counts at once and is sent later, also if its dog was dele
   await walk.start();
   await page.context().setOffline(true);
   await walk.stroll(6);
-  await walk.button('Finish').click();
+  await walk.finish();
   await expect(page.getByRole('progressbar', { name: 'Today’s goal' })).toContainText('20%');
   await expect(walk.button(/6 min.*Waiting to be sent/)).toBeVisible();
 
@@ -131,7 +133,7 @@ test('a refused walk stays on the device, and can be sent again', async ({ page,
   await page.route('**/walks/*', (route) => route.fulfill({ status: 413, json }), { times: 1 });
   await walk.start();
   await walk.stroll(2);
-  await walk.button('Finish').click();
+  await walk.finish();
   await expect(walk.button(/Not sent/)).toBeVisible();
 
   await page.reload();
@@ -178,4 +180,57 @@ test('signing out during a walk warns first, and then discards the walk', async 
   await page.getByRole('tab', { name: 'Walk' }).click();
   await expect(walk.button('Start walk')).toBeVisible();
   await expect(page.getByText('Your finished walks appear here')).toBeVisible();
+});
+
+test('a walk can be discarded when it is finished, or deleted later', async ({ page, member }) => {
+  const walk = await openWalkTab(page);
+  await walk.start();
+  await walk.stroll(4);
+  await walk.button('Finish').click();
+  await walk.button('Discard walk').click();
+  await expect(page.getByText('Walk discarded.')).toBeVisible();
+
+  await walk.start();
+  await walk.stroll(2);
+  await walk.finish();
+  await expect.poll(() => savedWalks(member)).toMatchObject([{ durationSec: 120 }]);
+  await walk.button(/2 min · 0\.15 km/).click();
+  await walk.button('Delete walk').click();
+  await walk.button('Delete').click();
+  await expect(page.getByText('Your finished walks appear here')).toBeVisible();
+  await expect.poll(() => savedWalks(member)).toEqual([]);
+});
+
+test('a walk keeps the screen awake, and says when its location is only approximate', async ({
+  page,
+  member: _,
+}) => {
+  await page.addInitScript(() => {
+    navigator.wakeLock.request = async () => {
+      document.body.dataset.awake = 'yes';
+      return { release: async () => void (document.body.dataset.awake = 'no') } as WakeLockSentinel;
+    };
+  });
+  const walk = await openWalkTab(page);
+  await walk.start();
+  await expect(page.getByText('recorded only while it is open')).toBeVisible();
+  await expect(page.locator('body')).toHaveAttribute('data-awake', 'yes');
+
+  await page.context().setGeolocation({ latitude: 52.5, longitude: 13.4, accuracy: 3000 });
+  await expect(page.getByText('Switch on precise location')).toBeVisible();
+  await walk.button('Pause').click();
+  await expect(page.locator('body')).toHaveAttribute('data-awake', 'no');
+});
+
+test('while the history fails to load, no figure for today is shown', async ({
+  page,
+  member: _,
+}) => {
+  await page.route(
+    (url) => url.pathname === '/walks',
+    (route) => route.abort(),
+  );
+  await page.goto('/app/walk');
+  await expect(page.getByText('We cannot reach the server').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Today’s goal' })).toBeHidden();
 });

@@ -6,18 +6,13 @@ import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { saveDailyGoal } from '@/hooks/walks/use-daily-goal';
-import { goalForm, typedNumber } from '@/lib/walks/goal-form';
+import { distanceUnit } from '@/lib/format';
+import { goalAsTyped, goalForm, goalFromTyped } from '@/lib/walks/goal-form';
 
 export function GoalEditor({ goal, onSaved }: { goal: DailyGoal; onSaved: () => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useCheckedForm(
-    goalForm,
-    { dailyMinutes: String(goal.dailyMinutes), dailyKm: String(goal.dailyKm) },
-    ({ dailyMinutes, dailyKm }) =>
-      saveDailyGoal({
-        dailyMinutes: typedNumber(dailyMinutes),
-        dailyKm: typedNumber(dailyKm),
-      }).then(onSaved),
+  const form = useCheckedForm(goalForm, goalAsTyped(goal), (typed) =>
+    saveDailyGoal(goalFromTyped(typed)).then(onSaved),
   );
   const field = { control: form.control, selectTextOnFocus: true, onSubmitEditing: form.submit };
   return (
@@ -29,7 +24,12 @@ export function GoalEditor({ goal, onSaved }: { goal: DailyGoal; onSaved: () => 
           label={t('walks.goal.minutes')}
           inputMode="numeric"
         />
-        <TextField {...field} name="dailyKm" label={t('walks.goal.km')} inputMode="decimal" />
+        <TextField
+          {...field}
+          name="dailyKm"
+          label={t(`settings.units.${distanceUnit()}`)}
+          inputMode="decimal"
+        />
       </ListGroup>
       <SubmitButton form={form} label={t('common.save')} />
     </>

@@ -5,7 +5,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
 import { useWalkDogs } from '@/hooks/walks/use-walk-dogs';
 import type { HistoryEntry } from '@/hooks/walks/use-walk-history';
-import { kilometresText, walkDateText } from '@/lib/walks/wording';
+import { distanceFigure, distanceUnit } from '@/lib/format';
+import { walkDateText } from '@/lib/walks/wording';
 import { RouteSketch } from './RouteSketch';
 
 export function HistoryRow({ walk }: { walk: HistoryEntry }): ReactNode {
@@ -14,7 +15,8 @@ export function HistoryRow({ walk }: { walk: HistoryEntry }): ReactNode {
   const facts = [
     t('walks.history.totals', {
       minutes: Math.floor(walk.durationSec / 60),
-      km: kilometresText(walk.distanceM),
+      distance: distanceFigure(walk.distanceM),
+      unit: distanceUnit(),
     }),
     useWalkDogs(walk.dogIds)
       .map((dog) => dog.name)

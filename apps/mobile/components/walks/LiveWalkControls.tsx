@@ -1,14 +1,16 @@
 import { SECOND_MS } from '@pet-friends/core/time';
-import { movingSeconds } from '@pet-friends/core/walk-measure';
+import { movingSeconds, SHORTEST_WALK_SEC } from '@pet-friends/core/walk-measure';
 import { advanced, type Recording } from '@pet-friends/core/walk-recording';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Pill } from '@/components/ui/Pill';
+import { Sheet } from '@/components/ui/Sheet';
 import { useNow } from '@/hooks/use-now';
 import { wrapUp } from '@/hooks/walks/walk-actions';
 import { pauseRecording, resumeRecording } from '@/lib/walks/recorder';
+import { holdTaps } from '@/stores/tap-store';
 import { space } from '@/theme/tokens';
 import { WalkCompany } from './WalkCompany';
 import { WalkMetrics } from './WalkMetrics';
@@ -24,6 +26,15 @@ function TickingMetrics({ walk, metres }: { walk: Recording; metres: number }): 
 export function LiveWalkControls({ walk, metres }: { walk: Recording; metres: number }): ReactNode {
   const { t } = useTranslation();
   const isPaused = walk.pausedBy !== null;
+  const [isFinishing, setIsFinishing] = useState(false);
+
+  function finish(): void {
+    holdTaps();
+    if (movingSeconds(advanced(walk, Date.now()).stretches) < SHORTEST_WALK_SEC)
+      void wrapUp('save');
+    else setIsFinishing(true);
+  }
+
   return (
     <View style={styles.controls}>
       <WalkCompany dogIds={walk.dogIds}>
@@ -46,10 +57,25 @@ export function LiveWalkControls({ walk, metres }: { walk: Recording; metres: nu
           tone="red"
           glyph="stop"
           label={t('walks.finish')}
-          onPress={wrapUp}
+          onPress={finish}
           style={styles.button}
         />
       </View>
+      {isFinishing && (
+        <Sheet title={t('walks.finishing.title')} onClose={() => setIsFinishing(false)}>
+          <ActionButton
+            tone="green"
+            label={t('walks.finishing.save')}
+            onPress={() => wrapUp('save')}
+          />
+          <ActionButton
+            look="quiet"
+            tone="red"
+            label={t('walks.finishing.discard')}
+            onPress={() => wrapUp('discard')}
+          />
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -10,7 +10,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useNow } from '@/hooks/use-now';
 import type { HistoryEntry } from '@/hooks/walks/use-walk-history';
-import { kilometresText } from '@/lib/walks/wording';
+import { distanceFigure, distanceUnit } from '@/lib/format';
+import { goalAsTyped } from '@/lib/walks/goal-form';
 import { space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { GoalEditor } from './GoalEditor';
@@ -22,8 +23,9 @@ export function TodayCard({ goal, walks }: { goal: DailyGoal; walks: HistoryEntr
   const { t } = useTranslation();
   const palette = usePalette();
   const [isEditing, setIsEditing] = useState(false);
-  const walked = walks.map((walk) => ({ ...walk, endedAt: Date.parse(walk.endedAt) }));
+  const walked = walks.map((walk) => ({ ...walk, startedAt: Date.parse(walk.startedAt) }));
   const { minutes, metres, percent } = progressToday(goal, walked, useNow(MINUTE_MS));
+  const shown = { ...goalAsTyped(goal), unit: distanceUnit() };
 
   return (
     <>
@@ -61,19 +63,19 @@ export function TodayCard({ goal, walks }: { goal: DailyGoal; walks: HistoryEntr
             <Figure
               label={t('walks.metrics.time')}
               value={String(minutes)}
-              unit={t('walks.today.ofMinutes', { ...goal })}
+              unit={t('walks.today.ofMinutes', shown)}
             />
             <Figure
               label={t('walks.metrics.distance')}
-              value={kilometresText(metres)}
-              unit={t('walks.today.ofKm', { ...goal })}
+              value={distanceFigure(metres)}
+              unit={t('walks.today.ofDistance', shown)}
             />
           </View>
         </View>
         <ListRow
           glyph="flag-outline"
           label={t('walks.goal.title')}
-          value={t('walks.goal.summary', { ...goal })}
+          value={t('walks.goal.summary', shown)}
           onPress={() => setIsEditing(true)}
         />
       </ListGroup>

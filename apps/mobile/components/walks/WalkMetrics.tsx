@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { kilometresText, paceText, stopwatchText } from '@/lib/walks/wording';
+import { distanceFigure, distanceUnit } from '@/lib/format';
+import { paceText, stopwatchText } from '@/lib/walks/wording';
 import { space } from '@/theme/tokens';
 
 export function Figure({
@@ -43,13 +44,13 @@ export function WalkMetrics({ seconds, metres }: { seconds: number; metres: numb
       <Figure label={t('walks.metrics.time')} value={stopwatchText(seconds)} />
       <Figure
         label={t('walks.metrics.distance')}
-        value={kilometresText(metres)}
-        unit={t('walks.metrics.km')}
+        value={distanceFigure(metres)}
+        unit={distanceUnit()}
       />
       <Figure
         label={t('walks.metrics.pace')}
         value={paceText(seconds, metres)}
-        unit={t('walks.metrics.perKm')}
+        unit={`/${distanceUnit()}`}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useOwnProfile } from '@/hooks/members/use-own-profile';
 import { useQueuedWrites } from '@/hooks/use-queued-writes';
 import type { QueuedWrite } from '@/lib/outbox/write-kind';
-import { walkUpload } from '@/lib/outbox/writes/walks';
+import { walkDeletion, walkUpload } from '@/lib/outbox/writes/walks';
 import { previewWalk } from '@/lib/walks/finished-walk';
 import { historyQuery } from '@/lib/walks/walk-queries';
 
@@ -23,6 +23,7 @@ interface WalkHistory {
 export function useWalkHistory(): WalkHistory {
   const query = useInfiniteQuery(historyQuery);
   const queued = useQueuedWrites(walkUpload);
+  const deleted = useQueuedWrites(walkDeletion).map(({ input }) => input.id);
 
   // The tier decides how far back the list goes.
   const tier = useOwnProfile().data?.tier;
@@ -33,7 +34,7 @@ export function useWalkHistory(): WalkHistory {
   const entries = [
     ...queued.map((unsent) => ({ ...previewWalk(unsent.input), unsent })),
     ...pages.flatMap((page) => page.walks),
-  ];
+  ].filter(({ id }) => !deleted.includes(id));
   const walks = [...new Map(entries.map((walk) => [walk.id, walk])).values()].sort((a, b) =>
     b.startedAt.localeCompare(a.startedAt),
   );

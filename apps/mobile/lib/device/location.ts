@@ -15,6 +15,12 @@ export async function hasLocationPermission(): Promise<boolean> {
   return (await Location.getForegroundPermissionsAsync()).granted;
 }
 
+/** The member may grant a position that is only good to a few kilometres. A browser does not say. */
+export async function isLocationApproximate(): Promise<boolean> {
+  const { ios, android } = await Location.getForegroundPermissionsAsync();
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+}
+
 export function isLocationSwitchedOn(): Promise<boolean> {
   return Location.hasServicesEnabledAsync();
 }

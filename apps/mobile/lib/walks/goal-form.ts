@@ -1,20 +1,28 @@
 import { dailyGoal } from '@pet-friends/contracts/walks';
+import type { DailyGoal } from '@pet-friends/core/walk-goal';
 import { z } from 'zod';
+import { distanceUnit, METRES_IN } from '@/lib/format';
 
-/** Many keypads offer a comma as the decimal mark. */
-export function typedNumber(text: string): number {
-  return Number(text.replace(',', '.'));
+/** The goal as text. Despite the server's name for it, the distance is in the member's unit. */
+type TypedGoal = Record<keyof DailyGoal, string>;
+
+const kmInUnit = (): number => METRES_IN[distanceUnit()] / METRES_IN.km;
+
+export function goalAsTyped({ dailyMinutes, dailyKm }: DailyGoal): TypedGoal {
+  const distance = Number((dailyKm / kmInUnit()).toFixed(2));
+  return { dailyMinutes: String(dailyMinutes), dailyKm: String(distance) };
 }
 
-function typed(rule: z.ZodType<number>): z.ZodString {
-  return z.string().superRefine((text, context) => {
-    const [issue] = rule.safeParse(typedNumber(text)).error?.issues ?? [];
-    if (issue) context.addIssue(issue.message);
+export function goalFromTyped({ dailyMinutes, dailyKm }: TypedGoal): DailyGoal {
+  // Many keypads offer a comma as the decimal mark.
+  const read = (text: string): number => Number(text.replace(',', '.'));
+  return { dailyMinutes: read(dailyMinutes), dailyKm: read(dailyKm) * kmInUnit() };
+}
+
+/** Held to the server's rules. */
+export const goalForm = z
+  .object({ dailyMinutes: z.string(), dailyKm: z.string() })
+  .superRefine((typed, context) => {
+    for (const { path, message } of dailyGoal.safeParse(goalFromTyped(typed)).error?.issues ?? [])
+      context.addIssue({ code: 'custom', path, message });
   });
-}
-
-/** The goal as text, held to the server's rules. */
-export const goalForm = z.object({
-  dailyMinutes: typed(dailyGoal.shape.dailyMinutes),
-  dailyKm: typed(dailyGoal.shape.dailyKm),
-});

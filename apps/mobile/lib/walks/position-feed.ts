@@ -4,7 +4,7 @@ import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { t } from 'i18next';
-import { Linking } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { hasLocationPermission, WITHOUT_DIALOG } from '@/lib/device/location';
 import { toFixes, type FeedReach, type FixListener } from './fixes';
 
@@ -38,6 +38,12 @@ export async function mayTrackInBackground(): Promise<boolean> {
 export async function askToTrackInBackground(): Promise<void> {
   const { canAskAgain } = await Location.getBackgroundPermissionsAsync();
   await (canAskAgain ? Location.requestBackgroundPermissionsAsync() : Linking.openSettings());
+}
+
+/** From Android 13, the notice that a walk is being recorded is hidden without this. */
+export async function askToShowNotice(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= 33 && (await mayTrackInBackground()))
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
 }
 
 function stopWatching(): void {

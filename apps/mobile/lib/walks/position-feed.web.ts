@@ -13,6 +13,8 @@ export async function mayTrackInBackground(): Promise<boolean> {
 
 export async function askToTrackInBackground(): Promise<void> {}
 
+export async function askToShowNotice(): Promise<void> {}
+
 let watchId: number | undefined;
 
 export async function stopPositionFeed(): Promise<void> {

@@ -8,6 +8,8 @@ const mockDisk = new Map<string, string>();
 const mockPhone = {
   permission: 'always' as 'always' | 'whileInUse' | 'never',
   isSwitchedOn: true,
+  isApproximate: false,
+  isTaskFed: false,
   dialogs: 0,
   tasks: new Map<string, (body: unknown) => Promise<void>>(),
   runningTask: undefined as string | undefined,
@@ -29,10 +31,16 @@ jest.mock('expo-task-manager', () => ({
 jest.mock('expo-location', () => ({
   Accuracy: {},
   ActivityType: {},
-  getForegroundPermissionsAsync: async () => ({ granted: mockPhone.permission !== 'never' }),
+  getForegroundPermissionsAsync: async () => ({
+    granted: mockPhone.permission !== 'never',
+    android: { accuracy: mockPhone.isApproximate ? 'coarse' : 'fine' },
+  }),
   getBackgroundPermissionsAsync: async () => ({ granted: mockPhone.permission === 'always' }),
   hasStartedLocationUpdatesAsync: async (name: string) => mockPhone.runningTask === name,
-  startLocationUpdatesAsync: async (name: string) => void (mockPhone.runningTask = name),
+  startLocationUpdatesAsync: async (name: string) => {
+    // As on Android: a task that starts with location off is registered, but gets nothing.
+    Object.assign(mockPhone, { runningTask: name, isTaskFed: mockPhone.isSwitchedOn });
+  },
   stopLocationUpdatesAsync: async () => void (mockPhone.runningTask = undefined),
   hasServicesEnabledAsync: async () => mockPhone.isSwitchedOn,
   watchPositionAsync: async ({ mayShowUserSettingsDialog = true }, watcher: never) => {
@@ -77,7 +85,8 @@ async function stroll(minutes: number) {
       return { timestamp, coords: { latitude, longitude: 0, accuracy: 6 } };
     });
     jest.setSystemTime(Date.now() + MINUTE_MS);
-    await mockPhone.tasks.get(mockPhone.runningTask!)?.({ data: { locations } });
+    if (mockPhone.isTaskFed)
+      await mockPhone.tasks.get(mockPhone.runningTask!)?.({ data: { locations } });
     for (const location of locations) await mockPhone.watcher?.(location);
   }
 }
@@ -96,6 +105,7 @@ beforeEach(() => {
     permission: 'always',
     runningTask: undefined,
     isSwitchedOn: true,
+    isApproximate: false,
     dialogs: 0,
   });
 });
@@ -211,6 +221,29 @@ test('with location switched off the walk shows no dialog, and takes up position
   expect([mockPhone.dialogs, onDisk().hasPositions]).toEqual([0, false]);
   await stroll(2);
   expect(onDisk().hasPositions).toBe(true);
+});
+
+test('switching location on during a walk starts the background feed', async () => {
+  mockPhone.isSwitchedOn = false;
+  await (await openApp()).beginRecording([]);
+  mockPhone.isSwitchedOn = true;
+  await jest.advanceTimersByTimeAsync(5000);
+  await stroll(4);
+  expect(measureWalk(onDisk().walk.stretches).distanceM).toBe(300);
+});
+
+test('a permission for approximate location only is noticed before any position comes', async () => {
+  mockPhone.isApproximate = true;
+  await (await openApp()).beginRecording([]);
+  expect(onDisk().isApproximate).toBe(true);
+});
+
+test('a walk without location that is left on past 4 h is saved with its time', async () => {
+  mockPhone.permission = 'never';
+  await (await openApp()).beginRecording([]);
+  jest.setSystemTime(Date.now() + 5 * HOUR_MS);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(queuedWalks()).toMatchObject([{ durationSec: 14_400, distanceM: 0 }]);
 });
 
 test('signing out stops the task and leaves no route on the device', async () => {

@@ -13,13 +13,20 @@ import {
   resumed,
   type Recording,
 } from '@pet-friends/core/walk-recording';
-import { isLocationSwitchedOn } from '@/lib/device/location';
+import {
+  hasLocationPermission,
+  isLocationApproximate,
+  isLocationSwitchedOn,
+} from '@/lib/device/location';
 import { newId } from '@/lib/new-id';
 import { queueWrite } from '@/lib/outbox/queue';
 import { walkUpload } from '@/lib/outbox/writes/walks';
 import { onForgetMember } from '@/lib/storage/forget-member';
 import { useLiveWalk } from '@/stores/live-walk-store';
 import { startPositionFeed, stopPositionFeed } from './position-feed';
+
+/** No satellite fix is this poor, so it is a position that the system has blurred. */
+const APPROXIMATE_M = 1000;
 
 export type WalkOutcome = 'saved' | 'discarded';
 
@@ -42,17 +49,20 @@ function oneByOne<Result>(step: () => Promise<Result>): Promise<Result> {
 async function tuneFeed(): Promise<void> {
   if (useLiveWalk.getState().walk?.pausedBy !== null) return stopPositionFeed();
   const reach = await startPositionFeed(recordFixes).catch(() => 'none');
-  // With location switched off the feed runs all the same, and delivers once it is switched on.
-  useLiveWalk.setState({ hasPositions: reach !== 'none' && (await isLocationSwitchedOn()) });
+  useLiveWalk.setState({
+    hasPositions: reach !== 'none' && (await isLocationSwitchedOn()),
+    isApproximate: await isLocationApproximate(),
+  });
   change((walk) => ({ ...walk, tracksInBackground: reach === 'background' }));
 }
 
 /** The walk is let go only once the outbox has stored it. */
-async function conclude(walk: Recording): Promise<WalkOutcome> {
+async function conclude(walk: Recording, wish = 'save'): Promise<WalkOutcome> {
   const now = Date.now();
   const stretches = withinLongestWalk(advanced(walk, now).stretches);
-  const outcome = movingSeconds(stretches) < SHORTEST_WALK_SEC ? 'discarded' : 'saved';
-  if (outcome === 'saved') {
+  const isKept = wish === 'save' && movingSeconds(stretches) >= SHORTEST_WALK_SEC;
+  const outcome = isKept ? 'saved' : 'discarded';
+  if (isKept) {
     await queueWrite(walkUpload, { id: walk.id, dogIds: walk.dogIds, stretches });
   }
   useLiveWalk.setState({ walk: null, overdue: isOverdue(walk, now) ? outcome : null });
@@ -76,8 +86,12 @@ function steer(apply: (walk: Recording, now: number) => Recording): Promise<void
 export function recordFixes(fixes: Fix[]): Promise<void> {
   return oneByOne(async () => {
     change((walk, now) => advanced(walk, now, fixes));
-    if (fixes.length > 0 && !useLiveWalk.getState().hasPositions)
-      useLiveWalk.setState({ hasPositions: true });
+    const latest = fixes.at(-1);
+    if (latest)
+      useLiveWalk.setState({
+        hasPositions: true,
+        isApproximate: (latest.accuracy ?? 0) >= APPROXIMATE_M,
+      });
     await concludeIfOverdue();
     // The system's task outlives a kill, also where the walk did not.
     if (useLiveWalk.getState().walk?.pausedBy !== null) await stopPositionFeed();
@@ -106,11 +120,20 @@ export function retuneRecording(): Promise<void> {
   return steer((walk) => walk);
 }
 
+/** Notes the time. Android's feed stays dead if it began with location off, so that is begun again. */
+export async function checkOnRecording(): Promise<void> {
+  const { walk, hasPositions } = useLiveWalk.getState();
+  if (!walk) return;
+  await recordFixes([]);
+  if (!hasPositions && (await isLocationSwitchedOn()) && (await hasLocationPermission()))
+    await retuneRecording();
+}
+
 /** `null` where the walk had ended already. */
-export function endRecording(): Promise<WalkOutcome | null> {
+export function endRecording(wish: 'save' | 'discard' = 'save'): Promise<WalkOutcome | null> {
   return oneByOne(async () => {
     const { walk } = useLiveWalk.getState();
-    return walk && conclude(walk);
+    return walk && conclude(walk, wish);
   });
 }
 

@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@pet-friends/core/time';
 import { AppState } from 'react-native';
-import { useLiveWalk } from '@/stores/live-walk-store';
-import { noteAppLeft, noteAppReturned, recordFixes } from './recorder';
+import { checkOnRecording, noteAppLeft, noteAppReturned } from './recorder';
 
 /** The most time that a kill can cost a walker who stands still. */
 const HEARTBEAT_MS = 5 * SECOND_MS;
@@ -9,9 +8,7 @@ const HEARTBEAT_MS = 5 * SECOND_MS;
 /** Keeps the walk in step with the clock and the app's visibility, until the result is called. */
 export function superviseRecording(onBackFromPause: () => void): () => void {
   noteAppReturned(onBackFromPause);
-  const heartbeat = setInterval(() => {
-    if (useLiveWalk.getState().walk) void recordFixes([]);
-  }, HEARTBEAT_MS);
+  const heartbeat = setInterval(checkOnRecording, HEARTBEAT_MS);
   const visibility = AppState.addEventListener('change', (state) => {
     if (state === 'background') noteAppLeft();
     if (state === 'active') noteAppReturned(onBackFromPause);

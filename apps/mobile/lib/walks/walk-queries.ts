@@ -14,17 +14,24 @@ export const historyQuery = infiniteQueryOptions({
 
 export const routeKey = (id: string): string[] => ['walks', 'route', id];
 
-/** Puts a walk that has just been saved into the cached history, so the ring never dips. */
-export function addToHistory(walk: ListedWalk): void {
+function changeHistory(change: (walks: ListedWalk[], page: number) => ListedWalk[]): void {
   queryClient.setQueryData(
     historyQuery.queryKey,
     (history) =>
       history && {
         ...history,
-        pages: history.pages.map((page, index) =>
-          index === 0 ? { ...page, walks: [walk, ...page.walks] } : page,
-        ),
+        pages: history.pages.map((page, index) => ({ ...page, walks: change(page.walks, index) })),
       },
   );
   void queryClient.invalidateQueries({ queryKey: historyQuery.queryKey });
+}
+
+/** Puts a walk that has just been saved into the cached history, so the ring never dips. */
+export function addToHistory(walk: ListedWalk): void {
+  changeHistory((walks, page) => (page === 0 ? [walk, ...walks] : walks));
+}
+
+export function dropFromHistory(id: string): void {
+  changeHistory((walks) => walks.filter((walk) => walk.id !== id));
+  queryClient.removeQueries({ queryKey: routeKey(id) });
 }

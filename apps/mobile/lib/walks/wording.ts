@@ -1,5 +1,6 @@
 import type { OwnDog } from '@pet-friends/contracts/dogs';
 import { t } from 'i18next';
+import { distanceUnit, METRES_IN, momentText } from '@/lib/format';
 
 /** Under this distance, a pace says more about the GPS than about the walker. */
 const LEAST_PACED_M = 50;
@@ -12,26 +13,14 @@ export function stopwatchText(seconds: number): string {
   return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
 }
 
-export function kilometresText(metres: number): string {
-  return (metres / 1000).toFixed(2);
-}
-
-/** Time for a kilometre. */
+/** Time for a kilometre, or a mile. */
 export function paceText(seconds: number, metres: number): string {
-  const perKm = Math.round((1000 * seconds) / metres);
-  return metres < LEAST_PACED_M || perKm >= 3600 ? '–' : stopwatchText(perKm);
+  const pace = Math.round((METRES_IN[distanceUnit()] * seconds) / metres);
+  return metres < LEAST_PACED_M || pace >= 3600 ? '–' : stopwatchText(pace);
 }
 
 export function walkDateText(instant: string): string {
-  const date = new Date(instant);
-  return date.toLocaleString(undefined, {
-    year: date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric',
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  return momentText(instant, { weekday: 'short' });
 }
 
 export function walkTitle(dogs: OwnDog[]): string {

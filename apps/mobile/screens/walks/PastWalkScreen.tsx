@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollPage } from '@/components/ui/ScrollPage';
@@ -8,11 +11,14 @@ import { UnsentNotice } from '@/components/walks/UnsentNotice';
 import { WalkCompany } from '@/components/walks/WalkCompany';
 import { WalkMetrics } from '@/components/walks/WalkMetrics';
 import { usePastWalk } from '@/hooks/walks/use-past-walk';
+import { deleteWalk } from '@/hooks/walks/walk-actions';
 import { walkDateText } from '@/lib/walks/wording';
 import type { WithParams } from '@/navigation/route';
 import { space } from '@/theme/tokens';
 
 export function PastWalkScreen({ route }: WithParams<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const past = usePastWalk(route.params.id);
   return (
     <QueryView query={past}>
@@ -26,6 +32,12 @@ export function PastWalkScreen({ route }: WithParams<{ id: string }>): ReactNode
             <RouteMap route={walk.route} />
           </Panel>
           {past.unsent && <UnsentNotice write={past.unsent} />}
+          <ActionButton
+            look="plain"
+            tone="red"
+            label={t('walks.delete.button')}
+            onPress={() => deleteWalk(walk.id, past.unsent, navigation.goBack)}
+          />
         </ScrollPage>
       )}
     </QueryView>

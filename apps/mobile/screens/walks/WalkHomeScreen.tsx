@@ -38,11 +38,11 @@ export function WalkHomeScreen(): ReactNode {
           action={{ label: t('common.dismiss'), onPress: dismissOverdueNotice }}
         />
       )}
-      {goal.data ? (
+      {goal.data && query.data ? (
         <TodayCard goal={goal.data} walks={walks} />
       ) : (
         <Panel style={styles.todayToCome}>
-          <QueryView query={goal}>{() => null}</QueryView>
+          <QueryView<unknown> query={goal.data ? query : goal}>{() => null}</QueryView>
         </Panel>
       )}
       <LiveOrReady />

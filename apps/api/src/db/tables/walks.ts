@@ -13,5 +13,7 @@ export interface WalkTables {
     /** JSON of the fixes that passed the filter. */
     route: string;
   };
+  /** So that an upload whose reply was lost cannot bring a deleted walk back. */
+  deletedWalks: { userId: string; id: string };
   walkGoals: { userId: string; dailyMinutes: number; dailyKm: number };
 }

@@ -37,7 +37,7 @@ export async function readTodaysProgress(context: Context, caller: Caller): Prom
     readGoal(context, caller.id),
     context.db
       .selectFrom('walks')
-      .select(['endedAt', 'durationSec', 'distanceM'])
+      .select(['startedAt', 'durationSec', 'distanceM'])
       .where('userId', '=', caller.id)
       .where('startedAt', '>', now - 2 * DAY_MS)
       .execute(),

@@ -5,7 +5,7 @@ import { readGoal } from './goal';
 import { ROUTED_COLUMNS, toRoutedWalk } from './walk-rows';
 
 export const walkData: MemberData<z.output<typeof walkRecords>> = {
-  tables: ['walks', 'walkGoals'],
+  tables: ['walks', 'deletedWalks', 'walkGoals'],
   /** Holds the walks that the member's tier hides, too. */
   async export(context, memberId) {
     const rows = await context.db
@@ -18,6 +18,7 @@ export const walkData: MemberData<z.output<typeof walkRecords>> = {
   },
   async erase(trx, memberId) {
     await trx.deleteFrom('walks').where('userId', '=', memberId).execute();
+    await trx.deleteFrom('deletedWalks').where('userId', '=', memberId).execute();
     await trx.deleteFrom('walkGoals').where('userId', '=', memberId).execute();
   },
 };

@@ -1,12 +1,13 @@
 import type { ListedWalk, RecordedWalk } from '@pet-friends/contracts/walks';
 import { measureWalk, SHORTEST_WALK_SEC, sketchOf } from '@pet-friends/core/walk-measure';
+import type { Trx } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import { lockNames } from '@/db/dialect';
-import { fieldError, notFound } from '@/services/app-error';
+import { AppError, fieldError, notFound } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readDogRows, requireDog } from '@/services/dogs/read-dogs';
-import { memberLock } from '@/services/member-lock';
+import { memberLock, withMembersLocked } from '@/services/member-lock';
 import { LISTED_COLUMNS, toListedWalk } from './walk-rows';
 
 function toRow(id: string, userId: string, { dogIds, segments }: RecordedWalk): Tables['walks'] {
@@ -27,6 +28,11 @@ function toRow(id: string, userId: string, { dogIds, segments }: RecordedWalk): 
   };
 }
 
+async function wasDeleted(trx: Trx, userId: string, id: string): Promise<boolean> {
+  const trace = trx.selectFrom('deletedWalks').select('id');
+  return Boolean(await trace.where((eb) => eb.and({ userId, id })).executeTakeFirst());
+}
+
 /** The server measures the walk itself. A replay returns the first result. */
 export function saveWalk(
   { db }: Context,
@@ -44,6 +50,8 @@ export function saveWalk(
       .executeTakeFirst();
     if (saved?.userId === caller.id) return toListedWalk(saved);
     if (saved) throw notFound('walk');
+    if (await wasDeleted(trx, caller.id, id))
+      throw new AppError('conflict', 'You have deleted this walk.');
 
     if (row.durationSec < SHORTEST_WALK_SEC) {
       throw fieldError('segments', `A walk under ${SHORTEST_WALK_SEC} seconds is not saved.`);
@@ -52,5 +60,17 @@ export function saveWalk(
     for (const dogId of walk.dogIds) requireDog(ownDogs, dogId);
     await trx.insertInto('walks').values(row).execute();
     return toListedWalk(row);
+  });
+}
+
+export function deleteWalk({ db }: Context, { id: userId }: Caller, id: string): Promise<void> {
+  return withMembersLocked(db, [userId], async (trx) => {
+    const deleted = await trx
+      .deleteFrom('walks')
+      .where((eb) => eb.and({ userId, id }))
+      .returning('id')
+      .executeTakeFirst();
+    if (deleted) await trx.insertInto('deletedWalks').values({ userId, id }).execute();
+    else if (!(await wasDeleted(trx, userId, id))) throw notFound('walk');
   });
 }

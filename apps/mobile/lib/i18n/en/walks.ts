@@ -14,19 +14,21 @@ export const walks = {
   showRoute: 'Show the route',
   interrupted: 'The app was closed during this walk. Your time and route are kept.',
   onlyTimed: 'Location is off, so only your time is recorded.',
-  metrics: { time: 'Time', distance: 'Distance', pace: 'Pace', km: 'km', perKm: '/km' },
+  approximate:
+    'Your location is only approximate, so no distance is recorded. Switch on precise location in your phone’s settings for this app or browser.',
+  openSettings: 'Open settings',
+  metrics: { time: 'Time', distance: 'Distance', pace: 'Pace' },
   today: {
     label: 'today',
     ring: 'Today’s goal',
     percent: '{{percent}}%',
     ofMinutes: 'of {{dailyMinutes}} min',
-    ofKm: 'of {{dailyKm}} km',
+    ofDistance: 'of {{dailyKm}} {{unit}}',
   },
   goal: {
     title: 'Daily goal',
-    summary: '{{dailyMinutes}} min · {{dailyKm}} km',
+    summary: '{{dailyMinutes}} min · {{dailyKm}} {{unit}}',
     minutes: 'Minutes',
-    km: 'Kilometres',
     hint: 'The ring fills as you walk your minutes.',
   },
   route: {
@@ -36,14 +38,20 @@ export const walks = {
     toCome: 'Your route appears here once your position is known.',
     none: 'No route was recorded for this walk.',
   },
-  outcome: { saved: 'Walk saved.', discarded: 'Walk discarded: it was under a minute.' },
+  outcome: {
+    saved: 'Walk saved.',
+    discarded: 'Walk discarded: it was under a minute.',
+    dropped: 'Walk discarded.',
+  },
+  finishing: { title: 'Finish this walk?', save: 'Save walk', discard: 'Discard walk' },
+  delete: { button: 'Delete walk', title: 'Delete this walk for good?' },
   overdue: {
     saved: 'Your walk was still on after 4 hours, so it was finished at its last point and saved.',
     discarded:
       'Your walk was still on after 4 hours. Under a minute was recorded, so it was discarded.',
   },
   background: {
-    pauses: 'Keep the app on screen. The walk pauses while it is in the background.',
+    pauses: 'Keep the app on screen: the walk is recorded only while it is open.',
     wasPaused: 'The walk was paused while the app was in the background.',
     allow: 'Allow always',
     offerTitle: 'Record with the screen off?',
@@ -57,7 +65,7 @@ export const walks = {
   history: {
     title: 'History',
     empty: 'Your finished walks appear here. Only you can see them.',
-    totals: '{{minutes}} min · {{km}} km',
+    totals: '{{minutes}} min · {{distance}} {{unit}}',
     waiting: 'Waiting to be sent',
     refused: 'Not sent',
     hidden: 'Older walks are kept. Premium shows them all.',
@@ -66,7 +74,5 @@ export const walks = {
   unsent: {
     waiting: 'This walk is saved on this device, and is sent once there is a connection.',
     refused: 'A walk could not be sent, and stays on this device. {{cause}}',
-    delete: 'Delete from this device',
-    deleteTitle: 'Delete this walk for good?',
   },
 };

@@ -6,7 +6,7 @@ import { callApi } from '@/lib/api/call-api';
 import { describeFailure, failedWith } from '@/lib/failure';
 import type { WriteKind } from '@/lib/outbox/write-kind';
 import type { FinishedWalk } from '@/lib/walks/finished-walk';
-import { addToHistory } from '@/lib/walks/walk-queries';
+import { addToHistory, dropFromHistory } from '@/lib/walks/walk-queries';
 import { showToast } from '@/stores/toast-store';
 
 function put({ id, dogIds, stretches }: FinishedWalk, signal: AbortSignal): Promise<ListedWalk> {
@@ -18,22 +18,39 @@ function put({ id, dogIds, stretches }: FinishedWalk, signal: AbortSignal): Prom
   return callApi(walkEndpoints.save, { params: { id }, body: { dogIds, segments }, signal });
 }
 
+/** A dog that was deleted since the walk began must not cost the walk. */
+function putWithLivingDogs(walk: FinishedWalk, signal: AbortSignal): Promise<ListedWalk> {
+  return put(walk, signal).catch(async (error: unknown) => {
+    if (!failedWith(error, 'not_found')) throw error;
+    const { dogs } = await callApi(memberEndpoints.readOwn, { signal });
+    const dogIds = walk.dogIds.filter((id) => dogs.some((dog) => dog.id === id));
+    return put({ ...walk, dogIds }, signal);
+  });
+}
+
 export const walkUpload: WriteKind<FinishedWalk> = {
   name: 'walk',
   // A long walk is a few hundred kilobytes, which no message should wait for.
   lane: 'uploads',
   keepIfRefused: true,
   async send(walk, { signal }) {
-    const saved = await put(walk, signal).catch(async (error: unknown) => {
-      if (!failedWith(error, 'not_found')) throw error;
-      // A dog was deleted since the walk began, which must not cost the walk.
-      const { dogs } = await callApi(memberEndpoints.readOwn, { signal });
-      const dogIds = walk.dogIds.filter((id) => dogs.some((dog) => dog.id === id));
-      return put({ ...walk, dogIds }, signal);
+    await putWithLivingDogs(walk, signal).then(addToHistory, (error: unknown) => {
+      // It arrived earlier, and has since been deleted on another device.
+      if (!failedWith(error, 'conflict')) throw error;
     });
-    addToHistory(saved);
   },
   onRefused: (error) => showToast(t('walks.unsent.refused', { cause: describeFailure(error) })),
 };
 
-export const walkWrites: WriteKind[] = [walkUpload];
+export const walkDeletion: WriteKind<{ id: string }> = {
+  name: 'walk-deletion',
+  lane: 'uploads',
+  async send(params, { signal }) {
+    await callApi(walkEndpoints.remove, { params, signal }).catch((error: unknown) => {
+      if (!failedWith(error, 'not_found')) throw error;
+    });
+    dropFromHistory(params.id);
+  },
+};
+
+export const walkWrites: WriteKind[] = [walkUpload, walkDeletion];
