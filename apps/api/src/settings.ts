@@ -30,6 +30,29 @@ const environment = z.object({
     .trim()
     .regex(/^\+?[\d ()./-]{3,30}$/, 'must be a phone number')
     .optional(),
+  APP_ID: z.string().trim().default('app.petfriendsmap'),
+  APPLE_TEAM_ID: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, 'must be ten letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) =>
+      list
+        .toUpperCase()
+        .trim()
+        .split(/\s*,\s*/),
+    )
+    .pipe(
+      z.array(
+        z
+          .string()
+          .regex(/^([A-F\d]{2}:){31}[A-F\d]{2}$/, 'must list SHA-256 fingerprints, as AB:CD:…'),
+      ),
+    )
+    .optional(),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(',').map((entry) => entry.trim()))
@@ -51,6 +74,7 @@ export interface Settings {
   operatorContact: string | undefined;
   houseRules: string | undefined;
   emergencyPhone: string | undefined;
+  appLinks: { appId: string; appleTeamId?: string; androidCertificates?: string[] };
   trustedProxies: string[];
 }
 
@@ -72,6 +96,11 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     operatorContact: data.OPERATOR_CONTACT,
     houseRules: data.HOUSE_RULES,
     emergencyPhone: data.EMERGENCY_PHONE,
+    appLinks: {
+      appId: data.APP_ID,
+      appleTeamId: data.APPLE_TEAM_ID,
+      androidCertificates: data.ANDROID_CERT_SHA256,
+    },
     trustedProxies: data.TRUSTED_PROXIES,
   };
 }

@@ -7,6 +7,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { FEATURE_ROUTES } from '@/routes/features';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
+import { serveAppLinks } from './app-links';
 import { createBinder } from './bind';
 import { createErrorHandler, refuseUnreadable, sendRefusal } from './errors';
 import { createGate, PUBLIC_READ } from './gate';
@@ -43,6 +44,7 @@ export async function buildApp(context: Context, webFolder: string): Promise<Fas
   await app.register(fastifyStatic, { serve: false, preCompressed: true });
   await app.register(multipart);
   await serveOpenApi(app, context);
+  serveAppLinks(app, settings);
   await app.register(serveWebApp, {
     folder: webFolder,
     mapTileUrl: settings.mapTileUrl,
