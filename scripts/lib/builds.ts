@@ -5,6 +5,7 @@ import { buildIfChanged } from './build-if-changed';
 import { EXPO_ENV, step } from './steps';
 
 const CITY_LIST = 'apps/api/dist/cities.sqlite';
+const INSTALLER = 'scripts/make-installable.ts';
 
 /** The tests need it too. */
 export function buildCityList(): void {
@@ -24,7 +25,7 @@ export function buildServer(): void {
 }
 
 export function buildWebApp(): void {
-  buildIfChanged('dist/web', ['packages', 'apps/mobile'], () => {
+  buildIfChanged('dist/web', ['packages', 'apps/mobile', INSTALLER], () => {
     step(
       'Building the app for the browser',
       'expo export --platform web --output-dir ../../dist/web',
@@ -34,6 +35,7 @@ export function buildWebApp(): void {
         isSetUp: true,
       },
     );
+    step('Making it installable', `tsx ${INSTALLER}`, { isSetUp: true });
     precompress('dist/web');
   });
 }

@@ -18,3 +18,6 @@ export const LIMITS = {
   videoBytes: 100 * 1024 * 1024,
   page: { usual: 50, max: 200 },
 } as const;
+
+/** Where the browser's service worker keeps the map tiles that were seen. */
+export const TILE_CACHE = 'map-tiles';

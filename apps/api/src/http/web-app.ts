@@ -4,6 +4,8 @@ import type { Gate } from './gate';
 
 const HIDDEN = { schema: { hide: true } };
 const NAMED_BY_CONTENT = { maxAge: '1y', immutable: true };
+const FOLDERS = { _expo: NAMED_BY_CONTENT, assets: NAMED_BY_CONTENT, icons: {} };
+const TOP_FILES = ['index.html', 'favicon.ico', 'manifest.webmanifest', 'service-worker.js'];
 
 /** Serves the browser build. Its pages live under /app, clear of the API's routes. */
 export async function serveWebApp(
@@ -28,10 +30,11 @@ export async function serveWebApp(
   const sendPage = (_request: unknown, reply: FastifyReply): FastifyReply =>
     reply.sendFile('index.html', folder);
   for (const url of ['/', '/app', '/app/*']) app.get(url, HIDDEN, sendPage);
-  app.get('/favicon.ico', HIDDEN, (_request, reply) => reply.sendFile('favicon.ico', folder));
-  for (const prefix of ['_expo', 'assets']) {
+  for (const name of TOP_FILES)
+    app.get(`/${name}`, HIDDEN, (_request, reply) => reply.sendFile(name, folder));
+  for (const [prefix, caching] of Object.entries(FOLDERS)) {
     app.get<{ Params: { '*': string } }>(`/${prefix}/*`, HIDDEN, (request, reply) =>
-      reply.sendFile(`${prefix}/${request.params['*']}`, folder, NAMED_BY_CONTENT),
+      reply.sendFile(`${prefix}/${request.params['*']}`, folder, caching),
     );
   }
 }

@@ -27,7 +27,18 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 test('the server has no route that the contracts do not declare', () => {
-  const appFiles = ['/', '/app', '/app/*', '/favicon.ico', '/_expo/*', '/assets/*'];
+  const appFiles = [
+    '/',
+    '/app',
+    '/app/*',
+    '/_expo/*',
+    '/assets/*',
+    '/icons/*',
+    '/index.html',
+    '/favicon.ico',
+    '/manifest.webmanifest',
+    '/service-worker.js',
+  ];
   const withoutMembers = [...appFiles, '/openapi.json'].map((path) => `GET ${path}`);
   const declared = ALL_ENDPOINTS.map((endpoint) => nameOf(endpoint).replace(/:\w+/g, ':'));
   expect(routesOf(server.app)).toEqual([...declared, ...withoutMembers].sort());
