@@ -1,10 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import { buildServer, buildWebApp } from './lib/builds';
-import { systemChromium } from './lib/chromium';
+import { wholeChromium } from './lib/chromium';
 import { step } from './lib/steps';
 
 function ensureBrowser(): void {
-  if (systemChromium()) return;
+  if (wholeChromium()) return;
   console.error('• Fetching a browser for the tests');
   if (spawnSync('playwright install chromium', { shell: true, stdio: 'inherit' }).status === 0)
     return;

@@ -1,16 +1,18 @@
 import which from 'which';
 
-// The headless shell comes first, since it draws no browser window around each page.
-const NAMES = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome-stable',
-  'google-chrome',
-];
+const WHOLE_BROWSERS = ['chromium', 'chromium-browser', 'google-chrome-stable', 'google-chrome'];
 
-/** The Chromium that CHROMIUM_PATH names or that is on the PATH, if there is one. */
-export function systemChromium(): string | undefined {
+function find(names: string[]): string | undefined {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  return NAMES.map((name) => which.sync(name, { nothrow: true })).find((path) => path !== null);
+  return names.map((name) => which.sync(name, { nothrow: true })).find((path) => path !== null);
+}
+
+/** The Chromium that CHROMIUM_PATH names or that is on the PATH. Only a whole one installs apps. */
+export function wholeChromium(): string | undefined {
+  return find(WHOLE_BROWSERS);
+}
+
+/** The headless shell comes first, since it draws no browser window around each page. */
+export function systemChromium(): string | undefined {
+  return find(['chromium-headless-shell', ...WHOLE_BROWSERS]);
 }

@@ -5,6 +5,7 @@ import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { lazyScreen } from './lazy-screen';
 import type { StackRoute } from './route';
 import { signedOutRoutes } from './routes/account';
+import { ScreenFrame } from './ScreenFrame';
 import { STACK_ROUTES, type RootParams } from './stack-routes';
 import { StackHeader } from './StackHeader';
 import { Tabs } from './Tabs';
@@ -40,7 +41,13 @@ export function RootStack({ stage }: { stage: Stage }): ReactNode {
       // A link that was opened before signing in is followed afterwards.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ header: (props) => <StackHeader {...props} /> }}
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ children, route }) =>
+        route.name === 'Tabs' ? (
+          <CrashBoundary>{children}</CrashBoundary>
+        ) : (
+          <ScreenFrame>{children}</ScreenFrame>
+        )
+      }
     >
       <Stack.Screen name={stage} component={home} options={{ headerShown: false }} />
       {Object.entries(routes).map(([name, { screen, title, hasOwnHeader }]) => (

@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { Glyph } from '@/components/ui/Glyph';
 import { face } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { MemberWatchers } from './MemberWatchers';
+import { ScreenFrame } from './ScreenFrame';
 import { TAB_ROUTES, type TabName, type TabParams } from './tab-routes';
 import { TabHeader } from './TabHeader';
 
@@ -51,7 +51,7 @@ export function Tabs(): ReactNode {
   return (
     <>
       <Tab.Navigator
-        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         screenOptions={({ route, navigation }) => {
           const { routes, index } = navigation.getState();
           return optionsOf(route.name, routes[index]?.key === route.key);

@@ -7,6 +7,7 @@ import { feedRoutes, type FeedParams } from './routes/feed';
 import { matchRoutes, type MatchParams } from './routes/match';
 import { memberRoutes, type MemberParams } from './routes/members';
 import { reportRoutes, type ReportParams } from './routes/reports';
+import { settingsRoutes, type SettingsParams } from './routes/settings';
 import { venueRoutes, type VenueParams } from './routes/venues';
 import { walkRoutes, type WalkParams } from './routes/walks';
 import type { TabParams } from './tab-routes';
@@ -15,6 +16,7 @@ import type { TabParams } from './tab-routes';
 export const STACK_ROUTES = {
   ...memberRoutes,
   ...accountRoutes,
+  ...settingsRoutes,
   ...venueRoutes,
   ...matchRoutes,
   ...chatRoutes,
@@ -33,6 +35,7 @@ export type RootParams = {
 } & SignedOutParams &
   MemberParams &
   AccountParams &
+  SettingsParams &
   VenueParams &
   MatchParams &
   ChatParams &

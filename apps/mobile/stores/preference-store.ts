@@ -1,11 +1,12 @@
 import { createDeviceStore } from '@/lib/storage/kept-store';
 
-export const THEMES = ['device', 'light', 'dark'] as const;
-export const UNITS = ['km', 'mi'] as const;
-export type Unit = (typeof UNITS)[number];
+export const THEME_CHOICES = ['device', 'light', 'dark'] as const;
+export const UNIT_CHOICES = ['km', 'mi'] as const;
+export type ThemeChoice = (typeof THEME_CHOICES)[number];
+export type Unit = (typeof UNIT_CHOICES)[number];
 
 interface Preferences {
-  theme: (typeof THEMES)[number];
+  theme: ThemeChoice;
   /** Null follows the device. */
   unit: Unit | null;
 }

@@ -83,6 +83,8 @@ export const RESIDENT_LEGS: Record<string, Leg> = {
     username: { steps: ['Edit username', type('Username', 'ben'), 'Save'], shows: 'is taken' },
     dog: { path: 'dogs/:dog/edit', shows: 'Delete dog' },
     'new-dog': { path: 'dogs/new', steps: ['Save dog'], shows: 'Fill this in' },
+    settings: { path: 'settings', shows: 'Same as this device' },
+    invite: { path: 'invite', shows: 'scan this code' },
     plans: { path: 'plans', shows: 'Your plan is Premium' },
     assistant: { path: 'assistant', shows: 'consult a veterinarian' },
   },

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { chatEndpoints } from '@pet-friends/contracts/chat';
 import { venueEndpoints } from '@pet-friends/contracts/venues';
 import type { Page } from '@playwright/test';
+import { wholeChromium } from '../../../../scripts/lib/chromium';
 import { button, expect } from '../../support/fixtures';
 import { storeSession } from '../../support/members';
 import { CENTRE, importPlaces } from '../../support/places';
@@ -120,10 +121,10 @@ test('a new release is offered, and takes over with the queue and the walk intac
   front.close();
 });
 
-test('Chromium finds the app installable', async ({ playwright, launchOptions, server }) => {
+test('Chromium finds the app installable', async ({ playwright, server }) => {
   // Nothing can be installed from a private window, which every ordinary test page is.
   const profile = await playwright.chromium.launchPersistentContext('', {
-    ...launchOptions,
+    executablePath: wholeChromium(),
     channel: 'chromium',
   });
   const page = await profile.newPage();

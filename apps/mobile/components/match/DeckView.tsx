@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,6 +18,7 @@ interface DeckViewProps {
 
 export function DeckView({ dogId, radiusM, onWiden }: DeckViewProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { query, cards, answer } = useDeck(dogId, radiusM);
   const [top, next] = cards;
   const likesLeft = query.data?.likesLeft ?? null;
@@ -44,10 +46,15 @@ export function DeckView({ dogId, radiusM, onWiden }: DeckViewProps): ReactNode 
         <EmptyView
           glyph="paw-outline"
           title={t('match.empty.title')}
-          message={t('match.empty.message', { km: radiusM / 1000 })}
+          message={t('match.empty.message', { radiusM })}
           action={{ label: t('match.empty.widen'), onPress: onWiden }}
         >
           <ActionButton look="plain" label={t('match.empty.refresh')} onPress={query.refetch} />
+          <ActionButton
+            look="plain"
+            label={t('settings.invite.title')}
+            onPress={() => navigation.navigate('Invite')}
+          />
         </EmptyView>
       )}
     </QueryView>

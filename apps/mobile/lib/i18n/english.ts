@@ -11,6 +11,7 @@ import { map } from './en/map';
 import { match } from './en/match';
 import { members } from './en/members';
 import { reports } from './en/reports';
+import { settings } from './en/settings';
 import { venues } from './en/venues';
 import { walks } from './en/walks';
 
@@ -28,6 +29,7 @@ export const english = {
   match,
   members,
   reports,
+  settings,
   venues,
   walks,
 };

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
 
 export function describeBand(withinM: number | null): string {
-  return withinM === null ? t('match.farAway') : t('match.within', { km: withinM / 1000 });
+  return withinM === null ? t('match.farAway') : t('match.within', { withinM });
 }

@@ -56,6 +56,16 @@ export function ProfileScreen(): ReactNode {
           value={profile.city?.name ?? t('members.noCity')}
           onPress={() => setEditing('city')}
         />
+        <ListRow
+          glyph="qrcode"
+          label={t('settings.invite.title')}
+          onPress={() => navigation.navigate('Invite')}
+        />
+        <ListRow
+          glyph="cog-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       </ListGroup>
       <ModerationSection />
       <SavedPlacesSection />

@@ -6,7 +6,7 @@ export const match = {
   likesLeft_zero: 'No likes left today',
   likesLeft_one: '1 like left today',
   likesLeft_other: '{{count}} likes left today',
-  within: 'Within {{km}} km',
+  within: 'Within {{withinM, distance}}',
   farAway: 'Farther away',
   size: { small: 'Small', medium: 'Medium size', large: 'Large' },
   energy: { low: 'Low energy', medium: 'Medium energy', high: 'High energy' },
@@ -25,7 +25,8 @@ export const match = {
   noDogInMatch: { message: 'None of your dogs is taking part in Match.', action: 'Pick a dog' },
   empty: {
     title: 'No more dogs nearby',
-    message: 'You have seen everyone within {{km}} km. Widen the radius, or look again later.',
+    message:
+      'You have seen everyone within {{radiusM, distance}}. Widen the radius, or look again later.',
     widen: 'Widen the radius',
     refresh: 'Look again',
   },
