@@ -5,6 +5,7 @@ import { buildApp } from '@/http/app';
 import { prepareDrain } from '@/http/drain';
 import { createEventBinder } from '@/realtime/bind-events';
 import { bindChatEvents } from '@/realtime/chat';
+import { bindFeedEvents } from '@/realtime/feed';
 import { admitSockets } from '@/realtime/handshake';
 import { createLive } from '@/realtime/live';
 import { openSocketServer } from '@/realtime/sockets';
@@ -46,6 +47,7 @@ export async function assembleServer(parts: ServerParts): Promise<AssembledServe
   admitSockets(io, context);
   const events = createEventBinder(io, context);
   bindChatEvents(events.bind, context);
+  bindFeedEvents(events.bind, context);
   sockets.attach(app.server);
   const stopChores = startChores(context);
 

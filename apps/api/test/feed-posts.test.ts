@@ -128,3 +128,14 @@ test('a post outlasts its dog', async () => {
   await ada.call(dogEndpoints.remove, { params: dog });
   expect((await ada.call(feedEndpoints.read, { params: { id } })).dog).toBeNull();
 });
+
+test('a withdrawn post is not public, whether it arrived before or after', async () => {
+  const { ada, ben } = await start();
+  const [early, late] = [await publish(ada, { caption: 'Early' }), { id: randomUUID() }];
+  await ben.call(feedEndpoints.withdraw, { params: early });
+  expect(await captionsSeenBy(ben)).toEqual(['Early']);
+
+  for (const params of [early, late]) await ada.call(feedEndpoints.withdraw, { params });
+  expect((await publish(ada, { ...late, caption: 'Late' })).status).toBe('removed');
+  expect(await captionsSeenBy(ben)).toEqual([]);
+});

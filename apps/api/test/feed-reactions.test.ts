@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { feedEndpoints } from '@pet-friends/contracts/feed';
 import { expect, test } from 'vitest';
 import { feedData } from '@/services/feed/member-data';
@@ -47,6 +48,8 @@ test('comments run oldest first in pages, and the post shows the latest', async 
 
   expect([...first.comments, ...second.comments]).toEqual(said);
   expect(await read(ada)).toMatchObject({ commentCount: 3, latestComment: said[2] });
+  const newest = await ada.call(feedEndpoints.listComments, { params, query: { order: 'newest' } });
+  expect(newest.comments).toEqual(said.toReversed());
 });
 
 test('a late replay does not bring a removed comment back', async () => {
@@ -61,14 +64,14 @@ test('a late replay does not bring a removed comment back', async () => {
   expect(await read(ada)).toMatchObject({ commentCount: 1, latestComment: kept });
 });
 
-test('a replayed comment is stored once, and only its author deletes it', async () => {
-  const { ada, ben, say, read } = await start();
+test('a replayed comment is stored once, and a stranger cannot delete it', async () => {
+  const { ada, ben, cem, say, read } = await start();
   const id = randomUUID();
   const [first, replay] = await Promise.all([say(ben, 'Hi', id), say(ben, 'Hi', id)]);
   expect([replay, (await read(ada)).commentCount]).toEqual([first, 1]);
   await expect(say(ada, 'Mine now', id)).rejects.toThrow('409');
 
-  expect((await ada.send(feedEndpoints.removeComment, { params: { id } })).status).toBe(404);
+  expect((await cem.send(feedEndpoints.removeComment, { params: { id } })).status).toBe(404);
   await ben.call(feedEndpoints.removeComment, { params: { id } });
   expect(await read(ada)).toMatchObject({ commentCount: 0, latestComment: null });
 });
@@ -87,7 +90,8 @@ test("a block hides both members' posts and comments from each other, until lift
   await blockMember(server.context, ben.id, ada.id);
   expect([await captionsSeenBy(ada), await captionsSeenBy(ben)]).toEqual([["Ada's"], ["Ben's"]]);
   expect(await commentsSeenBy(ada)).toEqual(['From Cem']);
-  expect((await read(ada)).latestComment?.body).toBe('From Cem');
+  expect(await read(ada)).toMatchObject({ commentCount: 1, latestComment: { body: 'From Cem' } });
+  expect((await read(cem)).commentCount).toBe(2);
   expect(await commentsSeenBy(cem)).toEqual(['From Cem', 'From Ben']);
   await expect(say(ben, 'Again')).rejects.toThrow('404');
   await expect(commentsSeenBy(ben)).rejects.toThrow('404');
@@ -111,4 +115,39 @@ test("erasing a member takes their posts, and their share of others' counts", as
   await server.db.transaction().execute((trx) => feedData.erase(trx, ben.id, server.clock.now));
   expect(await captionsSeenBy(ada)).toEqual(["Ada's"]);
   expect(await read(ada)).toMatchObject({ likeCount: 1, commentCount: 1 });
+});
+
+test("a post's author deletes another member's comment on it", async () => {
+  const { ada, ben, cem, say, commentsSeenBy } = await start();
+  await ada.call(feedEndpoints.removeComment, { params: await say(ben, 'Rude') });
+  expect(await commentsSeenBy(cem)).toEqual([]);
+});
+
+test('likes and comments are announced only to those who watch the post', async () => {
+  const { ada, ben, cem, params, say } = await start();
+  const other = await publish(ada);
+  const socket = await cem.connect();
+  const heard: string[] = [];
+  socket.on('post:changed', ({ id }) => heard.push(id));
+
+  await socket.emitWithAck('post:watch', { ids: [params.id] });
+  await ben.call(feedEndpoints.like, { params: other });
+  await ben.call(feedEndpoints.like, { params });
+  await ben.call(feedEndpoints.removeComment, { params: await say(ben, 'Hi') });
+  await socket.emitWithAck('post:watch', { ids: [other.id] });
+  await say(ben, 'Unheard');
+  await ben.call(feedEndpoints.unlike, { params: other });
+  await expect.poll(() => heard).toEqual([params.id, params.id, params.id, other.id]);
+});
+
+test('open feeds are told which post has gone, and whose posts a block hides', async () => {
+  const { server, ada, ben, params } = await start();
+  const socket = await ben.connect();
+  const deleted = once(socket as never, 'feed:changed');
+  await ada.call(feedEndpoints.remove, { params });
+  expect(await deleted).toEqual([{ goneId: params.id }]);
+
+  const blocked = once(socket as never, 'feed:changed');
+  await blockMember(server.context, ada.id, ben.id);
+  expect(await blocked).toEqual([{ goneAuthorId: ada.id }]);
 });

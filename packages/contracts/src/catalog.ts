@@ -5,7 +5,7 @@ import { billingEndpoints } from './billing';
 import { chatEndpoints, chatClientEvents, chatServerEvents } from './chat';
 import { cityEndpoints } from './cities';
 import { dogEndpoints } from './dogs';
-import { feedEndpoints, feedServerEvents } from './feed';
+import { feedClientEvents, feedEndpoints, feedServerEvents } from './feed';
 import { matchEndpoints, matchServerEvents } from './match';
 import { mediaEndpoints } from './media';
 import { memberEndpoints } from './members';
@@ -37,7 +37,9 @@ export const ALL_ENDPOINTS: Endpoint[] = [
   billingEndpoints,
 ].flatMap((feature) => Object.values<Endpoint>(feature));
 
-export const ALL_CLIENT_EVENTS: ClientEvent[] = Object.values(chatClientEvents);
+export const ALL_CLIENT_EVENTS: ClientEvent[] = [chatClientEvents, feedClientEvents].flatMap(
+  (feature) => Object.values<ClientEvent>(feature),
+);
 
 export const ALL_SERVER_EVENTS: ServerEvent[] = [
   matchServerEvents,

@@ -1,6 +1,6 @@
 import { LIMITS } from '@pet-friends/core/limits';
 import { z } from 'zod';
-import type { Endpoint, ServerEvent } from './declare';
+import type { ClientEvent, Endpoint, ServerEvent } from './declare';
 import {
   done,
   idParams,
@@ -35,7 +35,7 @@ const post = z.object({
   caption: z.string(),
   likeCount: z.number(),
   liked: z.boolean(),
-  commentCount: z.number(),
+  commentCount: z.number().describe('Of the comments that you can see'),
   latestComment: comment.nullable(),
   /** Only its author sees a `hidden` post, which waits for a moderator. */
   status: z.enum(['published', 'hidden', 'removed']),
@@ -71,6 +71,9 @@ export type PostPage = z.output<typeof postPage>;
 
 const commentPage = z.object({ comments: z.array(comment), nextCursor });
 export type CommentPage = z.output<typeof commentPage>;
+
+const commentQuery = pageQuery.extend({ order: z.enum(['oldest', 'newest']).default('oldest') });
+export type CommentQuery = z.output<typeof commentQuery>;
 
 const likeState = post.pick({ liked: true, likeCount: true });
 export type LikeState = z.output<typeof likeState>;
@@ -123,6 +126,15 @@ export const feedEndpoints = {
     params: idParams,
     output: done,
   },
+  withdraw: {
+    method: 'PUT',
+    path: '/posts/:id/withdrawal',
+    summary: 'Delete a post that you sent, or refuse it in advance if it has yet to arrive',
+    access: 'member',
+    params: idParams,
+    ratePerMinute: 30,
+    output: done,
+  },
   like: {
     method: 'PUT',
     path: '/posts/:id/like',
@@ -142,10 +154,10 @@ export const feedEndpoints = {
   listComments: {
     method: 'GET',
     path: '/posts/:id/comments',
-    summary: "A post's comments, oldest first",
+    summary: "A post's comments, oldest first unless you ask otherwise",
     access: 'member',
     params: idParams,
-    query: pageQuery,
+    query: commentQuery,
     output: commentPage,
   },
   comment: {
@@ -161,14 +173,36 @@ export const feedEndpoints = {
   removeComment: {
     method: 'DELETE',
     path: '/comments/:id',
-    summary: 'Delete one of your comments',
+    summary: 'Delete a comment that you wrote, or one on your post',
     access: 'member',
     params: idParams,
     output: done,
   },
 } as const satisfies Record<string, Endpoint>;
 
+export const MAX_WATCHED_POSTS = 20;
+
+export const feedClientEvents = {
+  /** Replaces the posts that this device hears `post:changed` of, until it disconnects. */
+  watch: {
+    name: 'post:watch',
+    access: 'member',
+    input: z.object({ ids: z.array(uuid).max(MAX_WATCHED_POSTS) }),
+    output: done,
+  },
+} as const satisfies Record<string, ClientEvent>;
+
+const feedChange = z.object({
+  /** A post that has left the feed. Its author still sees it if it was only hidden. */
+  goneId: z.string().optional(),
+  /** A member whose posts and comments the receiver no longer sees. */
+  goneAuthorId: z.string().optional(),
+});
+export type FeedChange = z.output<typeof feedChange>;
+
+// Neither event carries content, since each member's feed has its own blocks applied.
 export const feedServerEvents = {
-  /** Says nothing of the post, since each member's feed has its own blocks applied. */
-  changed: { name: 'feed:changed', output: done },
+  changed: { name: 'feed:changed', output: feedChange },
+  /** The likes or comments of a watched post have changed. */
+  postChanged: { name: 'post:changed', output: z.object({ id: z.string() }) },
 } as const satisfies Record<string, ServerEvent>;

@@ -21,6 +21,7 @@ export const REPORT_TARGETS = [
   'post',
   'comment',
   'dog',
+  'member',
   'message',
   'venue',
   'tip',

@@ -1,10 +1,11 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import type { Server } from 'socket.io';
+import type { Server, Socket } from 'socket.io';
 import type { KnownSessions } from '@/services/auth/known-sessions';
 import type { Live } from '@/services/context';
 
 const SESSIONS_DROPPED = 'sessions:dropped';
 const SENT_TO_ALL = 'sent:all';
+const TOPIC_ROOM = 'topic:';
 const SOCKETS_AT_ONCE = 20;
 
 export function memberRoom(memberId: string): string {
@@ -22,6 +23,11 @@ async function sendToOwnSockets(io: Server, name: string, payload: unknown): Pro
     socket.emit(name, payload);
     if (++sent % SOCKETS_AT_ONCE === 0) await pause(1);
   }
+}
+
+function moveToTopics(socket: Socket, topics: string[]): void {
+  for (const room of socket.rooms) if (room.startsWith(TOPIC_ROOM)) void socket.leave(room);
+  void socket.join(topics.map((topic) => TOPIC_ROOM + topic));
 }
 
 /** Every payload passes through its event's allow-list. */
@@ -42,6 +48,15 @@ export function createLive(
       const allowed = event.output.parse(payload);
       void sendToOwnSockets(io, event.name, allowed);
       if (hasPeers) io.serverSideEmit(SENT_TO_ALL, event.name, allowed);
+    },
+    watch(sessionId, topics) {
+      for (const id of io.sockets.adapter.rooms.get(sessionRoom(sessionId)) ?? []) {
+        const socket = io.sockets.sockets.get(id);
+        if (socket) moveToTopics(socket, topics);
+      }
+    },
+    sendToWatchers(topic, event, payload) {
+      io.to(TOPIC_ROOM + topic).emit(event.name, event.output.parse(payload));
     },
     dropSessions(sessionIds) {
       if (sessionIds.length === 0) return;

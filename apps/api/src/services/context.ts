@@ -9,6 +9,9 @@ import type { KnownSessions } from './auth/known-sessions';
 export interface Live {
   send<E extends ServerEvent>(memberIds: string[], event: E, payload: OutputOf<E>): void;
   sendToAll<E extends ServerEvent>(event: E, payload: OutputOf<E>): void;
+  /** Replaces the topics that a session's sockets on this process listen to. */
+  watch(sessionId: string, topics: string[]): void;
+  sendToWatchers<E extends ServerEvent>(topic: string, event: E, payload: OutputOf<E>): void;
   /** Closes these sessions' sockets, and has every process forget their tokens. */
   dropSessions(sessionIds: string[]): void;
 }

@@ -9,7 +9,7 @@ import { withPassword, type ProvenCall } from '@/services/auth/with-password';
 import { openChats } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
-import { announceFeedChange } from '@/services/feed/write-posts';
+import { announceFeedChange } from '@/services/feed/announce';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { MEMBER_DATA } from './features';
 
@@ -61,7 +61,7 @@ export async function deleteOwnAccount(context: Context, call: ProvenCall): Prom
   for (const { friendId, friendshipId } of chats) {
     context.live.send([friendId], chatServerEvents.friendshipChanged, { friendshipId });
   }
-  announceFeedChange(context);
+  announceFeedChange(context, { goneAuthorId: id });
   await purgeDeletedMedia(context);
   await scrubAddresses(context.db, 'quick');
   // Their ratings and facts leave search at once.

@@ -1,14 +1,15 @@
 import type { LikeState } from '@pet-friends/contracts/feed';
 import type { Context } from '@/services/context';
+import { announcePostChange } from './announce';
 import { lockVisiblePost } from './visibility';
 
-export function setLiked(
-  { db }: Context,
+export async function setLiked(
+  context: Context,
   userId: string,
   postId: string,
   liked: boolean,
 ): Promise<LikeState> {
-  return db.transaction().execute(async (trx) => {
+  const state = await context.db.transaction().execute(async (trx) => {
     const before = await lockVisiblePost(trx, userId, postId);
     const write = liked
       ? trx
@@ -26,4 +27,6 @@ export function setLiked(
     await trx.updateTable('posts').set({ likeCount }).where('id', '=', postId).execute();
     return { liked, likeCount };
   });
+  announcePostChange(context, postId);
+  return state;
 }

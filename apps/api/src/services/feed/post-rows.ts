@@ -3,7 +3,7 @@ import { toIso } from '@pet-friends/core/time';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
-import { notBlocked } from '@/services/not-blocked';
+import { acrossABlock, notBlocked } from '@/services/not-blocked';
 import { selectComments, toComment } from './read-comments';
 import { isStanding } from './visibility';
 
@@ -13,6 +13,7 @@ export type PostRow = Selectable<Tables['posts']> & {
   dogPhotoKeys: string | null;
   likerId: string | null;
   latestCommentId: string | null;
+  blockedComments: number | null;
 };
 export type PostQuery = SelectQueryBuilder<Tables, 'posts', PostRow>;
 
@@ -39,11 +40,17 @@ export function selectPosts(db: Db, viewerId: string): PostQuery {
         .orderBy('comments.id', 'desc')
         .limit(1)
         .as('latestCommentId'),
+      selectFrom('comments')
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .whereRef('postId', '=', 'posts.id')
+        .where('comments.authorId', 'in', acrossABlock(viewerId))
+        .where(isStanding)
+        .as('blockedComments'),
     ]) as PostQuery;
 }
 
 export function toBarePost(row: PostRow): Omit<Post, 'latestComment'> {
-  const { id, dogId, dogName, mediaType, aspectRatio, caption, likeCount, commentCount } = row;
+  const { id, dogId, dogName, mediaType, aspectRatio, caption, likeCount } = row;
   const [photoKey = null] = JSON.parse(row.dogPhotoKeys ?? '[]') as string[];
   return {
     id,
@@ -55,7 +62,7 @@ export function toBarePost(row: PostRow): Omit<Post, 'latestComment'> {
     caption,
     likeCount,
     liked: row.likerId !== null,
-    commentCount,
+    commentCount: row.commentCount - (row.blockedComments ?? 0),
     status: row.status,
     createdAt: toIso(row.createdAt),
   };

@@ -1,5 +1,4 @@
-import type { Comment, CommentPage } from '@pet-friends/contracts/feed';
-import type { PageQuery } from '@pet-friends/contracts/fields';
+import type { Comment, CommentPage, CommentQuery } from '@pet-friends/contracts/feed';
 import { toIso } from '@pet-friends/core/time';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/db/database';
@@ -37,7 +36,7 @@ export async function listComments(
   { db }: Context,
   viewerId: string,
   postId: string,
-  page: PageQuery,
+  { order, ...page }: CommentQuery,
 ): Promise<CommentPage> {
   await db
     .selectFrom('posts')
@@ -52,7 +51,7 @@ export async function listComments(
   const { rows, nextCursor } = await readPage(
     query,
     ['comments.createdAt', 'comments.id'],
-    'asc',
+    order === 'oldest' ? 'asc' : 'desc',
     page,
   );
   return { comments: rows.map(toComment), nextCursor };

@@ -4,16 +4,17 @@ import type { Trx } from '@/db/database';
 import { lockNames } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
+import { announcePostChange } from './announce';
 import { selectComments, toComment } from './read-comments';
 import { isStanding, lockVisiblePost } from './visibility';
 
-export function addComment(
-  { db, now }: Context,
+export async function addComment(
+  context: Context,
   authorId: string,
   postId: string,
   { id = randomUUID(), body }: CommentFields,
 ): Promise<Comment> {
-  return db.transaction().execute(async (trx) => {
+  const comment = await context.db.transaction().execute(async (trx) => {
     await lockNames(trx, `comment:${id}`);
     const stored = selectComments(trx).where('comments.id', '=', id);
     const first = await stored.executeTakeFirst();
@@ -24,7 +25,7 @@ export function addComment(
     await lockVisiblePost(trx, authorId, postId);
     await trx
       .insertInto('comments')
-      .values({ id, postId, authorId, body, createdAt: now() })
+      .values({ id, postId, authorId, body, createdAt: context.now() })
       .execute();
     await trx
       .updateTable('posts')
@@ -33,19 +34,22 @@ export function addComment(
       .execute();
     return toComment(await stored.executeTakeFirstOrThrow());
   });
+  announcePostChange(context, postId);
+  return comment;
 }
 
-export function removeOwnComment({ db }: Context, authorId: string, id: string): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    await trx
-      .selectFrom('comments')
-      .select('id')
-      .where('id', '=', id)
-      .where('authorId', '=', authorId)
-      .where(isStanding)
-      .executeTakeFirstOrThrow(() => notFound('comment'));
-    await removeComment(trx, id);
-  });
+/** For the comment's writer, and the author of its post. */
+export async function deleteComment(context: Context, memberId: string, id: string): Promise<void> {
+  const { postId } = await context.db
+    .selectFrom('comments')
+    .innerJoin('posts', 'posts.id', 'comments.postId')
+    .select('postId')
+    .where('comments.id', '=', id)
+    .where((eb) => eb.or({ 'comments.authorId': memberId, 'posts.authorId': memberId }))
+    .where(isStanding)
+    .executeTakeFirstOrThrow(() => notFound('comment'));
+  await context.db.transaction().execute((trx) => removeComment(trx, id));
+  announcePostChange(context, postId);
 }
 
 /** The post's row is locked first, as when the whole post goes, so that the two cannot deadlock. */

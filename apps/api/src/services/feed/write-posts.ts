@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { feedServerEvents, type Post, type PostFields } from '@pet-friends/contracts/feed';
+import type { Post, PostFields } from '@pet-friends/contracts/feed';
 import type { Trx } from '@/db/database';
 import { lockNames } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
@@ -7,12 +7,21 @@ import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
 import { withMembersLocked, memberLock } from '@/services/member-lock';
+import { announceFeedChange } from './announce';
 import { selectPosts } from './post-rows';
 import { requirePost } from './read-posts';
 
-/** Tells every open feed to look again. Call it after the commit. */
-export function announceFeedChange({ live }: Context): void {
-  live.sendToAll(feedServerEvents.changed, {});
+const EMPTIED = {
+  status: 'removed',
+  dogId: null,
+  mediaKeys: '[]',
+  caption: '',
+  likeCount: 0,
+  commentCount: 0,
+} as const;
+
+function findAuthor(trx: Trx, id: string): Promise<{ authorId: string } | undefined> {
+  return trx.selectFrom('posts').select('authorId').where('id', '=', id).executeTakeFirst();
 }
 
 export async function publishPost(
@@ -23,11 +32,7 @@ export async function publishPost(
   const { id = randomUUID(), mediaKeys, mediaType, caption, dogId = null } = fields;
   const { post, isNew } = await context.db.transaction().execute(async (trx) => {
     await lockNames(trx, memberLock(authorId), `post:${id}`);
-    const first = await trx
-      .selectFrom('posts')
-      .select('authorId')
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const first = await findAuthor(trx, id);
     if (first && first.authorId !== authorId)
       throw fieldError('id', 'This id is taken.', 'conflict');
     if (!first) {
@@ -72,32 +77,35 @@ async function requireOwnDog(trx: Trx, ownerId: string, id: string): Promise<voi
 
 export async function removeOwnPost(context: Context, authorId: string, id: string): Promise<void> {
   await withMembersLocked(context.db, [authorId], async (trx) => {
-    await trx
-      .selectFrom('posts')
-      .select('id')
-      .where('id', '=', id)
-      .where('authorId', '=', authorId)
-      .executeTakeFirstOrThrow(() => notFound('post'));
+    if ((await findAuthor(trx, id))?.authorId !== authorId) throw notFound('post');
     await removePost(trx, id);
   });
   await purgeDeletedMedia(context);
-  announceFeedChange(context);
+  announceFeedChange(context, { goneId: id });
+}
+
+/** An emptied row under the post's id keeps a request that is still on its way from publishing. */
+export async function withdrawPost(context: Context, authorId: string, id: string): Promise<void> {
+  const hadArrived = await context.db.transaction().execute(async (trx) => {
+    await lockNames(trx, memberLock(authorId), `post:${id}`);
+    const arrived = await findAuthor(trx, id);
+    if (arrived?.authorId === authorId) await removePost(trx, id);
+    if (!arrived) {
+      await trx
+        .insertInto('posts')
+        .values({ ...EMPTIED, id, authorId, mediaType: 'photo', createdAt: context.now() })
+        .execute();
+    }
+    return arrived?.authorId === authorId;
+  });
+  if (!hadArrived) return;
+  await purgeDeletedMedia(context);
+  announceFeedChange(context, { goneId: id });
 }
 
 /** Call `purgeDeletedMedia` after the commit. */
 export async function removePost(trx: Trx, id: string): Promise<void> {
-  await trx
-    .updateTable('posts')
-    .set({
-      status: 'removed',
-      dogId: null,
-      mediaKeys: '[]',
-      caption: '',
-      likeCount: 0,
-      commentCount: 0,
-    })
-    .where('id', '=', id)
-    .execute();
+  await trx.updateTable('posts').set(EMPTIED).where('id', '=', id).execute();
   await trx.deleteFrom('postLikes').where('postId', '=', id).execute();
   await trx.deleteFrom('comments').where('postId', '=', id).execute();
   await releaseMedia(trx, holderOf('post', id));

@@ -1,4 +1,5 @@
 import { chatServerEvents } from '@pet-friends/contracts/chat';
+import { feedServerEvents } from '@pet-friends/contracts/feed';
 import type { PageQuery } from '@pet-friends/contracts/fields';
 import type { Block } from '@pet-friends/contracts/match';
 import type { PublicMember } from '@pet-friends/contracts/members';
@@ -66,6 +67,8 @@ export async function blockMember(
       .execute();
     return hidden;
   });
+  live.send([blockerId], feedServerEvents.changed, { goneAuthorId: blockedId });
+  live.send([blockedId], feedServerEvents.changed, { goneAuthorId: blockerId });
   if (friendshipId)
     live.send([blockerId, blockedId], chatServerEvents.friendshipEnded, { friendshipId });
 }
@@ -75,11 +78,13 @@ export async function unblockMember(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  await db
+  const { numDeletedRows } = await db
     .deleteFrom('blocks')
     .where('blockerId', '=', blockerId)
     .where('blockedId', '=', blockedId)
-    .execute();
+    .executeTakeFirst();
+  if (numDeletedRows === 0n) return;
+  live.send([blockerId, blockedId], feedServerEvents.changed, {});
   const friendshipId = await findOpenFriendshipId(db, blockerId, blockedId);
   if (friendshipId)
     live.send([blockerId, blockedId], chatServerEvents.friendshipChanged, { friendshipId });

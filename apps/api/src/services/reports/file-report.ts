@@ -10,7 +10,8 @@ import { lockNames } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import { requireFriendId } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
-import { announceFeedChange, setPostHidden } from '@/services/feed/write-posts';
+import { announceFeedChange } from '@/services/feed/announce';
+import { setPostHidden } from '@/services/feed/write-posts';
 import { toReport, type ReportRow } from './report-rows';
 import { readContent } from './reported-content';
 
@@ -65,7 +66,7 @@ async function store(context: Context, report: NewReport): Promise<Report> {
     await trx.insertInto('reports').values(row).execute();
     return { row, hidPost: report.targetType === 'post' && (await hideIfDue(trx, report)) };
   });
-  if (hidPost) announceFeedChange(context);
+  if (hidPost) announceFeedChange(context, { goneId: report.targetId });
   return toReport(row);
 }
 

@@ -64,6 +64,13 @@ const READERS: Record<Report['targetType'], Reader> = {
       mediaKeys: JSON.parse(photoKeys) as string[],
     }));
   },
+  member: (db, ids) =>
+    db
+      .selectFrom('users')
+      .select(['id', 'id as authorId', 'username as subject'])
+      .where('id', 'in', ids)
+      .where('status', '!=', 'deleted')
+      .execute(),
   message: (db, ids) =>
     db
       .selectFrom('messages')

@@ -10,7 +10,7 @@ async function readLeadingFacts(trx: Trx, venueId: string): Promise<LeadingFacts
       fact,
       tallies.filter((tally) => tally.fact === fact),
     );
-    return leading ? [[fact, { value: leading.value, voices: leading.voices }]] : [];
+    return leading ? [[fact, leading]] : [];
   });
   return Object.fromEntries(entries) as LeadingFacts;
 }

@@ -7,6 +7,11 @@ export function standingFacts(venue: Pick<StoredVenue, 'facts' | 'community'>): 
   return applyVotes(venue.facts, venue.community.facts);
 }
 
+/** Members' votes, and no import or moderator, say that dogs are banned. It stays listed. */
+export function membersSayNo(venue: Pick<StoredVenue, 'facts' | 'community'>): boolean {
+  return venue.facts.policy !== 'no' && standingFacts(venue).policy === 'no';
+}
+
 /** The mean to one decimal, in which an imported rating counts as one member's. */
 export function standingRating({ rating, community }: Pick<StoredVenue, 'rating' | 'community'>): {
   rating: number | null;

@@ -1,11 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
-import { voicesCountFrom } from '@pet-friends/core/votes';
+import { votesCountFrom } from '@pet-friends/core/votes';
 import type { Context } from '@/services/context';
 import { recountVenues } from './recount';
 
 /** Deletes lapsed voices, one venue at a time so that members' writes never wait long. */
 export async function tidyVenueFacts({ db, now, venueSearch }: Context): Promise<void> {
-  const from = voicesCountFrom(now());
+  const from = votesCountFrom(now());
   const venues = await db
     .selectFrom('venueVoices')
     .select('venueId')

@@ -1,5 +1,6 @@
-import { feedEndpoints } from '@pet-friends/contracts/feed';
-import { exercise, type FeatureSweep } from '../exercise';
+import { randomUUID } from 'node:crypto';
+import { feedClientEvents, feedEndpoints } from '@pet-friends/contracts/feed';
+import { exercise, exerciseEvent, type FeatureSweep } from '../exercise';
 
 export const sweep: FeatureSweep = async ({ owner, friend }) => {
   const newPost = async () => ({
@@ -12,6 +13,7 @@ export const sweep: FeatureSweep = async ({ owner, friend }) => {
     id: (await owner.call(feedEndpoints.create, { body: await newPost() })).id,
   });
   const params = await publish();
+  await owner.socket.emitWithAck(feedClientEvents.watch.name, { ids: [params.id] });
   const body = { body: 'What a swimmer' };
   for (const member of [friend, owner]) {
     await member.call(feedEndpoints.like, { params });
@@ -25,6 +27,8 @@ export const sweep: FeatureSweep = async ({ owner, friend }) => {
     exercise(feedEndpoints.read, () => ({ params })),
     exercise(feedEndpoints.create, async () => ({ body: await newPost() })),
     exercise(feedEndpoints.remove, async () => ({ params: await publish() })),
+    exercise(feedEndpoints.withdraw, () => ({ params: { id: randomUUID() } })),
+    exerciseEvent(feedClientEvents.watch, () => ({ ids: [params.id] })),
     exercise(feedEndpoints.like, () => ({ params: other })),
     exercise(feedEndpoints.unlike, () => ({ params: other })),
     exercise(feedEndpoints.listComments, () => ({ params, query: {} })),
