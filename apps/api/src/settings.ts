@@ -2,14 +2,21 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+const SIZE_RULE = 'must be a number of megabytes';
+
+const port = z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE);
+const megabytes = z.coerce
+  .number(SIZE_RULE)
+  .min(0, SIZE_RULE)
+  .transform((size) => size * 2 ** 20);
 
 const environment = z.object({
-  PORT: z.coerce
-    .number(PORT_RULE)
-    .int(PORT_RULE)
-    .min(0, PORT_RULE)
-    .max(65_535, PORT_RULE)
-    .default(3000),
+  PORT: port.default(3000),
+  METRICS_PORT: port.optional(),
+  DISK_RESERVE_MB: megabytes.optional(),
+  UNATTACHED_QUOTA_MB: megabytes.prefault(500),
+  MEDIA_QUOTA_MB: megabytes.prefault(10_000),
+  WALK_QUOTA_MB: megabytes.prefault(500),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
@@ -66,6 +73,10 @@ const environment = z.object({
 
 export interface Settings {
   port: number;
+  metricsPort: number | undefined;
+  diskReserveBytes: number | undefined;
+  /** What one member may store. */
+  quotaBytes: { unattached: number; media: number; walks: number };
   host: string;
   dataDir: string;
   databaseUrl: string | undefined;
@@ -88,6 +99,13 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
   }
   return {
     port: data.PORT,
+    metricsPort: data.METRICS_PORT,
+    diskReserveBytes: data.DISK_RESERVE_MB,
+    quotaBytes: {
+      unattached: data.UNATTACHED_QUOTA_MB,
+      media: data.MEDIA_QUOTA_MB,
+      walks: data.WALK_QUOTA_MB,
+    },
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,

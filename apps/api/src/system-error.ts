@@ -7,3 +7,6 @@ export function codeOf(error: unknown): string {
 export function causeOf(error: unknown): string {
   return error instanceof Error ? error.message || codeOf(error) : String(error);
 }
+
+/** A failure whose message holds nothing of any member's, and may therefore be logged. */
+export class ExplainedError extends Error {}

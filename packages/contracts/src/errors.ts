@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   dog_limit: 403,
   assistant_limit: 403,
   premium_only: 403,
+  quota_exceeded: 403,
   not_found: 404,
   conflict: 409,
   username_taken: 409,

@@ -2,7 +2,7 @@
 // It runs without the `@/` alias, so all that it imports does without.
 import { writeSync } from 'node:fs';
 import { Logging, LogLevel } from 'mediabunny';
-import { isDiskFull } from '../disk';
+import { isDiskFull } from '../../../disk-space';
 import { copyVideo } from './copy-video';
 import { RefusedVideo, type CopyOutcome } from './outcome';
 

@@ -1,10 +1,4 @@
 import { open } from 'node:fs/promises';
-import { codeOf } from '@/system-error';
-
-/** Whether a write failed for want of space. */
-export function isDiskFull(error: unknown): boolean {
-  return ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'].includes(codeOf(error));
-}
 
 /** Makes the names in a folder outlast a power cut. Windows has no way to ask for that. */
 export async function flushFolder(path: string): Promise<void> {
