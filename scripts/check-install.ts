@@ -28,7 +28,11 @@ async function checkServing(address: string): Promise<void> {
     await read('/auth/signin', {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ email: 'owner@example.org', password: 'a long walk home' }),
+      body: JSON.stringify({
+        email: 'owner@example.org',
+        password: 'a long walk home',
+        create: true,
+      }),
     }),
   ) as { token: string };
   const signedIn = { headers: { authorization: `Bearer ${token}` } };

@@ -5,10 +5,12 @@ import { expect, test } from 'vitest';
 import { startTestServer } from './support/test-server';
 
 const body = { email: 'ada@example.com', password: 'a long password' };
+const joining = { ...body, create: true };
 
-test('the first sign-in creates the member, and later ones need the password', async () => {
+test('only `create` makes a member, and later sign-ins need the password', async () => {
   const { nobody } = await startTestServer();
-  const first = await nobody.call(authEndpoints.signIn, { body });
+  expect((await nobody.send(authEndpoints.signIn, { body })).status).toBe(401);
+  const first = await nobody.call(authEndpoints.signIn, { body: joining });
   const again = await nobody.call(authEndpoints.signIn, {
     body: { ...body, email: ' ADA@Example.com ' },
   });
@@ -22,7 +24,7 @@ test('the first sign-in creates the member, and later ones need the password', a
 test('simultaneous first sign-ins make one member', async () => {
   const { nobody } = await startTestServer();
   const sessions = await Promise.all(
-    [1, 2, 3].map(() => nobody.call(authEndpoints.signIn, { body })),
+    [1, 2, 3].map(() => nobody.call(authEndpoints.signIn, { body: joining })),
   );
   expect(new Set(sessions.map(({ user }) => user.id)).size).toBe(1);
 });

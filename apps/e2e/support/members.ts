@@ -22,7 +22,7 @@ export async function registerMember(url: string, options: MemberOptions = {}) {
   const { username = `owner_${randomUUID().slice(0, 8)}`, dogName = 'Rex', profile } = options;
   const email = `${randomUUID()}@example.com`;
   const { token, user } = await createClient(url).call(authEndpoints.signIn, {
-    body: { email, password: PASSWORD },
+    body: { email, password: PASSWORD, create: true },
   });
   const client = createClient(url, token);
   await client.call(memberEndpoints.updateOwn, { body: { username, ...profile } });

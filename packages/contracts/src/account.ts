@@ -1,6 +1,6 @@
 import { LIMITS } from '@pet-friends/core/limits';
 import { z } from 'zod';
-import { emailField, passwordField } from './auth';
+import { emailField, passwordField, recoveryFields } from './auth';
 import type { Endpoint } from './declare';
 import { done } from './fields';
 import { memberExport } from './member-export';
@@ -48,6 +48,15 @@ export const accountEndpoints = {
     ratePerMinute: 20,
     body: passwordProof,
     output: newRecoveryCode,
+  },
+  checkRecoveryCode: {
+    method: 'POST',
+    path: '/me/recovery-code/check',
+    summary: 'Whether a recovery code is still yours',
+    access: 'member',
+    ratePerMinute: 60,
+    body: recoveryFields.pick({ recoveryCode: true }),
+    output: z.object({ isCurrent: z.boolean() }),
   },
   exportData: {
     method: 'GET',

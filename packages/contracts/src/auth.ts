@@ -1,7 +1,7 @@
 import { LIMITS } from '@pet-friends/core/limits';
 import { z } from 'zod';
 import type { Endpoint } from './declare';
-import { done } from './fields';
+import { done, instant } from './fields';
 import { ownProfile } from './members';
 
 export const emailField = z
@@ -21,7 +21,11 @@ export const passwordField = z
   .min(min, `Use at least ${min} characters.`)
   .max(max, `Use at most ${max} characters.`);
 
-export const signInFields = z.object({ email: emailField, password: passwordField });
+export const signInFields = z.object({
+  email: emailField,
+  password: passwordField,
+  create: z.boolean().optional().describe('Make an account if none has this address and password'),
+});
 export type SignInFields = z.output<typeof signInFields>;
 
 export const recoveryFields = z.object({
@@ -46,11 +50,21 @@ const newSession = z.object({
 });
 export type NewSession = z.output<typeof newSession>;
 
+export const device = z.object({
+  id: z.string(),
+  browser: z.string().nullable(),
+  system: z.string().nullable(),
+  signedInAt: instant,
+  lastUsedAt: instant.describe('True to within an hour'),
+  isThisOne: z.boolean(),
+});
+export type Device = z.output<typeof device>;
+
 export const authEndpoints = {
   signIn: {
     method: 'POST',
     path: '/auth/signin',
-    summary: 'Sign in; the first sign-in with an address creates the account',
+    summary: 'Sign in; a pair that matches no account gets 401, or a new account with `create`',
     access: 'public',
     body: signInFields,
     output: newSession,
@@ -67,6 +81,28 @@ export const authEndpoints = {
     method: 'POST',
     path: '/auth/signout',
     summary: 'Make this token stop working',
+    access: 'member',
+    output: done,
+  },
+  listDevices: {
+    method: 'GET',
+    path: '/me/devices',
+    summary: `Where you are signed in; a token lapses after ${LIMITS.unusedTokenDays} days unused`,
+    access: 'member',
+    output: z.object({ devices: z.array(device) }),
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/me/devices/:id',
+    summary: 'Sign one of your devices out',
+    access: 'member',
+    params: z.object({ id: z.string().regex(/^[\w-]{43}$/, 'This is not a valid id.') }),
+    output: done,
+  },
+  signOutOtherDevices: {
+    method: 'DELETE',
+    path: '/me/devices',
+    summary: 'Sign out every device but this one',
     access: 'member',
     output: done,
   },

@@ -14,7 +14,6 @@ export const ERROR_STATUS = {
   not_found: 404,
   conflict: 409,
   username_taken: 409,
-  email_taken: 409,
   friendship_ended: 409,
   media_gone: 409,
   too_large: 413,

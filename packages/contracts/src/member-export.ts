@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assistantRecords } from './assistant';
+import { device } from './auth';
 import { usageRecords } from './billing';
 import { chatRecords } from './chat';
 import { dogRecords } from './dogs';
@@ -20,7 +21,9 @@ export const memberExport = z.object({
     lon: z.number().nullable(),
     createdAt: instant,
   }),
-  sessions: z.array(z.object({ createdAt: instant })),
+  sessions: z.array(
+    device.pick({ browser: true, system: true, lastUsedAt: true }).extend({ createdAt: instant }),
+  ),
   knownNetworks: z.array(z.object({ lastSignInAt: instant })),
   ...dogRecords.shape,
   ...mediaRecords.shape,

@@ -2,6 +2,7 @@
 export const LIMITS = {
   username: { min: 3, max: 20 },
   password: { min: 10, max: 200 },
+  unusedTokenDays: 90,
   dogName: 40,
   dogBreed: 60,
   dogBio: 300,

@@ -18,6 +18,7 @@ type Call<E extends Endpoint> = CheckedInput<E> &
   (E extends { upload: true } ? { content: Readable } : unknown) & {
     /** The client's IP address. */
     client: string;
+    userAgent: string | undefined;
   };
 
 type Answer<E extends Endpoint> = E['output'] extends 'file'
@@ -53,6 +54,7 @@ export function createBinder(app: FastifyInstance, context: Context): Bind {
           caller,
           content,
           client: request.ip,
+          userAgent: request.headers['user-agent'],
         } as unknown as Call<E>);
         if (answer instanceof PreparedJson)
           return reply.type('application/json; charset=utf-8').send(answer.body);

@@ -7,12 +7,16 @@ import {
   changePassword,
   renewRecoveryCode,
 } from '@/services/auth/change-credentials';
+import { isCurrentCode } from '@/services/auth/recovery-codes';
 import type { Context } from '@/services/context';
 
 export function accountRoutes(bind: Bind, context: Context): void {
   bind(accountEndpoints.changeAddress, (call) => changeAddress(context, call));
   bind(accountEndpoints.changePassword, (call) => changePassword(context, call));
   bind(accountEndpoints.renewRecoveryCode, (call) => renewRecoveryCode(context, call));
+  bind(accountEndpoints.checkRecoveryCode, async ({ caller, body }) => ({
+    isCurrent: await isCurrentCode(context.db, caller.id, body.recoveryCode),
+  }));
   bind(accountEndpoints.exportData, ({ caller }) => exportMemberData(context, caller.id));
   bind(accountEndpoints.remove, (call) => deleteOwnAccount(context, call));
 }

@@ -1,12 +1,19 @@
 import { authEndpoints } from '@pet-friends/contracts/auth';
 import type { Bind } from '@/http/bind';
+import { listDevices, signOutDevice, signOutOtherDevices } from '@/services/auth/devices';
 import { recoverAccount } from '@/services/auth/recover';
-import { closeSession } from '@/services/auth/sessions';
-import { signInOrRegister } from '@/services/auth/sign-in';
+import { signIn } from '@/services/auth/sign-in';
 import type { Context } from '@/services/context';
 
 export function authRoutes(bind: Bind, context: Context): void {
-  bind(authEndpoints.signIn, ({ body, client }) => signInOrRegister(context, body, client));
-  bind(authEndpoints.recover, ({ body, client }) => recoverAccount(context, body, client));
-  bind(authEndpoints.signOut, ({ caller }) => closeSession(context, caller.sessionId));
+  bind(authEndpoints.signIn, (call) => signIn(context, call.body, call));
+  bind(authEndpoints.recover, (call) => recoverAccount(context, call.body, call));
+  bind(authEndpoints.signOut, ({ caller }) => signOutDevice(context, caller, caller.sessionId));
+  bind(authEndpoints.listDevices, async ({ caller }) => ({
+    devices: await listDevices(context, caller),
+  }));
+  bind(authEndpoints.signOutDevice, ({ caller, params }) =>
+    signOutDevice(context, caller, params.id),
+  );
+  bind(authEndpoints.signOutOtherDevices, ({ caller }) => signOutOtherDevices(context, caller));
 }

@@ -42,7 +42,7 @@ test('a backup taken under writes restores whole, media included', async () => {
   const server = await serveFolder(live);
   onTestFinished(server.close);
   const { token } = await createClient(server.url).call(authEndpoints.signIn, {
-    body: { email: 'ana@example.com', password: 'a long walk home' },
+    body: { email: 'ana@example.com', password: 'a long walk home', create: true },
   });
   const ana = createClient(server.url, token);
   await ana.call(memberEndpoints.updateOwn, { body: { username: 'ana' } });

@@ -59,7 +59,9 @@ test.each(readdirSync(RELEASES))('a data folder of release %s opens whole', asyn
   const { token } = await createClient(server.url).call(authEndpoints.signIn, { body });
   const member = createClient(server.url, token);
   // Signing in has added a session.
-  const sessions = expect.arrayContaining(exported.sessions);
+  const sessions = expect.arrayContaining(
+    exported.sessions.map((one: object) => expect.objectContaining(one)),
+  );
   expect(await member.call(accountEndpoints.exportData)).toMatchObject({ ...exported, sessions });
   const file = await member.send(mediaEndpoints.download, { params: { key }, query: {} });
   expect(file.text).toBe('a stored file');

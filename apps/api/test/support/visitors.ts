@@ -6,6 +6,8 @@ import { sessionIdOf } from '@/services/auth/sessions';
 import { createMember } from '@/services/members/create-member';
 import { createClient } from './client';
 
+const END_OF_TIME = Date.parse('9999-01-01T00:00:00Z');
+
 /** The ways to reach the server at `url`, whose database is `db`. */
 export function createVisitors(url: string, db: Db, now: () => number) {
   const sockets: Socket[] = [];
@@ -29,7 +31,7 @@ export function createVisitors(url: string, db: Db, now: () => number) {
     return { ...member, ...createClient(url, token), connect: () => openSocket(token) };
   }
 
-  /** The stand-in for signing in: a member whose token is fixed by their username. */
+  /** The stand-in for signing in: a member whose token is fixed by their username, and never lapses. */
   async function member(username: string, columns: Updateable<Tables['users']> = {}) {
     const id = await createMember(db, now());
     const token = `token-of-${username}`;
@@ -40,7 +42,12 @@ export function createVisitors(url: string, db: Db, now: () => number) {
       .execute();
     await db
       .insertInto('sessions')
-      .values({ tokenHash: sessionIdOf(token), userId: id, createdAt: now() })
+      .values({
+        tokenHash: sessionIdOf(token),
+        userId: id,
+        createdAt: now(),
+        lastUsedAt: END_OF_TIME,
+      })
       .execute();
     return visit({ id, token });
   }

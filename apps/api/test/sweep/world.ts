@@ -35,7 +35,9 @@ export async function createWorld(server: TestServer) {
     const email = newAddress();
     const username = `${role.slice(0, 3)}x${addresses.length}`;
     const password = `secret ${randomBytes(6).toString('hex')}`;
-    const session = await server.nobody.call(authEndpoints.signIn, { body: { email, password } });
+    const session = await server.nobody.call(authEndpoints.signIn, {
+      body: { email, password, create: true },
+    });
     const { token, user } = session;
     secrets.push(password, token);
     const client = createClient(server.url, token);

@@ -107,7 +107,7 @@ test("a moderator's correction stands over the voices before it", async () => {
 
 test('deleting an account takes back its facts, rating and photos, in search too', async () => {
   const { server, ada, say, rate, addPhoto, read, search } = await openCafe({ dog: 'outside' });
-  const body = { email: 'leaver@example.org', password: 'a long password' };
+  const body = { email: 'leaver@example.org', password: 'a long password', create: true };
   const { token } = await server.nobody.call(authEndpoints.signIn, { body });
   const leaver = { ...ada, ...createClient(server.url, token) };
   await say(ada, 'policy', 'inside');

@@ -34,7 +34,9 @@ test('a mistyped address erases nothing and leaves no account, once the member c
   await submitSignIn(page, ada.email);
   await expect.poll(async () => (await bob.friendships())[0]?.lastMessage?.body).toBe(WORDS);
   const body = { email: mistyped, password: PASSWORD };
-  expect(await bob.call(authEndpoints.signIn, { body })).toMatchObject({ isNew: true });
+  expect(await bob.call(authEndpoints.signIn, { body: { ...body, create: true } })).toMatchObject({
+    isNew: true,
+  });
 });
 
 test('another member who cancels is signed out again, and one who goes on clears the device', async ({

@@ -32,7 +32,7 @@ function undoSignIn({ token, isNew }: NewSession, password: string): Promise<unk
 }
 
 export async function signInWithPassword(body: SignInFields): Promise<void> {
-  const session = await callApi(authEndpoints.signIn, { body });
+  const session = await callApi(authEndpoints.signIn, { body: { ...body, create: true } });
   if (await enterSession(session)) return;
   // The token was stored nowhere, so a failure costs the member nothing.
   await undoSignIn(session, body.password).catch(() => undefined);

@@ -20,6 +20,15 @@ export interface MemberTables {
     status: Generated<'active' | 'suspended' | 'deleted'>;
     createdAt: number;
   };
+  /** Accounts on one address share their hashes' salt. */
   credentials: { userId: string; email: string; passwordHash: string; recoveryHash: string | null };
-  sessions: { tokenHash: string; userId: string; createdAt: number };
+  sessions: {
+    tokenHash: string;
+    userId: string;
+    browser: string | null;
+    system: string | null;
+    createdAt: number;
+    /** True to within an hour. */
+    lastUsedAt: number;
+  };
 }

@@ -2,9 +2,9 @@ import { DAY_MS } from '@pet-friends/core/time';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { lockMember } from '@/db/deleted-members';
 import type { Tables } from '@/db/schema';
+import { sweepAttempts } from '@/services/auth/attempts';
 import { KNOWN_CLIENT_LIFE_MS } from '@/services/auth/clients';
 import { scrubAddresses } from '@/services/auth/scrub';
-import { ATTEMPT_LIFE_MS } from '@/services/auth/throttle';
 import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
 import { closeAccount, eraseClosedAccount } from './delete-account';
@@ -35,10 +35,7 @@ async function closeNamelessAccounts({ db, now, live }: Context): Promise<void> 
 
 export async function tidyAccounts(context: Context): Promise<void> {
   const { db, now } = context;
-  await db
-    .deleteFrom('attempts')
-    .where('madeAt', '<=', now() - ATTEMPT_LIFE_MS)
-    .execute();
+  await sweepAttempts(context);
   await db
     .deleteFrom('knownClients')
     .where('seenAt', '<=', now() - KNOWN_CLIENT_LIFE_MS)

@@ -3,7 +3,7 @@ import type { Tier } from '@pet-friends/core/tiers';
 import { AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { SUBSCRIPTION_COLUMNS, subscriptionOf } from '@/services/members/subscription';
-import { sessionIdOf } from './sessions';
+import { noteUse, SESSION_LIFE_MS, sessionIdOf } from './sessions';
 
 /** The signed-in member behind a request or an event. */
 export interface Caller {
@@ -29,17 +29,20 @@ export function bearerToken(authorization: string | undefined): string | undefin
 
 /** Reads the member afresh, so that a suspension holds from the next call on, on sockets too. */
 export async function admit(
-  { db, now }: Context,
+  context: Context,
   sessionId: string,
   access: Exclude<Access, 'public'>,
 ): Promise<Caller> {
+  const { db, now } = context;
   const member = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'role', 'status', 'timeZone', ...SUBSCRIPTION_COLUMNS])
+    .select(['id', 'role', 'status', 'timeZone', 'lastUsedAt', ...SUBSCRIPTION_COLUMNS])
     .where('tokenHash', '=', sessionId)
+    .where('lastUsedAt', '>', now() - SESSION_LIFE_MS)
     .executeTakeFirst();
   if (!member || member.status === 'deleted') throw signInRequired();
+  noteUse(context, sessionId, member.lastUsedAt);
   if (access === 'moderator' && member.role !== 'moderator') {
     throw new AppError('forbidden', 'Only moderators can do this.');
   }

@@ -5,17 +5,35 @@ import type {
 } from '@pet-friends/contracts/account';
 import { addressInUsername } from '@pet-friends/core/email-address';
 import type { Trx } from '@/db/database';
-import { lockNames } from '@/db/dialect';
+import { isUniqueViolation } from '@/db/dialect';
 import { fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { forgetClients, rememberClient } from './clients';
-import { findSecrets, updateCredentials } from './credentials';
-import { hashPassword } from './passwords';
+import { updateCredentials } from './credentials';
+import { hashPair, lockAddress, type Pair } from './pairs';
+import { hashPassword, saltOf } from './passwords';
 import { issueRecoveryCode } from './recovery-codes';
 import { markScrubDue, scrubAddresses } from './scrub';
 import { endSessions } from './sessions';
-import { chargeNewAddress } from './throttle';
-import { withPassword, type ProvenCall } from './with-password';
+import { chargeNewPair } from './throttle';
+import { provePassword, withPassword, type ProvenCall } from './with-password';
+
+// Whoever hits on a pair that is taken could sign in with it, so the refusal tells nothing more.
+const PAIR_TAKEN = {
+  email: 'You have another account with this address and this password. Change the password first.',
+  newPassword: 'You have another account with this address and this password. Choose another.',
+};
+
+async function storePair(
+  trx: Trx,
+  userId: string,
+  pair: Partial<Pair>,
+  field: keyof typeof PAIR_TAKEN,
+): Promise<void> {
+  await updateCredentials(trx, userId, pair).catch((error: unknown) => {
+    throw isUniqueViolation(error) ? fieldError(field, PAIR_TAKEN[field], 'conflict') : error;
+  });
+}
 
 async function refuseSpelledAddress(trx: Trx, userId: string, email: string): Promise<void> {
   const { username } = await trx
@@ -33,16 +51,14 @@ export async function changeAddress(
   call: ProvenCall<AddressChange>,
 ): Promise<void> {
   const { caller, client } = call;
-  const { email } = call.body;
-  const ended = await withPassword(context, call, async (trx) => {
+  const { email, password } = call.body;
+  const proof = await provePassword(context, call);
+  await chargeNewPair(context, 'address', { client, address: email });
+  const pair = await hashPair(context.db, email, password);
+  const ended = await proof.commit(async (trx) => {
     await refuseSpelledAddress(trx, caller.id, email);
-    await lockNames(trx, `address:${email}`);
-    const holder = await findSecrets(trx, { email });
-    if (holder && holder.userId !== caller.id) {
-      throw fieldError('email', 'This address already has an account.', 'email_taken');
-    }
-    await chargeNewAddress(context, trx, client);
-    await updateCredentials(trx, caller.id, { email });
+    await lockAddress(trx, pair);
+    await storePair(trx, caller.id, pair, 'email');
     await markScrubDue(trx);
     return endSessions(trx, caller.id, { except: caller.sessionId });
   });
@@ -50,21 +66,40 @@ export async function changeAddress(
   await scrubAddresses(context.db, 'quick');
 }
 
-/** The recovery code changes too: whoever knew the old password could have made one. */
+export async function hashNewPassword(
+  context: Context,
+  { passwordHash: oldHash }: Pick<Pair, 'passwordHash'>,
+  newPassword: string,
+  client: string,
+): Promise<string> {
+  const salt = saltOf(oldHash);
+  // The salt stands for the address, which stays in its table.
+  await chargeNewPair(context, 'password', { client, address: salt.toString('hex') });
+  return hashPassword(newPassword, salt);
+}
+
+/** Returns a new recovery code too, since whoever knew the old password could have made one. */
+export async function replacePassword(
+  trx: Trx,
+  userId: string,
+  passwordHash: string,
+): Promise<string> {
+  await storePair(trx, userId, { passwordHash }, 'newPassword');
+  await forgetClients(trx, userId);
+  return issueRecoveryCode(trx, userId);
+}
+
 export async function changePassword(
   context: Context,
   call: ProvenCall<PasswordChange>,
 ): Promise<NewRecoveryCode> {
   const { caller, client } = call;
-  const passwordHash = await hashPassword(call.body.newPassword);
-  const { ended, recoveryCode } = await withPassword(context, call, async (trx) => {
-    await updateCredentials(trx, caller.id, { passwordHash });
-    await forgetClients(trx, caller.id);
+  const proof = await provePassword(context, call);
+  const passwordHash = await hashNewPassword(context, proof, call.body.newPassword, client);
+  const { ended, recoveryCode } = await proof.commit(async (trx) => {
+    const recoveryCode = await replacePassword(trx, caller.id, passwordHash);
     await rememberClient(trx, caller.id, client, context.now());
-    return {
-      ended: await endSessions(trx, caller.id, { except: caller.sessionId }),
-      recoveryCode: await issueRecoveryCode(trx, caller.id),
-    };
+    return { recoveryCode, ended: await endSessions(trx, caller.id, { except: caller.sessionId }) };
   });
   context.live.dropSessions(ended);
   return { recoveryCode };

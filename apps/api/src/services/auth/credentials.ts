@@ -10,14 +10,16 @@ import type { MemberData } from '@/services/account/member-data';
 type Row = Tables['credentials'];
 export type Secrets = Omit<Row, 'email'>;
 
+/** Given an address alone, it finds any one of the accounts there. */
 export function findSecrets(
   db: Db,
-  by: { email: string } | { userId: string },
+  by: { email: string; passwordHash?: string; recoveryHash?: string } | { userId: string },
 ): Promise<Secrets | undefined> {
   return db
     .selectFrom('credentials')
     .select(['userId', 'passwordHash', 'recoveryHash'])
     .where((where) => where.and(by))
+    .limit(1)
     .executeTakeFirst();
 }
 

@@ -9,7 +9,7 @@ export const sessionData: MemberData<Pick<MemberExport, 'sessions' | 'knownNetwo
   async export({ db }, memberId) {
     const sessions = await db
       .selectFrom('sessions')
-      .select('createdAt')
+      .select(['browser', 'system', 'createdAt', 'lastUsedAt'])
       .where('userId', '=', memberId)
       .orderBy('createdAt')
       .execute();
@@ -20,7 +20,11 @@ export const sessionData: MemberData<Pick<MemberExport, 'sessions' | 'knownNetwo
       .orderBy('seenAt')
       .execute();
     return {
-      sessions: sessions.map(({ createdAt }) => ({ createdAt: toIso(createdAt) })),
+      sessions: sessions.map((row) => ({
+        ...row,
+        createdAt: toIso(row.createdAt),
+        lastUsedAt: toIso(row.lastUsedAt),
+      })),
       knownNetworks: clients.map(({ seenAt }) => ({ lastSignInAt: toIso(seenAt) })),
     };
   },

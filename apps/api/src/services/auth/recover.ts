@@ -2,12 +2,11 @@ import type { NewSession, RecoveryFields } from '@pet-friends/contracts/auth';
 import { fieldError, type AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
-import { forgetClients } from './clients';
-import { findSecrets, updateCredentials } from './credentials';
-import { hashPassword } from './passwords';
-import { hashRecoveryCode, issueRecoveryCode } from './recovery-codes';
+import { hashNewPassword, replacePassword } from './change-credentials';
+import { findSecrets } from './credentials';
+import { hashRecoveryCode } from './recovery-codes';
 import { endSessions } from './sessions';
-import { startSession } from './sign-in';
+import { startSession, type Origin } from './sign-in';
 import { throttled } from './throttle';
 
 /** An unknown address and a wrong code are answered alike. */
@@ -22,25 +21,24 @@ function wrongCode(): AppError {
 export async function recoverAccount(
   context: Context,
   { email, recoveryCode, newPassword }: RecoveryFields,
-  client: string,
+  origin: Origin,
 ): Promise<NewSession> {
-  const recoveryHash = hashRecoveryCode(recoveryCode);
-  const known = await findSecrets(context.db, { email });
-  const userId = known?.recoveryHash === recoveryHash ? known.userId : undefined;
-  // The right code never waits for the address's delay: it is the way in that nobody can block.
-  const target = userId ? undefined : ['recovery', email];
+  const { client } = origin;
+  const proof = { email, recoveryHash: hashRecoveryCode(recoveryCode) };
+  const account = await findSecrets(context.db, proof);
+  // The right code never waits for wrong ones: it is the way in that no stranger's guesses block.
+  const target = account ? undefined : ['recovery', email];
 
   return throttled(context, { client, target }, async () => {
-    if (!userId) throw wrongCode();
-    const passwordHash = await hashPassword(newPassword);
+    if (!account) throw wrongCode();
+    const { userId } = account;
+    const passwordHash = await hashNewPassword(context, account, newPassword, client);
     const { ended, ...session } = await withMembersLocked(context.db, [userId], async (trx) => {
-      if ((await findSecrets(trx, { userId }))?.recoveryHash !== recoveryHash) throw wrongCode();
-      await updateCredentials(trx, userId, { passwordHash });
-      await forgetClients(trx, userId);
+      if (!(await findSecrets(trx, proof))) throw wrongCode();
       return {
+        recoveryCode: await replacePassword(trx, userId, passwordHash),
         ended: await endSessions(trx, userId),
-        recoveryCode: await issueRecoveryCode(trx, userId),
-        ...(await startSession(context, trx, userId, client)),
+        ...(await startSession(context, trx, userId, origin)),
       };
     });
     context.live.dropSessions(ended);

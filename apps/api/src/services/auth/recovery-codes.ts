@@ -1,6 +1,6 @@
 import { hash, randomInt } from 'node:crypto';
 import type { Db } from '@/db/database';
-import { updateCredentials } from './credentials';
+import { findSecrets, updateCredentials } from './credentials';
 
 // Crockford's alphabet has no letters that can be mistaken for digits. 20 signs are 100 bits,
 // too many to guess, so a fast hash is enough.
@@ -22,4 +22,8 @@ export async function issueRecoveryCode(db: Db, userId: string): Promise<string>
   const code = signs.replace(/.{5}(?!$)/g, '$&-');
   await updateCredentials(db, userId, { recoveryHash: hashRecoveryCode(code) });
   return code;
+}
+
+export async function isCurrentCode(db: Db, userId: string, code: string): Promise<boolean> {
+  return (await findSecrets(db, { userId }))?.recoveryHash === hashRecoveryCode(code);
 }

@@ -1,76 +1,77 @@
 import type { NewSession, SignInFields } from '@pet-friends/contracts/auth';
 import type { Trx } from '@/db/database';
-import { lockNames } from '@/db/dialect';
-import { fieldError } from '@/services/app-error';
+import { AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
 import { createMember } from '@/services/members/create-member';
 import { readOwnProfile } from '@/services/members/profiles';
-import { isKnownClient, networkOf, rememberClient } from './clients';
-import { addCredentials, findSecrets, type Secrets } from './credentials';
-import { hashPassword, passwordMatches } from './passwords';
+import { isKnownClient, rememberClient } from './clients';
+import { addCredentials, findSecrets } from './credentials';
+import { deviceOf } from './devices';
+import { hashPair, lockAddress, type Pair } from './pairs';
 import { issueRecoveryCode } from './recovery-codes';
 import { openSession } from './sessions';
-import { chargeNewAddress, throttled } from './throttle';
+import { chargeNewPair, throttledSignIn } from './throttle';
 
-export async function signInOrRegister(
+/** Where a call comes from. */
+export interface Origin {
+  client: string;
+  userAgent: string | undefined;
+}
+
+/** Until the whole pair matches, each step is the same for a registered and an unknown address. */
+export function signIn(
   context: Context,
-  fields: SignInFields,
-  client: string,
+  { email, password, create }: SignInFields,
+  origin: Origin,
 ): Promise<NewSession> {
-  const known = await findSecrets(context.db, { email: fields.email });
-  // A client that has signed in before has a delay of its own, which strangers cannot run up.
-  const isKnown = known && (await isKnownClient(context, known.userId, client));
-  const target = ['sign-in', fields.email, isKnown ? networkOf(client) : 'any client'];
-  const session = await throttled(context, { client, target }, () =>
-    known ? signIn(context, known, fields, client) : register(context, fields, client),
-  );
-  // The account came, went or changed while the password was being hashed.
-  return session ?? signInOrRegister(context, fields, client);
+  const { client } = origin;
+  return throttledSignIn(context, { client, email }, async (refusalForStrangers) => {
+    const pair = await hashPair(context.db, email, password);
+    const userId = (await findSecrets(context.db, pair))?.userId;
+    if (refusalForStrangers && !(await isKnownClient(context, userId ?? '', client)))
+      throw refusalForStrangers;
+    if (userId) return enter(context, userId, pair, origin);
+    if (create) return join(context, pair, origin);
+    throw noSuchPair();
+  });
+}
+
+function noSuchPair(): AppError {
+  return new AppError('unauthenticated', 'No account has this address and this password.');
 }
 
 export async function startSession(
   context: Context,
   trx: Trx,
   userId: string,
-  client: string,
+  { client, userAgent }: Origin,
 ): Promise<Pick<NewSession, 'token' | 'user'>> {
   await rememberClient(trx, userId, client, context.now());
   return {
-    token: await openSession(trx, userId, context.now()),
+    token: await openSession(trx, { userId, ...deviceOf(userAgent) }, context.now()),
     user: await readOwnProfile({ ...context, db: trx }, userId),
   };
 }
 
-async function signIn(
-  context: Context,
-  { userId, passwordHash }: Secrets,
-  { email, password }: SignInFields,
-  client: string,
-): Promise<NewSession | undefined> {
-  if (!(await passwordMatches(passwordHash, password))) {
-    throw fieldError('password', 'This is not the password for this address.', 'unauthenticated');
-  }
+function enter(context: Context, userId: string, pair: Pair, origin: Origin): Promise<NewSession> {
   return withMembersLocked(context.db, [userId], async (trx) => {
-    if ((await findSecrets(trx, { email }))?.passwordHash !== passwordHash) return undefined;
-    const session = await startSession(context, trx, userId, client);
+    if ((await findSecrets(trx, pair))?.userId !== userId) throw noSuchPair();
+    const session = await startSession(context, trx, userId, origin);
     return { ...session, isNew: false, recoveryCode: null };
   });
 }
 
-async function register(
-  context: Context,
-  { email, password }: SignInFields,
-  client: string,
-): Promise<NewSession | undefined> {
-  const passwordHash = await hashPassword(password);
-  return context.db.transaction().execute(async (trx) => {
-    await lockNames(trx, `address:${email}`);
-    if (await findSecrets(trx, { email })) return undefined;
-    await chargeNewAddress(context, trx, client);
+async function join(context: Context, pair: Pair, origin: Origin): Promise<NewSession> {
+  await chargeNewPair(context, 'address', { client: origin.client, address: pair.email });
+  const outcome = await context.db.transaction().execute(async (trx) => {
+    await lockAddress(trx, pair);
+    const madeMeanwhile = await findSecrets(trx, pair);
+    if (madeMeanwhile) return madeMeanwhile;
     const userId = await createMember(trx, context.now());
-    await addCredentials(trx, { userId, email, passwordHash });
-    const session = await startSession(context, trx, userId, client);
+    await addCredentials(trx, { userId, ...pair });
+    const session = await startSession(context, trx, userId, origin);
     return { ...session, isNew: true, recoveryCode: await issueRecoveryCode(trx, userId) };
   });
+  return 'token' in outcome ? outcome : enter(context, outcome.userId, pair, origin);
 }

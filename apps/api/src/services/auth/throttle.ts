@@ -1,81 +1,73 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@pet-friends/core/time';
-import type { Trx } from '@/db/database';
-import { lockNames } from '@/db/dialect';
 import { tooManyRequests } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { keyedHash, networkOf } from './clients';
+import { atMost, charge, chargeIfFree, delayAfter, forgive, latestAttemptId } from './attempts';
+import { networkOf } from './clients';
 
-export const ATTEMPT_LIFE_MS = HOUR_MS;
+// No count depends on whether an address has an account, so no throttle can tell.
+
 const FAILURES_PER_CLIENT = 30;
-const NEW_ADDRESSES_PER_CLIENT = 10;
 const FAILURES_WITHOUT_DELAY = 5;
-// So short that one client's 30 failures cannot keep an address waiting for the whole hour.
-const LONGEST_DELAY_MS = MINUTE_MS;
-
-/** The instant from which the next attempt is allowed, given the last hour's, newest first. */
-type Rule = (earlier: number[]) => number;
-
-function atMost(limit: number): Rule {
-  return (earlier) => (earlier[limit - 1] ?? -Infinity) + ATTEMPT_LIFE_MS;
-}
-
-const growingDelay: Rule = ([latest = 0, ...others]) => {
-  const doublings = others.length + 1 - FAILURES_WITHOUT_DELAY;
-  return doublings < 0 ? 0 : latest + Math.min(SECOND_MS * 2 ** doublings, LONGEST_DELAY_MS);
-};
-
-/** Records an attempt against each subject, or refuses it. Subjects are locked, so counts are exact. */
-async function charge(trx: Trx, rules: Map<string, Rule>, now: number): Promise<string> {
-  const id = randomUUID();
-  await lockNames(trx, ...rules.keys());
-  for (const [subject, rule] of rules) {
-    const earlier = await trx
-      .selectFrom('attempts')
-      .select('madeAt')
-      .where('subject', '=', subject)
-      .where('madeAt', '>', now - ATTEMPT_LIFE_MS)
-      .orderBy('madeAt', 'desc')
-      .execute();
-    const allowedFrom = rule(earlier.map(({ madeAt }) => madeAt));
-    if (now < allowedFrom) throw tooManyRequests(allowedFrom - now);
-    await trx.insertInto('attempts').values({ subject, id, madeAt: now }).execute();
-  }
-  return id;
-}
+const NEW_PAIRS_PER_CLIENT = 10;
+/** More than one client can make, so that its own attempts never show it who joined lately. */
+const NEW_PAIRS_WITHOUT_DELAY = 12;
 
 /**
  * Runs an attempt to prove who one is. It counts as failed before it starts and is forgiven if it
  * succeeds, so simultaneous guesses gain nothing. Failures at one `target` wait longer and longer.
  */
 export async function throttled<Result>(
-  { db, now, settings }: Context,
+  context: Context,
   { client, target }: { client: string; target?: string[] },
-  attempt: () => Promise<Result>,
+  attempt: (id: string) => Promise<Result>,
 ): Promise<Result> {
-  if (!settings.rateLimits) return attempt();
-  const clientSubject = await keyedHash(db, 'failures', networkOf(client));
-  const targetSubject = target && (await keyedHash(db, ...target));
-  const rules = new Map([[clientSubject, atMost(FAILURES_PER_CLIENT)]]);
-  if (targetSubject) rules.set(targetSubject, growingDelay);
-  const id = await db.transaction().execute((trx) => charge(trx, rules, now()));
-  const result = await attempt();
-  await db
-    .deleteFrom('attempts')
-    .where(({ and, or }) =>
-      or([and({ subject: clientSubject, id }), and({ subject: targetSubject ?? '' })]),
-    )
-    .execute();
+  const id = randomUUID();
+  const limits = [{ subject: ['failures', networkOf(client)], rule: atMost(FAILURES_PER_CLIENT) }];
+  if (target) limits.push({ subject: target, rule: delayAfter(FAILURES_WITHOUT_DELAY) });
+  await charge(context, id, limits);
+  const result = await attempt(id);
+  await forgive(
+    context,
+    id,
+    limits.map(({ subject }) => subject),
+  );
   return result;
 }
 
-/** Counts a new account, or a change of address, in the transaction that stores it. */
-export async function chargeNewAddress(
-  { now, settings }: Context,
-  trx: Trx,
-  client: string,
+/**
+ * Failures at an address count for their client, and for all clients together. While the second
+ * delay runs, the attempt is made all the same, and is handed the refusal that strangers get.
+ */
+export function throttledSignIn<Result extends { isNew: boolean }>(
+  context: Context,
+  { client, email }: { client: string; email: string },
+  attempt: (refusalForStrangers: Error | undefined) => Promise<Result>,
+): Promise<Result> {
+  const shared = ['sign-in', email];
+  const own = [...shared, networkOf(client)];
+  return throttled(context, { client, target: own }, async (id) => {
+    const limit = { subject: shared, rule: delayAfter(FAILURES_WITHOUT_DELAY) };
+    const waitMs = await chargeIfFree(context, id, [limit]);
+    const result = await attempt(waitMs > 0 ? tooManyRequests(waitMs) : undefined);
+    await forgive(context, id, [shared]);
+    // The app first tries a newcomer's pair without `create`. That failure would show who joined.
+    const firstTry = result.isNew && (await latestAttemptId(context, own, { except: id }));
+    if (firstTry) await forgive(context, firstTry, [own, shared]);
+    return result;
+  });
+}
+
+/**
+ * Giving an account an address or a password shows whether that pair is taken. So it is a guess
+ * at the other accounts on the `address`, and counts even when it succeeds.
+ */
+export function chargeNewPair(
+  context: Context,
+  part: 'address' | 'password',
+  { client, address }: { client: string; address: string },
 ): Promise<void> {
-  if (!settings.rateLimits) return;
-  const subject = await keyedHash(trx, 'new addresses', networkOf(client));
-  await charge(trx, new Map([[subject, atMost(NEW_ADDRESSES_PER_CLIENT)]]), now());
+  return charge(context, randomUUID(), [
+    { subject: [`new ${part} from`, networkOf(client)], rule: atMost(NEW_PAIRS_PER_CLIENT) },
+    { subject: [`new ${part} at`, address], rule: delayAfter(NEW_PAIRS_WITHOUT_DELAY) },
+  ]);
 }

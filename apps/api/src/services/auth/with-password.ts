@@ -18,21 +18,37 @@ function wrongPassword(): AppError {
   return fieldError('password', 'This is not your password.', 'wrong_password');
 }
 
-/** Runs a change in one transaction, if the caller knows the password that holds at that moment. */
-export function withPassword<Result>(
+interface Proof {
+  passwordHash: string;
+  /** Runs a change in one transaction, if the password and the address are still the same. */
+  commit<Result>(change: (trx: Trx) => Promise<Result>): Promise<Result>;
+}
+
+export function provePassword(
   context: Context,
   { caller, client, body }: ProvenCall,
-  change: (trx: Trx) => Promise<Result>,
-): Promise<Result> {
+): Promise<Proof> {
   const userId = caller.id;
   return throttled(context, { client, target: ['password check', userId] }, async () => {
     const passwordHash = (await findSecrets(context.db, { userId }))?.passwordHash;
     if (!passwordHash || !(await passwordMatches(passwordHash, body.password)))
       throw wrongPassword();
-    return withMembersLocked(context.db, [userId], async (trx) => {
-      if ((await findSecrets(trx, { userId }))?.passwordHash !== passwordHash)
-        throw wrongPassword();
-      return change(trx);
-    });
+    return {
+      passwordHash,
+      commit: (change) =>
+        withMembersLocked(context.db, [userId], async (trx) => {
+          if ((await findSecrets(trx, { userId }))?.passwordHash !== passwordHash)
+            throw wrongPassword();
+          return change(trx);
+        }),
+    };
   });
+}
+
+export async function withPassword<Result>(
+  context: Context,
+  call: ProvenCall,
+  change: (trx: Trx) => Promise<Result>,
+): Promise<Result> {
+  return (await provePassword(context, call)).commit(change);
 }

@@ -13,6 +13,7 @@ export const sweep: FeatureSweep = ({ newAddress }) => [
     body: { password, newPassword: password },
   })),
   exercise(accountEndpoints.renewRecoveryCode, ({ password }) => ({ body: { password } })),
+  exercise(accountEndpoints.checkRecoveryCode, () => ({ body: { recoveryCode: 'AAAAA' } })),
   exercise(accountEndpoints.exportData),
   exercise(accountEndpoints.remove, ({ password }) => ({ body: { password } }), DISPOSABLE),
 ];

@@ -4,7 +4,9 @@ import { exercise, type FeatureSweep } from '../exercise';
 
 export const sweep: FeatureSweep = ({ newAddress }) => [
   exercise(authEndpoints.signIn, ({ email, password }) => ({ body: { email, password } })),
-  exercise(authEndpoints.signIn, ({ password }) => ({ body: { email: newAddress(), password } })),
+  exercise(authEndpoints.signIn, ({ password }) => ({
+    body: { email: newAddress(), password, create: true },
+  })),
   exercise(
     authEndpoints.recover,
     async ({ call, email, password }) => {
@@ -16,4 +18,13 @@ export const sweep: FeatureSweep = ({ newAddress }) => [
     { disposable: true },
   ),
   exercise(authEndpoints.signOut, () => ({}), { disposable: true }),
+  exercise(authEndpoints.listDevices),
+  exercise(
+    authEndpoints.signOutDevice,
+    async ({ call }) => ({
+      params: { id: (await call(authEndpoints.listDevices)).devices[0]!.id },
+    }),
+    { disposable: true },
+  ),
+  exercise(authEndpoints.signOutOtherDevices),
 ];
