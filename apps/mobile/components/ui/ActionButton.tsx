@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { corner, size, space } from '@/theme/tokens';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { ActivityIndicator, Button, TouchableRipple } from 'react-native-paper';
+import { corner, face, size, space, textStyles } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
-import { Tappable } from './Tappable';
+
+/** What fits on one line of the narrowest phone, at the usual text size. */
+const LETTERS_IN_A_LINE = 22;
 
 interface ActionButtonProps {
   label: string;
@@ -23,63 +31,84 @@ interface ActionButtonProps {
 }
 
 export function ActionButton(props: ActionButtonProps): ReactNode {
-  const {
-    label,
-    onPress,
-    look = 'filled',
-    tone = 'blue',
-    glyph,
-    spokenLabel,
-    isBusy,
-    isDisabled,
-    isCompact,
-    style,
-  } = props;
+  const { label, look = 'filled', tone = 'blue', glyph, isBusy, isDisabled, isCompact } = props;
   const palette = usePalette();
-  const backgroundColor = { filled: palette[tone], quiet: palette.fill, plain: 'transparent' }[
-    look
-  ];
-  const labelTone = look === 'filled' ? 'onColour' : tone;
+  const { fontScale } = useWindowDimensions();
+  const colour = palette[look === 'filled' ? 'onColour' : tone];
+  const backgrounds = { filled: palette[tone], quiet: palette.fill, plain: 'transparent' };
+  // Padding lies inside what can be pressed.
+  const { paddingHorizontal, gap, ...outside } = StyleSheet.flatten<ViewStyle>([
+    isCompact ? styles.compact : styles.large,
+    { backgroundColor: backgrounds[look] },
+    isDisabled && styles.disabled,
+    props.style,
+  ]);
+  const content = [styles.content, { paddingHorizontal, gap, minHeight: outside.minHeight }];
+  const text = [textStyles[isCompact ? 'detail' : 'body'], styles.label, { color: colour }];
+  const control = {
+    accessibilityRole: 'button',
+    accessibilityLabel: props.spokenLabel ?? label,
+    disabled: isDisabled || isBusy,
+    rippleColor: palette.hairline,
+    onPress: () => props.onPress(),
+    style: outside,
+  } as const;
+  const icon = isBusy ? (
+    <ActivityIndicator aria-label={label} size={18} color={colour} />
+  ) : (
+    glyph && <Glyph name={glyph} size={20} colour={colour} />
+  );
+
+  // Paper's button cuts its label off after one line.
+  if (fontScale > 1 || label.length > LETTERS_IN_A_LINE) {
+    return (
+      <TouchableRipple {...control} borderless>
+        <View style={content}>
+          {icon}
+          <AppText style={text}>{label}</AppText>
+        </View>
+      </TouchableRipple>
+    );
+  }
   return (
-    <Tappable
-      aria-label={spokenLabel ?? label}
-      aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
-      style={[
-        styles.button,
-        !isCompact && styles.large,
-        { backgroundColor },
-        isDisabled && styles.disabled,
-        style,
-      ]}
+    <Button
+      {...control}
+      compact
+      icon={icon ? () => <View style={styles.icon}>{icon}</View> : undefined}
+      contentStyle={content}
+      labelStyle={text}
     >
-      {isBusy && <ActivityIndicator aria-label={label} size={18} color={palette[labelTone]} />}
-      {glyph && !isBusy && <Glyph name={glyph} size={20} tone={labelTone} />}
-      <AppText
-        variant={isCompact ? 'detail' : 'body'}
-        tone={labelTone}
-        strong
-        centred
-        style={styles.label}
-      >
-        {label}
-      </AppText>
-    </Tappable>
+      {label}
+    </Button>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  compact: {
     justifyContent: 'center',
+    minHeight: size.target,
+    minWidth: size.target,
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
     borderRadius: corner.control,
   },
-  large: { minHeight: size.button, paddingHorizontal: space.lg, borderRadius: corner.card },
+  large: {
+    justifyContent: 'center',
+    minHeight: size.button,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: corner.card,
+  },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  // Takes back the margin that Paper puts before an icon.
+  icon: { marginLeft: -6 },
+  label: {
+    flexShrink: 1,
+    marginHorizontal: 0,
+    marginVertical: space.xs,
+    fontFamily: face.semibold,
+    fontWeight: 'normal',
+    textAlign: 'center',
+  },
   disabled: { opacity: 0.4 },
-  label: { flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { corner, space } from '@/theme/tokens';
+import { Chip } from 'react-native-paper';
+import { corner, space, textStyles } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
-import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Tappable } from './Tappable';
 
@@ -14,59 +14,66 @@ interface ChoiceChipProps {
   role?: 'checkbox' | 'radio' | 'button';
   glyph?: GlyphName;
   glyphColour?: string;
+  /** What a `button` shows after its label. */
+  endGlyph?: GlyphName;
+  spokenLabel?: string;
 }
 
-/** Drawn 36 points high, within a full-size target. */
-export function ChoiceChip({
-  label,
-  isSelected,
-  onPress,
-  role = 'checkbox',
-  glyph,
-  glyphColour,
-}: ChoiceChipProps): ReactNode {
+/**
+ * Paper draws it, 36 points high. The tap goes to a full-size target around that, which can also
+ * tell a screen reader that it is checked, as Paper's own cannot.
+ */
+export function ChoiceChip(props: ChoiceChipProps): ReactNode {
+  const { label, isSelected, role = 'checkbox', glyph, endGlyph = 'chevron-down' } = props;
   const palette = usePalette();
-  const tone = isSelected ? 'onColour' : 'text';
+  const colour = isSelected ? palette.onColour : palette.text;
+  const glyphColour = isSelected ? colour : (props.glyphColour ?? colour);
+  const isButton = role === 'button';
   return (
     <Tappable
       role={role}
-      aria-label={label}
-      aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      aria-label={props.spokenLabel ?? label}
+      aria-checked={isButton ? undefined : isSelected}
+      onPress={() => props.onPress()}
       style={styles.target}
     >
-      <View
+      <Chip
+        aria-hidden
+        accessibilityRole="none"
+        icon={glyph && (() => <Glyph name={glyph} size={16} colour={glyphColour} />)}
         style={[
           styles.chip,
+          isSelected
+            ? { backgroundColor: palette.blue, borderColor: palette.blue }
+            : { backgroundColor: palette.card, borderColor: palette.hairline },
+        ]}
+        textStyle={[
+          styles.label,
           {
-            backgroundColor: isSelected ? palette.blue : palette.card,
-            borderColor: isSelected ? palette.blue : palette.hairline,
+            color: colour,
+            marginLeft: glyph ? 6 : space.md,
+            marginRight: isButton ? 30 : space.md,
           },
         ]}
       >
-        {glyph && (
-          <Glyph name={glyph} size={16} tone={tone} colour={isSelected ? undefined : glyphColour} />
-        )}
-        <AppText variant="detail" tone={tone} numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
-        {role === 'button' && <Glyph name="chevron-down" size={16} tone={tone} />}
-      </View>
+        {label}
+      </Chip>
+      {isButton && (
+        <View style={styles.end}>
+          <Glyph name={endGlyph} size={16} colour={colour} />
+        </View>
+      )}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
-  label: { flexShrink: 1 },
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    minHeight: 36,
-    paddingHorizontal: space.md,
     borderRadius: corner.round,
     borderWidth: StyleSheet.hairlineWidth,
+    pointerEvents: 'none',
   },
+  label: { ...textStyles.detail, flexShrink: 1, fontWeight: 'normal', marginVertical: 7 },
+  end: { position: 'absolute', right: 10 },
 });

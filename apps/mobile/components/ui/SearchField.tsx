@@ -1,50 +1,56 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { corner, space } from '@/theme/tokens';
+import { StyleSheet, useWindowDimensions, type TextInputProps } from 'react-native';
+import { Searchbar } from 'react-native-paper';
+import { corner, size, textStyles } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
-import { BareInput, type BareInputProps } from './BareInput';
-import { Glyph } from './Glyph';
 import { GlyphButton } from './GlyphButton';
 
-export function SearchField(
-  props: BareInputProps & { value: string; onChangeText: (text: string) => void },
-): ReactNode {
+const { fontSize, letterSpacing } = textStyles.body;
+
+interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  return (
-    <View style={[styles.field, { backgroundColor: palette.fill }]}>
-      <Glyph name="magnify" size={20} tone="secondary" />
-      <BareInput
-        role="searchbox"
-        placeholder={props.label}
-        enterKeyHint="search"
-        autoCorrect={false}
-        autoCapitalize="none"
-        maxLength={100}
-        style={styles.input}
-        {...props}
+  // The margins of Paper's icon would make the field 52 points high.
+  const height = Math.max(size.target, 2 * fontSize * useWindowDimensions().fontScale);
+  // Paper's own is smaller than a thumb, and stays in a screen reader's way while it is unseen.
+  const clearButton = (): ReactNode =>
+    input.value !== '' && (
+      <GlyphButton
+        glyph="close-circle"
+        glyphSize={18}
+        tone="secondary"
+        label={t('common.clearText')}
+        onPress={() => input.onChangeText('')}
       />
-      {props.value !== '' && (
-        <GlyphButton
-          glyph="close-circle"
-          glyphSize={18}
-          tone="secondary"
-          label={t('common.clearText')}
-          onPress={() => props.onChangeText('')}
-        />
-      )}
-    </View>
+    );
+  return (
+    <Searchbar
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={palette.secondary}
+      icon="magnify"
+      clearIcon="close-circle"
+      searchAccessibilityLabel={t('common.search')}
+      right={clearButton}
+      autoCorrect={false}
+      autoCapitalize="none"
+      maxLength={100}
+      style={[styles.field, { height, backgroundColor: palette.fill }]}
+      inputStyle={[styles.input, { color: palette.text }]}
+      {...input}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.md,
-    borderRadius: corner.control,
-  },
-  input: { flex: 1 },
+  field: { borderRadius: corner.control },
+  input: { fontSize, letterSpacing, minHeight: size.target, marginLeft: -6, paddingVertical: 0 },
 });

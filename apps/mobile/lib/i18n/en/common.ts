@@ -4,6 +4,7 @@ export const common = {
   assistant: 'Assistant',
   back: 'Back',
   cancel: 'Cancel',
+  search: 'Search',
   clearText: 'Clear text',
   close: 'Close',
   delete: 'Delete',
