@@ -1,7 +1,11 @@
 import { defineConfig } from 'tsdown';
 
 export default defineConfig({
-  entry: { cli: 'src/cli/main.ts', 'video-copier': 'src/services/media/video/video-copier.ts' },
+  entry: {
+    cli: 'src/cli/main.ts',
+    'sqlite-thread': 'src/db/threads/sqlite-thread.mjs',
+    'video-copier': 'src/services/media/video/video-copier.ts',
+  },
   outDir: '../../dist/server',
   platform: 'node',
   target: 'node20',

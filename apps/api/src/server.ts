@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
-import type { Database } from '@/db/database';
+import type { ServedDatabase } from '@/db/served-database';
 import { buildApp } from '@/http/app';
 import { prepareDrain } from '@/http/drain';
 import { createEventBinder } from '@/realtime/bind-events';
@@ -17,7 +17,7 @@ import type { Settings } from '@/settings';
 
 interface ServerParts {
   settings: Settings;
-  database: Database;
+  database: ServedDatabase;
   log: Logger;
   /** The folder of the app's browser build. */
   webFolder: string;
@@ -58,7 +58,7 @@ export async function assembleServer(parts: ServerParts): Promise<AssembledServe
       await Promise.all([drainCalls(), events.drain().then(sockets.hangUp)]);
       await Promise.all([venueSearch.close(), stopChores()]);
       await sockets.close();
-      await db.destroy();
+      await parts.database.close();
     },
   };
 }

@@ -31,3 +31,9 @@ export function tooManyRequests(waitMs: number): AppError {
     retryAfterSeconds,
   });
 }
+
+export function unavailable(): AppError {
+  return new AppError('unavailable', 'The server cannot do this just now. Try again shortly.', {
+    retryAfterSeconds: 5,
+  });
+}

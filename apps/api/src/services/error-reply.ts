@@ -1,7 +1,9 @@
 import type { ErrorReply, FieldProblems } from '@pet-friends/contracts/errors';
 import type { Logger } from 'pino';
 import { namesDeletedMember } from '@/db/deleted-members';
-import { AppError, notFound } from './app-error';
+import { DatabaseUnavailable } from '@/db/unavailable';
+import { isDiskFull } from '@/disk-space';
+import { AppError, notFound, unavailable } from './app-error';
 
 export function invalidInput(problems: { field: string; message: string }[]): AppError {
   const fields: FieldProblems = {};
@@ -10,11 +12,14 @@ export function invalidInput(problems: { field: string; message: string }[]): Ap
   return new AppError('invalid', summary.join(' '), { fields });
 }
 
-/** Anything but a deliberate refusal is logged, and the caller learns nothing of it. */
+/** Anything but a deliberate refusal is logged, and the caller learns only its kind. */
 export function toAppError(error: unknown, log: Logger, where: string): AppError {
   if (error instanceof AppError) return error;
   if (namesDeletedMember(error)) return notFound('member');
   log.error({ err: error, where }, 'A call failed');
+  if (error instanceof DatabaseUnavailable) return unavailable();
+  if (isDiskFull(error))
+    return new AppError('storage_full', 'The server has no room for this now. Try again later.');
   return new AppError('internal', 'Something went wrong on our side. Try again.');
 }
 

@@ -9,7 +9,7 @@ import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { grantModerator } from '@/cli/grant-moderator';
 import { resetPassword } from '@/cli/reset-password';
-import { openDatabase } from '@/db/database';
+import { openServedDatabase } from '@/db/served-database';
 import { SQLITE_FILE_NAME } from '@/db/sqlite';
 import { createLog } from '@/log';
 import { assembleServer } from '@/server';
@@ -24,7 +24,7 @@ const { password } = ADA;
 async function startOnDisk() {
   const dataDir = await mkdtemp(join(tmpdir(), 'pet-friends-'));
   const settings = readSettings({ DATA_DIR: dataDir });
-  const database = await openDatabase(settings);
+  const database = await openServedDatabase(settings);
   const server = await assembleServer({ settings, database, log: createLog(), webFolder: dataDir });
   vi.stubEnv('DATA_DIR', dataDir).stubEnv('DATABASE_URL', '');
   onTestFinished(async () => {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { onTestFinished, vi } from 'vitest';
-import { openDatabase, type Database } from '@/db/database';
+import { openDatabase } from '@/db/database';
 import type { Running } from '../support/programs';
 import { createPostgresDatabase, HAS_POSTGRES } from '../support/test-database';
 import { createVisitors } from '../support/visitors';
@@ -25,7 +25,7 @@ export async function launchSite(settings: Record<string, string> = {}) {
     DATABASE_URL: databaseUrl,
   };
   const programs: Running[] = [];
-  let opening: Promise<Database> | undefined;
+  let opening: ReturnType<typeof openDatabase> | undefined;
 
   async function serve() {
     const program = await startServing(environment);

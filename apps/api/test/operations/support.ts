@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { openDatabase } from '@/db/database';
+import { openServedDatabase } from '@/db/served-database';
 import { createLog } from '@/log';
 import { assembleServer } from '@/server';
 import { readSettings } from '@/settings';
@@ -34,7 +34,7 @@ export async function serveFolder(dataDir: string, now = Date.now) {
   const settings = settingsFor(dataDir);
   const server = await assembleServer({
     settings,
-    database: await openDatabase(settings),
+    database: await openServedDatabase(settings),
     log: createLog({ write: () => undefined }),
     webFolder: join(dataDir, 'web'),
     now,

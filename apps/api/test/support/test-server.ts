@@ -5,7 +5,7 @@ import { onTestFinished } from 'vitest';
 import { createLog } from '@/log';
 import { assembleServer } from '@/server';
 import { readSettings } from '@/settings';
-import { openTestDatabase } from './test-database';
+import { serveTestDatabase } from './test-database';
 import { createVisitors } from './visitors';
 
 export const TEST_NOW = Date.parse('2027-01-06T12:00:00Z');
@@ -17,7 +17,7 @@ export type TestMember = Awaited<ReturnType<TestServer['member']>>;
 export async function launchTestServer(environment: Record<string, string> = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'pet-friends-'));
   const settings = readSettings({ DATA_DIR: dataDir, RATE_LIMITS: 'off', ...environment });
-  const database = await openTestDatabase(dataDir);
+  const database = await serveTestDatabase(dataDir);
   const clock = { now: TEST_NOW };
   const logLines: string[] = [];
   const log = createLog({ write: (line) => void logLines.push(line) });
@@ -44,6 +44,7 @@ export async function launchTestServer(environment: Record<string, string> = {})
     app,
     context,
     db: database.db,
+    databaseUrl: database.databaseUrl,
     dataDir,
     clock,
     logLines,

@@ -7,7 +7,7 @@ import { countCredentials, rewriteCredentials } from './credentials';
 
 /** A larger table is rewritten by the hourly chore, as that holds up every other call. */
 const QUICK_REWRITE_ROWS = 5000;
-const READERS_WAIT_MS = 250;
+const CHECKPOINT_TRIES = 20;
 
 /** Call it in the transaction that removes an address, so that a crash cannot skip the scrub. */
 export async function markScrubDue(trx: Trx): Promise<void> {
@@ -21,18 +21,13 @@ export async function markScrubDue(trx: Trx): Promise<void> {
 }
 
 /** False when another process, such as a backup, is still reading from the log. */
-function emptyWriteAheadLog(db: Db): Promise<boolean> {
-  return db.connection().execute(async (connection) => {
-    const pragma = async (text: string): Promise<Record<string, number> | undefined> =>
-      (await sql.raw<Record<string, number>>(`pragma ${text}`).execute(connection)).rows[0];
-    const usual = await pragma('busy_timeout');
-    await pragma(`busy_timeout = ${READERS_WAIT_MS}`);
-    try {
-      return (await pragma('wal_checkpoint(truncate)'))?.busy === 0;
-    } finally {
-      await pragma(`busy_timeout = ${usual?.timeout}`);
-    }
-  });
+async function emptyWriteAheadLog(db: Db): Promise<boolean> {
+  // Each try holds the writer only briefly, and other writes get in between.
+  for (let tries = 0; tries < CHECKPOINT_TRIES; tries += 1) {
+    const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
+    if (rows[0]?.busy === 0) return true;
+  }
+  return false;
 }
 
 /**
