@@ -16,7 +16,11 @@ export default defineConfig({
     // A worker would hide calls from `page.route`. The tests of installing allow it.
     serviceWorkers: 'block',
     actionTimeout: 45_000,
-    launchOptions: { executablePath: systemChromium() },
+    launchOptions: {
+      executablePath: systemChromium(),
+      // WebGL in software is slow, so only streets.spec and the tour's pictures have it.
+      args: process.env.SCREENSHOTS ? [] : ['--disable-3d-apis'],
+    },
     screenshot: 'only-on-failure',
   },
 });

@@ -77,6 +77,7 @@ export const corner = { tile: 8, control: 12, card: 16, sheet: 24, round: 999 } 
 export const size = { target: 44, button: 50, tile: 30, column: 480 } as const;
 
 export const cardShadow: ViewStyle = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.06)' };
+export const floatingShadow: ViewStyle = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.2)' };
 export const pressedLook: ViewStyle = { opacity: 0.6 };
 
 // The browser draws with the system's face until ours has loaded.

@@ -12,16 +12,18 @@ export async function serveWebApp(
   app: FastifyInstance,
   { folder, mapTileUrl, gate }: { folder: string; mapTileUrl?: string; gate: Gate },
 ): Promise<void> {
-  const tileOrigin = mapTileUrl?.replace('{s}', '*').split('/').slice(0, 3).join('/');
+  const tileOrigins = mapTileUrl ? [mapTileUrl.replace('{s}', '*').split('/', 3).join('/')] : [];
   await app.register(helmet, {
     // Operators may serve over plain HTTP on a local network; a TLS proxy sets these itself.
     strictTransportSecurity: false,
     contentSecurityPolicy: {
       directives: {
         upgradeInsecureRequests: null,
-        imgSrc: ["'self'", 'data:', 'blob:', ...(tileOrigin ? [tileOrigin] : [])],
+        imgSrc: ["'self'", 'data:', 'blob:', ...tileOrigins],
         mediaSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', ...tileOrigins],
+        // MapLibre makes its worker from its own script.
+        workerSrc: ["'self'", 'blob:'],
       },
     },
   });

@@ -10,7 +10,5 @@ export function memberRoutes(bind: Bind, context: Context): void {
   bind(memberEndpoints.checkUsername, ({ caller, body }) =>
     checkUsername(context.db, caller.id, body.username),
   );
-  bind(memberEndpoints.readPublic, ({ caller, params }) =>
-    readPublicProfile(context, caller.id, params.id),
-  );
+  bind(memberEndpoints.readPublic, ({ params }) => readPublicProfile(context, params.id));
 }

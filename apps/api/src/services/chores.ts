@@ -2,10 +2,9 @@ import { HOUR_MS } from '@pet-friends/core/time';
 import { tidyAccounts } from './account/tidy';
 import type { Context } from './context';
 import { tidyMedia } from './media/tidy';
-import { finaliseVerdicts } from './reports/undo';
-import { lapseOldVotes } from './venues/recount-queue';
+import { tidyVenueFacts } from './venues/tidy';
 
-export const CHORES = { tidyAccounts, tidyMedia, lapseOldVotes, finaliseVerdicts };
+export const CHORES = { tidyAccounts, tidyMedia, tidyVenueFacts };
 
 /** Runs the chores now and every hour. The returned function stops them. */
 export function startChores(context: Context): () => Promise<void> {

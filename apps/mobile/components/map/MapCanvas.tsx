@@ -1,117 +1,135 @@
-import { metresBetween, METRES_PER_DEGREE, type LatLon } from '@pet-friends/core/distance';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { LatLon } from '@pet-friends/core/distance';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
-import { degreesAcross, type MapArea, type Viewport } from '@/lib/map/geometry';
+import { useArrivalOrder } from '@/hooks/map/use-arrival-order';
+import { boxInView, degreesAcross, zoomAcross, type Viewport } from '@/lib/map/camera';
 import { usePalette } from '@/theme/use-palette';
-import type { CanvasProps } from './canvas-props';
-import { MARK_LAYER, PinMark, ROUTE_WIDTH, SpotMark } from './MapMarks';
+import { boxOf, type CanvasProps, type Mark } from './canvas-props';
+import { MarkBox, OUTLINE_WIDTH, ROUTE_WIDTH } from './MapMarks';
 
-// A marker is drawn once, which keeps a full map smooth. A new key redraws it.
-const STILL_MARKER = { anchor: { x: 0.5, y: 0.5 }, tracksViewChanges: false };
 const GLIDE_MS = 300;
+/** Apple's map reports a tap on a marker as one on the ground too, once no second tap has come. */
+const MARKER_ECHO_MS = 700;
 
 const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon });
 
-function toRegion(area: MapArea): Region {
-  const { lat, lon } = degreesAcross(area);
-  return { ...toLatLng(area.centre), latitudeDelta: lat, longitudeDelta: lon };
+function toRegion(view: Viewport): Region {
+  const { north, south } = boxInView(view);
+  return {
+    ...toLatLng(view.centre),
+    latitudeDelta: north - south,
+    longitudeDelta: degreesAcross(view),
+  };
 }
 
-function toViewport(region: Region, heightPoints: number): Viewport {
-  const { latitude: lat, longitude: lon, latitudeDelta, longitudeDelta } = region;
-  const corner = { lat: lat + latitudeDelta / 2, lon: lon + Math.abs(longitudeDelta) / 2 };
-  return {
-    centre: { lat, lon },
-    radiusM: metresBetween({ lat, lon }, corner),
-    metresPerPoint: (latitudeDelta * METRES_PER_DEGREE) / heightPoints,
-  };
+function MarkMarker({ mark, onPress }: { mark: Mark; onPress: (mark: Mark) => void }): ReactNode {
+  const box = boxOf(mark);
+  return (
+    <Marker
+      coordinate={toLatLng(mark)}
+      // Google's map reads the anchor, and Apple's the offset.
+      anchor={{ x: 0.5, y: mark.hangsBy ? 0 : 0.5 }}
+      centerOffset={{ x: 0, y: mark.hangsBy ? box.height / 2 : 0 }}
+      // Drawn once, which keeps a full map smooth.
+      tracksViewChanges={false}
+      zIndex={mark.layer}
+      accessibilityRole={mark.onPress ? 'button' : 'image'}
+      accessibilityLabel={mark.label}
+      stopPropagation
+      onPress={() => onPress(mark)}
+    >
+      <MarkBox {...box}>{mark.view}</MarkBox>
+    </Marker>
+  );
+}
+
+function toPolylines(
+  name: string,
+  lines: LatLon[][],
+  colour: string,
+  width: number,
+): ReactElement[] {
+  return lines.map((line, index) => (
+    <Polyline
+      key={`${name} ${index}`}
+      coordinates={line.map(toLatLng)}
+      strokeColor={colour}
+      strokeWidth={width}
+    />
+  ));
 }
 
 /** The phone's own map: Apple's on iOS and Google's on Android. */
 export function MapCanvas(props: CanvasProps): ReactNode {
-  const { area, isFollowing, isStill, pins, spots, lines, onPick, onView } = props;
+  const { view, isStill, marks, lines, outlines, coveredBottom, onPressGround, onMove } = props;
   const palette = usePalette();
   const map = useRef<MapView>(null);
   // Only Google's map says whether a move was a gesture.
-  const wasTouched = useRef(false);
-  const [height, setHeight] = useState(0);
+  const hand = useRef<'off' | 'touched' | 'moving'>('off');
+  const markerPressedAt = useRef(0);
   const [isReady, setIsReady] = useState(false);
 
-  const { radiusM } = area;
-  const { lat, lon } = area.centre;
-  useEffect(() => {
-    if (!isReady || !isFollowing) return;
-    wasTouched.current = false;
-    map.current?.animateToRegion(toRegion({ centre: { lat, lon }, radiusM }), GLIDE_MS);
-  }, [isReady, isFollowing, lat, lon, radiusM]);
+  const glide = useEffectEvent(() => {
+    if (!isReady || hand.current === 'moving') return;
+    hand.current = 'off';
+    map.current?.animateToRegion(toRegion(view), GLIDE_MS);
+  });
+  useEffect(() => glide(), [isReady, view.centre.lat, view.centre.lon, view.zoom]);
 
-  function start(): void {
-    setIsReady(true);
-    // Not every map reports its first region.
-    onView(toViewport(toRegion(area), height), false);
+  function rest({ latitude, longitude, longitudeDelta }: Region, isGesture = false): void {
+    if (!isGesture && hand.current === 'off') return;
+    hand.current = 'off';
+    onMove({
+      centre: { lat: latitude, lon: longitude },
+      zoom: zoomAcross(longitudeDelta, view.width),
+    });
   }
+
+  function pressMark({ onPress }: Mark): void {
+    if (!onPress) return;
+    markerPressedAt.current = Date.now();
+    onPress();
+  }
+
+  // On Android a child that is put in mid-list overwrites another, which then can never be removed.
+  const children = useArrivalOrder([
+    ...toPolylines('outline', outlines, palette.category.park, OUTLINE_WIDTH),
+    ...toPolylines('route', lines, palette.blue, ROUTE_WIDTH),
+    ...marks.map((mark) => <MarkMarker key={mark.key} mark={mark} onPress={pressMark} />),
+  ]);
 
   return (
     <View
       testID="map-ground"
       style={[styles.fill, isStill && styles.still]}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      onTouchStart={() => (wasTouched.current = true)}
+      onTouchStart={() => (hand.current = 'touched')}
     >
-      {height > 0 && (
-        <MapView
-          ref={map}
-          style={styles.fill}
-          initialRegion={toRegion(area)}
-          userInterfaceStyle={palette.isDark ? 'dark' : 'light'}
-          rotateEnabled={false}
-          pitchEnabled={false}
-          toolbarEnabled={false}
-          moveOnMarkerPress={false}
-          showsPointsOfInterests={false}
-          onMapReady={start}
-          onRegionChangeComplete={(region, { isGesture }) =>
-            onView(toViewport(region, height), isGesture === true || wasTouched.current)
-          }
-          // Apple's map reports a press on a marker as one on the ground, too.
-          onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPick(null)}
-        >
-          {lines.map((line, index) => (
-            <Polyline
-              key={index}
-              coordinates={line.map(toLatLng)}
-              strokeColor={palette.green}
-              strokeWidth={ROUTE_WIDTH}
-            />
-          ))}
-          {pins.map(({ place, look }) => (
-            <Marker
-              key={`${place.id} ${look} ${place.colour}`}
-              {...STILL_MARKER}
-              coordinate={toLatLng(place)}
-              zIndex={MARK_LAYER[look]}
-              accessibilityRole="button"
-              accessibilityLabel={place.label}
-              stopPropagation
-              onPress={() => onPick(place.id)}
-            >
-              <PinMark place={place} look={look} />
-            </Marker>
-          ))}
-          {spots.map((spot) => (
-            <Marker
-              key={`${spot.label} ${spot.colour}`}
-              {...STILL_MARKER}
-              coordinate={toLatLng(spot)}
-              zIndex={MARK_LAYER.spot}
-              accessibilityLabel={spot.label}
-            >
-              <SpotMark colour={spot.colour} />
-            </Marker>
-          ))}
-        </MapView>
-      )}
+      <MapView
+        ref={map}
+        style={styles.fill}
+        initialRegion={toRegion(view)}
+        userInterfaceStyle={palette.isDark ? 'dark' : 'light'}
+        legalLabelInsets={{ top: 0, left: 0, right: 0, bottom: coveredBottom }}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsPointsOfInterests={false}
+        onMapReady={() => setIsReady(true)}
+        onRegionChange={() => hand.current === 'touched' && (hand.current = 'moving')}
+        onRegionChangeComplete={(region, { isGesture }) => rest(region, isGesture)}
+        onPress={() => Date.now() - markerPressedAt.current > MARKER_ECHO_MS && onPressGround()}
+      >
+        {children}
+      </MapView>
     </View>
   );
 }

@@ -1,50 +1,121 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Glyph } from '@/components/ui/Glyph';
-import { corner, size } from '@/theme/tokens';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform, StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import type { Size } from '@/lib/map/camera';
+import { mapColours } from '@/theme/map-colours';
+import { corner } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
-import type { MapPlace, PinLook } from './canvas-props';
 
-export const PIN_SIZE: Record<PinLook, number> = { dot: 10, pin: 32, chosen: size.target };
-/** A dot's target is small, so that it takes no taps from the pins around it. */
-export const PIN_TARGET: Record<PinLook, number> = { dot: 24, pin: size.target, chosen: 52 };
-export const SPOT_SIZE = 30;
-/** What lies over what. */
-export const MARK_LAYER = { dot: 1, pin: 2, spot: 3, chosen: 4 } as const;
 export const ROUTE_WIDTH = 5;
-export const FLOATING_SHADOW: ViewStyle = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.2)' };
+export const OUTLINE_WIDTH = 2;
+export const NAME_LINE_HEIGHT = 13;
 
-const square = (side: number): ViewStyle => ({ width: side, height: side });
+export const square = (side: number): Size => ({ width: side, height: side });
 
-export function PinMark({ place, look }: { place: MapPlace; look: PinLook }): ReactNode {
-  const { card } = usePalette();
-  const paint = { backgroundColor: place.colour, borderColor: card };
+/** Fabric drops a view that only lays out, and the phone's map then crops what it held. */
+export function MarkBox({ width, height, children }: PropsWithChildren<Size>): ReactNode {
   return (
-    <View style={[styles.centred, square(PIN_TARGET[look])]}>
-      {look === 'dot' ? (
-        <View style={[styles.dot, square(PIN_SIZE.dot), paint]} />
-      ) : (
-        <View style={[styles.centred, styles.pin, square(PIN_SIZE[look]), paint]}>
-          <Glyph name={place.glyph} size={PIN_SIZE[look] / 2 + 2} tone="onColour" />
-        </View>
-      )}
+    <View collapsable={false} style={[styles.centred, { width, height }]}>
+      {children}
     </View>
   );
 }
 
-export function SpotMark({ colour }: { colour: string }): ReactNode {
+interface DiscProps {
+  side: number;
+  colour: string;
+  glyph: GlyphName;
+}
+
+export function PinDisc({ side, colour, glyph }: DiscProps): ReactNode {
+  const { card } = usePalette();
   return (
-    <View style={[styles.centred, square(SPOT_SIZE)]}>
+    <View
+      style={[
+        styles.centred,
+        styles.disc,
+        square(side),
+        { backgroundColor: colour, borderColor: card },
+      ]}
+    >
+      <Glyph name={glyph} size={side / 2 + 1} tone="onColour" />
+    </View>
+  );
+}
+
+export function ClusterDisc({ side, count }: { side: number; count: number }): ReactNode {
+  const { card, blue } = usePalette();
+  return (
+    <View
+      style={[
+        styles.centred,
+        styles.disc,
+        square(side),
+        { backgroundColor: card, borderColor: blue },
+      ]}
+    >
+      <AppText variant="caption" strong allowFontScaling={false}>
+        {count < 10_000 ? count : `${Math.floor(count / 1000)}k`}
+      </AppText>
+    </View>
+  );
+}
+
+/** Square and pale, so that it is never taken for a venue. */
+export function AmenityTile({ side, colour, glyph }: DiscProps): ReactNode {
+  const { card } = usePalette();
+  return (
+    <View style={[styles.centred, styles.tile, square(side), { backgroundColor: card }]}>
+      <Glyph name={glyph} size={side * 0.7} colour={colour} />
+    </View>
+  );
+}
+
+function haloOf(colour: string): TextStyle {
+  return Platform.OS === 'web'
+    ? ({ textShadow: Array(6).fill(`0 0 2px ${colour}`).join() } as TextStyle)
+    : { textShadowColor: colour, textShadowRadius: 3 };
+}
+
+export function PinName({ name, top }: { name: string; top: number }): ReactNode {
+  const { ground, names } = mapColours(usePalette());
+  return (
+    <AppText
+      strong
+      centred
+      numberOfLines={2}
+      allowFontScaling={false}
+      style={[styles.name, { top, color: names.town }, haloOf(ground)]}
+    >
+      {name}
+    </AppText>
+  );
+}
+
+export function SpotDisc({ colour }: { colour: string }): ReactNode {
+  return (
+    <>
       <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: colour }]} />
       <View style={[styles.spot, { backgroundColor: colour }]} />
-    </View>
+    </>
   );
 }
+
+const LIFTED: ViewStyle = { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.3)' };
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
-  dot: { borderRadius: corner.round, borderWidth: 1 },
-  pin: { borderRadius: corner.round, borderWidth: 2, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.3)' },
+  disc: { borderRadius: corner.round, borderWidth: 2, ...LIFTED },
+  tile: { borderRadius: 5, ...LIFTED },
+  name: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    fontSize: 11,
+    lineHeight: NAME_LINE_HEIGHT,
+    letterSpacing: 0,
+  },
   halo: { borderRadius: corner.round, opacity: 0.22 },
   spot: { width: 18, height: 18, borderRadius: corner.round, borderWidth: 3, borderColor: 'white' },
 });

@@ -6,15 +6,14 @@ import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VenueCard } from '@/components/venues/VenueCard';
-import { corner, space } from '@/theme/tokens';
+import { corner, floatingShadow, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
-import { FLOATING_SHADOW } from './MapMarks';
 
 // The library's own background and handle are announced as sliders with no value.
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   const { card } = usePalette();
-  return <View style={[style, styles.sheet, FLOATING_SHADOW, { backgroundColor: card }]} />;
+  return <View style={[style, styles.sheet, floatingShadow, { backgroundColor: card }]} />;
 }
 
 function Grabber(): ReactNode {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CATEGORY_GLYPHS } from '@/components/venues/category-glyphs';
 import { useMapSearch } from '@/hooks/map/use-map-search';
+import { areaInView } from '@/lib/map/camera';
 import { space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { AppMap } from './AppMap';
@@ -26,6 +27,7 @@ export function PlacesMap({ home, standIn }: PlacesMapProps): ReactNode {
 
   const places = search.venues.map(({ id, name, category, lat, lon }) => ({
     id,
+    name,
     lat,
     lon,
     label: `${name}, ${t(`venues.categories.${category}`)}`,
@@ -40,12 +42,12 @@ export function PlacesMap({ home, standIn }: PlacesMapProps): ReactNode {
       <AppMap
         label={t('map.label')}
         area={search.homeArea}
-        steering={search.steering}
-        places={places}
+        hasKey
+        onView={(view, hasMoved) => search.steering.onMove(hasMoved ? areaInView(view) : null)}
+        pins={places}
         chosenId={chosen?.id}
-        onPick={setChosenId}
+        onPick={([id]) => setChosenId(id ?? null)}
         spots={[{ ...home, ...homeMark }]}
-        ringsAround={home}
       />
       <View style={styles.status}>
         <SearchStatus search={search} />

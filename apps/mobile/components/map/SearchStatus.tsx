@@ -6,12 +6,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import type { MapSearch } from '@/hooks/map/use-map-search';
 import { describeFailure } from '@/lib/failure';
-import { corner, space } from '@/theme/tokens';
-import { FLOATING_SHADOW } from './MapMarks';
+import { corner, floatingShadow, space } from '@/theme/tokens';
 
 function Bubble({ message, children }: { message: string; children?: ReactNode }): ReactNode {
   return (
-    <Panel role="status" style={[styles.bubble, FLOATING_SHADOW]}>
+    <Panel role="status" style={[styles.bubble, floatingShadow]}>
       <AppText variant="footnote" centred>
         {message}
       </AppText>
@@ -31,7 +30,7 @@ export function SearchStatus({ search }: { search: MapSearch }): ReactNode {
         glyph="magnify"
         label={t('map.searchHere')}
         onPress={searchHere}
-        style={[styles.button, FLOATING_SHADOW]}
+        style={[styles.button, floatingShadow]}
       />
     );
   }

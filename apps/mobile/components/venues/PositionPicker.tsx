@@ -1,5 +1,5 @@
 import type { LatLon } from '@pet-friends/core/distance';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppMap } from '@/components/map/AppMap';
@@ -20,7 +20,6 @@ export function PositionPicker({
   onPick: (position: LatLon) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const [hasMoved, setHasMoved] = useState(false);
   if (!canDrawMap()) return <Notice glyph="map-outline" message={t('map.noKey.picker')} />;
   return (
     <ListGroup
@@ -31,14 +30,7 @@ export function PositionPicker({
         <AppMap
           label={t('venues.page.suggest.map')}
           area={{ centre: start, radiusM: VIEW_RADIUS_M }}
-          ringsAround={start}
-          steering={{
-            hasMoved,
-            onMove(viewport) {
-              setHasMoved(viewport !== null);
-              onPick(viewport?.centre ?? start);
-            },
-          }}
+          onView={({ centre }) => onPick(centre)}
         />
         <View style={styles.pin}>
           <Glyph name="map-marker" size={PIN_SIZE} tone="red" />
@@ -49,6 +41,6 @@ export function PositionPicker({
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200 },
+  map: { height: 240 },
   pin: { position: 'absolute', alignSelf: 'center', bottom: '50%', pointerEvents: 'none' },
 });

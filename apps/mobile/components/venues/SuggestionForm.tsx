@@ -1,5 +1,4 @@
-import { suggestedFields } from '@pet-friends/contracts/place-fields';
-import { suggestionFields } from '@pet-friends/contracts/reports';
+import { placeFields, suggestionFields } from '@pet-friends/contracts/reports';
 import type { LatLon } from '@pet-friends/core/distance';
 import { LIMITS } from '@pet-friends/core/limits';
 import { DOG_FACT_VALUES, VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
@@ -17,7 +16,7 @@ import { newId } from '@/lib/new-id';
 import { claimOf } from '@/lib/venues/describe-fact';
 import { PositionPicker } from './PositionPicker';
 
-const typedFields = suggestedFields
+const typedFields = placeFields
   .pick({ name: true, category: true, address: true, dogPolicy: true })
   .extend({ note: suggestionFields.shape.note.unwrap() });
 

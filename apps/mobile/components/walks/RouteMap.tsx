@@ -1,6 +1,6 @@
 import type { LatLon } from '@pet-friends/core/distance';
 import type { WalkedRoute } from '@pet-friends/core/walk-measure';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppMap } from '@/components/map/AppMap';
@@ -23,7 +23,6 @@ interface RouteMapProps {
 export function RouteMap({ route, live }: RouteMapProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [hasMoved, setHasMoved] = useState(false);
 
   const lines = route.map((line) => line.map(([lat, lon]) => ({ lat, lon })));
   const start = lines[0]?.[0];
@@ -52,13 +51,13 @@ export function RouteMap({ route, live }: RouteMapProps): ReactNode {
     <AppMap
       label={t('walks.route.label')}
       area={areaAbout(middleOf(points), points, LEAST_RADIUS_M)}
-      steering={live && { hasMoved, onMove: (viewport) => setHasMoved(viewport !== null) }}
-      lines={lines}
+      hasKey={live !== undefined}
+      isStill={!live}
+      route={lines}
       spots={[
         ...(start ? [{ ...start, label: t('walks.route.start'), colour: palette.green }] : []),
         ...(end ? [{ ...end, ...endMark }] : []),
       ]}
-      ringsAround={start ?? points[0]}
     />
   );
 }

@@ -1,19 +1,9 @@
-import {
-  metresBetween,
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-  type LatLon,
-} from '@pet-friends/core/distance';
+import { metresBetween, RADIANS_PER_DEGREE, type LatLon } from '@pet-friends/core/distance';
 
 /** A circle on the ground. */
 export interface MapArea {
   centre: LatLon;
   radiusM: number;
-}
-
-/** What a map has in view: the circle reaches its corners. */
-export interface Viewport extends MapArea {
-  metresPerPoint: number;
 }
 
 /** A degree of longitude at this latitude, as a share of one at the equator. */
@@ -24,11 +14,6 @@ export function eastwardScale(lat: number): number {
 /** Brings a longitude back from the copies of the world that a map shows side by side. */
 export function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);
-}
-
-export function degreesAcross({ centre, radiusM }: MapArea): LatLon {
-  const lat = (2 * radiusM) / METRES_PER_DEGREE;
-  return { lat, lon: Math.min(360, lat / eastwardScale(centre.lat)) };
 }
 
 /** The circle about `centre` that holds all the points, with a margin. */
@@ -45,16 +30,4 @@ export function middleOf(points: LatLon[]): LatLon {
     lat: middle(points.map(({ lat }) => lat)),
     lon: wrapLongitude(origin + middle(points.map(({ lon }) => wrapLongitude(lon - origin)))),
   };
-}
-
-/**
- * The places that have room for a full pin, earlier ones first. The rest are drawn as dots, so a
- * crowded street stays readable and cheap to draw, and zooming in turns dots into pins.
- */
-export function placesWithRoom<Place extends LatLon>(places: Place[], gapM: number): Set<Place> {
-  const pinned: Place[] = [];
-  for (const place of places) {
-    if (pinned.every((other) => metresBetween(place, other) >= gapM)) pinned.push(place);
-  }
-  return new Set(pinned);
 }

@@ -6,7 +6,7 @@ import type { Db } from '@/db/database';
 import { toCachedPlace } from '@/search/venue-views';
 import { originOfFact, standingFacts } from '@/services/venues/standing';
 import type { StoredVenue } from '@/services/venues/stored-venue';
-import { tallyVotes, votesInForce } from './tallies';
+import { readTallies } from './tallies';
 
 function recordOf(venue: StoredVenue, fact: DogFact): FactAccount['recorded'] {
   const value = venue.facts[fact];
@@ -22,10 +22,12 @@ export async function prepareProfiles(
   venueIds: string[],
   at: number,
 ): Promise<(venue: StoredVenue) => VenueProfile> {
-  const tallies = await tallyVotes(votesInForce(db, venueIds));
-  const ownVoices = await votesInForce(db, venueIds)
+  const tallies = await readTallies(db, venueIds);
+  const ownVoices = await db
+    .selectFrom('venueVoices')
     .select(['venueId', 'fact', 'value'])
     .where('userId', '=', viewerId)
+    .where('venueId', 'in', venueIds)
     .execute();
 
   function accountsOf(venue: StoredVenue): FactAccount[] {

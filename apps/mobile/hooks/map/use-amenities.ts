@@ -1,0 +1,37 @@
+import { cityMapEndpoints, type Amenity } from '@pet-friends/contracts/city-map';
+import { HOUR_MS } from '@pet-friends/core/time';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { callApi } from '@/lib/api/call-api';
+import { areaInView, type Viewport } from '@/lib/map/camera';
+import { useMapChoices } from '@/stores/map-store';
+
+/** From further away they would only be specks. */
+const LEAST_ZOOM = 14.5;
+/** Rounding the position to thousandths of a degree moves it by less than this. */
+const STEP_M = 100;
+
+const rounded = (degrees: number): number => Number(degrees.toFixed(3));
+
+/** Those in view, if the member wants them. The last ones stay when the connection goes. */
+export function useAmenities(view: Viewport | undefined, withSample: boolean): Amenity[] {
+  const isWanted = useMapChoices((choices) => choices.showsAmenities);
+  const area = isWanted && view && view.zoom >= LEAST_ZOOM ? areaInView(view) : undefined;
+  const query = area && {
+    lat: rounded(area.centre.lat),
+    lon: rounded(area.centre.lon),
+    radius: (Math.ceil(area.radiusM / STEP_M) + 1) * STEP_M,
+    sample: withSample,
+  };
+  const { data } = useQuery({
+    queryKey: ['amenities', query],
+    queryFn: query
+      ? ({ signal }) => callApi(cityMapEndpoints.amenities, { query, signal })
+      : skipToken,
+    staleTime: HOUR_MS,
+    gcTime: HOUR_MS,
+  });
+  const [last, setLast] = useState(data);
+  if (data && data !== last) setLast(data);
+  return (query && last?.amenities) ?? [];
+}

@@ -1,0 +1,3 @@
+import { createDeviceStore } from '@/lib/storage/kept-store';
+
+export const useMapChoices = createDeviceStore('map', { showsAmenities: true });
