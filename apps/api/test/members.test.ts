@@ -59,3 +59,11 @@ test('others see an id, a username and dogs', async () => {
     dogs: [],
   });
 });
+
+test('a suspended member cannot change their username, but can still move', async () => {
+  const ada = await (await startTestServer()).member('ada', { status: 'suspended' });
+  const renamed = await ada.send(memberEndpoints.updateOwn, { body: { username: 'someone.else' } });
+  expect([renamed.status, renamed.body.error?.code]).toEqual([403, 'suspended']);
+  const moved = await ada.call(memberEndpoints.updateOwn, { body: { lat: 48.2, lon: 16.4 } });
+  expect(moved.username).toBe('ada');
+});

@@ -30,11 +30,11 @@ const birthDate = z.iso
   .refine((date) => Date.parse(date) <= Date.now() + DAY_MS, 'This day has not come yet.')
   .refine((date) => date >= '1980', 'That is too long ago for a dog.');
 
+export const ADDRESS_IN_DOG_TEXT =
+  'Every member can read this, so please leave e-mail addresses out. Friends can reach you in chat.';
+
 function withoutAddress(text: z.ZodString): z.ZodString {
-  return text.refine(
-    (typed) => !containsEmailAddress(typed),
-    'Every member can read this, so please leave e-mail addresses out. Friends can reach you in chat.',
-  );
+  return text.refine((typed) => !containsEmailAddress(typed), ADDRESS_IN_DOG_TEXT);
 }
 
 export const dogFields = z.object({

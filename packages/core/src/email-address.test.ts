@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addressInUsername, containsEmailAddress } from './email-address';
+import { containsEmailAddress, maskEmailAddresses } from './email-address';
 
 test.each([
   'ada@example.com',
@@ -15,6 +15,8 @@ test.each([
   'ada@example dot net',
   'ada at gmail.com',
   'ada @gmail.com',
+  'ada@gmail',
+  'ada@gmail,com',
   'ada @example.com',
   'ada\u200b@exam\u00adple.com',
   'ada\n(at)\nexample.com',
@@ -54,20 +56,18 @@ test('an address is found whatever surrounds it, in capitals and in full width',
 });
 
 test.each([
-  ['ada.lane_example.com', 'whole'],
-  ['adalaneatexample.com', 'whole'],
-  ['adalane.exampledotcom', 'whole'],
-  ['x_adalaneexamplecom', 'whole'],
-  ['ada.lane', 'name'],
-  ['ada_lane', 'name'],
-  ['ada.lane.dogs', 'name'],
-  ['ada', 'none'],
-  ['ada.lane.and.rex', 'none'],
-  ['example.com', 'none'],
-])('the username %s gives away this much of ada.lane+dogs@example.com: %s', (username, share) => {
-  expect(addressInUsername(username, 'ada.lane+dogs@example.com')).toBe(share);
+  ['Spam. Write to ada@example.com for proof', 'Spam. Write to [address hidden] for proof'],
+  ['Grüße!\nada (at) example (dot) com\nBen', 'Grüße!\n[address hidden]\nBen'],
+  ['ada@example.com or ben at gmail.com', '[address hidden] or [address hidden]'],
+  ['Hours are at cafe.de, or ask @rex', 'Hours are at cafe.de, or ask @rex'],
+])('%j is masked as %j', (text, masked) => {
+  expect(maskEmailAddresses(text)).toBe(masked);
 });
 
-test('signs in an address are never read as a pattern', () => {
-  expect(addressInUsername('anything', '(.*@[.+.com')).toBe('none');
+test('no address is left in a masked text', () => {
+  fc.assert(
+    fc.property(fc.array(fc.oneof(fc.string(), fc.emailAddress())), (parts) => {
+      return !containsEmailAddress(maskEmailAddresses(parts.join(' ')));
+    }),
+  );
 });

@@ -5,7 +5,7 @@ const WORD_END = String.raw`(?![\p{L}\p{N}])`;
 
 // Endings that are also everyday words ("it", "me", "at") would catch ordinary sentences.
 const USUAL_ENDING = `(?:com|net|org|edu|gov|info|io|co|eu|uk|de|fr|fi|nl|ch|se|dk|pl|es|ca|au|nz|jp|br)${WORD_END}`;
-const MAIL_HOST =
+export const MAIL_HOST =
   '(?:gmail|googlemail|outlook|hotmail|yahoo|icloud|aol|proton|protonmail|gmx|posteo|yandex|t-online)';
 
 /** The looser the spelling, the more the host must look like a real one. */
@@ -20,11 +20,13 @@ const SPELLINGS = [
   `${NAME_END}(?: at | @)(?:${LABEL}${ANY_DOT}){0,7}${LABEL} dot ${USUAL_ENDING}`,
   // name at gmail.com
   String.raw`${NAME_END}(?: at | ?@ ?)${MAIL_HOST}${ANY_DOT}\p{L}{2}`,
+  // name@gmail
+  `${NAME_END}@${MAIL_HOST}${WORD_END}`,
 ].map((pattern) => new RegExp(pattern, 'u'));
 
-function undisguise(text: string): string {
+export function undisguise(text: string): string {
   return text
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{Cf}\p{M}]/gu, '')
     .replace(/\s+/g, ' ')
@@ -38,16 +40,22 @@ export function containsEmailAddress(text: string): boolean {
   return SPELLINGS.some((spelling) => spelling.test(plain));
 }
 
-function wordsOf(text: string): string[] {
-  return undisguise(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
+const MASK = '[address hidden]';
+/** Enough for "ada dot lane at mail dot example dot co dot uk". */
+const MOST_WORDS_IN_ADDRESS = 12;
 
-/** How much of an address a username gives away. A "+tag" in the address may be left out. */
-export function addressInUsername(username: string, address: string): 'whole' | 'name' | 'none' {
-  const [mailbox = '', host = ''] = address.split('@');
-  const spell = (part: string): string => wordsOf(part).join('(?:dot)?');
-  const name = `(?:${spell(mailbox)}|${spell(mailbox.replace(/(?!^)\+.*/, ''))})`;
-  const letters = wordsOf(username).join('');
-  if (new RegExp(`${name}(?:at)?${spell(host)}`).test(letters)) return 'whole';
-  return new RegExp(`^${name}$`).test(letters) ? 'name' : 'none';
+/** The text with each shortest run of words that holds an address hidden, and the rest as typed. */
+export function maskEmailAddresses(text: string, holdsAddress = containsEmailAddress): string {
+  if (!holdsAddress(text)) return text;
+  const kept: string[] = [];
+  for (const word of text.split(/(?<=\s)(?=\S)/)) {
+    kept.push(word);
+    const last = kept.slice(-MOST_WORDS_IN_ADDRESS);
+    if (!holdsAddress(last.join(''))) continue;
+    let count = 1;
+    while (!holdsAddress(last.slice(-count).join(''))) count += 1;
+    kept.splice(-count, count, MASK + word.slice(word.trimEnd().length));
+  }
+  const masked = kept.join('');
+  return holdsAddress(masked) ? MASK : masked;
 }

@@ -3,11 +3,11 @@ import type {
   NewRecoveryCode,
   PasswordChange,
 } from '@pet-friends/contracts/account';
-import { addressInUsername } from '@pet-friends/core/email-address';
 import type { Trx } from '@/db/database';
 import { isUniqueViolation } from '@/db/dialect';
 import { fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
+import { refuseAddressOnProfile } from '@/services/members/own-address';
 import { forgetClients, rememberClient } from './clients';
 import { updateCredentials } from './credentials';
 import { hashPair, lockAddress, type Pair } from './pairs';
@@ -35,17 +35,6 @@ async function storePair(
   });
 }
 
-async function refuseSpelledAddress(trx: Trx, userId: string, email: string): Promise<void> {
-  const { username } = await trx
-    .selectFrom('users')
-    .select('username')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  if (username !== null && addressInUsername(username, email) === 'whole') {
-    throw fieldError('email', 'Your username spells out this address. Change the username first.');
-  }
-}
-
 export async function changeAddress(
   context: Context,
   call: ProvenCall<AddressChange>,
@@ -56,7 +45,7 @@ export async function changeAddress(
   await chargeNewPair(context, 'address', { client, address: email });
   const pair = await hashPair(context.db, email, password);
   const ended = await proof.commit(async (trx) => {
-    await refuseSpelledAddress(trx, caller.id, email);
+    await refuseAddressOnProfile(trx, caller.id, email);
     await lockAddress(trx, pair);
     await storePair(trx, caller.id, pair, 'email');
     await markScrubDue(trx);

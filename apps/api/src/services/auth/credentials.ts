@@ -1,4 +1,4 @@
-import { addressInUsername } from '@pet-friends/core/email-address';
+import { addressInUsername, spellsAddress } from '@pet-friends/core/own-address';
 import { sql, type Updateable } from 'kysely';
 import type { Db, Trx } from '@/db/database';
 import type { Tables } from '@/db/schema';
@@ -55,6 +55,12 @@ export async function compareWithAddress(
 ): Promise<ReturnType<typeof addressInUsername>> {
   const address = await addressOf(db, userId);
   return address === null ? 'none' : addressInUsername(username, address);
+}
+
+/** A test of whether a text spells the member's address, in whatever way. */
+export async function ownAddressFinder(db: Db, userId: string): Promise<(text: string) => boolean> {
+  const address = await addressOf(db, userId);
+  return (text) => address !== null && spellsAddress(text, address);
 }
 
 export async function countCredentials(db: Db): Promise<number> {

@@ -9,6 +9,7 @@ import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
 import { withMembersLocked } from '@/services/member-lock';
+import { refuseAddressInDog } from '@/services/members/own-address';
 import { dogsInMatch, listDogs, readDogRows, requireDog, type DogRow } from './read-dogs';
 
 /** Runs a change to a member's dogs under a lock, so that the dog limit is exact. */
@@ -45,6 +46,7 @@ export function addDog(
 ): Promise<OwnDog> {
   return changeDogs(context, caller, async (trx, dogs) => {
     if (dogs.some((dog) => dog.id === id)) return readOwnDog(trx, caller, id);
+    await refuseAddressInDog(trx, caller.id, fields);
     const limit = TIER_LIMITS[caller.tier].dogs;
     if (dogs.length >= limit) {
       throw new AppError('dog_limit', `Your plan allows ${limit} ${limit === 1 ? 'dog' : 'dogs'}.`);
@@ -76,6 +78,7 @@ export function updateDog(
   return changeDogs(context, caller, async (trx, dogs) => {
     const dog = requireDog(dogs, id);
     const { photoKeys, isMatchActive, ...plain } = changes;
+    await refuseAddressInDog(trx, caller.id, plain);
     if (photoKeys) await holdPhotos(trx, caller, id, photoKeys);
     if (isMatchActive) await makeRoomInMatch(trx, caller, dogs, dog);
     await trx

@@ -9,7 +9,7 @@ import { findCity } from '@/services/cities/city-list';
 import type { Context } from '@/services/context';
 import { listDogs } from '@/services/dogs/read-dogs';
 import { SUBSCRIPTION_COLUMNS, subscriptionOf } from './subscription';
-import { refuseReservedUsername, refuseRevealingUsername, usernameTaken } from './usernames';
+import { requireUsableUsername, usernameTaken } from './usernames';
 
 export async function readOwnProfile({ db, now }: Context, id: string): Promise<OwnProfile> {
   const row = await db
@@ -58,10 +58,8 @@ export async function updateOwnProfile(
   changes: ProfileChanges,
 ): Promise<OwnProfile> {
   const { cityId, lat, lon, ...plain } = changes;
-  if (plain.username !== undefined) {
-    refuseReservedUsername(plain.username);
-    await refuseRevealingUsername(context.db, caller.id, plain.username);
-  }
+  if (plain.username !== undefined)
+    await requireUsableUsername(context.db, caller.id, plain.username);
   const city = cityId === undefined ? undefined : findCity(cityId);
   if (cityId !== undefined && !city) throw fieldError('cityId', 'Choose a city from the list.');
   const position = lat !== undefined && lon !== undefined ? { lat, lon } : city;

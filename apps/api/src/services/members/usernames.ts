@@ -1,7 +1,7 @@
 import type { OutputOf } from '@pet-friends/contracts/declare';
 import type { memberEndpoints } from '@pet-friends/contracts/members';
 import type { Db } from '@/db/database';
-import { fieldError, type AppError } from '@/services/app-error';
+import { AppError, fieldError } from '@/services/app-error';
 import { compareWithAddress } from '@/services/auth/credentials';
 
 const STAFF_WORDS =
@@ -13,17 +13,21 @@ export function usernameTaken(): AppError {
   return fieldError('username', 'This username is taken.', 'username_taken');
 }
 
-export function refuseReservedUsername(username: string): void {
-  if (STAFF_WORDS.test(username.replace(/[._\d]/g, '')) || STAFF_AT_AN_END.test(username)) {
-    throw fieldError('username', 'This name is reserved, as it could pass for our staff.');
-  }
-}
-
-export async function refuseRevealingUsername(
+export async function requireUsableUsername(
   db: Db,
   userId: string,
   username: string,
 ): Promise<void> {
+  const member = await db
+    .selectFrom('users')
+    .select(['username', 'status'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (member.username === username) return;
+  if (member.status === 'suspended')
+    throw new AppError('suspended', 'Your account is suspended, so you cannot change your name.');
+  if (STAFF_WORDS.test(username.replace(/[._\d]/g, '')) || STAFF_AT_AN_END.test(username))
+    throw fieldError('username', 'This name is reserved, as it could pass for our staff.');
   if ((await compareWithAddress(db, userId, username)) === 'whole') {
     throw fieldError(
       'username',
