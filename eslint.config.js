@@ -75,9 +75,14 @@ export default defineConfig(
     'Routes and events call a service; only services run SQL.',
   ),
   layer(
-    ['apps/api/src/{services,search,import}/**'],
-    '^(@?fastify|@?socket\\.io)|(^@|\\.\\.)/(http|realtime|routes)/',
-    'Services know nothing of HTTP or sockets.',
+    ['apps/api/src/{services,import}/**'],
+    '^(@?fastify|@?socket\\.io)|(^@|\\.\\.)/(http|realtime|routes|search/index)/',
+    'Services know nothing of HTTP or sockets, and reach the index through search/venue-index.',
+  ),
+  layer(
+    ['apps/api/src/search/**'],
+    '^(@?fastify|@?socket\\.io|kysely|@/)|\\.\\./(services|db|import|http|realtime|routes)/',
+    'search imports no other part of the server: services hand it venues and ask it questions.',
   ),
   layer(
     ['apps/mobile/{screens,components}/**'],

@@ -5,10 +5,10 @@ import { buildIfChanged } from './build-if-changed';
 import { EXPO_ENV, step } from './steps';
 
 const CITY_LIST = 'apps/api/dist/cities.sqlite';
+const KIND_WORDS = 'apps/api/dist/kind-words.json';
 const INSTALLER = 'scripts/make-installable.ts';
 
-/** The tests need it too. */
-export function buildCityList(): void {
+function buildCityList(): void {
   const builder = 'apps/api/src/services/cities/build';
   buildIfChanged(CITY_LIST, [builder, 'packages/core/src/fold-text.ts'], () =>
     step('Building the city list', `tsx ${builder}/write-city-list.ts ${CITY_LIST}`, {
@@ -17,8 +17,23 @@ export function buildCityList(): void {
   );
 }
 
-export function buildServer(): void {
+function buildKindWords(): void {
+  const builder = 'apps/api/src/services/venue-search/write-kind-words.ts';
+  buildIfChanged(KIND_WORDS, [builder, 'packages/core/src/fold-text.ts'], () =>
+    step('Building the words for kinds of venue', `tsx ${builder} ${KIND_WORDS}`, {
+      isSetUp: true,
+    }),
+  );
+}
+
+/** The tests need them too. */
+export function buildLists(): void {
   buildCityList();
+  buildKindWords();
+}
+
+export function buildServer(): void {
+  buildLists();
   buildIfChanged('dist/server', ['packages', 'apps/api/src', 'apps/api/tsdown.config.ts'], () =>
     step('Building the server', 'tsdown', { cwd: 'apps/api', isSetUp: true }),
   );

@@ -9,7 +9,7 @@ import { bindFeedEvents } from '@/realtime/feed';
 import { admitSockets } from '@/realtime/handshake';
 import { createLive } from '@/realtime/live';
 import { openSocketServer } from '@/realtime/sockets';
-import { openVenueSearch } from '@/search/venue-search';
+import { openVenueSearch } from '@/services/venue-search/follow-venues';
 import { KnownSessions } from '@/services/auth/known-sessions';
 import { startChores } from '@/services/chores';
 import type { Context } from '@/services/context';

@@ -1,5 +1,5 @@
 import type { VenueArea } from '@pet-friends/contracts/venue-search';
-import type { CachedPlace } from '@pet-friends/contracts/venues';
+import type { KeptVenue } from '@pet-friends/contracts/venue-cards';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { createMemberStore } from '@/lib/storage/kept-store';
@@ -7,12 +7,12 @@ import { createMemberStore } from '@/lib/storage/kept-store';
 // Three areas stay well below the 2 MB that Android reads as one value.
 const AREAS_KEPT = 3;
 
-export type KeptArea = VenueArea & { cell: string; fetchedAt: number };
+export type KeptArea = VenueArea & { places: KeptVenue[]; cell: string; fetchedAt: number };
 
 export const useKeptAreas = createMemberStore<{ areas: KeptArea[] }>('venue-areas', { areas: [] });
 
 /** The last emergency list. */
-export const useKeptVets = createMemberStore<{ vets: CachedPlace[]; fetchedAt: number | null }>(
+export const useKeptVets = createMemberStore<{ vets: KeptVenue[]; fetchedAt: number | null }>(
   'emergency-vets',
   { vets: [], fetchedAt: null },
 );

@@ -1,11 +1,11 @@
 import { containsEmailAddress } from '@pet-friends/core/email-address';
 import { LIMITS } from '@pet-friends/core/limits';
 import { DAY_MS } from '@pet-friends/core/time';
+import { DOG_SIZES } from '@pet-friends/core/venue-filters';
 import { z } from 'zod';
 import type { Endpoint } from './declare';
 import { idParams, mediaKey, requiredText, typedText, uuid } from './fields';
 
-export const DOG_SIZES = ['small', 'medium', 'large'] as const;
 export const DOG_ENERGIES = ['low', 'medium', 'high'] as const;
 
 /** A dog as every member may see it. */

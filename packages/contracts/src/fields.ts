@@ -59,6 +59,18 @@ export function queryNumber(
   );
 }
 
+/** `true` or `false` in a query string. Plain coercion would read both as true. */
+export const queryFlag = z.union([z.stringbool(), z.boolean()], 'Use true or false.');
+
+/** Some of a set of words, joined by commas in a query string. */
+export function queryList<const Word extends string>(
+  words: readonly Word[],
+): z.ZodType<Word[], readonly Word[] | string> {
+  const split = (list: readonly Word[] | string): unknown =>
+    typeof list === 'string' ? list.split(/ *, */).filter(Boolean) : list;
+  return z.pipe(z.transform(split), z.array(z.enum(words)) as z.ZodType<Word[], unknown>);
+}
+
 export const listLimit = queryNumber(z.number().int().min(1).max(LIMITS.page.max));
 
 export const pageQuery = z.object({

@@ -1,6 +1,5 @@
-import { OPEN_STATES } from '@pet-friends/core/hours';
 import { DOG_FACTS } from '@pet-friends/core/votes';
-import { DOG_FACT_VALUES, DOG_POLICIES, VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
+import { DOG_FACT_VALUES } from '@pet-friends/core/venue-kinds';
 import { z } from 'zod';
 import type { Endpoint } from './declare';
 import {
@@ -14,64 +13,12 @@ import {
   typedText,
 } from './fields';
 import { publicMember } from './members';
+import { keptVenue, openStatus } from './venue-cards';
 
 export const MAX_TIP_LENGTH = 280;
 export const MAX_SAVED_VENUES = 500;
 /** For one member at one venue. */
 export const MAX_VENUE_PHOTOS = 10;
-
-export const openStatus = z.object({
-  state: z.enum(OPEN_STATES),
-  until: instant.nullable().describe('The next change'),
-  late: z.literal(true).optional().describe('Open with no fixed closing time'),
-});
-
-const weekHours = z.object({
-  firstDate: z.string().describe('The date of the first day, at the venue'),
-  days: z
-    .array(
-      z.array(
-        z.object({
-          from: z.number(),
-          to: z.number(),
-          note: z.enum(['late', 'unknown']).optional(),
-        }),
-      ),
-    )
-    .describe("Each day's spans, in minutes since its midnight"),
-  holidaysMayDiffer: z.boolean(),
-});
-
-/** What a card shows of a venue, wherever and whenever it is seen from. */
-export const venueSummary = z.object({
-  id: z.string(),
-  name: z.string(),
-  category: z.enum(VENUE_CATEGORIES),
-  lat: z.number(),
-  lon: z.number(),
-  address: z.string(),
-  rating: z.number().nullable(),
-  ratingCount: z.number(),
-  petFriendly: z.boolean().nullable(),
-  dogPolicy: z.enum(DOG_POLICIES),
-  photoRefs: z.array(z.string()).describe('Media keys; in a list, the cover photo only'),
-  sample: z.boolean(),
-  timeZone: z.string(),
-});
-export type VenueSummary = z.output<typeof venueSummary>;
-
-/** A venue with all that the phone needs to search for it offline. */
-export const cachedPlace = venueSummary.extend({
-  otherNames: z.array(z.string()),
-  cuisine: z.string().nullable(),
-  phone: z.string().nullable(),
-  isDogPark: z.boolean(),
-  fenced: z.boolean(),
-  offLeash: z.boolean(),
-  callFirst: z.boolean().describe('A vet that takes emergencies at any hour'),
-  hours: weekHours.nullable(),
-});
-export type CachedPlace = z.output<typeof cachedPlace>;
 
 const VENUE_SOURCES = ['osm', 'file', 'sample', 'moderator'] as const;
 
@@ -97,7 +44,7 @@ const factAccount = z.object({
 export type FactAccount = z.output<typeof factAccount>;
 
 /** All that is known of a place itself, which is what the phone keeps of a saved one. */
-const venueProfile = cachedPlace.extend({
+const venueProfile = keptVenue.extend({
   website: z.string().nullable(),
   status: z.enum(['active', 'retired', 'closed']),
   source: z.enum(VENUE_SOURCES),

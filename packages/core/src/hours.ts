@@ -10,6 +10,14 @@ export interface Span {
   to: number;
   /** `late` has no fixed closing time; `unknown` may or may not be open ("by appointment"). */
   note?: 'late' | 'unknown';
+  comment?: string;
+}
+
+/** A remark in a venue's hours, in whatever language it was written. */
+export interface HoursComment {
+  /** The days and times that it is about, such as "We 10:00-12:00"; empty for all. */
+  when: string;
+  text: string;
 }
 
 /** Opening hours as plain intervals, from yesterday through the coming week. */
@@ -19,6 +27,8 @@ export interface WeekHours {
   days: Span[][];
   /** The hours name holidays that could not be looked up. */
   holidaysMayDiffer: boolean;
+  /** Hours that cannot be read are one comment, with no days. */
+  comments?: HoursComment[];
 }
 
 /** A venue's spans for any local day up to `lastDay`. */
@@ -34,6 +44,8 @@ export interface OpenStatus {
   until: string | null;
   /** Open "until late": `until` is then only the time up to which it counts as open. */
   late?: true;
+  /** What the hours remark on this time, such as "by appointment". */
+  comment?: string;
 }
 
 export const HOURS_UNKNOWN: OpenStatus = { state: 'unknown', until: null };
@@ -42,13 +54,15 @@ interface Period {
   start: number;
   end: number;
   note: Span['note'];
+  comment: Span['comment'];
 }
 
-function periodsOn(timetable: Timetable, day: number): Period[] {
-  return timetable.spansOn(day).map(({ from, to, note }) => ({
+function periodsOn(timetable: Omit<Timetable, 'lastDay'>, day: number): Period[] {
+  return timetable.spansOn(day).map(({ from, to, note, comment }) => ({
     start: instantAt({ day, minute: from }, timetable.timeZone),
     end: instantAt({ day, minute: to }, timetable.timeZone),
     note,
+    comment,
   }));
 }
 
@@ -62,16 +76,26 @@ function stateAmong(periods: Period[], at: number): OpenState {
   return state;
 }
 
+function periodsAround(timetable: Omit<Timetable, 'lastDay'>, today: number): Period[] {
+  return periodsOn(timetable, today - 1).concat(periodsOn(timetable, today));
+}
+
+/** The state alone, which takes two days' spans where the next change can take a year's. */
+export function stateAt(timetable: Omit<Timetable, 'lastDay'>, at: number): OpenState {
+  return stateAmong(periodsAround(timetable, localTimeAt(at, timetable.timeZone).day), at);
+}
+
 /** The one judge of open and closed, behind filter, card and detail, on server and phone. */
 export function judgeHours(timetable: Timetable, at: number): OpenStatus {
   const { timeZone, lastDay } = timetable;
   const today = localTimeAt(at, timeZone).day;
-  let earlier = periodsOn(timetable, today - 1);
-  let state: OpenState | undefined;
+  if (today > lastDay) return HOURS_UNKNOWN;
+  const around = periodsAround(timetable, today);
+  const state = stateAmong(around, at);
+  const { comment } = around.find((one) => one.comment && one.start <= at && at < one.end) ?? {};
+  const status = { state, until: null, ...(comment && { comment }) };
   for (let day = today; day <= lastDay; day += 1) {
-    const own = periodsOn(timetable, day);
-    const periods = [...earlier, ...own];
-    state ??= stateAmong(periods, at);
+    const periods = day === today ? around : periodsAround(timetable, day);
     const dayStart = instantAt({ day, minute: 0 }, timeZone);
     const dayEnd = instantAt({ day: day + 1, minute: 0 }, timeZone);
     let change = dayEnd;
@@ -83,11 +107,10 @@ export function judgeHours(timetable: Timetable, at: number): OpenStatus {
     }
     if (change < dayEnd) {
       const isLate = periods.some(({ end, note }) => end === change && note === 'late');
-      return { state, until: toIso(change), ...(isLate && { late: true }) };
+      return { ...status, until: toIso(change), ...(isLate && { late: true }) };
     }
-    earlier = own;
   }
-  return { state: state ?? 'unknown', until: null };
+  return status;
 }
 
 /** Outside the days that the hours cover, the state is unknown. */

@@ -66,3 +66,12 @@ export function nearestPointOf({ lat, lon, outline }: Outlined, from: LatLon): L
 export function metresTo(venue: Outlined, from: LatLon): number {
   return metresBetween(from, venue.outline ? nearestPointOf(venue, from) : venue);
 }
+
+/** How far a venue's outline reaches from its position, in metres. */
+export function extentOf(venue: Outlined): number {
+  let most = 0;
+  for (const ring of venue.outline ?? []) {
+    for (const [lon, lat] of ring) most = Math.max(most, metresBetween(venue, { lat, lon }));
+  }
+  return most;
+}

@@ -1,4 +1,5 @@
 import { PUNCTUATION, spellingsOf } from './fold-text';
+import { shortFormOf } from './word-variants';
 
 // Thai, Lao, Tibetan, Burmese, Khmer, kana, Han and Hangul.
 const UNSPACED =
@@ -15,7 +16,7 @@ const PIECE_LENGTH = 10;
 const CONJUNCTIONS = ['and', 'und'];
 // What every search here means anyway.
 const DOGS_WELCOME = /\b(dog|pet)s?([\s-]*friendly| allowed| welcome)\b/gi;
-const NEARBY = /\b(near (me|here)|nearby)\b/gi;
+const NEARBY = /\b((near|around|close to) (me|here)|nearby|nearest|closest)\b/gi;
 
 /** Cuts a text into words in each way that its punctuation allows: "l osteria", "losteria". */
 function cuttingsOf(spelling: string): string[][] {
@@ -47,6 +48,8 @@ export function chunksOf(text: string): string[] {
 /** In scripts without spaces a word starts at every character, so they match from the middle. */
 export function wordsOfChunk(chunk: string): string[] {
   const spellings = spellingsOf(chunk);
+  const short = shortFormOf(spellings[0] as string);
+  if (short) return [...spellings, short];
   if (spellings.every((spelling) => BARE.test(spelling))) return spellings;
   const words = spellings
     .flatMap(cuttingsOf)
@@ -60,14 +63,18 @@ export function findableWords(text: string): string[] {
   return [...new Set(chunksOf(text).flatMap(wordsOfChunk))];
 }
 
+/** Drops "dog friendly", "near me" and the like. */
+export function withoutGivens(typed: string): string {
+  return typed.replace(DOGS_WELCOME, ' ').replace(NEARBY, ' ');
+}
+
 /**
- * The ways to read what was typed, each a list of terms. A place matches when, in one reading,
+ * The ways to read what was typed, each a list of terms. A venue matches when, in one reading,
  * every term starts one of its words. Text without a letter or digit has no reading.
  */
 export function readingsOf(typed: string): string[][] {
-  const sought = typed.replace(DOGS_WELCOME, ' ').replace(NEARBY, ' ');
   const readings = new Map<string, string[]>();
-  for (const cutting of spellingsOf(sought).flatMap(cuttingsOf)) {
+  for (const cutting of spellingsOf(withoutGivens(typed)).flatMap(cuttingsOf)) {
     const all = cutting.flatMap((word) => piecesOf(word, PIECE_LENGTH, PIECE_LENGTH));
     const telling = all.filter((term) => !CONJUNCTIONS.includes(term));
     const terms = [...new Set(telling.length > 0 ? telling : all)];

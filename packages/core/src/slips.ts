@@ -1,8 +1,16 @@
-const MIN_FORGIVEN_LENGTH = 5;
+/** Ends a term that must be a whole word. It sorts before every letter. */
+export const WORD_END = '\n';
+
+const MIN_FORGIVEN_LENGTH = 4;
 
 /** Short words and numbers must be typed right. */
 export function canForgive(term: string): boolean {
-  return term.length >= MIN_FORGIVEN_LENGTH && /\D/.test(term);
+  return term.length >= MIN_FORGIVEN_LENGTH && /\D/.test(term) && !term.endsWith(WORD_END);
+}
+
+/** A slip in four letters leaves the start of too many words, so there it must leave a whole one. */
+export function asForgiven(term: string): string {
+  return term.length === MIN_FORGIVEN_LENGTH ? term + WORD_END : term;
 }
 
 /** Whether a word starts with a term but for one letter missing, added, wrong or swapped. */
@@ -21,5 +29,7 @@ export function startsWithinOneSlip(word: string, term: string): boolean {
 
 /** Whether a typed term finds a word. */
 export function termFinds(term: string, word: string, isForgiving: boolean): boolean {
-  return isForgiving && canForgive(term) ? startsWithinOneSlip(word, term) : word.startsWith(term);
+  if (isForgiving && canForgive(term))
+    return startsWithinOneSlip(word + WORD_END, asForgiven(term));
+  return term.endsWith(WORD_END) ? word + WORD_END === term : word.startsWith(term);
 }

@@ -1,21 +1,28 @@
 import type { LatLon } from './distance';
 import type { OpenState } from './hours';
-import { asksThatDogsAreWelcome } from './search-words';
-import type { DogPolicy, VenueCategory } from './venue-kinds';
+import type { DogFacts, DogPolicy, VenueCategory, VenueKind } from './venue-kinds';
 
 export const DEFAULT_RADIUS_M = 3000;
 export const MAX_RADIUS_M = 50_000;
 export const MAX_SEARCH_TEXT = 200;
 export const DOG_FILTERS = ['confirmed', 'inside'] as const;
+/** From the smallest up. */
+export const DOG_SIZES = ['small', 'medium', 'large'] as const;
+export type DogSize = (typeof DOG_SIZES)[number];
 
 export interface VenueFilters {
-  /** Any of these. None means all. */
+  /** Any of these categories and kinds. None of either means all. */
   category?: readonly VenueCategory[];
+  kind?: readonly VenueKind[];
   openNow?: boolean;
-  /** Lets places whose hours are unknown pass `openNow`. */
+  /** Lets venues whose hours are unknown pass `openNow`. */
   unknownHours?: boolean;
   minRating?: number;
   dogs?: (typeof DOG_FILTERS)[number];
+  /** Leaves out the venues whose size limit shuts out such a dog. */
+  dogSize?: DogSize;
+  outdoorSeating?: boolean;
+  waterBowl?: boolean;
   fenced?: boolean;
   offLeash?: boolean;
 }
@@ -23,35 +30,56 @@ export interface VenueFilters {
 export interface VenueQuery extends LatLon, VenueFilters {
   radius: number;
   q?: string;
-  /** The instant, in epoch milliseconds, that `openNow` and each open state refer to. */
+  /** The instant, in epoch milliseconds, that `openNow`, open states and dog seasons refer to. */
   at: number;
 }
 
-/** What the filters look at, hours aside. */
+/** What a search looks at, position, text and hours aside. */
 export interface VenueTraits {
   category: VenueCategory;
+  kind: VenueKind;
   dogPolicy: DogPolicy;
+  dogFacts: Omit<DogFacts, 'policy'>;
   rating: number | null;
-  fenced: boolean;
-  offLeash: boolean;
+  sample: boolean;
+  /** The `no` of `dogPolicy` is only members' word. */
+  membersSayNo?: true;
+  /** A park or beach with no hours at all. */
+  noPostedHours?: true;
+  callFirst: boolean;
 }
 
-/** `fenced` and `offLeash` judge parks. Other places pass them only if their category was chosen. */
-export function traitsPass(
-  filters: VenueFilters & Pick<VenueQuery, 'q'>,
-  venue: VenueTraits,
-): boolean {
-  const { category, minRating, dogs, fenced, offLeash } = filters;
-  if (category?.length && !category.includes(venue.category)) return false;
+/** An unknown size limit shuts out no dog. */
+export function fitsDog({ dogFacts }: Pick<VenueTraits, 'dogFacts'>, size: DogSize): boolean {
+  const { sizeLimit = 'any' } = dogFacts;
+  return sizeLimit === 'any' || DOG_SIZES.indexOf(size) <= DOG_SIZES.indexOf(sizeLimit);
+}
+
+export function isConfirmed(policy: DogPolicy): boolean {
+  return policy !== 'no' && policy !== 'unknown';
+}
+
+/** `fenced` and `offLeash` judge parks. Other venues pass them only if they were asked for. */
+export function traitsPass(filters: VenueFilters, venue: VenueTraits): boolean {
+  const { category, kind, minRating, dogs, dogSize, fenced, offLeash } = filters;
+  const { dogFacts, dogPolicy } = venue;
+  const isAskedFor = Boolean(category?.includes(venue.category) || kind?.includes(venue.kind));
+  if (!isAskedFor && (category?.length || kind?.length)) return false;
   if (minRating && (venue.rating ?? 0) < minRating) return false;
-  if (dogs === 'inside' && venue.dogPolicy !== 'inside') return false;
-  if (venue.dogPolicy === 'no' && filters.q && asksThatDogsAreWelcome(filters.q)) return false;
-  if (dogs && (venue.dogPolicy === 'no' || venue.dogPolicy === 'unknown')) return false;
+  if (dogs && !(dogs === 'inside' ? dogPolicy === 'inside' : isConfirmed(dogPolicy))) return false;
+  if (dogSize && !fitsDog(venue, dogSize)) return false;
+  if (filters.outdoorSeating && dogFacts.outdoorSeating !== 'yes') return false;
+  if (filters.waterBowl && dogFacts.waterBowl !== 'yes') return false;
   if (!fenced && !offLeash) return true;
-  if (venue.category !== 'park') return Boolean(category?.length);
-  return (!fenced || venue.fenced) && (!offLeash || venue.offLeash);
+  if (venue.category !== 'park') return isAskedFor;
+  return (!fenced || dogFacts.fenced === 'yes') && (!offLeash || dogFacts.leash === 'off_leash');
 }
 
-export function hoursPass({ openNow, unknownHours }: VenueFilters, state: OpenState): boolean {
-  return !openNow || state === 'open' || (state === 'unknown' && unknownHours === true);
+/** Whether a venue in this state passes `openNow`. */
+export function countsAsOpen(
+  state: OpenState,
+  { noPostedHours }: Pick<VenueTraits, 'noPostedHours'>,
+  { unknownHours }: VenueFilters,
+): boolean {
+  return state === 'open' || (state === 'unknown' && Boolean(unknownHours || noPostedHours));
 }

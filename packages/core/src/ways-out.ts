@@ -6,6 +6,8 @@ export const WAYS_OUT = [
   'anyTime',
   'anyRating',
   'anyDogPolicy',
+  'anyDogSize',
+  'anyAmenity',
   'anyPark',
   'anyCategory',
   'anyText',
@@ -13,7 +15,7 @@ export const WAYS_OUT = [
 ] as const;
 export type WayOutKind = (typeof WAYS_OUT)[number];
 
-/** One change that turns an empty list into `count` places within `radius` metres. */
+/** One change that turns an empty list into `count` venues within `radius` metres. */
 export interface WayOut {
   kind: WayOutKind;
   count: number;
@@ -24,18 +26,21 @@ type Search = VenueFilters & { q?: string; radius: number };
 
 const WIDER_RADII_M = [3000, 5000, 10_000, 25_000, MAX_RADIUS_M];
 
-const ANY_TIME = { openNow: false, unknownHours: false };
-const ANY_PARK = { fenced: false, offLeash: false };
-const CHANGES: Record<WayOutKind, Partial<Search>> = {
-  wider: {},
-  unknownHours: { unknownHours: true },
-  anyTime: ANY_TIME,
+const WITHOUT_FILTER = {
+  anyTime: { openNow: false, unknownHours: false },
   anyRating: { minRating: undefined },
   anyDogPolicy: { dogs: undefined },
-  anyPark: ANY_PARK,
-  anyCategory: { category: [] },
+  anyDogSize: { dogSize: undefined },
+  anyAmenity: { outdoorSeating: false, waterBowl: false },
+  anyPark: { fenced: false, offLeash: false },
+  anyCategory: { category: [], kind: [] },
+};
+const CHANGES: Record<WayOutKind, Partial<Search>> = {
+  ...WITHOUT_FILTER,
+  wider: {},
+  unknownHours: { unknownHours: true },
   anyText: { q: '' },
-  noFilters: { ...ANY_TIME, ...ANY_PARK, minRating: undefined, dogs: undefined, category: [] },
+  noFilters: Object.assign({}, ...Object.values(WITHOUT_FILTER)),
 };
 
 /** The search as it is after one tap on a way out. */
@@ -43,7 +48,14 @@ export function takeWayOut<S extends Search>(search: S, way: Omit<WayOut, 'count
   return { ...search, ...CHANGES[way.kind], radius: way.radius };
 }
 
-/** `count` tells how many places a query lists. `noFilters` is the last resort. */
+function changesAnything(search: Search, change: Partial<Search>): boolean {
+  const isSet = (value: unknown): boolean => Boolean(Array.isArray(value) ? value.length : value);
+  return Object.entries(change).some(
+    ([name, value]) => isSet(value) !== isSet(search[name as keyof Search]),
+  );
+}
+
+/** `count` tells how many venues a query lists. `noFilters` is the last resort. */
 export function findWaysOut(query: VenueQuery, count: (query: VenueQuery) => number): WayOut[] {
   const present = count(query);
   const wider = WIDER_RADII_M.filter((radius) => radius > query.radius);
@@ -54,9 +66,10 @@ export function findWaysOut(query: VenueQuery, count: (query: VenueQuery) => num
     }
     return [];
   };
-  const ways = WAYS_OUT.filter((kind) => kind !== 'noFilters').flatMap((kind) =>
-    firstThatHelps(kind, kind === 'wider' ? wider : [query.radius]),
-  );
+  const ways = WAYS_OUT.filter((kind) => kind !== 'noFilters').flatMap((kind) => {
+    if (kind === 'wider') return firstThatHelps(kind, wider);
+    return changesAnything(query, CHANGES[kind]) ? firstThatHelps(kind, [query.radius]) : [];
+  });
   return ways.some(({ kind }) => kind !== 'anyText')
     ? ways
     : [...firstThatHelps('noFilters', [query.radius, ...wider]), ...ways];

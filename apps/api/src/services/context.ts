@@ -1,7 +1,7 @@
 import type { OutputOf, ServerEvent } from '@pet-friends/contracts/declare';
 import type { Logger } from 'pino';
 import type { Db } from '@/db/database';
-import type { VenueSearch } from '@/search/venue-search';
+import type { VenueSearch } from '@/services/venue-search/follow-venues';
 import type { Settings } from '@/settings';
 import type { KnownSessions } from './auth/known-sessions';
 

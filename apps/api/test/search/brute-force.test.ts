@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { createDice } from '@/import/samples/dice';
 import { countVenues, findVenues } from '@/search/find-venues';
 import { VenueIndex } from '@/search/index/venue-index';
-import { toCachedPlace } from '@/search/venue-views';
+import { toCachedPlace } from '@/services/venue-search/views';
 import { BLANK_DETAILS } from '@/services/venues/place-format';
 import { venueIdOf, type StoredVenue } from '@/services/venues/stored-venue';
 

@@ -1,1 +1,1 @@
-export { buildCityList as setup } from '../../../../scripts/lib/builds';
+export { buildLists as setup } from '../../../../scripts/lib/builds';

@@ -1,4 +1,5 @@
-import { DOG_ENERGIES, DOG_SIZES, dogFields, type DogFields } from '@pet-friends/contracts/dogs';
+import { DOG_ENERGIES, dogFields, type DogFields } from '@pet-friends/contracts/dogs';
+import { DOG_SIZES } from '@pet-friends/core/venue-filters';
 import { LIMITS } from '@pet-friends/core/limits';
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';

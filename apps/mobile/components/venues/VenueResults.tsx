@@ -1,5 +1,5 @@
 import type { ListedVenue } from '@pet-friends/contracts/venue-search';
-import { reachFrom } from '@pet-friends/core/cached-places';
+import { reachFrom } from '@pet-friends/core/venue-area';
 import type { LatLon } from '@pet-friends/core/distance';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { venueSearchEndpoints, type ListedVenue } from '@pet-friends/contracts/venue-search';
-import { searchPlaces } from '@pet-friends/core/cached-places';
+import { searchKept } from '@pet-friends/core/kept-venues';
 import type { LatLon } from '@pet-friends/core/distance';
 import { LIMITS } from '@pet-friends/core/limits';
 import { MINUTE_MS } from '@pet-friends/core/time';
@@ -44,7 +44,7 @@ export function useMapVenues({ lat, lon }: LatLon, radius: number): MapVenues {
   const isCutOff = !useOnline() || error !== null;
 
   if (area && isCutOff) {
-    const { venues } = searchPlaces(area.places, { ...query, at: now });
+    const { venues } = searchKept(area.places, { ...query, at: now });
     return {
       venues: venues.slice(0, limit),
       isCutShort: venues.length > limit,

@@ -1,6 +1,7 @@
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { snapToGrid } from '@pet-friends/core/grid';
 import { DAY_MS, HOUR_MS } from '@pet-friends/core/time';
+import { unpackArea } from '@pet-friends/core/venue-area';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
 import { useNow } from '@/hooks/use-now';
@@ -24,8 +25,8 @@ export function useAreaKeeping(): void {
     queryFn: centre
       ? async ({ signal }) => {
           const area = await callApi(venueSearchEndpoints.area, { query: centre, signal });
-          keepArea({ ...area, cell, fetchedAt: Date.now() });
-          return area.places.length;
+          keepArea({ ...area, places: unpackArea(area), cell, fetchedAt: Date.now() });
+          return area.packed.count;
         }
       : skipToken,
   });

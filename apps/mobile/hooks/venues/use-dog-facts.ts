@@ -17,11 +17,10 @@ const BESIDE_THE_POINT: Partial<Record<VenueCategory, DogFact[]>> = {
 };
 
 /** A card or a cached place knows a few values, and not who says so. */
-function sketchFacts({ dogPolicy, offLeash, fenced }: KnownVenue): FactAccount[] {
+function sketchFacts({ dogPolicy, dogFacts }: KnownVenue): FactAccount[] {
   const values: Partial<Record<DogFact, FactValue | false>> = {
     policy: dogPolicy !== 'unknown' && dogPolicy,
-    leash: offLeash && 'off_leash',
-    fenced: fenced && 'yes',
+    ...dogFacts,
   };
   return DOG_FACTS.map((fact) => ({
     fact,

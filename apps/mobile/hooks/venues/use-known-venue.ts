@@ -1,5 +1,5 @@
 import type { ListedVenue } from '@pet-friends/contracts/venue-search';
-import { sight } from '@pet-friends/core/cached-places';
+import { sight } from '@pet-friends/core/kept-venues';
 import { SECOND_MS } from '@pet-friends/core/time';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useNow } from '@/hooks/use-now';

@@ -1,5 +1,5 @@
 import { venueSearchEndpoints, type ListedVenue } from '@pet-friends/contracts/venue-search';
-import { searchPlaces } from '@pet-friends/core/cached-places';
+import { searchKept } from '@pet-friends/core/kept-venues';
 import type { LatLon } from '@pet-friends/core/distance';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import type { VenueQuery } from '@pet-friends/core/venue-filters';
@@ -60,7 +60,7 @@ export function useVenueList(position: LatLon, q: string): VenueList {
   if (area && (isCutOff || !answer)) {
     return {
       ...list,
-      ...searchPlaces(area.places, search),
+      ...searchKept(area.places, search),
       offlineArea: isCutOff ? area : undefined,
     };
   }

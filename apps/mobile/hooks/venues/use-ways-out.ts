@@ -1,6 +1,6 @@
 import type { OutputOf } from '@pet-friends/contracts/declare';
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
-import { searchPlaces } from '@pet-friends/core/cached-places';
+import { searchKept } from '@pet-friends/core/kept-venues';
 import { findWaysOut } from '@pet-friends/core/ways-out';
 import { useQuery } from '@tanstack/react-query';
 import { callApi } from '@/lib/api/call-api';
@@ -22,7 +22,7 @@ export function useWaysOut({
   return {
     waysOut: findWaysOut(
       search,
-      (changed) => searchPlaces(offlineArea.places, changed).venues.length,
+      (changed) => searchKept(offlineArea.places, changed).venues.length,
     ),
     nearestCity: null,
   };

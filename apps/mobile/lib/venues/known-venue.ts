@@ -1,4 +1,5 @@
-import type { FullVenue, VenueSummary } from '@pet-friends/contracts/venues';
+import type { VenueSummary } from '@pet-friends/contracts/venue-cards';
+import type { FullVenue } from '@pet-friends/contracts/venues';
 import { HOURS_UNKNOWN, openStatusAt, type OpenStatus } from '@pet-friends/core/hours';
 
 /** As much of a venue as the phone knows: a card's worth, a cached or saved place, or all of it. */

@@ -1,4 +1,4 @@
-import { isEmergencySearch } from '@pet-friends/core/venue-text';
+import { isEmergencySearch } from '@pet-friends/core/emergency';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation, type ParamListBase } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';

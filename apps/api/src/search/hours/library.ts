@@ -9,8 +9,14 @@ import OpeningHours, { type nominatim_object as Region } from 'opening_hours';
 /** Whether a rule speaks of a day, given as days since 1970. */
 export type DayTest = (day: number) => boolean;
 
-function regionOf(country: string, state = ''): Region {
-  return { lat: 0, lon: 0, address: { country_code: country.toLowerCase(), state } };
+/** For an area from `holidayAreaOf`. */
+function regionOf(area: string): Region {
+  const address = {
+    country_code: area.slice(0, 2).toLowerCase(),
+    state: '',
+    'ISO3166-2-lvl4': area,
+  };
+  return { lat: 0, lon: 0, address };
 }
 
 /** Undefined where the library refuses. It would also print each refusal as a bug to report. */
@@ -27,7 +33,7 @@ function attempt<Result>(call: () => Result): Result | undefined {
 }
 
 /** Any region that has both public and school holidays lets every value be read. */
-const SPELLING_REGION = regionOf('de', 'Berlin');
+const SPELLING_REGION = regionOf('DE-be');
 
 /** "mo - fr 9-18h" as "Mo-Fr 09:00-18:00", or undefined for text that is not opening hours. */
 export function standardSpelling(text: string): string | undefined {
@@ -40,8 +46,8 @@ function localNoon(day: number): Date {
   return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 12);
 }
 
-function compile(selector: string, country: string): DayTest | false {
-  const calendar = attempt(() => new OpeningHours(selector, regionOf(country)));
+function compile(selector: string, area: string): DayTest | false {
+  const calendar = attempt(() => new OpeningHours(selector, regionOf(area)));
   if (!calendar) return false;
   const answers = new Map<number, boolean>();
   return (day) => {
@@ -56,11 +62,33 @@ export const NAMES_HOLIDAYS = /[PS]H/;
 // Many thousands of opening hours share a few hundred selectors, at 28 KB each.
 const tests = new LRUCache<string, DayTest | false>({ max: 1000 });
 
+const WEEKDAYS = 'MoTuWeThFrSaSu';
+const WEEKDAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su)';
+const LIST_OF_WEEKDAYS = new RegExp(`^(?:${WEEKDAY}(?:-${WEEKDAY})?(?:,|$))*$`);
+/** Of day 0, counted from Monday. */
+const THURSDAY = 3;
+
+/** Whether a selector speaks of the same days in every week. */
+export function isWeekly(selector: string): boolean {
+  return LIST_OF_WEEKDAYS.test(selector);
+}
+
+function weeklyTest(selector: string): DayTest {
+  let weekdays = 0;
+  for (const range of (selector || 'Mo-Su').split(',').filter(Boolean)) {
+    const [first = 0, last = first] = range.split('-').map((name) => WEEKDAYS.indexOf(name) / 2);
+    for (let day = first; day <= (last < first ? last + 7 : last); day += 1)
+      weekdays |= 1 << (day % 7);
+  }
+  return (day) => (weekdays & (1 << ((day + THURSDAY) % 7))) !== 0;
+}
+
 /** The test for a selector such as "Sa,Su,PH", or undefined if the library cannot apply it. */
-export function dayTestFor(selector: string, country: string | null): DayTest | undefined {
-  const region = (NAMES_HOLIDAYS.test(selector) && country) || '';
-  const key = `${region}:${selector}`;
-  const test = tests.get(key) ?? compile(selector, region);
+export function dayTestFor(selector: string, holidayArea: string): DayTest | undefined {
+  const area = NAMES_HOLIDAYS.test(selector) ? holidayArea : '';
+  const key = `${area}:${selector}`;
+  const test =
+    tests.get(key) ?? (isWeekly(selector) ? weeklyTest(selector) : compile(selector, area));
   tests.set(key, test);
   return test || undefined;
 }

@@ -1,3 +1,4 @@
+import type { HoursComment } from '@pet-friends/core/hours';
 import { standardSpelling } from './library';
 
 export type SunEvent = 'dawn' | 'sunrise' | 'sunset' | 'dusk';
@@ -18,14 +19,18 @@ export interface TimeRange {
 export interface Rule {
   /** Such as "Mo-Fr" or "Dec 24"; empty for every day. */
   selector: string;
-  /** None means the whole day. */
+  /** None means the whole day, which is then closed or unknown: only "24/7" is open all day. */
   ranges: TimeRange[];
   state: 'open' | 'closed' | 'unknown';
   /** Whether it takes the place of earlier rules on its days, or adds to them. */
   replaces: boolean;
+  /** `when` is the rest of the rule, such as "We 10:00-12:00". */
+  comment?: HoursComment;
 }
 
 const MAX_LENGTH = 1000;
+/** A day's rules are remembered as the bits of one number. */
+const MAX_RULES = 31;
 
 const EVENT = '(?:dawn|sunrise|sunset|dusk)';
 const CLOCK = '[0-4]?\\d:[0-5]\\d';
@@ -49,12 +54,19 @@ function readMoment(text: string): Moment {
   return { minutes: sign === '-' ? -total : total, event: event as SunEvent | undefined };
 }
 
-function readRule(text: string, separator: string, selectorForm: RegExp): Rule | undefined {
-  const hasComment = text.endsWith('""');
-  const bare = text.replace(/""$|^24\/7/g, '').trim();
-  const [, days = '', times = '', state = hasComment ? 'unknown' : 'open'] = RULE.exec(bare) ?? [];
+function readRule(
+  text: string,
+  comments: string[],
+  separator: string,
+  selectorForm: RegExp,
+): Rule | undefined {
+  const bare = text.replace(/"":?/g, '').replace(/ +/g, ' ').trim();
+  const [, days = '', times = '', said] = RULE.exec(bare.replace('24/7', '00:00-24:00')) ?? [];
   const selector = days.replace(/:$/, '').trim();
   if (!selectorForm.test(selector)) return undefined;
+  const lacksTimes = times === '' && (selector !== '' || !said);
+  const isSure = !lacksTimes && (said === 'open' || (!said && comments.length === 0));
+  const comment = comments.filter(Boolean).join('; ');
   const ranges = [...times.matchAll(RANGE_PARTS)].map(([, from = '', to, plus]) => ({
     from: readMoment(from),
     to: to === undefined ? undefined : readMoment(to),
@@ -66,24 +78,27 @@ function readRule(text: string, separator: string, selectorForm: RegExp): Rule |
   return {
     selector,
     ranges,
-    state: state === 'open' || state === 'unknown' ? state : 'closed',
+    state: said === 'off' || said === 'closed' ? 'closed' : isSure ? 'open' : 'unknown',
     replaces: separator === ';' && selector !== '',
+    ...(comment && { comment: { when: bare.replace(/ ?(open|unknown)$/, ''), text: comment } }),
   };
 }
 
 function readStandard(text: string, selectorForm: RegExp): Rule[] | undefined {
   const parts = text.replace(COMMENT, '""').replace(/\s+/g, ' ').split(SEPARATOR);
+  const comments = (text.match(COMMENT) ?? []).map((quoted) => quoted.slice(1, -1).trim());
   const rules: Rule[] = [];
   for (let at = 0; at < parts.length; at += 2) {
     const separator = parts[at - 1] ?? ';';
     const ruleText = parts[at]?.trim();
     if (!ruleText) continue;
-    const rule = readRule(ruleText, separator, selectorForm);
+    const own = comments.splice(0, ruleText.split('""').length - 1);
+    const rule = readRule(ruleText, own, separator, selectorForm);
     if (!rule) return undefined;
     // A fallback applies only where all else is closed, so there is nothing for it to close.
     if (separator !== '||' || rule.state !== 'closed') rules.push(rule);
   }
-  return rules.length > 0 ? rules : undefined;
+  return rules.length > 0 && rules.length < MAX_RULES ? rules : undefined;
 }
 
 /** Splits an OpenStreetMap `opening_hours` value into its rules; undefined if it is not one. */

@@ -1,79 +1,107 @@
+import type { LatLon } from '@pet-friends/core/distance';
 import {
   HOURS_UNKNOWN,
   judgeHours,
+  stateAt,
+  type OpenState,
   type OpenStatus,
   type WeekHours,
 } from '@pet-friends/core/hours';
-import { DAY_MS } from '@pet-friends/core/time';
 import { dateOfDay, localTimeAt } from '@pet-friends/core/zoned-time';
 import { LRUCache } from 'lru-cache';
-import { fieldError } from '@/services/app-error';
-import { readSchedule, type HoursSource, type Schedule } from './schedule';
+import { holidayAreaOf } from './holiday-regions';
+import { readSchedule, type Schedule, type ScheduleSource } from './schedule';
 
-const YEAR_DAYS = 366;
+export const YEAR_DAYS = 366;
 /** Yesterday, for spans past midnight; today; and a week that still lies ahead tomorrow. */
 const WEEK_HOURS_DAYS = 10;
 const SAME_EVERYWHERE = /^(?:[\d :,;/+-]|Mo|Tu|We|Th|Fr|Sa|Su|off)*$/;
 const FOLLOWS_SUN = /sun(?!day|\b)|dawn|dusk|sonnen/i;
+const MOST_SHOWN_CHARACTERS = 255;
 
-const schedules = new LRUCache<string, Schedule | false>({ max: 10_000 });
+/** More than the largest city has, so that a search never pushes out what it needs next. */
+export const MOST_SCHEDULES = 20_000;
+const schedules = new LRUCache<string, Schedule | false>({ max: MOST_SCHEDULES });
 
-/** Only what the hours depend on, so that venues with the same hours can share the work. */
-export function hoursSourceOf({
-  openingHours,
-  timeZone,
-  country,
-  lat,
-  lon,
-}: HoursSource): HoursSource {
-  if (!openingHours || SAME_EVERYWHERE.test(openingHours)) {
-    return { openingHours, timeZone, country: null, lat: 0, lon: 0 };
+export interface HoursSource extends LatLon {
+  openingHours: string | null;
+  timeZone: string;
+  country: string | null;
+  /** GeoNames' code, such as `DE.02`. */
+  region?: string | null;
+}
+
+/** A venue's opening hours, which are read when they are first asked about. */
+export class VenueHours {
+  /** Hours with one key have the same spans on their own clocks. */
+  readonly key: string;
+  private readonly source: ScheduleSource;
+
+  constructor(venue: HoursSource) {
+    const { openingHours, timeZone } = venue;
+    const source = (this.source = { openingHours, timeZone, holidayArea: '', lat: 0, lon: 0 });
+    this.key = openingHours ?? '';
+    if (!openingHours || SAME_EVERYWHERE.test(openingHours)) return;
+    source.holidayArea = holidayAreaOf(venue.country, venue.region ?? null);
+    this.key += `\0${source.holidayArea}`;
+    if (!FOLLOWS_SUN.test(openingHours)) return;
+    // A tenth of a degree moves the sun by less than a minute.
+    source.lat = Math.round(venue.lat * 10) / 10;
+    source.lon = Math.round(venue.lon * 10) / 10;
+    this.key += ` ${timeZone} ${source.lat} ${source.lon}`;
   }
-  // A tenth of a degree moves the sun by less than a minute.
-  const coarse = (degrees: number): number =>
-    FOLLOWS_SUN.test(openingHours) ? Math.round(degrees * 10) / 10 : 0;
-  return { openingHours, timeZone, country, lat: coarse(lat), lon: coarse(lon) };
+
+  get timeZone(): string {
+    return this.source.timeZone;
+  }
+
+  /** False for hours that are missing or cannot be read. */
+  schedule(): Schedule | false {
+    let schedule = schedules.get(this.key);
+    if (schedule === undefined) {
+      schedules.set(this.key, (schedule = readSchedule(this.source) ?? false));
+    }
+    return schedule;
+  }
+
+  stateAt(at: number): OpenState {
+    const schedule = this.schedule();
+    return schedule
+      ? stateAt({ timeZone: this.timeZone, spansOn: schedule.spansOn }, at)
+      : 'unknown';
+  }
+
+  /** The state at an instant, and the next change within a year. */
+  statusAt(at: number): OpenStatus {
+    const schedule = this.schedule();
+    if (!schedule) return HOURS_UNKNOWN;
+    const { timeZone } = this;
+    const daysAhead = schedule.isWeekly ? WEEK_HOURS_DAYS : YEAR_DAYS;
+    const lastDay = localTimeAt(at, timeZone).day + daysAhead;
+    return judgeHours({ timeZone, lastDay, spansOn: schedule.spansOn }, at);
+  }
+
+  /** The plain intervals around an instant, or null for a venue that has no hours. */
+  weekAround(at: number): WeekHours | null {
+    const { openingHours, timeZone } = this.source;
+    if (!openingHours) return null;
+    const firstDay = localTimeAt(at, timeZone).day - 1;
+    const firstDate = dateOfDay(firstDay);
+    const schedule = this.schedule();
+    if (!schedule) {
+      const text = [...openingHours].slice(0, MOST_SHOWN_CHARACTERS).join('');
+      return { firstDate, days: [], holidaysMayDiffer: false, comments: [{ when: '', text }] };
+    }
+    const { spansOn, holidaysMayDiffer, comments } = schedule;
+    const days = Array.from({ length: WEEK_HOURS_DAYS }, (_, index) => spansOn(firstDay + index));
+    return { firstDate, days, holidaysMayDiffer, ...(comments.length > 0 && { comments }) };
+  }
 }
 
-/** Sources from `hoursSourceOf` with one key have the same spans on their own clocks. */
-export function scheduleKeyOf({ openingHours, timeZone, country, lat, lon }: HoursSource): string {
-  if (lat !== 0 || lon !== 0) return `${openingHours}\0${country} ${timeZone} ${lat} ${lon}`;
-  return country ? `${openingHours}\0${country}` : (openingHours ?? '');
-}
-
-function scheduleOf(venue: HoursSource): Schedule | false {
-  if (!venue.openingHours) return false;
-  const source = hoursSourceOf(venue);
-  const key = scheduleKeyOf(source);
-  const schedule = schedules.get(key) ?? readSchedule(source) ?? false;
-  schedules.set(key, schedule);
-  return schedule;
-}
-
-/** Open or closed at an instant, and the next change within a year. */
 export function openStatusOf(venue: HoursSource, at: number): OpenStatus {
-  const schedule = scheduleOf(venue);
-  if (!schedule) return HOURS_UNKNOWN;
-  const { timeZone } = venue;
-  const lastDay = localTimeAt(at, timeZone).day + YEAR_DAYS;
-  return judgeHours({ timeZone, lastDay, spansOn: schedule.spansOn }, at);
+  return new VenueHours(venue).statusAt(at);
 }
 
-/** The plain intervals around an instant, or null for unknown hours. */
 export function weekHoursOf(venue: HoursSource, at: number): WeekHours | null {
-  const schedule = scheduleOf(venue);
-  if (!schedule) return null;
-  const firstDay = localTimeAt(at, venue.timeZone).day - 1;
-  return {
-    firstDate: dateOfDay(firstDay),
-    days: Array.from({ length: WEEK_HOURS_DAYS }, (_, index) => schedule.spansOn(firstDay + index)),
-    holidaysMayDiffer: schedule.holidaysMayDiffer,
-  };
-}
-
-/** The instant that a request's `at` names, which must be within a year of now. */
-export function askedInstant(at: string | undefined, now: number): number {
-  const instant = at === undefined ? now : Date.parse(at);
-  if (Math.abs(instant - now) <= YEAR_DAYS * DAY_MS) return instant;
-  throw fieldError('at', 'Choose a time within a year of now.');
+  return new VenueHours(venue).weekAround(at);
 }

@@ -1,15 +1,21 @@
-import { Rows, type RowRef } from './rows';
+import { EXTENT, Rows, type RowRef } from './rows';
 import type { Shelf } from './shelf';
-import type { Point } from './sphere';
+import { widened, type Point } from './sphere';
 import { WordIndex } from './word-index';
 
 const TILE_CAPACITY = 512;
 
 /** A searchable set of neighbouring venues. */
 export class Tile {
+  /** The most that an outline here reaches from its venue's point. */
+  readonly extentM: number = 0;
   private wordIndex: WordIndex | undefined = undefined;
 
-  constructor(readonly rows: Rows) {}
+  constructor(readonly rows: Rows) {
+    for (let row = 0; row < rows.count; row += 1) {
+      this.extentM = Math.max(this.extentM, rows.get(row, EXTENT));
+    }
+  }
 
   /** Built at the first call. */
   words(): WordIndex {
@@ -49,6 +55,8 @@ export class Cell {
   private high: Cell | undefined = undefined;
   private axis: Axis = 0;
   private middle = 0;
+  /** No outline of a venue in this box reaches further out of it. */
+  private extentM = 0;
 
   /** Takes copies of these venues. It yields each leaf as that is done, so the caller can pause. */
   *fill(refs: RowRef[], shelf: Shelf): Generator<Cell> {
@@ -61,10 +69,12 @@ export class Cell {
         [this.axis, this.middle, this.low, this.high] = [axis, middle, new Cell(), new Cell()];
         yield* this.low.fill(low, shelf);
         yield* this.high.fill(high, shelf);
+        this.extentM = Math.max(this.low.extentM, this.high.extentM);
         return;
       }
     }
     this.tile = new Tile(Rows.gather(refs, shelf));
+    this.extentM = this.tile.extentM;
     yield this;
   }
 
@@ -73,9 +83,11 @@ export class Cell {
     Object.assign(this, filled);
   }
 
-  leafAt(point: Point): Cell {
+  /** The leaf for a venue. The boxes on the way there make room for its outline. */
+  leafFor(point: Point, extentM: number): Cell {
+    this.extentM = Math.max(this.extentM, extentM);
     const half = point[this.axis] < this.middle ? this.low : this.high;
-    return half ? half.leafAt(point) : this;
+    return half ? half.leafFor(point, extentM) : this;
   }
 
   /**
@@ -83,7 +95,7 @@ export class Cell {
    * squared distance from the point to this box along each axis.
    */
   visitFrom(origin: Point, visitor: TileVisitor, gaps: Point): void {
-    if (gaps[0] + gaps[1] + gaps[2] > visitor.reach) return;
+    if (gaps[0] + gaps[1] + gaps[2] > widened(visitor.reach, this.extentM)) return;
     const { low, high, axis, tile } = this;
     if (tile) visitor.visit(tile);
     if (!low || !high) return;

@@ -53,3 +53,12 @@ export class Counter implements Collector {
     this.count += 1;
   }
 }
+
+export class Everything implements Collector {
+  readonly farthest = Infinity;
+  readonly hits: Hit[] = [];
+
+  take(rows: Rows, row: number, millimetres: number): void {
+    this.hits.push({ rows, row, number: rows.get(row, NUMBER), millimetres });
+  }
+}

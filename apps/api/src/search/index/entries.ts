@@ -1,40 +1,45 @@
-import { venueSummary } from '@pet-friends/contracts/venues';
-import { DOG_POLICIES } from '@pet-friends/core/venue-kinds';
-import { kindOf, textsOfVenue } from '@pet-friends/core/venue-text';
+import { venueLabel } from '@pet-friends/contracts/venue-cards';
+import { extentOf } from '@pet-friends/core/outline';
 import { z } from 'zod';
-import type { StoredVenue } from '@/services/venues/stored-venue';
-import { hoursSourceOf, scheduleKeyOf } from '../hours/venue-hours';
-import { isOnCall, parkTraitsOf, toVenueSummary } from '../venue-views';
-import { TEXT_BREAK, type Entry } from './rows';
-import { SharedHours, type Pools, type Traits } from './shared-parts';
+import { VenueHours } from '../hours/venue-hours';
+import type { IndexedVenue } from '../indexed-venue';
+import { chainOf } from './census';
+import type { Entry } from './rows';
+import { SharedHours, SharedTraits, type Pools } from './shared-parts';
 import { pointOf } from './sphere';
 
-const allowList = z.compile(venueSummary);
+// A venue holds no member data, so it passes its allow-list once, here, for all replies.
+const allowLabel = z.compile(venueLabel);
 
-/** A venue holds no member data, so it passes its allow-list once, here, for all replies. */
-export function entryOf(venue: StoredVenue, pools: Pools): Entry {
-  const summary = allowList.parse(toVenueSummary(venue));
-  const { id, name, lat, lon, address, photoRefs, ratingCount } = summary;
-  const { category, rating, petFriendly, dogPolicy, sample } = summary;
-  const { fenced, offLeash } = parkTraitsOf(venue);
-  const kind = kindOf(venue);
-  const onCall = isOnCall(venue);
-  const createTraits = (): Traits => {
-    const shown = { category, rating, petFriendly, dogPolicy, sample };
-    const json = Buffer.from(`,${JSON.stringify(shown).slice(1, -1)},"distanceM":`);
-    return { ...shown, kind, fenced, offLeash, isOnCall: onCall, json };
-  };
-  const flags = +sample + 2 * +fenced + 4 * +offLeash + 8 * +onCall;
-  const traitsKey =
-    (Math.round((rating ?? 0) * 10) * 8 + DOG_POLICIES.indexOf(dogPolicy)) * 16 + flags;
-  const hours = hoursSourceOf(venue);
+/** Its fields without their braces, and without the empty ones, which are most. */
+function extrasJson({ extras }: IndexedVenue): string {
+  let json = '';
+  for (const name in extras) {
+    const value = extras[name as keyof typeof extras];
+    if (value?.length) json += `,"${name}":${JSON.stringify(value)}`;
+  }
+  return json.slice(1);
+}
+
+export function entryOf(venue: IndexedVenue, pools: Pools): Entry {
+  const { label, traits, hours: source } = venue;
+  const { outline } = venue.extras;
+  const hours = new VenueHours(source);
+  // Only seasons need the venue's clock.
+  const zone = traits.dogSeasons ? source.timeZone : '';
   return {
-    point: pointOf(venue),
+    point: pointOf(label),
     number: venue.number,
-    traitsId: pools.traits.idOf(kind, traitsKey, createTraits),
-    hoursId: pools.hours.idOf(hours.timeZone, scheduleKeyOf(hours), () => new SharedHours(hours)),
-    ratingCount,
-    json: JSON.stringify({ id, name, lat, lon, address, photoRefs }).slice(0, -1),
-    text: textsOfVenue(venue).join(TEXT_BREAK),
+    traitsId: pools.traits.idOf(zone, JSON.stringify(traits), () => new SharedTraits(traits, zone)),
+    hoursId: pools.hours.idOf(
+      `${source.timeZone} ${source.country}`,
+      hours.key,
+      () => new SharedHours(hours, source.country),
+    ),
+    ratingCount: venue.ratingCount,
+    chain: chainOf(venue),
+    extentM: outline ? Math.ceil(extentOf({ ...label, outline })) + 1 : 0,
+    label: JSON.stringify(allowLabel.parse(label)).slice(0, -1),
+    extras: extrasJson(venue),
   };
 }

@@ -1,5 +1,5 @@
 import { Cell, type TileVisitor } from './cell';
-import type { Point } from './sphere';
+import { widened, type Point } from './sphere';
 
 /** The side of a cube on the unit sphere: about 200 km. */
 const SIDE = 1 / 32;
@@ -21,18 +21,20 @@ function squaredGap(coordinate: number, step: number): number {
 /** The world as a grid of cubes, with a tree of tiles in each cube that has venues. */
 export class Globe {
   private readonly cubes = new Map<number, Cell>();
+  private extentM = 0;
 
-  leafAt(point: Point): Cell {
+  leafFor(point: Point, extentM: number): Cell {
+    this.extentM = Math.max(this.extentM, extentM);
     const key = keyOf(stepOf(point[0]), stepOf(point[1]), stepOf(point[2]));
     let cube = this.cubes.get(key);
     if (!cube) this.cubes.set(key, (cube = new Cell()));
-    return cube.leafAt(point);
+    return cube.leafFor(point, extentM);
   }
 
   /** Visits the tiles within reach of a point, nearer ones roughly first. */
   visitFrom(origin: Point, visitor: TileVisitor): void {
     const [x, y, z] = origin;
-    const chord = Math.sqrt(visitor.reach);
+    const chord = Math.sqrt(widened(visitor.reach, this.extentM));
     const near: { cube: Cell; gaps: Point; gap: number }[] = [];
     for (let i = stepOf(x - chord); i <= stepOf(x + chord); i += 1) {
       for (let j = stepOf(y - chord); j <= stepOf(y + chord); j += 1) {

@@ -1,18 +1,32 @@
 import type { Hit } from './collectors';
-import { HOURS, JSON_BYTES, RATING_COUNT, TRAITS } from './rows';
-import type { Pools } from './shared-parts';
+import type { Holdings } from './holdings';
+import { CHAIN, HOURS, LABEL_BYTES, RATING_COUNT, TRAITS } from './rows';
 
-const OPENING = Buffer.from('{"venues":[');
 const RATING_COUNT_KEY = Buffer.from(',"ratingCount":');
+const BRANCHES_KEY = Buffer.from(',"welcomingBranches":');
 const COMMA = 0x2c;
 const ZERO = 0x30;
-/** More than the shared pieces and the numbers of one list item take. */
-const ITEM_ROOM = 400;
-const SLAB_BYTES = 256 * 1024;
+/** More than the keys and numbers of one list item take. */
+const ITEM_ROOM = 80;
+const SLAB_BYTES = 1024 * 1024;
 
 // Replies are cut one after another from a slab, which saves allocating each.
 let slab = Buffer.alloc(0);
+let start = 0;
 let end = 0;
+
+function makeRoom(bytes: number): void {
+  if (end + bytes <= slab.length) return;
+  const written = slab.subarray(start, end);
+  slab = Buffer.allocUnsafeSlow(Math.max(2 * (written.length + bytes), SLAB_BYTES));
+  [start, end] = [0, written.copy(slab)];
+}
+
+function writeText(text: string): void {
+  // A UTF-16 unit takes at most three bytes.
+  makeRoom(3 * text.length);
+  end += slab.write(text, end);
+}
 
 function writeBytes(bytes: Uint8Array): void {
   slab.set(bytes, end);
@@ -24,30 +38,34 @@ function writeWholeNumber(value: number): void {
   slab[end++] = ZERO + (value % 10);
 }
 
-/** A page of `GET /venues`, joined from prepared pieces. */
+/** A list of `listedVenue` between two texts, joined from prepared pieces. */
 export function listJson(
-  hits: Hit[],
-  rest: { closeMatches: boolean; nextCursor: string | null },
-  pools: Pools,
+  before: string,
+  hits: Omit<Hit, 'number'>[],
+  after: string,
+  holdings: Holdings,
   at: number,
 ): Buffer {
-  const closing = `],${JSON.stringify(rest).slice(1)}`;
-  let room = OPENING.length + closing.length;
-  for (const { rows, row } of hits) room += rows.get(row, JSON_BYTES) + ITEM_ROOM;
-  if (end + room > slab.length)
-    [slab, end] = [Buffer.allocUnsafeSlow(Math.max(room, SLAB_BYTES)), 0];
-
-  const start = end;
-  writeBytes(OPENING);
-  for (const { rows, row, millimetres } of hits) {
-    if (end > start + OPENING.length) slab[end++] = COMMA;
-    end += rows.copyJson(row, slab, end);
+  start = end;
+  writeText(`${before}[`);
+  for (const hit of hits) {
+    const { rows, row } = hit;
+    const { traits, json } = holdings.traits.get(rows.get(row, TRAITS)).at(at);
+    const hoursJson = holdings.hours.get(rows.get(row, HOURS)).jsonAt(at);
+    const branches = holdings.census.hintFor(rows.get(row, CHAIN), traits);
+    makeRoom(rows.get(row, LABEL_BYTES) + json.length + hoursJson.length + ITEM_ROOM);
+    if (hit !== hits[0]) slab[end++] = COMMA;
+    end += rows.copyLabel(row, slab, end);
     writeBytes(RATING_COUNT_KEY);
     writeWholeNumber(rows.get(row, RATING_COUNT));
-    writeBytes(pools.traits.get(rows.get(row, TRAITS)).json);
-    writeWholeNumber(Math.round(millimetres / 1000));
-    writeBytes(pools.hours.get(rows.get(row, HOURS)).at(at).json);
+    if (branches) {
+      writeBytes(BRANCHES_KEY);
+      writeWholeNumber(branches);
+    }
+    writeBytes(json);
+    writeWholeNumber(Math.round(hit.millimetres / 1000));
+    writeBytes(hoursJson);
   }
-  end += slab.write(closing, end);
+  writeText(`]${after}`);
   return slab.subarray(start, end);
 }

@@ -1,3 +1,5 @@
+import type { Outline } from '@pet-friends/core/outline';
+import type { Extras, Label } from '../indexed-venue';
 import type { Shelf } from './shelf';
 import type { Point } from './sphere';
 
@@ -8,10 +10,12 @@ export interface Entry {
   traitsId: number;
   hoursId: number;
   ratingCount: number;
-  /** The part of its list item that it shares with no other venue. */
-  json: string;
-  /** Its names and its other searchable text, with `TEXT_BREAK` between them. */
-  text: string;
+  chain: number;
+  /** How far its outline reaches from its point; 0 without one. */
+  extentM: number;
+  /** As JSON, with which its list item begins. */
+  label: string;
+  extras: string;
 }
 
 /** The columns of `Rows.fields`. */
@@ -19,16 +23,15 @@ export const NUMBER = 0;
 export const TRAITS = 1;
 export const HOURS = 2;
 export const RATING_COUNT = 3;
-export const JSON_BYTES = 4;
-const TEXT_BYTES = 5;
-const ADDRESS = 6;
-const FIELD_COUNT = 7;
+export const CHAIN = 4;
+export const EXTENT = 5;
+export const LABEL_BYTES = 6;
+const EXTRAS_BYTES = 7;
+const ADDRESS = 8;
+const FIELD_COUNT = 9;
 
 /** The traits id of a row whose venue has closed or moved. */
 export const GONE = 0;
-
-/** No stored text holds a NUL. */
-export const TEXT_BREAK = '\0';
 
 export interface RowRef {
   rows: Rows;
@@ -75,50 +78,78 @@ export class Rows {
     return this.points[row * 3 + axis] as number;
   }
 
-  /** Returns the number of bytes copied. */
-  copyJson(row: number, target: Buffer, at: number): number {
-    return this.shelf.copy(this.get(row, ADDRESS), this.get(row, JSON_BYTES), target, at);
+  pointAt(row: number): Point {
+    return [this.coordinate(row, 0), this.coordinate(row, 1), this.coordinate(row, 2)];
   }
 
-  textAt(row: number): string {
-    return this.shelf.read(
-      this.get(row, ADDRESS),
-      this.get(row, JSON_BYTES),
-      this.get(row, TEXT_BYTES),
-    );
+  isGone(row: number): boolean {
+    return this.get(row, TRAITS) === GONE;
+  }
+
+  /** Returns the number of bytes copied. */
+  copyLabel(row: number, target: Buffer, at: number): number {
+    return this.shelf.copy(this.get(row, ADDRESS), this.get(row, LABEL_BYTES), target, at);
+  }
+
+  labelAt(row: number): Label {
+    return JSON.parse(`${this.labelText(row)}}`) as Label;
+  }
+
+  extrasAt(row: number): Extras {
+    const json = this.extrasText(row);
+    const none = { otherNames: [], cuisine: null, phone: null };
+    return Object.assign(none, json && JSON.parse(`{${json}}`)) as Extras;
+  }
+
+  outlineAt(row: number): Outline {
+    const { outlines } = this.shelf;
+    const address = this.get(row, ADDRESS);
+    let outline = outlines.get(address);
+    if (!outline) outlines.set(address, (outline = this.extrasAt(row).outline as Outline));
+    return outline;
   }
 
   rowOf(number: number): number {
     for (let row = 0; row < this.count; row += 1) {
-      if (this.get(row, NUMBER) === number && this.get(row, TRAITS) !== GONE) return row;
+      if (this.get(row, NUMBER) === number && !this.isGone(row)) return row;
     }
     return -1;
   }
 
   add(entry: Entry): void {
     const row = this.count++;
-    const [address, jsonBytes, textBytes] = this.shelf.put(entry.json, entry.text);
+    const [address, labelBytes, extrasBytes] = this.shelf.put(entry.label, entry.extras);
     this.set(row, ADDRESS, address);
-    this.set(row, JSON_BYTES, jsonBytes);
-    this.set(row, TEXT_BYTES, textBytes);
+    this.set(row, LABEL_BYTES, labelBytes);
+    this.set(row, EXTRAS_BYTES, extrasBytes);
     this.points.set(entry.point, row * 3);
     this.setNumbers(row, entry);
   }
 
   /** Overwrites a row if only its numbers differ, as after a rating, and says whether it did. */
   amend(row: number, entry: Entry): boolean {
-    // The JSON holds the position.
-    const json = this.shelf.read(this.get(row, ADDRESS), 0, this.get(row, JSON_BYTES));
-    const fits = json === entry.json && this.textAt(row) === entry.text;
+    // The label holds the position.
+    const fits = this.labelText(row) === entry.label && this.extrasText(row) === entry.extras;
     if (fits) this.setNumbers(row, entry);
     return fits;
   }
 
-  private setNumbers(row: number, { number, traitsId, hoursId, ratingCount }: Entry): void {
-    this.set(row, NUMBER, number);
-    this.set(row, TRAITS, traitsId);
-    this.set(row, HOURS, hoursId);
-    this.set(row, RATING_COUNT, ratingCount);
+  private labelText(row: number): string {
+    return this.shelf.read(this.get(row, ADDRESS), 0, this.get(row, LABEL_BYTES));
+  }
+
+  private extrasText(row: number): string {
+    const bytes = this.get(row, EXTRAS_BYTES);
+    return this.shelf.read(this.get(row, ADDRESS), this.get(row, LABEL_BYTES), bytes);
+  }
+
+  private setNumbers(row: number, entry: Entry): void {
+    this.set(row, NUMBER, entry.number);
+    this.set(row, TRAITS, entry.traitsId);
+    this.set(row, HOURS, entry.hoursId);
+    this.set(row, RATING_COUNT, entry.ratingCount);
+    this.set(row, CHAIN, entry.chain);
+    this.set(row, EXTENT, entry.extentM);
   }
 
   private append({ rows, row }: RowRef): void {

@@ -1,20 +1,43 @@
-import { openStatus, type VenueSummary } from '@pet-friends/contracts/venues';
+import { openStatus, venueTraits } from '@pet-friends/contracts/venue-cards';
 import type { OpenState } from '@pet-friends/core/hours';
+import { inSeason } from '@pet-friends/core/in-season';
 import { DAY_MS, MINUTE_MS } from '@pet-friends/core/time';
-import type { VenueTraits } from '@pet-friends/core/venue-filters';
-import type { VenueKind } from '@pet-friends/core/venue-text';
 import { LRUCache } from 'lru-cache';
-import type { HoursSource } from '../hours/schedule';
-import { openStatusOf } from '../hours/venue-hours';
+import { z } from 'zod';
+import type { VenueHours } from '../hours/venue-hours';
+import type { Traits } from '../indexed-venue';
 
 // What many venues have in common is kept once, with its piece of their list items.
 
-export interface Traits
-  extends VenueTraits, Pick<VenueSummary, 'category' | 'petFriendly' | 'sample'> {
-  kind: VenueKind;
-  isOnCall: boolean;
+const allowTraits = z.compile(venueTraits);
+const allowStatus = z.compile(openStatus);
+
+export class SharedTraits {
   /** Ends with `"distanceM":`. */
-  json: Buffer;
+  readonly json: Buffer;
+  private lastInSeason: { at: number; shared: SharedTraits } | undefined = undefined;
+
+  /** `timeZone` is that of its dog seasons, and empty without any. */
+  constructor(
+    readonly traits: Traits,
+    private readonly timeZone: string,
+  ) {
+    const fields = JSON.stringify(allowTraits.parse(traits)).slice(1, -1);
+    this.json = Buffer.from(`,${fields},"distanceM":`);
+  }
+
+  /** With the dog rules that hold at an instant. */
+  at(at: number): SharedTraits {
+    const { traits, timeZone } = this;
+    if (!timeZone) return this;
+    if (this.lastInSeason?.at !== at) {
+      this.lastInSeason = {
+        at,
+        shared: new SharedTraits(inSeason({ ...traits, timeZone }, at), ''),
+      };
+    }
+    return this.lastInSeason.shared;
+  }
 }
 
 const NO_VERDICT: Buffer = Buffer.alloc(0);
@@ -24,41 +47,57 @@ const verdicts = new LRUCache<string, Buffer>({
   memoMethod: (json) => Buffer.from(json),
 });
 
-/** Opening hours in one time zone. The last verdict holds until the next change. */
+/** Opening hours in one time zone and country. Times are in whole minutes, as every change is. */
 export class SharedHours {
-  state: OpenState = 'unknown';
-  /** Closes the list item. */
-  json = NO_VERDICT;
-  // In whole minutes, as every change is.
-  private since = 0;
-  private until = 0;
+  private state: OpenState = 'unknown';
+  private stateMinute = 0;
+  private json = NO_VERDICT;
+  private jsonSince = 0;
+  private jsonUntil = 0;
 
-  constructor(private readonly source: HoursSource) {}
+  constructor(
+    readonly hours: VenueHours,
+    readonly country: string | null,
+  ) {}
 
-  at(instant: number): this {
+  /** A filter may ask this of every venue in a city, so it never looks for the next change. */
+  stateAt(instant: number): OpenState {
     const minute = Math.floor(instant / MINUTE_MS);
-    if (minute >= this.since && minute < this.until) return this;
-    const { timeZone, openingHours } = this.source;
-    const open = openStatus.parse(openStatusOf(this.source, instant));
-    this.state = open.state;
-    this.json = verdicts.memo(`,${JSON.stringify({ timeZone, open }).slice(1)}`);
-    this.since = openingHours ? minute : 0;
+    if (minute !== this.stateMinute) {
+      this.state = this.hours.stateAt(instant);
+      this.stateMinute = minute;
+    }
+    return this.state;
+  }
+
+  /** Closes a list item. It holds until the next change. */
+  jsonAt(instant: number): Buffer {
+    const minute = Math.floor(instant / MINUTE_MS);
+    if (minute >= this.jsonSince && minute < this.jsonUntil) return this.json;
+    const { hours } = this;
+    const open = allowStatus.parse(hours.statusAt(instant));
+    this.json = verdicts.memo(`,${JSON.stringify({ timeZone: hours.timeZone, open }).slice(1)}`);
+    const schedule = hours.schedule();
     // With no change in sight, one may still come into sight tomorrow.
-    this.until = Math.floor((open.until ? Date.parse(open.until) : instant + DAY_MS) / MINUTE_MS);
-    return this;
+    const until = open.until ? Date.parse(open.until) : instant + DAY_MS;
+    this.jsonSince = schedule ? minute : 0;
+    // Comments come and go between changes.
+    this.jsonUntil =
+      schedule && schedule.comments.length > 0 ? minute + 1 : Math.floor(until / MINUTE_MS);
+    return this.json;
   }
 }
 
 /** Gives each distinct value a small number, from 1. Its key has two parts, to save joining them. */
 export class Pool<Value> {
-  private readonly ids = new Map<string, Map<string | number, number>>();
+  private readonly ids = new Map<string, Map<string, number>>();
   private readonly values: Value[] = [];
 
   get lastId(): number {
     return this.values.length;
   }
 
-  idOf(group: string, key: string | number, create: () => Value): number {
+  idOf(group: string, key: string, create: () => Value): number {
     let ids = this.ids.get(group);
     if (!ids) this.ids.set(group, (ids = new Map()));
     let id = ids.get(key);
@@ -72,6 +111,6 @@ export class Pool<Value> {
 }
 
 export interface Pools {
-  traits: Pool<Traits>;
+  traits: Pool<SharedTraits>;
   hours: Pool<SharedHours>;
 }

@@ -1,10 +1,20 @@
+import type { Outline } from '@pet-friends/core/outline';
+import { LRUCache } from 'lru-cache';
+
 const PAGE_BYTES = 2 ** 20;
+/** About 20 MB, and more than the parks of a large city have. */
+const MOST_READ_CORNERS = 300_000;
 
 /**
  * Text as UTF-8 in large pages, outside the JavaScript heap. Nothing is ever moved, which would
  * take twice the memory, so the old text of a renamed venue stays until the server restarts.
  */
 export class Shelf {
+  /** Those that were read lately, by address. */
+  readonly outlines = new LRUCache<number, Outline>({
+    maxSize: MOST_READ_CORNERS,
+    sizeCalculation: (outline) => outline.reduce((sum, ring) => sum + ring.length, 1),
+  });
   private readonly pages: Buffer[] = [];
   private used = PAGE_BYTES;
 

@@ -17,6 +17,11 @@ export function pointOf({ lat, lon }: LatLon): Point {
   ];
 }
 
+export function positionOf([x, y, z]: Point): LatLon {
+  const lat = Math.atan2(z, Math.sqrt(x * x + y * y)) / RADIANS_PER_DEGREE;
+  return { lat, lon: Math.atan2(y, x) / RADIANS_PER_DEGREE };
+}
+
 export function millimetresOf(squaredChord: number): number {
   return Math.round(EARTH_DIAMETER_MM * Math.asin(Math.min(1, Math.sqrt(squaredChord) / 2)));
 }
@@ -24,4 +29,9 @@ export function millimetresOf(squaredChord: number): number {
 /** A squared chord that covers this distance. It is a little too long, as an arc outruns its chord. */
 export function reachOf(millimetres: number): number {
   return ((2 * (millimetres + 1)) / EARTH_DIAMETER_MM) ** 2;
+}
+
+/** A reach made longer by some metres, for venues that lie nearer than their points. */
+export function widened(reach: number, metres: number): number {
+  return metres === 0 ? reach : (Math.sqrt(reach) + (1.01 * metres) / EARTH_RADIUS_M) ** 2;
 }

@@ -1,13 +1,7 @@
 import { chunksOf, wordsOfChunk } from '@pet-friends/core/search-words';
-import { canForgive, startsWithinOneSlip } from '@pet-friends/core/slips';
-import { TEXT_BREAK, type Rows } from './rows';
-
-/** The bits with which `WordIndex.mark` flags a row. */
-export const FOUND = 1;
-export const IN_NAME = 2;
-
-// The separator sorts before every letter, so a word comes before those that it starts.
-const SEPARATOR = '\n';
+import { asForgiven, canForgive, startsWithinOneSlip, WORD_END } from '@pet-friends/core/slips';
+import { FOUND, IN_NAME, soleNameWordsOf, textsOfVenue } from '@pet-friends/core/venue-text';
+import type { Rows } from './rows';
 
 /** Neighbours share streets, towns and cuisines, so each chunk of text is folded once. */
 function wordsIn(rows: Rows): { word: string; postings: number[] }[] {
@@ -26,10 +20,11 @@ function wordsIn(rows: Rows): { word: string; postings: number[] }[] {
     }
   };
   for (let row = 0; row < rows.count; row += 1) {
-    const text = rows.textAt(row);
-    const namesEnd = text.indexOf(TEXT_BREAK);
-    note(text.slice(0, namesEnd), row * 2 + 1);
-    note(text.slice(namesEnd + 1), row * 2);
+    const label = rows.labelAt(row);
+    const [names, others] = textsOfVenue(Object.assign(label, rows.extrasAt(row)));
+    note(names, row * 2 + 1);
+    note(others, row * 2);
+    for (const word of soleNameWordsOf(label.name)) words.push({ word, postings: [row * 2 + 1] });
   }
   return words;
 }
@@ -46,7 +41,7 @@ export class WordIndex {
   constructor(rows: Rows) {
     const words = wordsIn(rows).sort((a, b) => (a.word < b.word ? -1 : 1));
     const postingCount = words.reduce((sum, { postings }) => sum + postings.length, 0);
-    this.text = [...words.map(({ word }) => word), ''].join(SEPARATOR);
+    this.text = [...words.map(({ word }) => word), ''].join(WORD_END);
     this.starts = new Uint32Array(words.length + 1);
     this.postingStarts = new Uint32Array(words.length + 1);
     this.postings = new (rows.count <= 2 ** 15 ? Uint16Array : Uint32Array)(postingCount);
@@ -60,7 +55,7 @@ export class WordIndex {
 
   /** Flags the rows that have a word which the term finds, and says whether there are any. */
   mark(term: string, isForgiving: boolean, flags: Uint8Array): boolean {
-    if (isForgiving && canForgive(term)) return this.markWithinOneSlip(term, flags);
+    if (isForgiving && canForgive(term)) return this.markWithinOneSlip(asForgiven(term), flags);
     let index = this.firstFrom(term);
     const first = index;
     while (this.startsWith(index, term)) this.markWord(index++, flags);
@@ -71,7 +66,7 @@ export class WordIndex {
   private markWithinOneSlip(term: string, flags: Uint8Array): boolean {
     let isFound = false;
     const check = (index: number): void => {
-      const word = this.text.slice(this.startOf(index), this.startOf(index + 1) - 1);
+      const word = this.text.slice(this.startOf(index), this.startOf(index + 1));
       if (!startsWithinOneSlip(word, term)) return;
       this.markWord(index, flags);
       isFound = true;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AskedQuestion, AssistantReply } from '@pet-friends/contracts/assistant';
 import type { LatLon } from '@pet-friends/core/distance';
-import { listEmergencyVets, listVenues } from '@/search/answers';
+import { listEmergencyVets, listVenues } from '@/services/venue-search/answers';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { spendAllowance } from '@/services/usage/allowance';
@@ -15,7 +15,7 @@ function surroundingsOf(context: Context, from: LatLon): Surroundings {
   return {
     findPlaces: (wish) =>
       listVenues(context, { ...from, ...wish, at: context.now() }, PLACES_IN_AN_ANSWER),
-    findRealVets: () => listEmergencyVets(context, from, context.now()),
+    findRealVets: async () => listEmergencyVets(context, from, context.now()),
   };
 }
 

@@ -2,7 +2,7 @@ import type { AssistantMessage, StoredAssistantMessage } from '@pet-friends/cont
 import type { LatLon } from '@pet-friends/core/distance';
 import { toIso } from '@pet-friends/core/time';
 import type { Tables } from '@/db/schema';
-import { toListedVenue } from '@/search/venue-views';
+import { toListedVenue } from '@/services/venue-search/views';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readMatchArea } from '@/services/match/whereabouts';

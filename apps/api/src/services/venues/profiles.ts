@@ -2,8 +2,8 @@ import type { FactAccount, VenueProfile } from '@pet-friends/contracts/venues';
 import { DOG_FACTS } from '@pet-friends/core/votes';
 import { toIso, toIsoOrNull } from '@pet-friends/core/time';
 import type { DogFact } from '@pet-friends/core/venue-kinds';
-import type { Db } from '@/db/database';
-import { toCachedPlace } from '@/search/venue-views';
+import type { Context } from '@/services/context';
+import { toKeptVenue } from '@/services/venue-search/views';
 import { originOfFact, standingFacts } from '@/services/venues/standing';
 import type { StoredVenue } from '@/services/venues/stored-venue';
 import { readTallies } from './tallies';
@@ -17,7 +17,7 @@ function recordOf(venue: StoredVenue, fact: DogFact): FactAccount['recorded'] {
 
 /** Reads what members say of some venues, and returns what turns each into its profile. */
 export async function prepareProfiles(
-  db: Db,
+  { db, venueSearch }: Context,
   viewerId: string,
   venueIds: string[],
   at: number,
@@ -46,7 +46,7 @@ export async function prepareProfiles(
   }
 
   return (venue) => ({
-    ...toCachedPlace(venue, at),
+    ...toKeptVenue(venueSearch.index, venue, at),
     website: venue.website,
     status: venue.status,
     source: venue.source,

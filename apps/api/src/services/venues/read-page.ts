@@ -1,5 +1,6 @@
 import type { FullVenue } from '@pet-friends/contracts/venues';
-import { askedInstant, openStatusOf } from '@/search/hours/venue-hours';
+import { openStatusOf } from '@/search/hours/venue-hours';
+import { askedInstant } from '@/services/venue-search/queries';
 import type { Context } from '@/services/context';
 import { requireVenue } from '@/services/venues/read-venues';
 import { readPhotoPage } from './photos';
@@ -11,15 +12,16 @@ const FIRST_TIPS = { limit: 5 };
 const FIRST_PHOTOS = { limit: 20 };
 
 export async function readFullVenue(
-  { db, now }: Context,
+  context: Context,
   viewerId: string,
   id: string,
   askedAt: string | undefined,
 ): Promise<FullVenue> {
+  const { db, now } = context;
   const at = askedInstant(askedAt, now());
   const venue = await requireVenue(db, id);
   const [toProfile, saved, ownRating, tipPage, photoPage] = await Promise.all([
-    prepareProfiles(db, viewerId, [id], at),
+    prepareProfiles(context, viewerId, [id], at),
     isSaved(db, viewerId, id),
     readOwnRating(db, viewerId, id),
     readTipPage(db, viewerId, id, FIRST_TIPS),

@@ -42,15 +42,16 @@ export async function unsaveVenue({ db }: Context, userId: string, venueId: stri
 }
 
 export async function listSavedVenues(
-  { db, now }: Context,
+  context: Context,
   userId: string,
   page: PageQuery,
 ): Promise<{ venues: VenueProfile[]; nextCursor: string | null }> {
+  const { db, now } = context;
   const query = db.selectFrom('savedVenues').select('venueId').where('userId', '=', userId);
   const { rows, nextCursor } = await readPage(query, ['createdAt', 'venueId'], 'desc', page);
   if (rows.length === 0) return { venues: [], nextCursor };
   const ids = rows.map(({ venueId }) => venueId);
   const stored = await readVenues(db, ids);
-  const toProfile = await prepareProfiles(db, userId, ids, now());
+  const toProfile = await prepareProfiles(context, userId, ids, now());
   return { venues: ids.flatMap((id) => stored.get(id) ?? []).map(toProfile), nextCursor };
 }

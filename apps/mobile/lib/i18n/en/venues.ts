@@ -74,6 +74,8 @@ export const venues = {
     anyTime: '{{count}} at other times',
     anyRating: '{{count}} with any rating',
     anyDogPolicy: '{{count}} with any dog policy',
+    anyDogSize: '{{count}} with any size limit',
+    anyAmenity: '{{count}} without seating or bowl',
     anyPark: '{{count}} without the park filters',
     anyCategory: '{{count}} in other categories',
     anyText: '{{count}} without the search text',

@@ -1,4 +1,4 @@
-import { isEmergencySearch } from '@pet-friends/core/venue-text';
+import { isEmergencySearch } from '@pet-friends/core/emergency';
 import { HABITS } from './care-guide';
 import { clausesOf, isReport } from './clauses';
 import { DOUBTFUL_SIGNS, HEALTH_SIGNS, OF_THE_MEMBER } from './health-signs';

@@ -1,10 +1,12 @@
-import type { StoredVenue } from '@/services/venues/stored-venue';
+import { MOST_SCHEDULES } from '../hours/venue-hours';
+import type { GoneVenue, IndexedVenue } from '../indexed-venue';
+import { takeBreaks } from './breaks';
 import { Cell, type Tile } from './cell';
+import { Census } from './census';
 import { entryOf } from './entries';
 import { Globe } from './globe';
-import { GONE, NUMBER, Rows, TRAITS, type Entry, type RowRef } from './rows';
-import { Pool, type Pools } from './shared-parts';
-import { takeBreaks } from './breaks';
+import { CHAIN, GONE, NUMBER, Rows, TRAITS, type Entry, type RowRef } from './rows';
+import { Pool, type Pools, type SharedHours, type SharedTraits } from './shared-parts';
 import { Shelf } from './shelf';
 
 const MOST_BATCH_ROWS = 1024;
@@ -31,26 +33,27 @@ function addTo(batches: Rows[], entry: Entry, shelf: Shelf): void {
   batch.add(entry);
 }
 
-function collectRows(rows: Rows, into: RowRef[], isReplaced: boolean[] = []): void {
-  for (let row = 0; row < rows.count; row += 1) {
-    if (rows.get(row, TRAITS) !== GONE && !isReplaced[rows.get(row, NUMBER)])
-      into.push({ rows, row });
-  }
+function liveRowsOf(rows: Rows): RowRef[] {
+  const refs: RowRef[] = [];
+  for (let row = 0; row < rows.count; row += 1) if (!rows.isGone(row)) refs.push({ rows, row });
+  return refs;
 }
 
 /** Every active venue, in tiles of a few hundred neighbours. A change touches only its own tile. */
-export class VenueIndex {
+export class Holdings implements Pools {
   readonly globe = new Globe();
-  readonly pools: Pools = { traits: new Pool(), hours: new Pool() };
+  readonly traits = new Pool<SharedTraits>();
+  readonly hours = new Pool<SharedHours>();
+  readonly census = new Census();
   private readonly breakIfDue = takeBreaks();
   private readonly newTiles: Tile[] = [];
+  private preparedHours = 0;
   private isPreparing = false;
   private readonly shelf = new Shelf();
   /** By venue number. */
   private readonly homes: (Cell | undefined)[] = [];
 
-  /** Takes in new, changed and closed venues. Searches go on meanwhile; other updates must wait. */
-  async update(pages: AsyncIterable<StoredVenue[]>): Promise<void> {
+  async update(pages: AsyncIterable<Iterable<IndexedVenue | GoneVenue>>): Promise<void> {
     const update: Update = { arrivals: new Map(), isTaken: [] };
     let count = 0;
     for await (const page of pages) {
@@ -62,10 +65,14 @@ export class VenueIndex {
     for (const [leaf, batches] of update.arrivals) await this.publish(leaf, batches, update);
   }
 
-  /** Builds the word indexes of new tiles, so that the first text search there need not. */
-  async prepareWords(signal: AbortSignal): Promise<void> {
+  /** Reads new opening hours, and builds the word indexes of new tiles. */
+  async prepare(signal: AbortSignal): Promise<void> {
     if (this.isPreparing) return;
     this.isPreparing = true;
+    while (this.preparedHours < Math.min(this.hours.lastId, MOST_SCHEDULES) && !signal.aborted) {
+      this.hours.get(++this.preparedHours).hours.schedule();
+      await this.breakIfDue();
+    }
     while (this.newTiles.length > 0 && !signal.aborted) {
       this.newTiles.pop()?.words();
       await this.breakIfDue();
@@ -73,20 +80,23 @@ export class VenueIndex {
     this.isPreparing = false;
   }
 
-  private take(venue: StoredVenue, { arrivals, isTaken }: Update): void {
+  private take(venue: IndexedVenue | GoneVenue, { arrivals, isTaken }: Update): void {
     const { number } = venue;
     growTo(this.homes, number, undefined);
     growTo(isTaken, number, false);
     if (isTaken[number]) return;
-    const entry = venue.status === 'active' ? entryOf(venue, this.pools) : undefined;
-    const leaf = entry && this.globe.leafAt(entry.point);
+    const entry = venue.label && entryOf(venue, this);
+    const leaf = entry && this.globe.leafFor(entry.point, entry.extentM);
     const home = this.homes[number];
     const rows = home?.tile?.rows;
     const row = rows?.rowOf(number) ?? -1;
     if (rows && row >= 0) {
-      if (entry && rows.amend(row, entry)) return;
+      this.count({ rows, row }, -1);
+      const isAmended = entry && rows.amend(row, entry);
       // Within one tile the old row serves until the new one replaces it.
-      if (home !== leaf) rows.set(row, TRAITS, GONE);
+      if (home === leaf) this.count({ rows, row }, 1);
+      else rows.set(row, TRAITS, GONE);
+      if (isAmended) return;
     }
     if (!entry || !leaf) return;
     isTaken[number] = true;
@@ -95,10 +105,22 @@ export class VenueIndex {
     addTo(batches, entry, this.shelf);
   }
 
+  private count({ rows, row }: RowRef, count: 1 | -1): void {
+    this.census.add(rows.get(row, CHAIN), this.traits.get(rows.get(row, TRAITS)).traits, count);
+  }
+
   private async publish(leaf: Cell, batches: Rows[], update: Update): Promise<void> {
     const refs: RowRef[] = [];
-    if (leaf.tile) collectRows(leaf.tile.rows, refs, update.isTaken);
-    for (const batch of batches.splice(0)) collectRows(batch, refs);
+    for (const ref of leaf.tile ? liveRowsOf(leaf.tile.rows) : []) {
+      if (update.isTaken[ref.rows.get(ref.row, NUMBER)]) this.count(ref, -1);
+      else refs.push(ref);
+    }
+    for (const batch of batches.splice(0)) {
+      for (const ref of liveRowsOf(batch)) {
+        this.count(ref, 1);
+        refs.push(ref);
+      }
+    }
     const draft = new Cell();
     for (const part of draft.fill(refs, this.shelf)) {
       const rows = part.tile?.rows;

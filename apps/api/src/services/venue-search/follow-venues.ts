@@ -1,9 +1,12 @@
 import { SECOND_MS } from '@pet-friends/core/time';
 import type { Logger } from 'pino';
 import type { Db } from '@/db/database';
+import type { GoneVenue, IndexedVenue } from '@/search/indexed-venue';
+import { VenueIndex } from '@/search/venue-index';
 import { readChangedVenues, readVenueRevision } from '@/services/venues/changes';
 import { readActiveVenues } from '@/services/venues/read-venues';
-import { VenueIndex } from './index/venue-index';
+import type { StoredVenue } from '@/services/venues/stored-venue';
+import { toIndexedVenue } from './views';
 
 /** How often to look for imports, and for the edits of other server processes. */
 const POLL_MS = SECOND_MS / 2;
@@ -15,16 +18,28 @@ export interface VenueSearch {
   close(): Promise<void>;
 }
 
+function* entriesOf(page: StoredVenue[]): Generator<IndexedVenue | GoneVenue> {
+  for (const venue of page) {
+    yield venue.status === 'active' ? toIndexedVenue(venue) : { number: venue.number };
+  }
+}
+
+export async function* forIndex(
+  pages: AsyncIterable<StoredVenue[]>,
+): AsyncGenerator<Iterable<IndexedVenue | GoneVenue>> {
+  for await (const page of pages) yield entriesOf(page);
+}
+
 /** Loads every active venue, and then follows the store's revisions. */
 export async function openVenueSearch({ db, log }: { db: Db; log: Logger }): Promise<VenueSearch> {
   const index = new VenueIndex();
   let revision = await readVenueRevision(db);
-  await index.update(readActiveVenues(db));
+  await index.update(forIndex(readActiveVenues(db)));
 
   async function takeInChanges(): Promise<void> {
     const latest = await readVenueRevision(db);
     if (latest === revision) return;
-    await index.update(readChangedVenues(db, revision));
+    await index.update(forIndex(readChangedVenues(db, revision)));
     revision = latest;
   }
 
@@ -46,7 +61,7 @@ export async function openVenueSearch({ db, log }: { db: Db; log: Logger }): Pro
   const closing = new AbortController();
   const poll = setInterval(() => {
     void catchUp();
-    void index.prepareWords(closing.signal);
+    void index.prepare(closing.signal);
   }, POLL_MS).unref();
   return {
     index,

@@ -1,0 +1,98 @@
+import type { KeptVenue } from '@pet-friends/contracts/venue-cards';
+import type { ListedVenue } from '@pet-friends/contracts/venue-search';
+import type { LatLon } from '@pet-friends/core/distance';
+import { inSeason } from '@pet-friends/core/in-season';
+import { metresTo } from '@pet-friends/core/outline';
+import { isPetFriendly } from '@pet-friends/core/venue-kinds';
+import { openStatusOf, weekHoursOf } from '@/search/hours/venue-hours';
+import { joinParts, type IndexedVenue } from '@/search/indexed-venue';
+import type { VenueIndex } from '@/search/venue-index';
+import { membersSayNo, standingFacts, standingRating } from '@/services/venues/standing';
+import type { StoredVenue } from '@/services/venues/stored-venue';
+
+// Until the stored venue has these fields.
+type Coming = Record<'near' | 'brand' | 'operator' | 'emergencyPhone' | 'region', string | null> & {
+  kind: IndexedVenue['traits']['kind'];
+  areaM2: number | null;
+  outline: IndexedVenue['extras']['outline'];
+  dogSeasons: NonNullable<IndexedVenue['traits']['dogSeasons']>;
+};
+function widen(venue: StoredVenue): StoredVenue & Coming {
+  if ('dogSeasons' in venue) return venue as StoredVenue & Coming;
+  const old = venue as StoredVenue & { isDogPark?: boolean };
+  const kind = old.isDogPark ? 'dog_park' : old.category;
+  return { ...old, kind, dogSeasons: [] } as unknown as StoredVenue & Coming;
+}
+
+/** All that search knows of a venue, with members' votes counted in. */
+export function toIndexedVenue(stored: StoredVenue): IndexedVenue {
+  const venue = widen(stored);
+  const { id, name, lat, lon, address, category, kind } = venue;
+  const {
+    policy = 'unknown',
+    leash,
+    waterBowl,
+    sizeLimit,
+    outdoorSeating,
+    fenced,
+  } = standingFacts(venue);
+  const { rating, ratingCount } = standingRating(venue);
+  const isVet = category === 'vet';
+  return {
+    number: venue.number,
+    label: {
+      id,
+      name,
+      lat,
+      lon,
+      address,
+      near: venue.near ?? undefined,
+      areaM2: venue.areaM2 ?? undefined,
+      photoRefs: venue.community.photoKeys.slice(0, 1),
+    },
+    traits: {
+      category,
+      kind,
+      rating,
+      petFriendly: isPetFriendly(policy),
+      dogPolicy: policy,
+      dogFacts: { leash, waterBowl, sizeLimit, outdoorSeating, fenced },
+      membersSayNo: (policy === 'no' && membersSayNo(venue)) || undefined,
+      dogSeasons: venue.dogSeasons.length > 0 ? [...venue.dogSeasons] : undefined,
+      noPostedHours: (category === 'park' && !venue.openingHours) || undefined,
+      sample: venue.source === 'sample',
+      callFirst: isVet && venue.emergency,
+    },
+    extras: {
+      otherNames: [...venue.otherNames],
+      cuisine: venue.cuisine,
+      brand: venue.brand ?? undefined,
+      operator: venue.operator ?? undefined,
+      phone: venue.phone,
+      emergencyPhone: venue.emergencyPhone ?? undefined,
+      website: isVet ? venue.website : undefined,
+      outline: venue.outline ?? undefined,
+    },
+    ratingCount,
+    hours: venue,
+  };
+}
+
+/** With its hours for the week that starts at `at`. The venue need not be active. */
+export function toKeptVenue(index: VenueIndex, venue: StoredVenue, at: number): KeptVenue {
+  const parts = toIndexedVenue(venue);
+  return joinParts(parts, {
+    timeZone: venue.timeZone,
+    hours: weekHoursOf(venue, at),
+    welcomingBranches: index.welcomingBranches(parts),
+  });
+}
+
+export function toListedVenue(venue: StoredVenue, from: LatLon, at: number): ListedVenue {
+  const { label, traits, ratingCount } = toIndexedVenue(venue);
+  return {
+    ...inSeason({ ...label, ...traits, ratingCount, timeZone: venue.timeZone }, at),
+    distanceM: Math.round(metresTo(venue, from)),
+    open: openStatusOf(venue, at),
+  };
+}

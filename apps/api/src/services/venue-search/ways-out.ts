@@ -1,0 +1,58 @@
+import type { City } from '@pet-friends/contracts/cities';
+import type { OutputOf } from '@pet-friends/contracts/declare';
+import type { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
+import { venuesWhere } from '@pet-friends/core/criteria';
+import { metresBetween, type LatLon } from '@pet-friends/core/distance';
+import { understand } from '@pet-friends/core/run-search';
+import { DEFAULT_RADIUS_M, MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
+import { findWaysOut } from '@pet-friends/core/ways-out';
+import type { Hit, VenueIndex } from '@/search/venue-index';
+import { citiesAround } from '@/services/cities/city-list';
+import type { Context } from '@/services/context';
+import { countMatches } from './answers';
+import { NO_TEXT, readText, type Query } from './queries';
+
+const VENUES_TRIED = 50;
+/** Fewer venues than this within a city's reach are strays, not coverage. */
+const VENUES_OF_A_TOWN = 5;
+const CITY_REACH_M = 30_000;
+
+/** For someone with no venue within 50 km: the main town of the nearest region that has venues. */
+function nearestCoveredCity(
+  index: VenueIndex,
+  from: LatLon,
+  at: number,
+): (City & { distanceM: number }) | null {
+  const nearest = (centre: LatLon, radius: number, limit: number): Hit[] =>
+    index.nearest(
+      venuesWhere({ from: centre, radius, at }, ({ dogPolicy }) => dogPolicy !== 'no'),
+      limit,
+    );
+  if (nearest(from, MAX_RADIUS_M, 1).length > 0) return null;
+
+  const venues = index.listed(nearest(from, Infinity, VENUES_TRIED), at);
+  const inCompany = venues.filter(
+    (venue) => nearest(venue, CITY_REACH_M, VENUES_OF_A_TOWN).length === VENUES_OF_A_TOWN,
+  );
+  for (const venue of [...inCompany, ...venues]) {
+    const city = citiesAround(venue, CITY_REACH_M).find(
+      (one) => nearest(one, DEFAULT_RADIUS_M, 1).length > 0,
+    );
+    if (city) return { ...city, distanceM: Math.round(metresBetween(from, city)) };
+  }
+  return null;
+}
+
+export async function readWaysOut(
+  context: Context,
+  query: Query,
+): Promise<OutputOf<typeof venueSearchEndpoints.waysOut>> {
+  const { index } = context.venueSearch;
+  const text = await readText(context, query);
+  return {
+    waysOut: findWaysOut(query, (changed) =>
+      countMatches(index, understand(index, changed, changed.q ? text : NO_TEXT)),
+    ),
+    nearestCity: nearestCoveredCity(index, text.location ?? query, query.at),
+  };
+}

@@ -1,0 +1,94 @@
+import type { Criteria, VenueFinder } from './criteria';
+import type { LatLon } from './distance';
+import { inSeason, type Seasonal } from './in-season';
+import { openStatusAt, type OpenStatus, type WeekHours } from './hours';
+import { vocabularyOf, type KindWords } from './kind-words';
+import { metresTo, type Outlined } from './outline';
+import { parseSearch } from './parse-search';
+import { attempt, understand, type Understood, type UnderstoodSearch } from './run-search';
+import { byExactName } from './search-criteria';
+import { MAX_RADIUS_M, type VenueQuery, type VenueTraits } from './venue-filters';
+import { FOUND, matchText, wordlistOf, type VenueText } from './venue-text';
+
+/** All that is needed to search for a venue without the server. */
+export interface SearchableVenue extends Outlined, Seasonal, VenueText, VenueTraits {
+  id: string;
+  hours: WeekHours | null;
+}
+
+/** A venue as seen from one position at one time. */
+export type Sighted<Venue> = Venue & { distanceM: number; open: OpenStatus };
+
+export function sight<Venue extends Outlined & Seasonal & Pick<SearchableVenue, 'hours'>>(
+  venue: Venue,
+  from: LatLon,
+  at: number,
+): Sighted<Venue> {
+  const distanceM = Math.round(metresTo(venue, from));
+  return { ...inSeason(venue, at), distanceM, open: openStatusAt(venue, at) };
+}
+
+/** Follows criteria as the server's index does, by looking at every venue. */
+export function finderOf<Venue extends SearchableVenue>(
+  venues: readonly Venue[],
+): VenueFinder<Sighted<Venue>> {
+  function nearest(criteria: Criteria, limit: number): Sighted<Venue>[] {
+    const { from, radius, at, readings, hoursPass } = criteria;
+    const matches = readings && matchText(wordlistOf(venues), readings);
+    if (readings && !matches) return [];
+    return venues
+      .flatMap((venue, row) => {
+        const flags = (matches?.[row] ?? FOUND) & criteria.needs(inSeason(venue, at));
+        const mm = flags === 0 ? Infinity : Math.round(metresTo(venue, from) * 1000);
+        if (mm > radius * 1000) return [];
+        const passes = !hoursPass || hoursPass(openStatusAt(venue, at).state, venue, flags);
+        return passes ? { venue, id: venue.id, mm } : [];
+      })
+      .sort((a, b) => a.mm - b.mm || a.id.length - b.id.length || (a.id < b.id ? -1 : 1))
+      .slice(0, limit)
+      .map(({ venue }) => sight(venue, from, at));
+  }
+  return { nearest };
+}
+
+/** Offline, the only locations that are known are parks. */
+function understandKept(
+  finder: VenueFinder<SearchableVenue>,
+  query: VenueQuery,
+  kindWords?: KindWords,
+): UnderstoodSearch {
+  const parsed = parseSearch(query.q ?? '', kindWords);
+  const [park] = parsed.location ? parksCalled(finder, query, parsed.location) : [];
+  const location = park && { name: park.name, lat: park.lat, lon: park.lon };
+  return understand(finder, query, { parsed, kindWords, location });
+}
+
+function parksCalled<Hit>(finder: VenueFinder<Hit>, query: VenueQuery, text: string): Hit[] {
+  const { lat, lon, at } = query;
+  const parks = { lat, lon, at, radius: MAX_RADIUS_M, category: ['park' as const] };
+  const named = byExactName({ query: parks, text, vocabulary: vocabularyOf() });
+  return named ? finder.nearest(named, 1) : [];
+}
+
+export interface KeptAnswer<Venue> {
+  venues: Sighted<Venue>[];
+  closeMatches: boolean;
+  understood: Understood[];
+  furtherOff: Sighted<Venue>[];
+}
+
+/** Answers a query as `GET /venues` does, with every match. */
+export function searchKept<Venue extends SearchableVenue>(
+  kept: readonly Venue[],
+  query: VenueQuery,
+  kindWords?: KindWords,
+): KeptAnswer<Venue> {
+  const finder = finderOf(kept);
+  const search = understandKept(finder, query, kindWords);
+  let venues: Sighted<Venue>[] = [];
+  const { closeMatches, furtherOff } = attempt(finder, search, (criteria) => {
+    venues = finder.nearest(criteria, Infinity);
+    return venues.length > 0;
+  });
+  return { venues, closeMatches, understood: search.understood, furtherOff };
+}
