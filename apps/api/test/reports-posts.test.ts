@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { authEndpoints } from '@pet-friends/contracts/auth';
 import { feedEndpoints } from '@pet-friends/contracts/feed';
+import { mediaEndpoints } from '@pet-friends/contracts/media';
+import { noticeEndpoints } from '@pet-friends/contracts/notices';
 import { reportEndpoints } from '@pet-friends/contracts/reports';
+import { DAY_MS, HOUR_MS } from '@pet-friends/core/time';
 import { expect, test } from 'vitest';
+import { finaliseVerdicts } from '@/services/reports/undo';
 import { reportData } from '@/services/reports/member-data';
 import { makeFriends, say, swipe } from './support/friends';
 import { download, filesOnDisk } from './support/media';
@@ -43,16 +48,20 @@ test('dismissing restores the post, and the same three cannot hide it again', as
 
   expect((await decide(first!, { action: 'dismiss' })).status).toBe('dismissed');
   await expect(decide(second!, { action: 'remove' })).rejects.toThrow('409');
-  await reportByThree();
+  expect(await reportByThree()).toMatchObject(Array(3).fill({ status: 'dismissed' }));
   expect([await captionsSeenBy(dan), await queue()]).toEqual([['Buy pills'], []]);
 });
 
-test('a removed post and its files are gone, for its author too', async () => {
-  const { server, ada, ben, post, report, decide } = await startWithPost();
-  await decide(await report(ben, 'post', post.id), { action: 'remove' });
+test('a removed post is gone at once, and its files when the verdict is final', async () => {
+  const { server, ada, ben, mia, post, report, decide } = await startWithPost();
+  const params = await decide(await report(ben, 'post', post.id), { action: 'remove' });
   expect((await ada.call(feedEndpoints.listOwn, { query: {} })).posts).toEqual([]);
   expect((await download(server, post.mediaKeys[0]!)).status).toBe(404);
+
+  server.clock.now += 31 * DAY_MS;
+  await finaliseVerdicts(server.context);
   expect(await filesOnDisk(server)).toEqual([]);
+  expect((await mia.send(reportEndpoints.undo, { params })).status).toBe(409);
 });
 
 test('a suspended member can read but not post, like, comment or chat, until it is lifted', async () => {
@@ -86,19 +95,21 @@ test('deleting a reported post does not escape a suspension', async () => {
   const { ada, ben, post, report, queue, decide } = await startWithPost();
   const filed = await report(ben, 'post', post.id);
   await ada.call(feedEndpoints.remove, { params: post });
-  expect(await queue()).toMatchObject([{ content: null, author: { id: ada.id } }]);
+  expect(await queue()).toMatchObject([
+    { content: { text: 'Buy pills' }, contentNow: 'gone', author: { id: ada.id } },
+  ]);
   await decide(filed, { action: 'suspend' });
   await expect(publish(ada)).rejects.toThrow('suspended');
 });
 
-test('a hidden post stays in the queue when its reporters delete their accounts', async () => {
+test('reporters who delete their accounts hide nothing, though their reports stay', async () => {
   const { server, ben, cem, dan, reportByThree, queue } = await startWithPost();
   await reportByThree();
   for (const { id } of [ben, cem, dan]) {
     await server.db.transaction().execute((trx) => reportData.erase(trx, id, server.clock.now));
   }
   expect(await queue()).toMatchObject(
-    Array(3).fill({ reporter: null, reason: '', content: { hidden: true } }),
+    Array(3).fill({ reporter: null, reason: '', content: { hidden: false } }),
   );
 });
 
@@ -107,4 +118,74 @@ test('moderators cannot suspend themselves', async () => {
   const filed = await report(ben, 'post', (await publish(mia)).id);
   await expect(decide(filed, { action: 'suspend' })).rejects.toThrow('400');
   expect(await queue()).toHaveLength(1);
+});
+
+test('three members who report every post hide five, until they are suspended', async () => {
+  const { ada, ben, cem, dan, mia, post, report, queue, decide } = await startWithPost();
+  const posts = [post];
+  while (posts.length < 8) posts.push(await publish(ada));
+  for (const { id } of posts) for (const by of [ben, cem, dan]) await report(by, 'post', id);
+  expect(await captionsSeenBy(mia)).toHaveLength(3);
+
+  // The next post takes the place of one that is decided.
+  await decide((await queue())[0]!, { action: 'dismiss' });
+  const seen = await captionsSeenBy(mia);
+  expect([seen.length, seen.includes('Buy pills')]).toEqual([3, true]);
+
+  for (const params of [ben, cem, dan]) await mia.call(reportEndpoints.suspend, { params });
+  expect([(await captionsSeenBy(mia)).length, await queue()]).toEqual([8, []]);
+  for (const params of [ben, cem, dan]) await mia.call(reportEndpoints.liftSuspension, { params });
+  expect(await captionsSeenBy(mia)).toHaveLength(3);
+});
+
+test('an author is told when a post is hidden and when it is back', async () => {
+  const { ada, ben, reportByThree, decide } = await startWithPost();
+  const notices = async () => (await ada.call(noticeEndpoints.list, { query: {} })).notices;
+  const [filed] = await reportByThree();
+  expect(await notices()).toMatchObject([{ outcome: 'hidden', excerpt: 'Buy pills' }]);
+  await decide(filed!, { action: 'dismiss' });
+  const [params] = await notices();
+  await ben.call(noticeEndpoints.acknowledge, { params: params! });
+  expect(await notices()).toMatchObject([{ targetType: 'post', outcome: 'restored' }]);
+  await ada.call(noticeEndpoints.acknowledge, { params: params! });
+  expect(await notices()).toEqual([]);
+});
+
+test("a hidden post's photo goes only to its author and moderators, and into no cache", async () => {
+  const { server, ada, ben, mia, post, reportByThree } = await startWithPost();
+  const params = { key: post.mediaKeys[0]! };
+  const fetchWith = (pass?: string) =>
+    server.nobody.send(mediaEndpoints.download, { params, query: { pass, size: 'thumb' } });
+  expect((await fetchWith()).status).toBe(200);
+  await reportByThree();
+  expect((await fetchWith()).status).toBe(404);
+
+  for (const [member, status] of [
+    [ada, 200],
+    [mia, 200],
+    [ben, 404],
+  ] as const) {
+    const byToken = await member.send(mediaEndpoints.download, { params, query: {} });
+    const byPass = await fetchWith((await member.call(mediaEndpoints.pass)).pass);
+    expect([byToken.status, byPass.status]).toEqual([status, status]);
+    expect(byPass.headers.get('cache-control')).toContain('no-store');
+  }
+});
+
+test('a pass ends with its session, and within two hours', async () => {
+  const { server, ada, mia, post, reportByThree } = await startWithPost();
+  await reportByThree();
+  const statusWith = async (query: { pass: string }) =>
+    (
+      await server.nobody.send(mediaEndpoints.download, {
+        params: { key: post.mediaKeys[0]! },
+        query,
+      })
+    ).status;
+  const [adas, mias] = [await ada.call(mediaEndpoints.pass), await mia.call(mediaEndpoints.pass)];
+  server.clock.now += HOUR_MS;
+  await mia.call(authEndpoints.signOut);
+  expect([await statusWith(adas), await statusWith(mias)]).toEqual([200, 404]);
+  server.clock.now += HOUR_MS;
+  expect(await statusWith(adas)).toBe(404);
 });

@@ -9,6 +9,7 @@ import { feedClientEvents, feedEndpoints, feedServerEvents } from './feed';
 import { matchEndpoints, matchServerEvents } from './match';
 import { mediaEndpoints } from './media';
 import { memberEndpoints } from './members';
+import { noticeEndpoints, noticeServerEvents } from './notices';
 import { reportEndpoints } from './reports';
 import { systemEndpoints } from './system';
 import { venueSearchEndpoints } from './venue-search';
@@ -32,6 +33,7 @@ export const ALL_ENDPOINTS: Endpoint[] = [
   chatEndpoints,
   feedEndpoints,
   reportEndpoints,
+  noticeEndpoints,
   walkEndpoints,
   assistantEndpoints,
   billingEndpoints,
@@ -45,4 +47,5 @@ export const ALL_SERVER_EVENTS: ServerEvent[] = [
   matchServerEvents,
   chatServerEvents,
   feedServerEvents,
+  noticeServerEvents,
 ].flatMap((feature) => Object.values<ServerEvent>(feature));

@@ -23,13 +23,24 @@ export const mediaEndpoints = {
     ratePerMinute: 120,
     output: z.object({ key: z.string() }),
   },
+  pass: {
+    method: 'GET',
+    path: '/me/media-pass',
+    summary: 'Stands in for your token in the address of a file, for at least an hour',
+    access: 'member',
+    output: z.object({ pass: z.string() }),
+  },
   download: {
     method: 'GET',
     path: '/media/:key',
-    summary: 'An uploaded file, or a smaller copy of a photo; supports ranges',
+    summary:
+      'An uploaded file, or a smaller copy of a photo; supports ranges. Files of hidden or removed content need the token or the pass of their owner or a moderator',
     access: 'public',
     params: z.object({ key: z.string().regex(/^[\w.-]{1,64}$/) }),
-    query: z.object({ size: z.enum(['thumb', 'card']).optional() }),
+    query: z.object({
+      size: z.enum(['thumb', 'card']).optional(),
+      pass: z.string().max(200).optional(),
+    }),
     output: 'file',
   },
 } as const satisfies Record<string, Endpoint>;

@@ -9,6 +9,7 @@ import { instant } from './fields';
 import { matchRecords } from './match';
 import { mediaRecords } from './media';
 import { ownProfile } from './members';
+import { noticeRecords } from './notices';
 import { reportRecords } from './reports';
 import { venueRecords } from './venues';
 import { walkRecords } from './walks';
@@ -33,6 +34,7 @@ export const memberExport = z.object({
   ...chatRecords.shape,
   ...feedRecords.shape,
   ...reportRecords.shape,
+  ...noticeRecords.shape,
   ...walkRecords.shape,
   ...assistantRecords.shape,
 });

@@ -1,13 +1,12 @@
 import { LIMITS } from '@pet-friends/core/limits';
-import { DOG_POLICIES, VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
+import { DOG_FACT_VALUES } from '@pet-friends/core/venue-kinds';
+import { DOG_FACTS } from '@pet-friends/core/votes';
 import { z } from 'zod';
 import type { Endpoint } from './declare';
 import {
   done,
   idParams,
   instant,
-  latitude,
-  longitude,
   nextCursor,
   pageQuery,
   requiredText,
@@ -16,6 +15,7 @@ import {
 } from './fields';
 import { MEDIA_TYPES } from './media';
 import { publicMember } from './members';
+import { placeAsItStands, placeFields, suggestedFields, suggestedPlace } from './place-fields';
 
 export const REPORT_TARGETS = [
   'post',
@@ -32,9 +32,6 @@ export type ReportTarget = (typeof REPORT_TARGETS)[number];
 /** What is wrong with a reported venue. */
 export const VENUE_PROBLEMS = ['closed_down', 'hours', 'dog_policy', 'position'] as const;
 
-/** This many different members' reports hide a post until a moderator has seen it. */
-export const REPORTS_THAT_HIDE = 3;
-
 export const reportFields = z.object({
   id: uuid.optional(),
   targetType: z.enum(REPORT_TARGETS),
@@ -44,39 +41,16 @@ export const reportFields = z.object({
 });
 export type ReportFields = z.output<typeof reportFields>;
 
-/** What a member can suggest about a place, and a moderator correct. */
-export const placeFields = z.object({
-  name: requiredText(120),
-  category: z.enum(VENUE_CATEGORIES),
-  lat: latitude,
-  lon: longitude,
-  address: typedText(200),
-  /** Written as in OpenStreetMap; empty where unknown. */
-  openingHours: typedText(255),
-  dogPolicy: z.enum(DOG_POLICIES),
-});
-export type PlaceFields = z.output<typeof placeFields>;
-
-export const suggestionFields = placeFields.extend({
+export const suggestionFields = suggestedFields.extend({
   id: uuid.optional(),
-  address: placeFields.shape.address.default(''),
-  openingHours: placeFields.shape.openingHours.default(''),
-  dogPolicy: placeFields.shape.dogPolicy.default('unknown'),
+  address: suggestedFields.shape.address.default(''),
+  openingHours: suggestedFields.shape.openingHours.default(''),
+  dogPolicy: suggestedFields.shape.dogPolicy.default('unknown'),
   note: typedText(LIMITS.reportReason).default(''),
 });
 export type SuggestionFields = z.output<typeof suggestionFields>;
 
-const place = z.object({
-  name: z.string(),
-  category: z.enum(VENUE_CATEGORIES),
-  lat: z.number(),
-  lon: z.number(),
-  address: z.string(),
-  openingHours: z.string(),
-  dogPolicy: z.enum(DOG_POLICIES),
-});
-
-const report = z.object({
+export const report = z.object({
   id: z.string(),
   targetType: z.enum([...REPORT_TARGETS, 'suggested_place']),
   targetId: z.string(),
@@ -96,22 +70,12 @@ const reportedContent = z.object({
   /** Whether reports have taken it out of the feed. */
   hidden: z.boolean(),
   /** A reported venue as it stands, or a suggested one. */
-  place: place.nullable(),
+  place: placeAsItStands.nullable(),
+  /** Where it is to be found. */
+  postId: z.string().nullable(),
+  venueId: z.string().nullable(),
 });
 export type ReportedContent = z.output<typeof reportedContent>;
-
-const queuedReport = report.extend({
-  /** Reports of the same matter are decided together. */
-  matter: z.string(),
-  /** `null` once the account is deleted. */
-  reporter: publicMember.nullable(),
-  /** Whose content it is. A place has no author. */
-  author: publicMember.nullable(),
-  authorSuspended: z.boolean(),
-  /** `null` once the author has deleted it. */
-  content: reportedContent.nullable(),
-});
-export type QueuedReport = z.output<typeof queuedReport>;
 
 const verdict = z.discriminatedUnion('action', [
   z.object({ action: z.literal('dismiss') }),
@@ -123,15 +87,51 @@ const verdict = z.discriminatedUnion('action', [
 ]);
 export type Verdict = z.output<typeof verdict>;
 
+export const castVote = z.object({
+  fact: z.enum(DOG_FACTS),
+  value: z.enum([...new Set(Object.values(DOG_FACT_VALUES).flat())]),
+  saidAt: instant,
+});
+
+const VERDICT_ACTIONS = verdict.options.map(({ shape }) => shape.action.value);
+
+const queuedReport = report.extend({
+  /** Reports of the same matter are decided together. */
+  matter: z.string(),
+  /** `null` once the account is deleted. */
+  reporter: publicMember.nullable(),
+  /** Whose content it is. A place has no author. */
+  author: publicMember.nullable(),
+  authorSuspended: z.boolean(),
+  /** As it was when it was reported. */
+  content: reportedContent.nullable(),
+  contentNow: z.enum(['same', 'changed', 'gone']),
+  /** For a report that votes raised, which has no reporter: the newest of those votes. */
+  votes: z.array(castVote.extend({ member: publicMember })),
+  decision: z
+    .object({
+      action: z.enum(VERDICT_ACTIONS).nullable(),
+      moderator: publicMember.nullable(),
+      at: instant,
+      canUndo: z.boolean(),
+    })
+    .nullable(),
+});
+export type QueuedReport = z.output<typeof queuedReport>;
+
+const queueQuery = pageQuery.extend({ status: z.enum(['open', 'decided']).default('open') });
+export type QueueQuery = z.output<typeof queueQuery>;
+
 export const reportRecords = z.object({
-  reports: z.array(report.extend({ place: place.nullable() })),
+  reports: z.array(report.extend({ place: suggestedPlace.nullable() })),
 });
 
 export const reportEndpoints = {
   create: {
     method: 'POST',
     path: '/reports',
-    summary: 'Report content or a venue; sending the same report again changes nothing',
+    summary:
+      'Report content, a member or a venue. A repeat returns the first report, with its status',
     access: 'active',
     body: reportFields,
     ratePerMinute: 30,
@@ -149,9 +149,9 @@ export const reportEndpoints = {
   listOpen: {
     method: 'GET',
     path: '/reports',
-    summary: 'Open reports with the reported content, oldest first',
+    summary: 'Open reports with the reported content, oldest first; or decided ones, newest first',
     access: 'moderator',
-    query: pageQuery,
+    query: queueQuery,
     output: z.object({ reports: z.array(queuedReport), nextCursor }),
   },
   decide: {
@@ -162,6 +162,22 @@ export const reportEndpoints = {
     params: idParams,
     body: verdict,
     output: report,
+  },
+  undo: {
+    method: 'DELETE',
+    path: '/reports/:id/verdict',
+    summary: 'Undo a verdict within 30 days, which opens its reports again',
+    access: 'moderator',
+    params: idParams,
+    output: done,
+  },
+  suspend: {
+    method: 'PUT',
+    path: '/suspensions/:id',
+    summary: 'Suspend a member, whose votes, ratings and reports then stop counting',
+    access: 'moderator',
+    params: idParams,
+    output: done,
   },
   listSuspended: {
     method: 'GET',

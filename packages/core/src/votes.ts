@@ -50,8 +50,8 @@ export function outranksVote(
   saidAt: number,
 ): boolean {
   if (recorded?.source !== 'moderator' || recorded.at === null) return false;
-  const holdsUntil = new Date(recorded.at).getTime() + CORRECTION_HOLDS_MS;
-  return saidAt < holdsUntil && contradicts(recorded.value, vote);
+  const age = saidAt - new Date(recorded.at).getTime();
+  return age >= 0 && age < CORRECTION_HOLDS_MS && contradicts(recorded.value, vote);
 }
 
 function countOf(tallies: Tally[]): number {

@@ -6,7 +6,7 @@ import {
   type OutputOf,
 } from '@pet-friends/contracts/declare';
 import type { FastifyInstance } from 'fastify';
-import type { Caller } from '@/services/auth/access';
+import { bearerToken, type Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { createGate } from './gate';
 import { routeSchema } from './openapi';
@@ -19,6 +19,8 @@ type Call<E extends Endpoint> = CheckedInput<E> &
     /** The client's IP address. */
     client: string;
     userAgent: string | undefined;
+    /** Unchecked, for a public endpoint that gives some members more. */
+    token: string | undefined;
   };
 
 type Answer<E extends Endpoint> = E['output'] extends 'file'
@@ -55,13 +57,14 @@ export function createBinder(app: FastifyInstance, context: Context): Bind {
           content,
           client: request.ip,
           userAgent: request.headers['user-agent'],
+          token: bearerToken(request.headers.authorization),
         } as unknown as Call<E>);
         if (answer instanceof PreparedJson)
           return reply.type('application/json; charset=utf-8').send(answer.body);
         if (endpoint.output !== 'file') return answer ?? {};
-        const { name, folder } = answer as FileReply;
+        const { name, folder, isRestricted } = answer as FileReply;
         return reply
-          .header('cache-control', 'private, max-age=3600')
+          .header('cache-control', isRestricted ? 'private, no-store' : 'private, max-age=3600')
           .sendFile(name, folder, { cacheControl: false });
       },
     });

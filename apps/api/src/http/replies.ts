@@ -14,4 +14,6 @@ export class PreparedJson {
 export interface FileReply {
   folder: string;
   name: string;
+  /** Not for everyone who knows its address, so no cache may keep it. */
+  isRestricted?: boolean;
 }

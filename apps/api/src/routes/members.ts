@@ -10,5 +10,7 @@ export function memberRoutes(bind: Bind, context: Context): void {
   bind(memberEndpoints.checkUsername, ({ caller, body }) =>
     checkUsername(context.db, caller.id, body.username),
   );
-  bind(memberEndpoints.readPublic, ({ params }) => readPublicProfile(context, params.id));
+  bind(memberEndpoints.readPublic, ({ caller, params }) =>
+    readPublicProfile(context, caller.id, params.id),
+  );
 }

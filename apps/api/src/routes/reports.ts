@@ -1,18 +1,29 @@
+import { noticeEndpoints } from '@pet-friends/contracts/notices';
 import { reportEndpoints } from '@pet-friends/contracts/reports';
 import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
 import { fileReport, suggestPlace } from '@/services/reports/file-report';
-import { listOpenReports } from '@/services/reports/queue';
-import { liftSuspension, listSuspended } from '@/services/reports/suspensions';
+import { acknowledgeNotice, listNotices } from '@/services/reports/notices';
+import { listReports } from '@/services/reports/queue';
+import { liftSuspension, listSuspended, suspendMember } from '@/services/reports/suspensions';
+import { undoVerdict } from '@/services/reports/undo';
 import { decideReport } from '@/services/reports/verdicts';
 
 export function reportRoutes(bind: Bind, context: Context): void {
   bind(reportEndpoints.create, ({ caller, body }) => fileReport(context, caller.id, body));
   bind(reportEndpoints.suggestPlace, ({ caller, body }) => suggestPlace(context, caller.id, body));
-  bind(reportEndpoints.listOpen, ({ query }) => listOpenReports(context, query));
+  bind(reportEndpoints.listOpen, ({ query }) => listReports(context, query));
   bind(reportEndpoints.decide, ({ caller, params, body }) =>
     decideReport(context, caller.id, params.id, body),
   );
+  bind(reportEndpoints.undo, ({ params }) => undoVerdict(context, params.id));
+  bind(reportEndpoints.suspend, ({ caller, params }) =>
+    suspendMember(context, caller.id, params.id),
+  );
   bind(reportEndpoints.listSuspended, ({ query }) => listSuspended(context, query));
   bind(reportEndpoints.liftSuspension, ({ params }) => liftSuspension(context, params.id));
+  bind(noticeEndpoints.list, ({ caller, query }) => listNotices(context, caller.id, query));
+  bind(noticeEndpoints.acknowledge, ({ caller, params }) =>
+    acknowledgeNotice(context, caller.id, params.id),
+  );
 }

@@ -5,7 +5,7 @@ import { addPhoto, listPhotos, removeOwnPhoto } from '@/services/venues/photos';
 import { listTips, rateVenue, withdrawRating } from '@/services/venues/ratings';
 import { readFullVenue } from '@/services/venues/read-page';
 import { listSavedVenues, saveVenue, unsaveVenue } from '@/services/venues/saved';
-import { giveVoice, withdrawVoice } from '@/services/venues/voices';
+import { castVote, withdrawVote } from '@/services/venues/votes';
 
 export function venueRoutes(bind: Bind, context: Context): void {
   bind(endpoints.read, ({ caller, params, query }) =>
@@ -13,10 +13,10 @@ export function venueRoutes(bind: Bind, context: Context): void {
   );
 
   bind(endpoints.setFact, ({ caller, params, body }) =>
-    giveVoice(context, caller.id, params.id, params.fact, body.value),
+    castVote(context, caller.id, params.id, params.fact, body.value),
   );
   bind(endpoints.withdrawFact, ({ caller, params }) =>
-    withdrawVoice(context, caller.id, params.id, params.fact),
+    withdrawVote(context, caller.id, params.id, params.fact),
   );
 
   bind(endpoints.listTips, ({ caller, params, query }) =>

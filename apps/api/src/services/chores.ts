@@ -2,9 +2,10 @@ import { HOUR_MS } from '@pet-friends/core/time';
 import { tidyAccounts } from './account/tidy';
 import type { Context } from './context';
 import { tidyMedia } from './media/tidy';
-import { tidyVenueFacts } from './venues/tidy';
+import { finaliseVerdicts } from './reports/undo';
+import { lapseOldVotes } from './venues/recount-queue';
 
-export const CHORES = { tidyAccounts, tidyMedia, tidyVenueFacts };
+export const CHORES = { tidyAccounts, tidyMedia, lapseOldVotes, finaliseVerdicts };
 
 /** Runs the chores now and every hour. The returned function stops them. */
 export function startChores(context: Context): () => Promise<void> {

@@ -1,4 +1,4 @@
-import type { PlaceFields } from '@pet-friends/contracts/reports';
+import type { PlaceFields } from '@pet-friends/contracts/place-fields';
 import { t as translate } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { PlaceFields } from '@pet-friends/contracts/reports';
+import type { PlaceFields } from '@pet-friends/contracts/place-fields';
 import { DOG_POLICIES, VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

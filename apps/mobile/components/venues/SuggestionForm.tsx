@@ -1,4 +1,5 @@
-import { placeFields, suggestionFields } from '@pet-friends/contracts/reports';
+import { suggestedFields } from '@pet-friends/contracts/place-fields';
+import { suggestionFields } from '@pet-friends/contracts/reports';
 import type { LatLon } from '@pet-friends/core/distance';
 import { LIMITS } from '@pet-friends/core/limits';
 import { DOG_FACT_VALUES, VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
@@ -16,7 +17,7 @@ import { newId } from '@/lib/new-id';
 import { claimOf } from '@/lib/venues/describe-fact';
 import { PositionPicker } from './PositionPicker';
 
-const typedFields = placeFields
+const typedFields = suggestedFields
   .pick({ name: true, category: true, address: true, dogPolicy: true })
   .extend({ note: suggestionFields.shape.note.unwrap() });
 

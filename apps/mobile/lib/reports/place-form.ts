@@ -1,4 +1,4 @@
-import { placeFields, type PlaceFields } from '@pet-friends/contracts/reports';
+import { placeFields, type PlaceFields } from '@pet-friends/contracts/place-fields';
 import { z } from 'zod';
 
 const coordinates = placeFields.pick({ lat: true, lon: true });

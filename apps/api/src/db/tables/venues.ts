@@ -38,7 +38,13 @@ export interface VenueTables {
   venueEdits: { number: number; revision: number; edits: string };
   savedVenues: MemberAtVenue & { createdAt: number };
   /** What one member says about one fact of a venue. */
-  venueVoices: MemberAtVenue & { fact: DogFact; value: FactValue; saidAt: number };
+  venueVoices: MemberAtVenue & {
+    fact: DogFact;
+    value: FactValue;
+    saidAt: number;
+    /** When a moderator set it aside. */
+    dismissedAt: number | null;
+  };
   /** A tip is known by the id of its rating. */
   venueRatings: MemberAtVenue & { id: string; stars: number; tip: string | null; ratedAt: number };
   venuePhotos: MemberAtVenue & { id: string; key: string; createdAt: number };

@@ -7,7 +7,7 @@ import { dogData } from '@/services/dogs/member-data';
 import { feedData } from '@/services/feed/member-data';
 import { matchData } from '@/services/match/member-data';
 import { mediaData } from '@/services/media/member-data';
-import { reportData } from '@/services/reports/member-data';
+import { noticeData, reportData } from '@/services/reports/member-data';
 import { usageData } from '@/services/usage/member-data';
 import { venueData } from '@/services/venues/member-data';
 import { walkData } from '@/services/walks/member-data';
@@ -17,6 +17,7 @@ export const MEMBER_DATA = [
   addressData,
   sessionData,
   reportData,
+  noticeData,
   assistantData,
   walkData,
   feedData,

@@ -1,10 +1,19 @@
 import { chatServerEvents } from '@pet-friends/contracts/chat';
 import type { Trx } from '@/db/database';
+import { toFlag } from '@/db/dialect';
 import type { Live } from '@/services/context';
 
 /** The text is kept for its reports. Call the returned function after the commit. */
-export async function removeMessage(trx: Trx, id: string): Promise<(live: Live) => void> {
-  await trx.updateTable('messages').set({ removed: 1 }).where('id', '=', id).execute();
+export async function setMessageRemoved(
+  trx: Trx,
+  id: string,
+  isRemoved: boolean,
+): Promise<(live: Live) => void> {
+  await trx
+    .updateTable('messages')
+    .set({ removed: toFlag(isRemoved) })
+    .where('id', '=', id)
+    .execute();
   const sides = await trx
     .selectFrom('messages')
     .innerJoin('chats', 'chats.friendshipId', 'messages.friendshipId')

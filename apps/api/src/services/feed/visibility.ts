@@ -3,10 +3,11 @@ import type { Trx } from '@/db/database';
 import { notFound } from '@/services/app-error';
 import { notBlocked } from '@/services/not-blocked';
 
-/** A query condition: the post is published and no block stands between, or is one's own. */
+/** A query condition: published with no block between, or hidden and the viewer's to see. */
 export function postVisibleTo(viewerId: string): RawBuilder<SqlBool> {
   return sql`(posts.status = 'published' and ${notBlocked(viewerId, 'posts.authorId')}
-    or posts.status = 'hidden' and posts.author_id = ${viewerId})`;
+    or posts.status = 'hidden' and (posts.author_id = ${viewerId}
+      or exists (select 1 from users where users.id = ${viewerId} and users.role = 'moderator')))`;
 }
 
 /** A query condition: the comment has not been removed. */

@@ -63,7 +63,16 @@ export async function removeComment(trx: Trx, id: string): Promise<void> {
       'in',
       trx.selectFrom('comments').select('postId').where('id', '=', id).where(isStanding),
     )
-    .where('status', '!=', 'removed')
     .execute();
   await trx.updateTable('comments').set({ body: '' }).where('id', '=', id).execute();
+}
+
+export async function restoreComment(trx: Trx, id: string, body: string): Promise<void> {
+  await lockNames(trx, `comment:${id}`);
+  await trx
+    .updateTable('posts')
+    .set((eb) => ({ commentCount: eb('commentCount', '+', 1) }))
+    .where('id', 'in', trx.selectFrom('comments').select('postId').where('id', '=', id))
+    .execute();
+  await trx.updateTable('comments').set({ body }).where('id', '=', id).execute();
 }

@@ -111,13 +111,19 @@ export async function removePost(trx: Trx, id: string): Promise<void> {
   await releaseMedia(trx, holderOf('post', id));
 }
 
-/** Hides a published post or restores a hidden one, and says whether that changed anything. */
-export async function setPostHidden(trx: Trx, id: string, hidden: boolean): Promise<boolean> {
+/** Changes nothing else of the post, and says whether it had one of the `from` statuses. */
+export async function changePostStatus(
+  trx: Trx,
+  id: string,
+  from: Post['status'][],
+  status: Post['status'],
+): Promise<boolean> {
   const { numUpdatedRows } = await trx
     .updateTable('posts')
-    .set({ status: hidden ? 'hidden' : 'published' })
+    .set({ status })
     .where('id', '=', id)
-    .where('status', '=', hidden ? 'published' : 'hidden')
+    .where('status', 'in', from)
+    .where('mediaKeys', '!=', EMPTIED.mediaKeys)
     .executeTakeFirst();
   return numUpdatedRows > 0;
 }

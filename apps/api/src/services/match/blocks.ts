@@ -45,6 +45,15 @@ export async function listBlocks(
   return { blocks: rows.map(toBlock), nextCursor };
 }
 
+export async function readBlock(
+  { db }: Context,
+  blockerId: string,
+  blockedId: string,
+): Promise<Block> {
+  const block = blocksBy(db, blockerId).where('blockedId', '=', blockedId);
+  return toBlock(await block.executeTakeFirstOrThrow(() => notFound('block')));
+}
+
 /** A friendship is hidden, not ended: to phones it looks ended until the block is lifted. */
 export async function blockMember(
   { db, live, now }: Context,

@@ -8,6 +8,7 @@ import type { Caller } from '@/services/auth/access';
 import { findCity } from '@/services/cities/city-list';
 import type { Context } from '@/services/context';
 import { listDogs } from '@/services/dogs/read-dogs';
+import { notBlocked } from '@/services/not-blocked';
 import { SUBSCRIPTION_COLUMNS, subscriptionOf } from './subscription';
 import { requireUsableUsername, usernameTaken } from './usernames';
 
@@ -41,12 +42,17 @@ export async function readOwnProfile({ db, now }: Context, id: string): Promise<
   };
 }
 
-export async function readPublicProfile({ db }: Context, id: string): Promise<PublicProfile> {
+export async function readPublicProfile(
+  { db }: Context,
+  viewerId: string,
+  id: string,
+): Promise<PublicProfile> {
   const member = await db
     .selectFrom('users')
     .select(['id', 'username', 'tier'])
     .where('id', '=', id)
     .where('status', '!=', 'deleted')
+    .where(notBlocked(viewerId, 'users.id'))
     .executeTakeFirst();
   if (!member) throw notFound('member');
   return { id, username: member.username, dogs: await listDogs(db, id, member.tier) };

@@ -1,23 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import {
-  REPORTS_THAT_HIDE,
-  type Report,
-  type ReportFields,
-  type SuggestionFields,
-} from '@pet-friends/contracts/reports';
+import type { Report, ReportFields, SuggestionFields } from '@pet-friends/contracts/reports';
 import type { Trx } from '@/db/database';
-import { lockNames } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import { requireFriendId } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
-import { announceFeedChange } from '@/services/feed/announce';
-import { setPostHidden } from '@/services/feed/write-posts';
+import { evidenceOf, isSameContent, keepFiles } from './evidence';
+import { reviewPost } from './hiding';
+import { moderate } from './moderate';
 import { toReport, type ReportRow } from './report-rows';
-import { readContent } from './reported-content';
+import { readContent, type FoundContent } from './reported-content';
 
-type NewReport = Omit<ReportRow, 'authorId' | 'reporterId' | 'status' | 'createdAt'> & {
-  reporterId: string;
-};
+type NewReport = Pick<
+  ReportRow,
+  'id' | 'targetType' | 'targetId' | 'matter' | 'reason' | 'venueProblem' | 'place'
+> & { reporterId: string };
 
 export function fileReport(
   context: Context,
@@ -55,63 +51,50 @@ export function suggestPlace(
   });
 }
 
-async function store(context: Context, report: NewReport): Promise<Report> {
-  const { row, hidPost } = await context.db.transaction().execute(async (trx) => {
-    await lockNames(trx, `matter:${report.matter}`, `report:${report.id}`);
-    const earlier = await findEarlier(trx, report);
-    if (earlier) return { row: earlier, hidPost: false };
+function store(context: Context, report: NewReport): Promise<Report> {
+  return moderate(context, null, async (moderation) => {
+    const { trx, now } = moderation;
+    const [content] = await readContent(trx, report.targetType, [report.targetId]);
+    const earlier = await findEarlier(trx, report, content);
+    if (earlier) return toReport(earlier);
+    if (report.place === null && !content) throw notFound('content');
+    if (report.targetType === 'message') await requireOwnChat(trx, report);
 
-    const authorId = report.place === null ? await requireAuthor(trx, report) : null;
-    const row: ReportRow = { ...report, authorId, status: 'open', createdAt: context.now() };
+    const authorId = content?.authorId ?? null;
+    const evidence = authorId && JSON.stringify(content);
+    const row = { ...report, authorId, evidence, status: 'open', createdAt: now } as const;
     await trx.insertInto('reports').values(row).execute();
-    return { row, hidPost: report.targetType === 'post' && (await hideIfDue(trx, report)) };
+    if (content) await keepFiles(trx, 'report', report.id, content);
+    if (report.targetType === 'post') await reviewPost(moderation, report.targetId);
+    return toReport(row);
   });
-  if (hidPost) announceFeedChange(context, { goneId: report.targetId });
-  return toReport(row);
 }
 
 /** A post cannot be edited, so a member reports it once: the same three cannot hide it again. */
-async function findEarlier(trx: Trx, report: NewReport): Promise<ReportRow | undefined> {
-  const { id, reporterId, matter, reason, targetType } = report;
+async function findEarlier(
+  trx: Trx,
+  { id, reporterId, matter, reason, targetType }: NewReport,
+  content: FoundContent | undefined,
+): Promise<ReportRow | undefined> {
   const reports = trx.selectFrom('reports').selectAll();
   const replayed = await reports.where('id', '=', id).executeTakeFirst();
   if (replayed?.reporterId === reporterId) return replayed;
   if (replayed) throw fieldError('id', 'This id is taken.', 'conflict');
-  return reports
-    .where('reporterId', '=', reporterId)
-    .where('matter', '=', matter)
-    .$if(targetType !== 'post', (query) =>
-      query.where('status', '=', 'open').where('reason', '=', reason),
-    )
-    .executeTakeFirst();
-}
-
-async function requireAuthor(trx: Trx, report: NewReport): Promise<string | null> {
-  const { targetType, targetId, reporterId } = report;
-  const [content] = await readContent(trx, targetType, [targetId]);
-  if (!content) throw notFound('content');
-  if (targetType === 'message') await requireOwnChat(trx, reporterId, targetId);
-  return content.authorId;
+  const own = reports.where((eb) => eb.and({ reporterId, matter }));
+  if (targetType === 'post') return own.executeTakeFirst();
+  const alike = await own.where((eb) => eb.and({ status: 'open', reason })).execute();
+  return alike.find((row) => {
+    const reported = evidenceOf(row);
+    return !reported || !content || isSameContent(reported, content);
+  });
 }
 
 /** Only its two friends can show a message to moderators, also once the friendship has ended. */
-async function requireOwnChat(trx: Trx, memberId: string, messageId: string): Promise<void> {
+async function requireOwnChat(trx: Trx, { reporterId, targetId }: NewReport): Promise<void> {
   const { friendshipId } = await trx
     .selectFrom('messages')
     .select('friendshipId')
-    .where('id', '=', messageId)
+    .where('id', '=', targetId)
     .executeTakeFirstOrThrow();
-  await requireFriendId(trx, memberId, friendshipId);
-}
-
-async function hideIfDue(trx: Trx, { matter, targetId }: NewReport): Promise<boolean> {
-  const reports = await trx
-    .selectFrom('reports')
-    .select('id')
-    .where('matter', '=', matter)
-    .where('status', '=', 'open')
-    .where('reporterId', 'is not', null)
-    .limit(REPORTS_THAT_HIDE)
-    .execute();
-  return reports.length === REPORTS_THAT_HIDE && setPostHidden(trx, targetId, true);
+  await requireFriendId(trx, reporterId, friendshipId);
 }

@@ -1,41 +1,88 @@
-import type { PlaceFields } from '@pet-friends/contracts/reports';
+import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import type { Verdict } from '@pet-friends/contracts/reports';
+import { DOG_FACTS } from '@pet-friends/core/votes';
 import type { Trx } from '@/db/database';
-import { readRules } from '@/search/hours/rules';
-import { fieldError } from '@/services/app-error';
-import { clearVoices } from '@/services/venues/voices';
-import { addVenue, correctVenue } from '@/services/venues/write-venues';
+import { disputeMatter, isDisputing, votesAgainst } from '@/services/venues/disputes';
+import { requireVenue } from '@/services/venues/read-venues';
+import { recountVenues } from '@/services/venues/recount';
+import { dismissVotes, restoreVotes } from '@/services/venues/votes';
+import { addVenue, closeVenue, correctVenue, nextRevision } from '@/services/venues/write-venues';
+import type { Moderation } from './moderate';
+import { fromSuggestion, toCorrection } from './place-fields';
+import { suggestedPlaceOf, type ReportRow } from './report-rows';
 
-/** Hours that search could not read would silently show as unknown. */
-function checkedHours(text: string): string | null {
-  if (text === '') return null;
-  if (!readRules(text)) throw fieldError('openingHours', 'Write hours like Mo-Fr 09:00-18:00.');
-  return text;
+export interface PlaceUndo {
+  closedId?: string;
+  addedId?: string;
 }
 
+/** Take it before touching a report on a venue, since a recount holds it while it does. */
+export async function lockVenues(trx: Trx): Promise<void> {
+  await nextRevision(trx);
+}
+
+/** What members said before the moderator looked must not overturn the moderator. Then recount. */
 export async function correctPlace(
-  trx: Trx,
+  { trx, now }: Moderation,
   venueId: string,
-  { dogPolicy, openingHours, ...plain }: Partial<PlaceFields>,
-  now: number,
-): Promise<void> {
-  if ((plain.lat === undefined) !== (plain.lon === undefined)) {
-    throw fieldError('changes', 'Give lat and lon together.');
+  changes: Partial<PlaceFields>,
+): Promise<PlaceUndo> {
+  const correction = toCorrection(changes);
+  for (const fact of DOG_FACTS) {
+    const value = correction.facts?.[fact];
+    if (value !== undefined) await dismissVotes(trx, venueId, votesAgainst(fact, value), now);
   }
-  const correction = {
-    ...plain,
-    openingHours: openingHours === undefined ? undefined : checkedHours(openingHours),
-    facts: { policy: dogPolicy === 'unknown' ? null : dogPolicy },
-  };
-  // What members said before the moderator looked must not overturn the moderator.
-  if (dogPolicy) await clearVoices(trx, venueId, 'policy');
   await correctVenue(trx, venueId, correction, now);
+  return {};
 }
 
-export function addPlace(
-  trx: Trx,
-  { dogPolicy, openingHours, ...plain }: PlaceFields,
-  now: number,
-): Promise<string> {
-  const facts = dogPolicy === 'unknown' ? {} : { policy: dogPolicy };
-  return addVenue(trx, { ...plain, openingHours: checkedHours(openingHours), facts }, now);
+async function addPlace({ trx, now }: Moderation, place: PlaceFields): Promise<PlaceUndo> {
+  const { name, category, lat, lon } = place;
+  const id = await addVenue(trx, { name, category, lat, lon }, now);
+  await correctVenue(trx, id, toCorrection(place), now);
+  return { addedId: id };
+}
+
+export async function decideOnPlace(
+  moderation: Moderation,
+  report: ReportRow,
+  verdict: Verdict,
+): Promise<PlaceUndo> {
+  const { trx, now } = moderation;
+  const suggested = suggestedPlaceOf(report);
+  if (suggested) {
+    if (verdict.action !== 'add_venue') return {};
+    const { category = suggested.category } = verdict.changes;
+    return addPlace(moderation, {
+      ...fromSuggestion({ ...suggested, category }),
+      ...verdict.changes,
+    });
+  }
+  const { id: venueId, status } = await requireVenue(trx, report.targetId);
+  let undo: PlaceUndo = {};
+  if (verdict.action === 'correct_venue') {
+    undo = await correctPlace(moderation, venueId, verdict.changes);
+  } else if (verdict.action === 'close_venue' && status !== 'closed') {
+    await closeVenue(trx, venueId);
+    undo = { closedId: venueId };
+  }
+  // Votes that the verdict has not made true are set aside, or they would ask again at once.
+  if (report.matter === disputeMatter(venueId)) {
+    await dismissVotes(trx, venueId, isDisputing(await requireVenue(trx, venueId)), now);
+  }
+  await recountVenues(trx, [{ venueId }]);
+  return undo;
+}
+
+export async function undoOnPlace(
+  { trx }: Moderation,
+  { targetType, targetId: venueId, decidedAt }: ReportRow,
+  { closedId, addedId }: PlaceUndo,
+): Promise<void> {
+  // Members may have saved or rated an added place meanwhile, so it is closed and not erased.
+  if (addedId) await closeVenue(trx, addedId);
+  if (closedId) await closeVenue(trx, closedId, false);
+  if (targetType !== 'venue' || decidedAt === null) return;
+  await restoreVotes(trx, venueId, decidedAt);
+  await recountVenues(trx, [{ venueId }]);
 }

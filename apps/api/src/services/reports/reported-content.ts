@@ -1,9 +1,8 @@
 import type { Report, ReportedContent } from '@pet-friends/contracts/reports';
 import type { Db } from '@/db/database';
 import { isStanding } from '@/services/feed/visibility';
-import { readTips, readVenuePhotos } from '@/services/venues/moderation';
 import { readVenues } from '@/services/venues/read-venues';
-import { standingFacts } from '@/services/venues/standing';
+import { toPlaceFields } from './place-fields';
 
 export type FoundContent = ReportedContent & { id: string; authorId: string | null };
 
@@ -17,6 +16,8 @@ export const NO_CONTENT: ReportedContent = {
   mediaType: 'photo',
   hidden: false,
   place: null,
+  postId: null,
+  venueId: null,
 };
 
 async function withVenueNames(db: Db, rows: (Found & { venueId: string })[]): Promise<Found[]> {
@@ -24,9 +25,9 @@ async function withVenueNames(db: Db, rows: (Found & { venueId: string })[]): Pr
     db,
     rows.map(({ venueId }) => venueId),
   );
-  return rows.map(({ venueId, ...row }) => ({
+  return rows.map((row) => ({
     ...row,
-    subject: venues.get(venueId)?.name ?? null,
+    subject: venues.get(row.venueId)?.name ?? null,
   }));
 }
 
@@ -41,13 +42,14 @@ const READERS: Record<Report['targetType'], Reader> = {
     return rows.map(({ status, mediaKeys, ...row }) => ({
       ...row,
       mediaKeys: JSON.parse(mediaKeys) as string[],
+      postId: row.id,
       hidden: status === 'hidden',
     }));
   },
   comment: (db, ids) =>
     db
       .selectFrom('comments')
-      .select(['id', 'authorId', 'body as text'])
+      .select(['id', 'authorId', 'postId', 'body as text'])
       .where('id', 'in', ids)
       .where(isStanding)
       .execute(),
@@ -78,20 +80,33 @@ const READERS: Record<Report['targetType'], Reader> = {
       .where('id', 'in', ids)
       .where('removed', '=', 0)
       .execute(),
-  tip: async (db, ids) => withVenueNames(db, await readTips(db, ids)),
+  async tip(db, ids) {
+    const rows = await db
+      .selectFrom('venueRatings')
+      .select(['id', 'userId as authorId', 'venueId', 'tip as text'])
+      .where('id', 'in', ids)
+      .where('tip', 'is not', null)
+      .$narrowType<{ text: string }>()
+      .execute();
+    return withVenueNames(db, rows);
+  },
   async venue_photo(db, ids) {
-    const rows = await readVenuePhotos(db, ids);
+    const rows = await db
+      .selectFrom('venuePhotos')
+      .select(['id', 'userId as authorId', 'venueId', 'key'])
+      .where('id', 'in', ids)
+      .execute();
     const photos = rows.map(({ key, ...row }) => ({ ...row, mediaKeys: [key] }));
     return withVenueNames(db, photos);
   },
   async venue(db, ids) {
-    return [...(await readVenues(db, ids)).values()].map((venue) => {
-      const { id, name, category, lat, lon, address } = venue;
-      const openingHours = venue.openingHours ?? '';
-      const dogPolicy = standingFacts(venue).policy ?? 'unknown';
-      const place = { name, category, lat, lon, address, openingHours, dogPolicy } as const;
-      return { id, authorId: null, subject: name, place };
-    });
+    return [...(await readVenues(db, ids))].map(([id, venue]) => ({
+      id,
+      authorId: null,
+      venueId: venue.id,
+      subject: venue.name,
+      place: toPlaceFields(venue),
+    }));
   },
   // A suggestion is stored in its report.
   suggested_place: async () => [],

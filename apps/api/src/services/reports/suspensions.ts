@@ -1,22 +1,56 @@
 import type { PageQuery } from '@pet-friends/contracts/fields';
 import type { PublicMember } from '@pet-friends/contracts/members';
 import { sql } from 'kysely';
-import type { Db } from '@/db/database';
+import { fieldError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { readPage } from '@/services/paging';
+import { queueRecountsFor, runRecounts } from '@/services/venues/recount-queue';
+import { reviewPostsReportedBy } from './hiding';
+import { moderate, type Moderation } from './moderate';
 
-/** Every call and socket event reads the status afresh, so this holds at once. */
-export async function setSuspended(db: Db, memberId: string, suspended: boolean): Promise<void> {
-  await db
+/**
+ * Says whether that changed anything. Every call and socket event reads the status afresh, and the
+ * member's votes, ratings and reports stop counting, or count again.
+ */
+export async function setSuspended(
+  moderation: Moderation,
+  memberId: string,
+  isSuspended: boolean,
+): Promise<boolean> {
+  const { numUpdatedRows } = await moderation.trx
     .updateTable('users')
-    .set({ status: suspended ? 'suspended' : 'active' })
+    .set({ status: isSuspended ? 'suspended' : 'active' })
     .where('id', '=', memberId)
-    .where('status', '!=', 'deleted')
-    .execute();
+    .where('status', '=', isSuspended ? 'active' : 'suspended')
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return false;
+  await reviewPostsReportedBy(moderation, [memberId]);
+  await queueRecountsFor(moderation.trx, memberId);
+  moderation.afterwards(runRecounts);
+  return true;
 }
 
-export function liftSuspension({ db }: Context, memberId: string): Promise<void> {
-  return setSuspended(db, memberId, false);
+export function refuseOwnSuspension(moderatorId: string, memberId: string | null): void {
+  if (memberId === moderatorId) throw fieldError('action', 'You cannot suspend yourself.');
+}
+
+export async function suspendMember(
+  context: Context,
+  moderatorId: string,
+  memberId: string,
+): Promise<void> {
+  refuseOwnSuspension(moderatorId, memberId);
+  await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', memberId)
+    .where('status', '!=', 'deleted')
+    .executeTakeFirstOrThrow(() => notFound('member'));
+  await moderate(context, memberId, (moderation) => setSuspended(moderation, memberId, true));
+}
+
+export async function liftSuspension(context: Context, memberId: string): Promise<void> {
+  await moderate(context, memberId, (moderation) => setSuspended(moderation, memberId, false));
 }
 
 export async function listSuspended(

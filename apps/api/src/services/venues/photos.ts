@@ -3,6 +3,7 @@ import type { PageQuery } from '@pet-friends/contracts/fields';
 import { MAX_VENUE_PHOTOS, type VenuePhoto } from '@pet-friends/contracts/venues';
 import { toIso } from '@pet-friends/core/time';
 import type { Db, Trx } from '@/db/database';
+import type { Tables } from '@/db/schema';
 import { AppError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
@@ -51,14 +52,14 @@ export function addPhoto(
 }
 
 /** Call `purgeDeletedMedia` and `venueSearch.catchUp` after the commit. */
-export async function removeVenuePhoto(trx: Trx, id: string): Promise<void> {
-  const removed = await trx
-    .deleteFrom('venuePhotos')
-    .where('id', '=', id)
-    .returning('venueId')
-    .execute();
+export async function removeVenuePhoto(
+  trx: Trx,
+  id: string,
+): Promise<Tables['venuePhotos'] | undefined> {
+  const removed = await trx.deleteFrom('venuePhotos').where('id', '=', id).returningAll().execute();
   await releaseMedia(trx, id);
   await recountVenues(trx, removed);
+  return removed[0];
 }
 
 export async function removeOwnPhoto(context: Context, userId: string, id: string): Promise<void> {

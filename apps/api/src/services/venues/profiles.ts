@@ -6,7 +6,7 @@ import type { Context } from '@/services/context';
 import { toKeptVenue } from '@/services/venue-search/views';
 import { originOfFact, standingFacts } from '@/services/venues/standing';
 import type { StoredVenue } from '@/services/venues/stored-venue';
-import { readTallies } from './tallies';
+import { tallyVotes, votesInForce } from './tallies';
 
 function recordOf(venue: StoredVenue, fact: DogFact): FactAccount['recorded'] {
   const value = venue.facts[fact];
@@ -22,12 +22,10 @@ export async function prepareProfiles(
   venueIds: string[],
   at: number,
 ): Promise<(venue: StoredVenue) => VenueProfile> {
-  const tallies = await readTallies(db, venueIds);
-  const ownVoices = await db
-    .selectFrom('venueVoices')
+  const tallies = await tallyVotes(votesInForce(db, venueIds));
+  const ownVoices = await votesInForce(db, venueIds)
     .select(['venueId', 'fact', 'value'])
     .where('userId', '=', viewerId)
-    .where('venueId', 'in', venueIds)
     .execute();
 
   function accountsOf(venue: StoredVenue): FactAccount[] {

@@ -75,6 +75,7 @@ export async function readTipPage(
     .select(['rating.id', 'userId', 'username', 'stars', 'tip', 'ratedAt'])
     .where('venueId', '=', venueId)
     .where('tip', 'is not', null)
+    .where('users.status', '!=', 'suspended')
     .where(notBlocked(viewerId, 'rating.userId'));
   const { rows, nextCursor } = await readPage(query, ['ratedAt', 'rating.id'], 'desc', page);
   const tips = rows.map(({ id, userId, username, stars, tip, ratedAt }) => ({

@@ -1,10 +1,16 @@
 import { DOG_FACTS, leadingTally, type LeadingFacts } from '@pet-friends/core/votes';
 import type { Trx } from '@/db/database';
-import { nextRevision, setContributions } from '@/services/venues/write-venues';
-import { readTallies } from './tallies';
+import { notSuspended } from '@/services/not-suspended';
+import { isOutranked, reportDispute } from './disputes';
+import { readVenues } from './read-venues';
+import type { StoredVenue } from './stored-venue';
+import { tallyVotes, votesInForce } from './tallies';
+import { nextRevision, setContributions } from './write-venues';
 
-async function readLeadingFacts(trx: Trx, venueId: string): Promise<LeadingFacts> {
-  const tallies = await readTallies(trx, [venueId]);
+async function readLeadingFacts(trx: Trx, venue: StoredVenue): Promise<LeadingFacts> {
+  const tallies = await tallyVotes(
+    votesInForce(trx, [venue.id]).where((eb) => eb.not(isOutranked(venue))),
+  );
   const entries = DOG_FACTS.flatMap((fact) => {
     const leading = leadingTally(
       fact,
@@ -15,29 +21,32 @@ async function readLeadingFacts(trx: Trx, venueId: string): Promise<LeadingFacts
   return Object.fromEntries(entries) as LeadingFacts;
 }
 
-async function recount(trx: Trx, venueId: string): Promise<void> {
+async function recount(trx: Trx, venue: StoredVenue): Promise<void> {
   const ratings = await trx
     .selectFrom('venueRatings')
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),
       fn.sum<number | null>('stars').as('sum'),
     ])
-    .where('venueId', '=', venueId)
+    .where('venueId', '=', venue.id)
+    .where(notSuspended('venueRatings.userId'))
     .executeTakeFirstOrThrow();
   const cover = await trx
     .selectFrom('venuePhotos')
     .select('key')
-    .where('venueId', '=', venueId)
+    .where('venueId', '=', venue.id)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(1)
     .execute();
-  await setContributions(trx, venueId, {
-    facts: await readLeadingFacts(trx, venueId),
+  const community = {
+    facts: await readLeadingFacts(trx, venue),
     ratingSum: ratings.sum ?? 0,
     ratingCount: ratings.count,
     photoKeys: cover.map(({ key }) => key),
-  });
+  };
+  await setContributions(trx, venue.id, community);
+  await reportDispute(trx, { ...venue, community });
 }
 
 /** Hands the venue store what members now say of the venues in these rows. Call it last. */
@@ -45,5 +54,7 @@ export async function recountVenues(trx: Trx, rows: { venueId: string }[]): Prom
   if (rows.length === 0) return;
   // Takes the store's lock before counting, so that no other member's write is missed.
   await nextRevision(trx);
-  for (const venueId of new Set(rows.map((row) => row.venueId))) await recount(trx, venueId);
+  for (const id of new Set(rows.map((row) => row.venueId))) {
+    for (const venue of (await readVenues(trx, [id])).values()) await recount(trx, venue);
+  }
 }

@@ -23,7 +23,7 @@ export const sweep: FeatureSweep = async (world) => {
   }
   await world.once(befriend);
   await admirer();
-  await blockedFriend();
+  const blocked = await blockedFriend();
 
   const ofOwnDog = () => ({ query: { dogId: owner.dog.id } });
   return [
@@ -33,6 +33,7 @@ export const sweep: FeatureSweep = async (world) => {
       body: { fromDogId: owner.dog.id, toDogId: (await admirer()).dog.id, kind: 'like' as const },
     })),
     exercise(matchEndpoints.blocks, () => ({ query: {} })),
+    exercise(matchEndpoints.readBlock, () => ({ params: { id: blocked.id } })),
     exercise(matchEndpoints.block, async () => ({ params: { id: (await world.join()).id } })),
     exercise(matchEndpoints.unblock, async () => ({ params: { id: (await blockedFriend()).id } })),
   ];

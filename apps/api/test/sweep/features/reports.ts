@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { feedEndpoints } from '@pet-friends/contracts/feed';
+import { noticeEndpoints } from '@pet-friends/contracts/notices';
 import { reportEndpoints } from '@pet-friends/contracts/reports';
 import { exercise, type FeatureSweep } from '../exercise';
 import { HOME, type Person } from '../world';
@@ -26,12 +28,30 @@ export const sweep: FeatureSweep = async ({ owner, friend, stranger, moderator, 
   });
   await moderator.call(reportEndpoints.decide, await suspension(offender));
 
+  const comment = await owner.call(feedEndpoints.comment, {
+    params: { id: post.id },
+    body: { body: 'Hm' },
+  });
+  const { id } = await stranger.call(reportEndpoints.create, {
+    body: { targetType: 'comment', targetId: comment.id, reason },
+  });
+  await moderator.call(reportEndpoints.decide, { params: { id }, body: { action: 'remove' } });
+
   return [
     exercise(reportEndpoints.create, () => aboutDog(stranger)),
     exercise(reportEndpoints.suggestPlace, () => suggestion),
     exercise(reportEndpoints.listOpen),
     // A new member each time, since a verdict can remove the dog.
     exercise(reportEndpoints.decide, async () => suspension(await join())),
+    exercise(reportEndpoints.listOpen, () => ({ query: { status: 'decided' as const } })),
+    exercise(reportEndpoints.undo, async () => ({
+      params: {
+        id: (await moderator.call(reportEndpoints.decide, await suspension(await join()))).id,
+      },
+    })),
+    exercise(reportEndpoints.suspend, () => ({ params: { id: offender.id } })),
+    exercise(noticeEndpoints.list),
+    exercise(noticeEndpoints.acknowledge, () => ({ params: { id: randomUUID() } })),
     exercise(reportEndpoints.listSuspended),
     exercise(reportEndpoints.liftSuspension, () => ({ params: { id: offender.id } })),
   ];

@@ -1,12 +1,12 @@
 import type { FactValue } from '@pet-friends/core/votes';
 import { DOG_FACT_VALUES, type DogFact } from '@pet-friends/core/venue-kinds';
+import type { RawBuilder, SqlBool } from 'kysely';
 import type { Trx } from '@/db/database';
 import { fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { contribute } from './contribute';
-import { recountVenues } from './recount';
 
-export async function giveVoice(
+export async function castVote(
   context: Context,
   userId: string,
   venueId: string,
@@ -15,7 +15,7 @@ export async function giveVoice(
 ): Promise<void> {
   const choices: readonly FactValue[] = DOG_FACT_VALUES[fact];
   if (!choices.includes(value)) throw fieldError('value', `Choose one of: ${choices.join(', ')}.`);
-  const said = { value, saidAt: context.now() };
+  const said = { value, saidAt: context.now(), dismissedAt: null };
   await contribute(context, userId, venueId, (trx) =>
     trx
       .insertInto('venueVoices')
@@ -25,7 +25,7 @@ export async function giveVoice(
   );
 }
 
-export async function withdrawVoice(
+export async function withdrawVote(
   context: Context,
   userId: string,
   venueId: string,
@@ -39,12 +39,25 @@ export async function withdrawVoice(
   );
 }
 
-/** Call before a moderator corrects a fact, which the voices so far would otherwise overturn. */
-export async function clearVoices(trx: Trx, venueId: string, fact: DogFact): Promise<void> {
-  const cleared = await trx
-    .deleteFrom('venueVoices')
-    .where((eb) => eb.and({ venueId, fact }))
-    .returning('venueId')
+/** Sets aside, on a moderator's word, the votes on a venue that meet a condition. Then recount. */
+export async function dismissVotes(
+  trx: Trx,
+  venueId: string,
+  which: RawBuilder<SqlBool>,
+  now: number,
+): Promise<void> {
+  await trx
+    .updateTable('venueVoices')
+    .set({ dismissedAt: now })
+    .where((eb) => eb.and({ venueId, dismissedAt: null }))
+    .where(which)
     .execute();
-  await recountVenues(trx, cleared);
+}
+
+export async function restoreVotes(trx: Trx, venueId: string, dismissedAt: number): Promise<void> {
+  await trx
+    .updateTable('venueVoices')
+    .set({ dismissedAt: null })
+    .where((eb) => eb.and({ venueId, dismissedAt }))
+    .execute();
 }

@@ -1,0 +1,89 @@
+import type { PlaceFields, SuggestedFields } from '@pet-friends/contracts/place-fields';
+import { readTypedHours } from '@pet-friends/core/typed-hours';
+import { CATEGORY_OF_KIND, type DogFacts } from '@pet-friends/core/venue-kinds';
+import { readRules } from '@/search/hours/rules';
+import { fieldError } from '@/services/app-error';
+import { standingFacts } from '@/services/venues/standing';
+import type { StoredVenue } from '@/services/venues/stored-venue';
+import type { VenueCorrection } from '@/services/venues/write-venues';
+
+// Between a venue and the flat fields that a moderator edits, in which nothing is null.
+
+type FactFields = Pick<PlaceFields, 'dogPolicy' | Exclude<keyof DogFacts, 'policy'>>;
+
+function toFactFields(facts: DogFacts): FactFields {
+  return {
+    dogPolicy: facts.policy ?? 'unknown',
+    leash: facts.leash ?? 'unknown',
+    waterBowl: facts.waterBowl ?? 'unknown',
+    sizeLimit: facts.sizeLimit ?? 'unknown',
+    outdoorSeating: facts.outdoorSeating ?? 'unknown',
+    fenced: facts.fenced ?? 'unknown',
+  };
+}
+
+/** The facts are those that members see, with their votes counted in. */
+export function toPlaceFields(venue: StoredVenue): PlaceFields {
+  const { name, category, lat, lon, address } = venue;
+  return {
+    name,
+    category,
+    kind: category,
+    lat,
+    lon,
+    address,
+    phone: venue.phone ?? '',
+    website: venue.website ?? '',
+    openingHours: venue.openingHours ?? '',
+    ...toFactFields(standingFacts(venue)),
+  };
+}
+
+export function fromSuggestion(suggested: SuggestedFields): PlaceFields {
+  return { ...toFactFields({}), kind: suggested.category, phone: '', website: '', ...suggested };
+}
+
+/** Hours that search could not read would silently show as unknown. */
+export function checkedHours(typed: string): string {
+  const hours = readTypedHours(typed);
+  if (hours && readRules(hours)) return hours;
+  throw fieldError('openingHours', 'Write hours like Mon-Fri 9-5, Sat 10-2.');
+}
+
+function knownOrNull<Value extends string>(
+  value: Value | undefined,
+): Exclude<Value, 'unknown'> | null | undefined {
+  return value === 'unknown' ? null : (value as Exclude<Value, 'unknown'> | undefined);
+}
+
+function textOrNull(text: string | undefined): string | null | undefined {
+  return text === '' ? null : text;
+}
+
+/** What is not among the changes stays undefined. */
+export function toCorrection(changes: Partial<PlaceFields>): VenueCorrection {
+  const { name, address, lat, lon, openingHours } = changes;
+  if ((lat === undefined) !== (lon === undefined)) {
+    throw fieldError('changes', 'Give lat and lon together.');
+  }
+  // Each category is also the name of its plainest kind.
+  const kind = changes.kind ?? changes.category;
+  return {
+    name,
+    address,
+    lat,
+    lon,
+    category: kind && CATEGORY_OF_KIND[kind],
+    phone: textOrNull(changes.phone),
+    website: textOrNull(changes.website),
+    openingHours: textOrNull(openingHours && checkedHours(openingHours)),
+    facts: {
+      policy: knownOrNull(changes.dogPolicy),
+      leash: knownOrNull(changes.leash),
+      waterBowl: knownOrNull(changes.waterBowl),
+      sizeLimit: knownOrNull(changes.sizeLimit),
+      outdoorSeating: knownOrNull(changes.outdoorSeating),
+      fenced: knownOrNull(changes.fenced),
+    },
+  };
+}
