@@ -85,6 +85,11 @@ export default defineConfig(
     'search imports no other part of the server: services hand it venues and ask it questions.',
   ),
   layer(
+    ['apps/api/src/db/migrations/**'],
+    '^(?!kysely$|node:|\\./)',
+    'A migration must do the same for ever, so it calls no live code.',
+  ),
+  layer(
     ['apps/mobile/{screens,components}/**'],
     '(^@|\\.\\.)/lib/api/',
     'Screens and components reach the server through hooks.',

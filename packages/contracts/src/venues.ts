@@ -14,13 +14,12 @@ import {
 } from './fields';
 import { publicMember } from './members';
 import { keptVenue, openStatus } from './venue-cards';
+import { VENUE_SOURCES } from './venue-fields';
 
 export const MAX_TIP_LENGTH = 280;
 export const MAX_SAVED_VENUES = 500;
 /** For one member at one venue. */
 export const MAX_VENUE_PHOTOS = 10;
-
-const VENUE_SOURCES = ['osm', 'file', 'sample', 'moderator'] as const;
 
 const fact = z.enum(DOG_FACTS);
 const factValue = z.enum([...new Set(Object.values(DOG_FACT_VALUES).flat())]);
@@ -49,6 +48,7 @@ const venueProfile = keptVenue.extend({
   status: z.enum(['active', 'retired', 'closed']),
   source: z.enum(VENUE_SOURCES),
   fetchedAt: instant,
+  hoursByModerator: z.literal(true).optional().describe('A moderator has corrected the hours'),
   facts: z.array(factAccount),
 });
 export type VenueProfile = z.output<typeof venueProfile>;

@@ -1,5 +1,6 @@
-import { PostgresAdapter, sql, type Kysely, type Transaction } from 'kysely';
+import { sql, type Transaction } from 'kysely';
 import { codeOf } from '@/system-error';
+import { isPostgres } from './migrations/support/dialect';
 
 // Both databases hold instants as epoch milliseconds, flags as 0 or 1, and JSON as text.
 // What still differs between them is in this file.
@@ -10,9 +11,7 @@ export function toFlag(value: boolean): Flag {
   return value ? 1 : 0;
 }
 
-export function isPostgres<T>(db: Kysely<T>): boolean {
-  return db.getExecutor().adapter instanceof PostgresAdapter;
-}
+export { isPostgres };
 
 /**
  * Locks each name until the transaction ends, so that a check and the write that

@@ -16,6 +16,7 @@ import * as assistant from './migrations/2027-01-06-14-assistant';
 import * as deletedMembers from './migrations/2027-01-06-15-deleted-members';
 import * as dogHolders from './migrations/2027-01-06-16-dog-holders';
 import * as unreadChats from './migrations/2027-01-06-17-unread-chats';
+import * as venueColumns from './migrations/2027-01-06-18-venue-columns';
 import * as sharedAddresses from './migrations/2027-01-06-19-shared-addresses';
 import * as moderation from './migrations/2027-01-06-20-moderation';
 import * as deletedWalks from './migrations/2027-01-06-22-deleted-walks';
@@ -39,6 +40,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '2027-01-06-15-deleted-members': deletedMembers,
   '2027-01-06-16-dog-holders': dogHolders,
   '2027-01-06-17-unread-chats': unreadChats,
+  '2027-01-06-18-venue-columns': venueColumns,
   '2027-01-06-19-shared-addresses': sharedAddresses,
   '2027-01-06-20-moderation': moderation,
   '2027-01-06-22-deleted-walks': deletedWalks,

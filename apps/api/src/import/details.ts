@@ -1,13 +1,19 @@
 import type { LatLon } from '@pet-friends/core/distance';
+import { CATEGORY_OF_KIND, type VenueKind } from '@pet-friends/core/venue-kinds';
 import { localeAt } from '@/services/venues/locale';
-import type { PlaceDetails } from '@/services/venues/stored-venue';
+import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readFacts } from './facts';
-import type { Kind } from './kinds';
-import { numberOf, textOf, wordOf, type Tags } from './tags';
+import { readSeasons } from './seasons';
+import { numberOf, textOf, wordOf, wordsOf, type Tags } from './tags';
 
 const OTHER_NAME_KEY =
   /^(name:[a-z]{2,3}([-_][A-Za-z]+)*|(alt|short|old|official|int|loc)_name(:[a-z]{2,3})?)$/;
 const MAX_OTHER_NAMES = 30;
+const MAX_AREA_M2 = 1e11;
+
+const FOR_DOGS = ['yes', 'designated', 'unleashed', 'off_leash'];
+const PHONE_KEYS = ['phone', 'contact:phone', 'mobile', 'phone:mobile', 'contact:mobile'];
+const EMERGENCY_PHONE_KEYS = ['emergency:phone', 'phone:emergency', 'emergency_phone'];
 
 /** Countries that write the house number before the street. */
 const NUMBER_FIRST = new Set('US CA GB IE FR LU AU NZ ZA IN SG MY PH TH VN IL'.split(' '));
@@ -19,9 +25,13 @@ function otherNamesOf(tags: Tags, name: string): string[] {
   return [...new Set(others)].filter((other) => other && other !== name).slice(0, MAX_OTHER_NAMES);
 }
 
-function nameOfKind({ category, isDogPark }: Kind): string | undefined {
-  if (isDogPark) return 'Dog park';
-  return category === 'vet' ? 'Vet' : undefined;
+function nameOf(tags: Tags, kind: VenueKind): string | undefined {
+  const name = textOf(tags, 'name', 'brand');
+  if (name) return name;
+  if (kind === 'dog_park') return 'Dog park';
+  if (kind === 'vet') return 'Vet';
+  const isForDogs = wordsOf(tags, 'dog').some((word) => FOR_DOGS.includes(word));
+  return kind === 'beach' && isForDogs ? 'Dog beach' : undefined;
 }
 
 function addressOf(tags: Tags, position: LatLon): string {
@@ -55,9 +65,12 @@ function websiteOf(tags: Tags): string | null {
   return /^https?:\/\/\S+$/i.test(address) && isUrl(address) ? address : null;
 }
 
-function phoneOf(tags: Tags): string | null {
-  const first = textOf(tags, 'phone', 'contact:phone', 'contact:mobile')?.split(/[;,]/)[0];
-  return first && /(\d\D*){3}/.test(first) ? first.trim() : null;
+function phoneOf(tags: Tags, keys: string[]): string | null {
+  for (const key of keys) {
+    const first = textOf(tags, key)?.split(/[;,]/)[0];
+    if (first && /(\d\D*){3}/.test(first)) return first.trim();
+  }
+  return null;
 }
 
 function ratingOf(tags: Tags): number | null {
@@ -65,29 +78,45 @@ function ratingOf(tags: Tags): number | null {
   return rating !== undefined && rating >= 1 && rating <= 5 ? rating : null;
 }
 
-/** Undefined for a place that needs a name and has none. */
+function areaOf(tags: Tags): number | null {
+  const area = numberOf(tags, 'area_m2');
+  return area !== undefined && area >= 1 && area < MAX_AREA_M2 ? Math.round(area) : null;
+}
+
+/** Undefined for a venue that needs a name and has none. */
 export function readDetails(
   tags: Tags,
-  kind: Kind,
+  kind: VenueKind,
   { lat, lon }: LatLon,
-): PlaceDetails | undefined {
-  const name = textOf(tags, 'name') ?? nameOfKind(kind);
+  shape?: Pick<VenueDetails, 'outline' | 'areaM2'>,
+): VenueDetails | undefined {
+  const name = nameOf(tags, kind);
   if (!name) return undefined;
+  const category = CATEGORY_OF_KIND[kind];
+  const isPark = category === 'park';
+  const emergencyPhone = phoneOf(tags, EMERGENCY_PHONE_KEYS);
   const takesEmergencies = [wordOf(tags, 'emergency'), wordOf(tags, 'veterinary:emergency')];
   return {
     name,
     otherNames: otherNamesOf(tags, name),
-    category: kind.category,
-    isDogPark: kind.isDogPark,
+    category,
+    kind,
     lat,
     lon,
+    outline: isPark ? (shape?.outline ?? null) : null,
+    areaM2: isPark ? (areaOf(tags) ?? shape?.areaM2 ?? null) : null,
     address: addressOf(tags, { lat, lon }),
-    phone: phoneOf(tags),
+    near: null,
+    brand: textOf(tags, 'brand') ?? null,
+    operator: textOf(tags, 'operator') ?? null,
+    phone: phoneOf(tags, PHONE_KEYS) ?? emergencyPhone,
+    emergencyPhone,
     website: websiteOf(tags),
     cuisine: textOf(tags, 'cuisine') ?? null,
     openingHours: textOf(tags, 'opening_hours') ?? null,
-    ...readFacts(tags, kind.isDogPark),
+    ...readFacts(tags, kind),
+    dogSeasons: readSeasons(tags),
     rating: ratingOf(tags),
-    emergency: kind.category === 'vet' && takesEmergencies.includes('yes'),
+    emergency: kind === 'vet' && takesEmergencies.includes('yes'),
   };
 }

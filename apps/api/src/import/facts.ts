@@ -1,55 +1,65 @@
-import type { DogFact, DogFacts } from '@pet-friends/core/venue-kinds';
-import type { PlaceDetails } from '@/services/venues/stored-venue';
+import type { DogSeason } from '@pet-friends/core/dog-seasons';
+import type { DogFact, DogFacts, VenueKind } from '@pet-friends/core/venue-kinds';
+import type { VenueDetails } from '@/services/venues/stored-venue';
 import { textOf, wordsOf, type Tags } from './tags';
 
+/** Of several values in one tag, as in `leashed;outside`, the one listed first here decides. */
 type Reading<Fact extends DogFact> = [key: string, values: Record<string, DogFacts[Fact]>];
 
-const YES_OR_NO = { yes: 'yes', no: 'no' } as const;
+function each<const Value>(words: string, value: Value): Record<string, Value> {
+  return Object.fromEntries(words.split(' ').map((word) => [word, value]));
+}
+
+// Spreadsheets and cities' lists have their own ways to say yes and no.
+const YES = 'yes true y 1';
+const NO = 'no false n 0';
+const YES_OR_NO = { ...each(YES, 'yes'), ...each(NO, 'no') };
+const LEASHED = 'leashed on_leash';
+const UNLEASHED = 'unleashed off_leash';
+
+const POLICIES = {
+  inside: 'inside',
+  outside: 'outside',
+  ...each(`${YES} ${LEASHED} ${UNLEASHED} designated welcome`, 'welcome'),
+  ...each(NO, 'no'),
+} as const;
+const LEASHES = { ...each(LEASHED, 'required'), ...each(UNLEASHED, 'off_leash') };
+const SEATS =
+  'only seasonal summer terrace garden patio veranda balcony roof sidewalk street parklet pedestrian_zone';
 
 /** For each fact, the tags that can tell it. The first with a known value decides. */
 const READINGS: { [Fact in DogFact]: Reading<Fact>[] } = {
   policy: [
-    [
-      'dog',
-      {
-        yes: 'welcome',
-        leashed: 'welcome',
-        unleashed: 'welcome',
-        designated: 'welcome',
-        inside: 'inside',
-        outside: 'outside',
-        no: 'no',
-        // What a spreadsheet or GeoJSON makes of yes and no, and our own word.
-        true: 'welcome',
-        false: 'no',
-        welcome: 'welcome',
-      },
-    ],
+    ['dog', POLICIES],
+    ['dogs', POLICIES],
   ],
-  leash: [['dog', { leashed: 'required', unleashed: 'off_leash' }]],
+  leash: [
+    ['leash', { ...LEASHES, ...each(`${YES} required`, 'required'), ...each(NO, 'off_leash') }],
+    ['off_leash', { ...LEASHES, ...each(YES, 'off_leash'), ...each(NO, 'required') }],
+    ['dog', LEASHES],
+    ['dogs', LEASHES],
+  ],
   waterBowl: [
     ['dog:water_bowl', YES_OR_NO],
     ['drinking_water:dog', YES_OR_NO],
+    ['water_bowl', YES_OR_NO],
     ['bowl', YES_OR_NO],
   ],
-  sizeLimit: [['dog:size', { small: 'small', medium: 'medium', large: 'any', any: 'any' }]],
+  sizeLimit: [['dog:size', { ...each('large any all', 'any'), medium: 'medium', small: 'small' }]],
   outdoorSeating: [
-    [
-      'outdoor_seating',
-      {
-        ...YES_OR_NO,
-        ...Object.fromEntries(
-          'only seasonal summer terrace garden patio veranda balcony roof sidewalk street parklet pedestrian_zone'
-            .split(' ')
-            .map((where) => [where, 'yes'] as const),
-        ),
-      },
-    ],
+    ['outdoor_seating', { ...each(SEATS, 'yes'), ...YES_OR_NO }],
     ['amenity', { biergarten: 'yes' }],
     ['beer_garden', { yes: 'yes' }],
   ],
   fenced: [
-    ['fenced', YES_OR_NO],
+    [
+      'fenced',
+      {
+        ...YES_OR_NO,
+        ...each('fenced fully_fenced enclosed', 'yes'),
+        ...each('unfenced not_fenced partial partially partially_fenced', 'no'),
+      },
+    ],
     ['barrier', { fence: 'yes', wall: 'yes', no: 'no' }],
   ],
 };
@@ -63,13 +73,15 @@ function checkDateOf(tags: Tags, key: string): number | undefined {
 
 export function readFacts(
   tags: Tags,
-  isDogPark: boolean,
-): Pick<PlaceDetails, 'facts' | 'factsCheckedAt'> {
+  kind?: VenueKind,
+): Pick<VenueDetails, 'facts' | 'factsCheckedAt'> {
   const facts: Record<string, string | undefined> = {};
-  const factsCheckedAt: PlaceDetails['factsCheckedAt'] = {};
+  const factsCheckedAt: VenueDetails['factsCheckedAt'] = {};
   for (const [fact, readings] of FACT_READINGS) {
     for (const [key, values] of readings) {
-      const word = wordsOf(tags, key).find((part) => Object.hasOwn(values, part));
+      if (!tags[key]) continue;
+      const given = wordsOf(tags, key);
+      const word = Object.keys(values).find((known) => given.includes(known));
       if (!word) continue;
       facts[fact] = values[word];
       const checkedAt = checkDateOf(tags, key);
@@ -78,6 +90,12 @@ export function readFacts(
     }
   }
   // OpenStreetMap defines a dog park as a place to let dogs off the leash.
-  if (isDogPark && facts.policy !== 'no') facts.leash ??= 'off_leash';
+  if (kind === 'dog_park' && facts.policy !== 'no') facts.leash ??= 'off_leash';
   return { facts, factsCheckedAt };
+}
+
+/** What a `dog` tag says by itself. */
+export function dogRuleOf(tags: Tags): Pick<DogSeason, 'policy' | 'leash'> | undefined {
+  const { policy, leash } = readFacts(tags).facts;
+  return policy && (leash ? { policy, leash } : { policy });
 }

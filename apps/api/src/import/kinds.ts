@@ -1,52 +1,67 @@
-import { VENUE_CATEGORIES, type VenueCategory } from '@pet-friends/core/venue-kinds';
+import { VENUE_KINDS, type VenueKind } from '@pet-friends/core/venue-kinds';
 import { wordOf, wordsOf, type Tags } from './tags';
 
-export interface Kind {
-  category: VenueCategory;
-  isDogPark: boolean;
-}
-
 // In order of precedence: a dog park with a kiosk is a dog park, and a vet with a shop is a vet.
-const OSM_KINDS: [key: string, value: string, category: VenueCategory][] = [
+const OSM_KINDS: [key: string, value: string, kind: VenueKind][] = [
   ['amenity', 'veterinary', 'vet'],
   ['healthcare', 'veterinary', 'vet'],
-  ['leisure', 'dog_park', 'park'],
+  ['leisure', 'dog_park', 'dog_park'],
   ['shop', 'pet_grooming', 'groomer'],
   ['shop', 'pet', 'pet_shop'],
+  ['amenity', 'ice_cream', 'ice_cream'],
   ['amenity', 'cafe', 'cafe'],
   ['amenity', 'restaurant', 'restaurant'],
-  ['amenity', 'pub', 'restaurant'],
-  ['amenity', 'bar', 'restaurant'],
-  ['amenity', 'biergarten', 'restaurant'],
-  ['amenity', 'animal_boarding', 'other'],
-  ['amenity', 'animal_training', 'other'],
+  ['amenity', 'pub', 'pub'],
+  ['amenity', 'bar', 'pub'],
+  ['amenity', 'biergarten', 'pub'],
+  ['shop', 'ice_cream', 'ice_cream'],
+  ['amenity', 'animal_boarding', 'boarding'],
+  ['amenity', 'animal_training', 'training'],
+  ['tourism', 'hotel', 'stay'],
+  ['tourism', 'motel', 'stay'],
+  ['tourism', 'hostel', 'stay'],
+  ['tourism', 'guest_house', 'stay'],
+  ['tourism', 'camp_site', 'stay'],
+  ['natural', 'beach', 'beach'],
   ['leisure', 'park', 'park'],
 ];
+const FORMER_PREFIXES = ['disused:', 'abandoned:'];
+const KIND_KEYS = [...new Set(OSM_KINDS.map(([key]) => key))].flatMap((key) =>
+  ['', ...FORMER_PREFIXES].map((prefix) => prefix + key),
+);
+const ANY_KIND_VALUE = new RegExp(
+  OSM_KINDS.map(([, value]) => value.replace('_', '.')).join('|'),
+  'i',
+);
 
-const CATEGORY_BY_WORD = new Map<string, VenueCategory>([
-  ...VENUE_CATEGORIES.map((category) => [category, category] as const),
-  ...OSM_KINDS.map(([, value, category]) => [value, category] as const),
+const KIND_BY_WORD = new Map<string, VenueKind>([
+  ...VENUE_KINDS.map((kind) => [kind, kind] as const),
+  ...OSM_KINDS.map(([, value, kind]) => [value, kind] as const),
   ['café', 'cafe'],
-  ['beer_garden', 'restaurant'],
+  ['beer_garden', 'pub'],
 ]);
 
 /** The kind that a `category` column names, in our words or in OpenStreetMap's. */
-export function kindOfCategory(tags: Tags): Kind | undefined {
-  const word = wordOf(tags, 'category');
-  const category = word && CATEGORY_BY_WORD.get(word);
-  return category ? { category, isDogPark: word === 'dog_park' } : undefined;
+export function kindOfCategory(tags: Tags): VenueKind | undefined {
+  return KIND_BY_WORD.get(wordOf(tags, 'category') ?? '');
 }
 
 /** The kind that OpenStreetMap's tags give. With `disused:` as the prefix, the kind it once was. */
-export function kindOfTags(tags: Tags, prefix = ''): Kind | undefined {
-  for (const [key, value, category] of OSM_KINDS) {
-    if (tags[prefix + key] && wordsOf(tags, prefix + key).includes(value)) {
-      return { category, isDogPark: value === 'dog_park' };
-    }
+export function kindOfTags(tags: Tags, prefix = ''): VenueKind | undefined {
+  for (const [key, value, kind] of OSM_KINDS) {
+    if (tags[prefix + key] && wordsOf(tags, prefix + key).includes(value)) return kind;
   }
   return undefined;
 }
 
-export function formerKindOfTags(tags: Tags): Kind | undefined {
-  return kindOfTags(tags, 'disused:') ?? kindOfTags(tags, 'abandoned:');
+export function formerKindOfTags(tags: Tags): VenueKind | undefined {
+  return FORMER_PREFIXES.map((prefix) => kindOfTags(tags, prefix)).find(Boolean);
+}
+
+/** Whether an element is, or once was, a venue. It rules out most of a map's millions quickly. */
+export function isVenue(tags: Tags): boolean {
+  return (
+    KIND_KEYS.some((key) => tags[key] !== undefined && ANY_KIND_VALUE.test(tags[key])) &&
+    (kindOfTags(tags) ?? formerKindOfTags(tags)) !== undefined
+  );
 }

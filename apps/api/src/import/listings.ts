@@ -1,5 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Place, PlaceDetails, VenueSource } from '@/services/venues/stored-venue';
+import type { VenueSource } from '@pet-friends/contracts/venue-fields';
+import {
+  BLANK_DETAILS,
+  isBlank,
+  type ImportedVenue,
+  type VenueDetails,
+} from '@/services/venues/stored-venue';
 
 // A venue keeps what each origin last said of it, oldest change first. So two files can each
 // supply some of its details, and importing either of them again changes nothing.
@@ -13,7 +19,7 @@ export interface Listing {
   osmId?: string;
   /** OpenStreetMap now has it as closed or private. */
   isGone?: true;
-  details: PlaceDetails;
+  details: VenueDetails;
 }
 
 export function isOsmId(text: string): boolean {
@@ -24,24 +30,13 @@ export function osmIdOf({ origin, osmId }: Omit<Listing, 'details'>): string | u
   return isOsmId(origin) ? origin : osmId;
 }
 
-function detailsOf(place: Place): PlaceDetails {
-  return {
-    name: place.name,
-    otherNames: place.otherNames,
-    category: place.category,
-    isDogPark: place.isDogPark,
-    lat: place.lat,
-    lon: place.lon,
-    address: place.address,
-    phone: place.phone,
-    website: place.website,
-    cuisine: place.cuisine,
-    openingHours: place.openingHours,
-    facts: place.facts,
-    factsCheckedAt: place.factsCheckedAt,
-    rating: place.rating,
-    emergency: place.emergency,
-  };
+const OPTIONAL_FIELDS = Object.keys(BLANK_DETAILS) as (keyof typeof BLANK_DETAILS)[];
+
+export function detailsOf(venue: VenueDetails): VenueDetails {
+  const { name, category, kind, lat, lon } = venue;
+  const details = { name, category, kind, lat, lon, ...BLANK_DETAILS };
+  for (const field of OPTIONAL_FIELDS) details[field as 'address'] = venue[field] as string;
+  return details;
 }
 
 /** A venue's only listing says just what the venue does, so it is stored without its details. */
@@ -50,32 +45,31 @@ export function encodeListings(listings: Listing[]): string {
   return JSON.stringify(listings.map(({ details, ...rest }) => rest));
 }
 
-export function decodeListings(json: string, place: Place): Listing[] {
-  const stored = JSON.parse(json) as (Omit<Listing, 'details'> & Partial<Listing>)[];
-  return stored.map((listing) =>
-    Object.assign(listing, { details: listing.details ?? detailsOf(place) }),
+export function decodeListings(json: unknown, venue: ImportedVenue): Listing[] {
+  return (json as (Omit<Listing, 'details'> & Partial<Listing>)[]).map((listing) =>
+    Object.assign(listing, {
+      details: listing.details ? { ...BLANK_DETAILS, ...listing.details } : detailsOf(venue),
+    }),
   );
 }
 
 /** The newer details, with their gaps filled from the older. */
-export function overlay(older: PlaceDetails, newer: PlaceDetails): PlaceDetails {
+export function overlay(older: VenueDetails, newer: VenueDetails): VenueDetails {
+  const details = { ...newer };
+  for (const field of OPTIONAL_FIELDS) {
+    if (isBlank(newer[field])) details[field as 'address'] = older[field] as string;
+  }
+  // "park" says less than "dog_park".
+  if (newer.kind === older.category) details.kind = older.kind;
   const olderDates = Object.entries(older.factsCheckedAt).filter(
     ([fact]) => !(fact in newer.facts),
   );
-  return {
-    ...newer,
-    otherNames: newer.otherNames.length > 0 ? newer.otherNames : older.otherNames,
-    isDogPark: newer.isDogPark || (older.isDogPark && newer.category === 'park'),
-    address: newer.address || older.address,
-    phone: newer.phone ?? older.phone,
-    website: newer.website ?? older.website,
-    cuisine: newer.cuisine ?? older.cuisine,
-    openingHours: newer.openingHours ?? older.openingHours,
-    facts: { ...older.facts, ...newer.facts },
-    factsCheckedAt: { ...Object.fromEntries(olderDates), ...newer.factsCheckedAt },
-    rating: newer.rating ?? older.rating,
-    emergency: newer.emergency || (older.emergency && newer.category === 'vet'),
-  };
+  details.facts = { ...older.facts, ...newer.facts };
+  details.factsCheckedAt = { ...Object.fromEntries(olderDates), ...newer.factsCheckedAt };
+  if (details.category !== 'vet') details.emergency = false;
+  if (details.category !== 'park') details.outline = details.areaM2 = null;
+  if (details.address) details.near = null;
+  return details;
 }
 
 function sourceOf(listings: Listing[]): VenueSource {
@@ -85,7 +79,9 @@ function sourceOf(listings: Listing[]): VenueSource {
 }
 
 /** The venue that its listings add up to. */
-export function combine(listings: Listing[]): PlaceDetails & Pick<Place, 'source' | 'status'> {
+export function combine(
+  listings: Listing[],
+): VenueDetails & Pick<ImportedVenue, 'source' | 'status'> {
   const present = listings.filter(({ isGone }) => !isGone);
   // A node that was redrawn as a building is gone, but the place is not.
   const isGone = listings.at(-1)?.isGone && !present.some(({ origin }) => isOsmId(origin));

@@ -31,6 +31,6 @@ export function nextVersion(
   const listings = updateListings(known, lastListings(words, known));
   if (!listings) return undefined;
   const combined = combine(listings);
-  const place = { ...combined, ...localeAt(combined), fetchedAt: now };
-  return { number, place, listings, isNew: !live };
+  const venue = { ...combined, ...localeAt(combined), fetchedAt: now };
+  return { number, venue, listings, isNew: !live };
 }

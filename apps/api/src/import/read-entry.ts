@@ -1,8 +1,9 @@
 import type { LatLon } from '@pet-friends/core/distance';
-import type { PlaceDetails } from '@/services/venues/stored-venue';
+import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readDetails } from './details';
 import type { Entry } from './entry';
 import { formerKindOfTags, kindOfCategory, kindOfTags } from './kinds';
+import { measurePolygons } from './outlines';
 import type { SkipReason, Warning } from './report';
 import { numberOf, textOf, wordOf, type Tags } from './tags';
 
@@ -16,7 +17,7 @@ export interface Problem<Cause> {
 }
 
 export type Reading =
-  { details: PlaceDetails; warnings: Problem<Warning>[] } | { skipped: Problem<SkipReason> };
+  { details: VenueDetails; warnings: Problem<Warning>[] } | { skipped: Problem<SkipReason> };
 
 function positionOf({ position, tags }: Entry): LatLon | undefined {
   const { lat = NaN, lon = NaN } = position ?? {
@@ -33,17 +34,14 @@ function positionAsGiven({ position, tags }: Entry): string {
   return [lat, lon].filter(Boolean).join(' ');
 }
 
-function isTooLong(details: PlaceDetails): boolean {
-  const { name, otherNames, address, phone, website, cuisine, openingHours } = details;
+function isTooLong(details: VenueDetails): boolean {
   return (
-    [name, ...otherNames].some((text) => text.length > MAX_NAME_LENGTH) ||
-    [address, phone, website, cuisine, openingHours].some(
-      (text) => text !== null && text.length > MAX_TEXT_LENGTH,
-    )
+    [details.name, ...details.otherNames].some((text) => text.length > MAX_NAME_LENGTH) ||
+    Object.values(details).some((text) => typeof text === 'string' && text.length > MAX_TEXT_LENGTH)
   );
 }
 
-function warningsOn(tags: Tags, { rating, facts }: PlaceDetails): Problem<Warning>[] {
+function warningsOn(tags: Tags, { rating, facts }: VenueDetails): Problem<Warning>[] {
   const warnings: Problem<Warning>[] = [];
   if (rating === null && textOf(tags, 'rating'))
     warnings.push({ cause: 'rating', value: tags.rating });
@@ -67,7 +65,8 @@ export function readEntry(entry: Entry): Reading {
   if (access === 'private' || access === 'no') return { skipped: { cause: 'private' } };
   const position = positionOf(entry);
   if (!position) return { skipped: { cause: 'position', value: positionAsGiven(entry) } };
-  const details = readDetails(tags, kind, position);
+  const shape = entry.outline && measurePolygons(entry.outline);
+  const details = readDetails(tags, kind, position, shape);
   if (!details) return { skipped: { cause: 'unnamed' } };
   if (isTooLong(details)) return { skipped: { cause: 'tooLong' } };
   return { details, warnings: warningsOn(tags, details) };

@@ -31,12 +31,12 @@ async function learnKnownVenues(
   let highest = 0;
   for await (const versions of readAllVersions(db)) {
     for (const version of versions) {
-      const { number, place, listings } = version;
+      const { number, venue, listings } = version;
       highest = Math.max(highest, number);
-      if (place.source !== 'sample') {
+      if (venue.source !== 'sample') {
         for (const listing of listings)
           matcher.remember(listing, { number, file: EARLIER_IMPORTS });
-      } else if (place.status === 'active') retirement.watch(version);
+      } else if (venue.status === 'active') retirement.watch(version);
     }
     progress('Reading the known places', (count += versions.length));
   }
@@ -66,7 +66,7 @@ async function readSources(run: Run, intake: Intake, sources: Source[]): Promise
 
 function outcomeOf(live: Version | undefined, next: Version): 'added' | 'updated' | 'retired' {
   if (!live) return 'added';
-  return next.place.status === 'retired' && live.place.status === 'active' ? 'retired' : 'updated';
+  return next.venue.status === 'retired' && live.venue.status === 'active' ? 'retired' : 'updated';
 }
 
 async function stageChanges(run: Run, intake: Intake, stage: Stage): Promise<void> {
@@ -75,10 +75,11 @@ async function stageChanges(run: Run, intake: Intake, stage: Stage): Promise<voi
   const firstNumber = await stage.reserve(intake.newVenueCount());
   let count = 0;
   for (const page of intake.pages(STAGE_BATCH_SIZE)) {
-    const known = await readVersions(
+    const stored = await readVersions(
       db,
       [...page.keys()].filter((key) => key < firstNewNumber),
     );
+    const known = new Map(stored.map((version) => [version.number, version]));
     const versions: Version[] = [];
     for (const [key, words] of page) {
       const live = known.get(key);

@@ -70,7 +70,7 @@ test('skipped rows and dropped values are named as the spreadsheet numbers them'
       ',cafe,2,2,,',
       'Blank,cafe,,3,,',
       'Far,cafe,91,3,,',
-      'Inn,hotel,4,4,,',
+      'Inn,museum,4,4,,',
       `${'x'.repeat(300)},cafe,5,5,,`,
     ),
   });
@@ -78,7 +78,7 @@ test('skipped rows and dropped values are named as the spreadsheet numbers them'
   expect(report.skipped).toEqual({
     unnamed: { count: 1, examples: ['row 5'] },
     position: { count: 2, examples: ['row 6 ("3")', 'row 7 ("91 3")'] },
-    category: { count: 1, examples: ['row 8 ("hotel")'] },
+    category: { count: 1, examples: ['row 8 ("museum")'] },
     tooLong: { count: 1, examples: ['row 9'] },
   });
   expect(report.warnings).toEqual({

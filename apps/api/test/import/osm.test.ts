@@ -40,7 +40,7 @@ describe.each([
     expect(await venues()).toMatchObject([
       { name: 'Fox & Ülm', category: 'restaurant', lat: 48.2, lon: -1.7, source: 'osm' },
       { name: 'Cut Park', lat: 48.11, lon: -1.61, timeZone: 'Europe/Paris', country: 'FR' },
-      { name: 'Dog park', lat: 48.13, lon: -1.64, isDogPark: true, facts: { fenced: 'yes' } },
+      { name: 'Dog park', lat: 48.13, lon: -1.64, kind: 'dog_park', facts: { fenced: 'yes' } },
     ]);
     expect(report.skipped).toEqual({ position: { count: 1, examples: ['way/22'] } });
   });

@@ -13,7 +13,7 @@ const AMBER = { 'a.csv': csv(HEADER, 'Amber,cafe,50,10,') };
 /** Stages a new name for the first venue, and a new venue. */
 async function stageTwoChanges(db: Db, stage: Stage) {
   const [live] = (await readAllVersions(db).next()).value;
-  const named = (name: string) => ({ ...live, place: { ...live.place, name } });
+  const named = (name: string) => ({ ...live, venue: { ...live.venue, name } });
   const number = await stage.reserve(1);
   await stage.put([named('Renamed'), { ...named('New'), number, isNew: true }]);
 }

@@ -6,7 +6,7 @@ import { createDice } from '@/import/samples/dice';
 import { countVenues, findVenues } from '@/search/find-venues';
 import { VenueIndex } from '@/search/index/venue-index';
 import { toCachedPlace } from '@/services/venue-search/views';
-import { BLANK_DETAILS } from '@/services/venues/place-format';
+import { BLANK_DETAILS } from '@/services/venues/stored-venue';
 import { venueIdOf, type StoredVenue } from '@/services/venues/stored-venue';
 
 const NOW = Date.parse('2027-03-27T12:00:00Z');

@@ -33,8 +33,8 @@ export async function importPlaces(server: Server, places: TestPlace[]): Promise
   await server.context.venueSearch.catchUp();
 
   const ids = new Map<string, string>();
-  for (const { number, place, listings } of await allVersions(server)) {
-    ids.set(`${place.name}|${place.lat}|${place.lon}`, venueIdOf(number));
+  for (const { number, venue, listings } of await allVersions(server)) {
+    ids.set(`${venue.name}|${venue.lat}|${venue.lon}`, venueIdOf(number));
     for (const { origin } of listings) ids.set(origin, venueIdOf(number));
   }
   return entries.map((entry) => {

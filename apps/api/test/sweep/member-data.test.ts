@@ -2,7 +2,11 @@ import { readdir } from 'node:fs/promises';
 import { accountEndpoints } from '@pet-friends/contracts/account';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { acceptsDeletedMembers, guardNameOf, listMemberColumns } from '@/db/deleted-members';
+import {
+  acceptsDeletedMembers,
+  guardNameOf,
+  listMemberColumns,
+} from '@/db/migrations/support/member-guards';
 import { isPostgres } from '@/db/dialect';
 import { MEMBER_DATA } from '@/services/account/features';
 import { launchTestServer, type TestServer } from '../support/test-server';

@@ -1,15 +1,11 @@
 import { expect, test } from 'vitest';
 import type { Db, Trx } from '@/db/database';
+import { correctVenue } from '@/services/venues/correct-venue';
 import { readChangedVenues, readVenueRevision } from '@/services/venues/changes';
 import { readVenues, requireVenue } from '@/services/venues/read-venues';
 import { originOfFact, standingFacts, standingRating } from '@/services/venues/standing';
-import {
-  addVenue,
-  closeVenue,
-  correctVenue,
-  setContributions,
-} from '@/services/venues/write-venues';
-import { csv, osmNodes, startImporter } from './import/support';
+import { addVenue, closeVenue, setContributions } from '@/services/venues/write-venues';
+import { csv, osmNodes, startImporter } from '../import/support';
 import { TEST_NOW } from '../support/test-server';
 
 const AMBER = { amenity: 'cafe', name: 'Amber' };

@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { isPostgres } from '@/db/dialect';
+import { isPostgres } from './support/dialect';
 
 /** Where @socket.io/postgres-adapter passes packets that are too large for a notification. */
 export async function up(db: Kysely<unknown>): Promise<void> {

@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { isPostgres } from '@/db/dialect';
+import { isPostgres } from './support/dialect';
 
 /** SQLite cannot drop a constraint, so the table is made anew, with its trigger. */
 const SQLITE_STEPS = [

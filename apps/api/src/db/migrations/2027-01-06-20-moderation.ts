@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { guardDeletedMembers } from '@/db/deleted-members';
+import { guardDeletedMembers } from './support/member-guards';
 
 async function keepVerdicts(db: Kysely<unknown>): Promise<void> {
   const reports = db.schema.alterTable('reports');

@@ -1,18 +1,51 @@
 import type { FactValue } from '@pet-friends/core/votes';
-import type { DogFact } from '@pet-friends/core/venue-kinds';
+import type { DogFact, VenueCategory, VenueKind } from '@pet-friends/core/venue-kinds';
 
 interface MemberAtVenue {
   userId: string;
   venueId: string;
 }
 
-interface VenueVersion {
+type Text = string | null;
+
+/** A venue as imported. What is unknown is NULL. See services/venues/stored-venue.ts. */
+export interface VenueColumns {
+  name: string;
+  category: VenueCategory;
+  kind: VenueKind;
+  lat: number;
+  lon: number;
+  areaM2: number | null;
+  address: Text;
+  near: Text;
+  brand: Text;
+  operator: Text;
+  phone: Text;
+  emergencyPhone: Text;
+  website: Text;
+  cuisine: Text;
+  openingHours: Text;
+  rating: number | null;
+  emergency: 1 | null;
+  timeZone: string;
+  country: Text;
+  region: Text;
+  source: string;
+  status: 'active' | 'retired';
+  fetchedAt: number;
+  // JSON.
+  otherNames: Text;
+  outline: Text;
+  facts: Text;
+  factsCheckedAt: Text;
+  dogSeasons: Text;
+}
+
+interface VenueVersion extends VenueColumns {
   /** The number in the venue's id. */
   number: number;
   /** The import that wrote this version, or 0 for a moderator. */
   addedBy: number;
-  /** JSON: see services/venues/place-format.ts. */
-  place: string;
   /** JSON: what each file said of the venue. Only the importer reads it. */
   listings: string;
 }
@@ -28,9 +61,13 @@ export interface VenueTables {
     lastNumber: number;
     /** The last sign of life from the running import, or null when none runs. */
     importSeenAt: number | null;
+    /** Venues up to this number need their zone, country and region worked out again. */
+    staleLocales: number;
   };
   /** The imports that have gone live. */
   venueImports: { id: number; revision: number; changes: number };
+  /** The last import of each source, whether or not it changed anything. */
+  venueSources: { name: string; importedAt: number; venueCount: number };
   venueVersions: VenueVersion & { replacedBy: number | null };
   /** A view: the live version of each venue. */
   venues: VenueVersion;

@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LatLon } from '@pet-friends/core/distance';
-import type { PlaceDetails } from '@/services/venues/stored-venue';
+import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readEntry } from '../read-entry';
 import type { Tags } from '../tags';
 import { CORE_PLACES } from './core-places';
@@ -50,7 +50,7 @@ function withoutContradictions(tags: Tags): Tags {
   return { ...tags, 'dog:size': undefined, 'dog:water_bowl': undefined };
 }
 
-function generateCity(city: SampleCity, dice: Dice): PlaceDetails[] {
+function generateCity(city: SampleCity, dice: Dice): VenueDetails[] {
   const names = new Set<string | undefined>();
 
   function place(
@@ -58,7 +58,7 @@ function generateCity(city: SampleCity, dice: Dice): PlaceDetails[] {
     metres: number,
     fixed?: Tags,
     pattern?: string,
-  ): PlaceDetails {
+  ): VenueDetails {
     const kind: SampleKind = SAMPLE_KINDS[category];
     let naming = drawName(city, kind, dice, pattern);
     while (names.has(naming.name)) naming = drawName(city, kind, dice, pattern);
@@ -89,7 +89,7 @@ function generateCity(city: SampleCity, dice: Dice): PlaceDetails[] {
 }
 
 /** The invented places. They are the same on every run, and have no phone number or website. */
-export function generateSamplePlaces(): PlaceDetails[] {
+export function generateSamplePlaces(): VenueDetails[] {
   const dice = createDice(SEED);
   return SAMPLE_CITIES.flatMap((city) => generateCity(city, dice));
 }

@@ -1,6 +1,6 @@
 import type { Db } from '@/db/database';
 import { localeAt } from '@/services/venues/locale';
-import type { PlaceDetails } from '@/services/venues/stored-venue';
+import type { VenueDetails } from '@/services/venues/stored-venue';
 import { stageImport, type Stage } from '../staging/stage';
 import { generateSamplePlaces } from './generate';
 
@@ -11,14 +11,14 @@ async function hasImports(db: Db): Promise<boolean> {
 
 export async function stageSamples(
   stage: Stage,
-  samples: PlaceDetails[],
+  samples: VenueDetails[],
   now: number,
 ): Promise<void> {
   const firstNumber = await stage.reserve(samples.length);
   await stage.put(
     samples.map((details, index) => ({
       number: firstNumber + index,
-      place: {
+      venue: {
         ...details,
         ...localeAt(details),
         source: 'sample',

@@ -17,18 +17,18 @@ export function createSampleRetirement(): SampleRetirement {
   const retired: Version[] = [];
   return {
     watch(sample) {
-      const { place } = sample;
-      const near = clusters.find(({ anchor }) => metresBetween(anchor, place) <= CLUSTER_RADIUS_M);
+      const { venue } = sample;
+      const near = clusters.find(({ anchor }) => metresBetween(anchor, venue) <= CLUSTER_RADIUS_M);
       if (near) near.samples.add(sample);
-      else clusters.push({ anchor: place, samples: new Set([sample]) });
+      else clusters.push({ anchor: venue, samples: new Set([sample]) });
     },
     noticeRealPlace(place) {
       for (const { anchor, samples } of clusters) {
         if (metresBetween(anchor, place) > RETIRE_WITHIN_M + CLUSTER_RADIUS_M) continue;
         for (const sample of samples) {
-          if (metresBetween(sample.place, place) > RETIRE_WITHIN_M) continue;
+          if (metresBetween(sample.venue, place) > RETIRE_WITHIN_M) continue;
           samples.delete(sample);
-          retired.push({ ...sample, place: { ...sample.place, status: 'retired' } });
+          retired.push({ ...sample, venue: { ...sample.venue, status: 'retired' } });
         }
       }
     },

@@ -1,6 +1,6 @@
 import type { Db } from '@/db/database';
-import { encodePlace } from '@/services/venues/place-format';
-import type { Place } from '@/services/venues/stored-venue';
+import type { ImportedVenue } from '@/services/venues/stored-venue';
+import { toColumns } from '@/services/venues/venue-columns';
 import { nextRevision, reserveNumbers } from '@/services/venues/write-venues';
 import { encodeListings, type Listing } from '../listings';
 import { discardReplaced, discardUnfinished } from './leftovers';
@@ -11,7 +11,7 @@ export const STAGE_BATCH_SIZE = 500;
 
 export interface Version {
   number: number;
-  place: Place;
+  venue: ImportedVenue;
   listings: Listing[];
   isNew: boolean;
 }
@@ -24,10 +24,10 @@ export interface Stage {
 
 async function putBatch(db: Db, lease: ImportLease, versions: Version[]): Promise<void> {
   const replaced = versions.filter(({ isNew }) => !isNew).map(({ number }) => number);
-  const rows = versions.map(({ number, place, listings }) => ({
+  const rows = versions.map(({ number, venue, listings }) => ({
     number,
     addedBy: lease.importId,
-    place: encodePlace(place),
+    ...toColumns(venue),
     listings: encodeListings(listings),
   }));
   const insert = db.insertInto('venueVersions').values(rows).compile();

@@ -1,6 +1,11 @@
 import { createRequire } from 'node:module';
 import type { City } from '@pet-friends/contracts/cities';
-import { metresBetween, METRES_PER_DEGREE, type LatLon } from '@pet-friends/core/distance';
+import {
+  metresBetween,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  type LatLon,
+} from '@pet-friends/core/distance';
 import Sqlite from 'better-sqlite3';
 
 // The build writes this file. It is the same on every server, and no part of the operator's data.
@@ -15,6 +20,12 @@ export interface NamedCity extends City {
   regionCode: string;
 }
 
+export type Town = Pick<NamedCity, 'lat' | 'lon' | 'timeZone' | 'country' | 'regionCode'>;
+
+const inBox = list.prepare<[number, number, number, number], Town>(
+  `select lat, lon, timeZone, country, regionCode from cities
+   where lat between ? and ? and lon between ? and ?`,
+);
 const byId = list.prepare<[number], City>(`select ${CITY} from cities where id = ?`);
 const byLatitude = list.prepare<[number, number], LatLon & { rank: number }>(
   'select rank, lat, lon from cities where lat between ? and ? order by rank',
@@ -44,6 +55,12 @@ export function citiesAround(centre: LatLon, metres: number): City[] {
     .all(centre.lat - degrees, centre.lat + degrees)
     .filter((city) => metresBetween(centre, city) <= metres)
     .map(({ rank }) => cityAt(rank));
+}
+
+/** The towns up to some degrees of latitude away, and as far to the east and west. */
+export function townsWithin({ lat, lon }: LatLon, degrees: number): Town[] {
+  const width = degrees / Math.cos(lat * RADIANS_PER_DEGREE);
+  return inBox.all(lat - degrees, lat + degrees, lon - width, lon + width);
 }
 
 /** A whole name beats a beginning, then a main name an alternate, and then population decides. */

@@ -5,7 +5,7 @@ import { readRules } from '@/search/hours/rules';
 import { fieldError } from '@/services/app-error';
 import { standingFacts } from '@/services/venues/standing';
 import type { StoredVenue } from '@/services/venues/stored-venue';
-import type { VenueCorrection } from '@/services/venues/write-venues';
+import type { VenueCorrection } from '@/services/venues/correct-venue';
 
 // Between a venue and the flat fields that a moderator edits, in which nothing is null.
 

@@ -1,9 +1,15 @@
 import type { LatLon } from '@pet-friends/core/distance';
-import timeZoneAt from '@photostructure/tz-lookup';
-import { iso1A2Code } from '@rapideditor/country-coder';
-import type { Place } from './stored-venue';
+import { find, setCache } from 'geo-tz/all';
+import { LRUCache } from 'lru-cache';
+import { nearestTown } from '@/services/cities/nearest-town';
+import type { Locale } from './stored-venue';
 
-/** Whose clock and holidays a position follows. */
-export function localeAt({ lat, lon }: LatLon): Pick<Place, 'timeZone' | 'country'> {
-  return { timeZone: timeZoneAt(lat, lon), country: iso1A2Code([lon, lat]) };
+// The library would otherwise keep every piece of border that it has read.
+setCache({ store: new LRUCache({ max: 2000 }) as unknown as Map<string, unknown> });
+
+/** Zones follow borders exactly, so the nearest town on the same clock is in the same country. */
+export function localeAt(position: LatLon): Locale {
+  const [timeZone = 'Etc/GMT'] = find(position.lat, position.lon);
+  const town = timeZone.startsWith('Etc/') ? undefined : nearestTown(position, timeZone);
+  return { timeZone, country: town?.country ?? null, region: town?.regionCode ?? null };
 }

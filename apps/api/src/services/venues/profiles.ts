@@ -49,6 +49,7 @@ export async function prepareProfiles(
     status: venue.status,
     source: venue.source,
     fetchedAt: toIso(venue.fetchedAt),
+    hoursByModerator: venue.correctedFields.includes('openingHours') || undefined,
     facts: accountsOf(venue),
   });
 }

@@ -1,71 +1,67 @@
-import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/db/database';
-import type { Tables } from '@/db/schema';
 import { notFound } from '@/services/app-error';
 import { applyEdits, assumeWelcome, type VenueEdits } from './edits';
-import { decodePlace } from './place-format';
 import { venueNumberOf, type StoredVenue } from './stored-venue';
+import { readVenueRows, type VenueRange } from './venue-columns';
 
 /** Small enough that reading a page holds the event loop for a few milliseconds. */
 export const VENUE_PAGE_SIZE = 2000;
 
-interface VenueRow {
-  number: number;
-  place: string;
-  edits: string | null;
+export async function readVenuesByNumber(
+  db: Db,
+  numbers: readonly number[] | VenueRange,
+): Promise<StoredVenue[]> {
+  const rows = await readVenueRows(db, numbers, 'edits');
+  return rows.map(({ venue, extra }) =>
+    assumeWelcome(extra ? applyEdits(venue, extra as VenueEdits) : venue),
+  );
 }
 
-function selectVenues(db: Db): SelectQueryBuilder<Tables, 'venues', VenueRow> {
-  return db
-    .selectFrom('venues')
-    .leftJoin('venueEdits', 'venueEdits.number', 'venues.number')
-    .select(['venues.number', 'place', 'edits']) as SelectQueryBuilder<Tables, 'venues', VenueRow>;
-}
-
-function toStoredVenue({ number, place, edits }: VenueRow): StoredVenue {
-  const imported = decodePlace(number, place);
-  return assumeWelcome(edits ? applyEdits(imported, JSON.parse(edits) as VenueEdits) : imported);
-}
-
-export async function readVenuesByNumber(db: Db, numbers: number[]): Promise<StoredVenue[]> {
-  if (numbers.length === 0) return [];
-  const rows = await selectVenues(db).where('venues.number', 'in', numbers).execute();
-  return rows.map(toStoredVenue);
-}
-
-/** The venues that exist among these, whatever their status, by id. */
+/**
+ * The venues that exist among these, whatever their status, by the id asked for. The id of a
+ * merged venue gives the one that it became, which has another `id`.
+ */
 export async function readVenues(
   db: Db,
   ids: readonly string[],
 ): Promise<Map<string, StoredVenue>> {
   const numbers = ids.flatMap((id) => venueNumberOf(id) ?? []);
   const venues = await readVenuesByNumber(db, numbers);
-  return new Map(venues.map((venue) => [venue.id, venue]));
+  const keptIds = venues.flatMap(({ mergedInto }) => mergedInto ?? []);
+  const kept = keptIds.length > 0 ? await readVenues(db, keptIds) : undefined;
+  return new Map(venues.map((venue) => [venue.id, kept?.get(venue.mergedInto ?? '') ?? venue]));
 }
 
+/** Write with the `id` of the result, which differs from the one asked for after a merge. */
 export async function requireVenue(db: Db, id: string): Promise<StoredVenue> {
   const venue = (await readVenues(db, [id])).get(id);
   if (!venue) throw notFound('place');
   return venue;
 }
 
-/** Ranges of venue numbers, a page each, that cover every venue. */
-export async function* numberRanges(db: Db): AsyncGenerator<[first: number, last: number]> {
+/** Reads every venue number, a page at a time. The next page is read while one is in use. */
+export async function* readInPages<Page>(
+  db: Db,
+  read: (range: VenueRange) => Promise<Page>,
+): AsyncGenerator<Page> {
   const state = await db.selectFrom('venueState').select('lastNumber').executeTakeFirstOrThrow();
+  let ahead: Promise<Page> | undefined;
   for (let first = 1; first <= state.lastNumber; first += VENUE_PAGE_SIZE) {
-    yield [first, first + VENUE_PAGE_SIZE - 1];
+    const current = ahead;
+    ahead = read({ first, last: first + VENUE_PAGE_SIZE - 1 });
+    // Its failure is thrown when the page is wanted, which may be never.
+    ahead.catch(() => undefined);
+    if (current) yield await current;
   }
+  if (ahead) yield await ahead;
 }
 
 /**
  * Every active venue, a page at a time. Writes go on meanwhile: read the revision first, and the
  * changes since it afterwards.
  */
-export async function* readActiveVenues(db: Db): AsyncGenerator<StoredVenue[]> {
-  for await (const [first, last] of numberRanges(db)) {
-    const rows = await selectVenues(db)
-      .where((eb) => eb.between('venues.number', first, last))
-      .execute();
-    yield rows.map(toStoredVenue).filter(({ status }) => status === 'active');
-  }
+export function readActiveVenues(db: Db): AsyncGenerator<StoredVenue[]> {
+  return readInPages(db, async (range) =>
+    (await readVenuesByNumber(db, range)).filter(({ status }) => status === 'active'),
+  );
 }

@@ -1,18 +1,21 @@
-import type { Trx } from '@/db/database';
-import type { CorrectableField, CorrectedFacts, VenueEdits } from './edits';
+import { CATEGORY_OF_KIND, type VenueKind } from '@pet-friends/core/venue-kinds';
+import type { Db, Trx } from '@/db/database';
+import type { VenueEdits } from './edits';
 import { localeAt } from './locale';
-import { BLANK_DETAILS, encodePlace } from './place-format';
 import { requireVenue } from './read-venues';
-import { venueIdOf, type Contributions, type PlaceDetails } from './stored-venue';
+import {
+  BLANK_DETAILS,
+  venueIdOf,
+  type Contributions,
+  type Essential,
+  type VenueDetails,
+} from './stored-venue';
+import { toColumns } from './venue-columns';
 
 // Each write locks the one row of venueState until its transaction ends, so take other locks first.
 // After the commit, `venueSearch.catchUp()` brings the change into this process's search at once.
 
-export type VenueCorrection = Partial<Pick<PlaceDetails, CorrectableField>> & {
-  facts?: CorrectedFacts;
-};
-export type NewVenue = Pick<PlaceDetails, 'name' | 'category' | 'lat' | 'lon'> &
-  Partial<PlaceDetails>;
+export type NewVenue = Pick<VenueDetails, Exclude<Essential, 'kind'>> & Partial<VenueDetails>;
 
 export async function nextRevision(trx: Trx): Promise<number> {
   const { revision } = await trx
@@ -33,15 +36,26 @@ export async function reserveNumbers(trx: Trx, count: number): Promise<number> {
   return lastNumber - count + 1;
 }
 
-function givenOnly<T extends object>(fields: T): T {
+export function givenOnly<T extends object>(fields: T): T {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T;
 }
 
-async function edit(
+/** The edits that have a field of some name, by venue id. */
+export async function readEdits(db: Db, field: string): Promise<Map<string, VenueEdits>> {
+  const rows = await db
+    .selectFrom('venueEdits')
+    .select(['number', 'edits'])
+    .where('edits', 'like', `%"${field}":%`)
+    .execute();
+  return new Map(rows.map((row) => [venueIdOf(row.number), JSON.parse(row.edits) as VenueEdits]));
+}
+
+/** Changes some of a venue's edits, and returns them all as they were. */
+export async function editVenue(
   trx: Trx,
   id: string,
   change: (edits: VenueEdits) => VenueEdits,
-): Promise<void> {
+): Promise<VenueEdits> {
   const revision = await nextRevision(trx);
   const { number } = await requireVenue(trx, id);
   const row = await trx
@@ -56,50 +70,43 @@ async function edit(
     .values({ number, revision, edits })
     .onConflict((conflict) => conflict.column('number').doUpdateSet({ revision, edits }))
     .execute();
+  return before;
 }
 
-export function setContributions(trx: Trx, id: string, community: Contributions): Promise<void> {
-  return edit(trx, id, () => ({ community }));
-}
-
-export function closeVenue(trx: Trx, id: string, isClosed = true): Promise<void> {
-  return edit(trx, id, () => ({ isClosed }));
-}
-
-/** A moderator's correction. It adds to earlier ones, and outlasts every import. */
-export function correctVenue(
+export async function setContributions(
   trx: Trx,
   id: string,
-  correction: VenueCorrection,
-  now: number,
+  community: Contributions,
 ): Promise<void> {
-  const { facts: givenFacts = {}, ...fields } = givenOnly(correction);
-  const facts = givenOnly(givenFacts);
-  const { lat, lon } = fields;
-  const locale = lat !== undefined && lon !== undefined ? localeAt({ lat, lon }) : {};
-  const origins = Object.keys(facts).map((fact) => [fact, { source: 'moderator', at: now }]);
-  return edit(trx, id, (before) => ({
-    corrections: { ...before.corrections, ...fields, ...locale },
-    facts: { ...before.facts, ...facts },
-    factOrigins: { ...before.factOrigins, ...Object.fromEntries(origins) },
-  }));
+  await editVenue(trx, id, () => ({ community }));
 }
 
-/** Adds a place on a moderator's word, and returns its id. */
+/** Marks a venue as closed down or, with `false`, reopens it. */
+export async function closeVenue(trx: Trx, id: string, isClosed = true): Promise<void> {
+  await editVenue(trx, id, () => ({ isClosed }));
+}
+
+/** Adds a venue for a moderator, and returns its id. A kind overrules the category. */
 export async function addVenue(trx: Trx, venue: NewVenue, now: number): Promise<string> {
   const number = await reserveNumbers(trx, 1);
-  const place = encodePlace({
+  const kind: VenueKind = venue.kind ?? venue.category;
+  const columns = toColumns({
     ...BLANK_DETAILS,
     ...givenOnly(venue),
     ...localeAt(venue),
+    kind,
+    category: CATEGORY_OF_KIND[kind],
     source: 'moderator',
     status: 'active',
     fetchedAt: now,
   });
   const listings = JSON.stringify([{ origin: 'moderator' }]);
-  await trx.insertInto('venueVersions').values({ number, addedBy: 0, place, listings }).execute();
+  await trx
+    .insertInto('venueVersions')
+    .values({ number, addedBy: 0, ...columns, listings })
+    .execute();
   const id = venueIdOf(number);
   // An empty edit is what tells running servers of it.
-  await edit(trx, id, () => ({}));
+  await editVenue(trx, id, () => ({}));
   return id;
 }
