@@ -8,12 +8,12 @@ import { recountVenues } from './recount';
 export async function contribute<Result>(
   { db, venueSearch }: Context,
   memberId: string,
-  venueId: string,
-  change: (trx: Trx) => Promise<Result>,
+  askedId: string,
+  change: (trx: Trx, venueId: string) => Promise<Result>,
 ): Promise<Result> {
   const result = await withMembersLocked(db, [memberId], async (trx) => {
-    await requireVenue(trx, venueId);
-    const changed = await change(trx);
+    const { id: venueId } = await requireVenue(trx, askedId);
+    const changed = await change(trx, venueId);
     await recountVenues(trx, [{ venueId }]);
     return changed;
   });

@@ -20,10 +20,10 @@ type PhotoPage = { photos: VenuePhoto[]; nextCursor: string | null };
 export function addPhoto(
   context: Context,
   userId: string,
-  venueId: string,
+  askedId: string,
   key: string,
 ): Promise<{ id: string }> {
-  return contribute(context, userId, venueId, async (trx) => {
+  return contribute(context, userId, askedId, async (trx, venueId) => {
     const own = await trx
       .selectFrom('venuePhotos')
       .select(['id', 'key'])
@@ -103,6 +103,6 @@ export async function listPhotos(
   venueId: string,
   page: PageQuery,
 ): Promise<PhotoPage> {
-  await requireVenue(db, venueId);
-  return readPhotoPage(db, viewerId, venueId, page);
+  const { id } = await requireVenue(db, venueId);
+  return readPhotoPage(db, viewerId, id, page);
 }

@@ -34,10 +34,10 @@ export async function readOwnRating(
 export function rateVenue(
   context: Context,
   userId: string,
-  venueId: string,
+  askedId: string,
   { stars, tip }: RatingFields,
 ): Promise<void> {
-  return contribute(context, userId, venueId, async (trx) => {
+  return contribute(context, userId, askedId, async (trx, venueId) => {
     const before = await readOwnRating(trx, userId, venueId);
     // Sending the same again must not lift a tip back to the top.
     if (before?.stars === stars && before.tip === tip) return;
@@ -53,9 +53,9 @@ export function rateVenue(
 export async function withdrawRating(
   context: Context,
   userId: string,
-  venueId: string,
+  askedId: string,
 ): Promise<void> {
-  await contribute(context, userId, venueId, (trx) =>
+  await contribute(context, userId, askedId, (trx, venueId) =>
     trx
       .deleteFrom('venueRatings')
       .where((eb) => eb.and({ userId, venueId }))
@@ -94,6 +94,6 @@ export async function listTips(
   venueId: string,
   page: PageQuery,
 ): Promise<TipPage> {
-  await requireVenue(db, venueId);
-  return readTipPage(db, viewerId, venueId, page);
+  const { id } = await requireVenue(db, venueId);
+  return readTipPage(db, viewerId, id, page);
 }

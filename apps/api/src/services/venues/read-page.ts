@@ -14,12 +14,13 @@ const FIRST_PHOTOS = { limit: 20 };
 export async function readFullVenue(
   context: Context,
   viewerId: string,
-  id: string,
+  askedId: string,
   askedAt: string | undefined,
 ): Promise<FullVenue> {
   const { db, now } = context;
   const at = askedInstant(askedAt, now());
-  const venue = await requireVenue(db, id);
+  const venue = await requireVenue(db, askedId);
+  const { id } = venue;
   const [toProfile, saved, ownRating, tipPage, photoPage] = await Promise.all([
     prepareProfiles(context, viewerId, [id], at),
     isSaved(db, viewerId, id),

@@ -17,9 +17,9 @@ export async function isSaved(db: Db, userId: string, venueId: string): Promise<
   return row !== undefined;
 }
 
-export function saveVenue({ db, now }: Context, userId: string, venueId: string): Promise<void> {
+export function saveVenue({ db, now }: Context, userId: string, askedId: string): Promise<void> {
   return withMembersLocked(db, [userId], async (trx) => {
-    await requireVenue(trx, venueId);
+    const { id: venueId } = await requireVenue(trx, askedId);
     if (await isSaved(trx, userId, venueId)) return;
     const { count } = await trx
       .selectFrom('savedVenues')
@@ -33,8 +33,8 @@ export function saveVenue({ db, now }: Context, userId: string, venueId: string)
   });
 }
 
-export async function unsaveVenue({ db }: Context, userId: string, venueId: string): Promise<void> {
-  await requireVenue(db, venueId);
+export async function unsaveVenue({ db }: Context, userId: string, askedId: string): Promise<void> {
+  const { id: venueId } = await requireVenue(db, askedId);
   await db
     .deleteFrom('savedVenues')
     .where((eb) => eb.and({ userId, venueId }))

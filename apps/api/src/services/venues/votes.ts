@@ -9,14 +9,14 @@ import { contribute } from './contribute';
 export async function castVote(
   context: Context,
   userId: string,
-  venueId: string,
+  askedId: string,
   fact: DogFact,
   value: FactValue,
 ): Promise<void> {
   const choices: readonly FactValue[] = DOG_FACT_VALUES[fact];
   if (!choices.includes(value)) throw fieldError('value', `Choose one of: ${choices.join(', ')}.`);
   const said = { value, saidAt: context.now(), dismissedAt: null };
-  await contribute(context, userId, venueId, (trx) =>
+  await contribute(context, userId, askedId, (trx, venueId) =>
     trx
       .insertInto('venueVoices')
       .values({ userId, venueId, fact, ...said })
@@ -28,10 +28,10 @@ export async function castVote(
 export async function withdrawVote(
   context: Context,
   userId: string,
-  venueId: string,
+  askedId: string,
   fact: DogFact,
 ): Promise<void> {
-  await contribute(context, userId, venueId, (trx) =>
+  await contribute(context, userId, askedId, (trx, venueId) =>
     trx
       .deleteFrom('venueVoices')
       .where((eb) => eb.and({ userId, venueId, fact }))
