@@ -45,7 +45,7 @@ test.each(Object.entries(REGIONS))('search equals a scan of every venue %s', asy
       name: `${dice.pick(WORDS)} ${dice.pick(WORDS)}`,
       address: dice.pick(WORDS),
       category,
-      isDogPark: category === 'park' && dice.chance(0.5),
+      kind: category === 'park' && dice.chance(0.5) ? ('dog_park' as const) : category,
       openingHours: dice.pick(HOURS),
       rating: dice.pick([null, 3, 4, 4.5]),
       facts: {
