@@ -1,21 +1,10 @@
 import { containsEmailAddress } from '@pet-friends/core/email-address';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
+import { describeError } from './logged-error';
 
-interface LoggedError {
-  type: string;
-  code?: string;
-  at: string[];
-}
-
-/** An error's message can quote what a member sent, so only its kind and place are kept. */
-function withoutMessage(error: unknown): LoggedError {
-  if (!(error instanceof Error)) return { type: typeof error, at: [] };
-  const stack = (error.stack ?? '').replace(error.message, '');
-  return {
-    type: error.constructor.name,
-    ...('code' in error && { code: String(error.code) }),
-    at: stack.match(/(?<=^ {4}at ).+:\d+:\d+\)?$/gm) ?? [],
-  };
+/** A log on a full disk loses lines, and does not end the server. */
+function standardOutput(): DestinationStream {
+  return pino.destination({ maxLength: 2 ** 20 }).on('error', () => undefined);
 }
 
 function withoutAddress(text: unknown): string | undefined {
@@ -24,11 +13,11 @@ function withoutAddress(text: unknown): string | undefined {
 }
 
 /** A line holds a fixed sentence, `where` and `err`. Whatever else a caller passes is dropped. */
-export function createLog(destination?: DestinationStream): Logger {
+export function createLog(destination = standardOutput()): Logger {
   return pino(
     {
       base: null,
-      serializers: { err: withoutMessage },
+      serializers: { err: describeError },
       hooks: {
         logMethod([first, second]: unknown[], write) {
           const details = first instanceof Error ? { err: first } : Object(first);

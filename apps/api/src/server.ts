@@ -27,6 +27,10 @@ interface ServerParts {
 export interface AssembledServer {
   app: FastifyInstance;
   context: Context;
+  /** Present where `METRICS_PORT` is set. */
+  metricsApp: FastifyInstance | undefined;
+  /** The chores that run at the start, beside the first calls. */
+  firstChores: Promise<void>;
   /** Finishes the calls in progress, then closes everything, the database included. */
   close(): Promise<void>;
 }
@@ -35,29 +39,37 @@ export interface AssembledServer {
 export async function assembleServer(parts: ServerParts): Promise<AssembledServer> {
   const { settings, log, webFolder, now = Date.now } = parts;
   const { db, pool } = parts.database;
-  const knownSessions = new KnownSessions();
+  const knownSessions = new KnownSessions(db);
   const sockets = await openSocketServer(pool, knownSessions, log);
   const { io } = sockets;
+  await knownSessions.reload();
   const live = createLive(io, knownSessions, { hasPeers: pool !== undefined });
   const venueSearch = await openVenueSearch({ db, log });
   const context: Context = { db, settings, log, now, live, knownSessions, venueSearch };
 
-  const app = await buildApp(context, webFolder);
+  const metrics =
+    settings.metricsPort === undefined
+      ? undefined
+      : (await import('@/metrics')).createMetrics({ io, database: parts.database, disk: settings });
+
+  const app = await buildApp(context, webFolder, metrics);
   const drainCalls = prepareDrain(app, log);
   admitSockets(io, context);
-  const events = createEventBinder(io, context);
+  const events = createEventBinder(io, context, metrics);
   bindChatEvents(events.bind, context);
   bindFeedEvents(events.bind, context);
   sockets.attach(app.server);
-  const stopChores = startChores(context);
+  const chores = startChores(context);
 
   return {
     app,
     context,
+    metricsApp: metrics?.app,
+    firstChores: chores.first,
     async close() {
       await Promise.all([drainCalls(), events.drain().then(sockets.hangUp)]);
-      await Promise.all([venueSearch.close(), stopChores()]);
-      await sockets.close();
+      await Promise.all([venueSearch.close(), chores.stop()]);
+      await Promise.all([sockets.close(), metrics?.app.close()]);
       await parts.database.close();
     },
   };

@@ -5,7 +5,7 @@ import Sqlite from 'better-sqlite3';
 import pLimit from 'p-limit';
 import { SQLITE_FILE_NAME } from '@/db/sqlite';
 import { mediaPath, SMALLER_SIZES } from '@/services/media/paths';
-import { removeFiles } from '@/services/media/purge';
+import { removeFiles } from '@/services/media/files';
 import { codeOf } from '@/system-error';
 import { backupFolderFor, type DataSettings } from './folders';
 

@@ -19,6 +19,7 @@ import * as unreadChats from './migrations/2027-01-06-17-unread-chats';
 import * as venueColumns from './migrations/2027-01-06-18-venue-columns';
 import * as sharedAddresses from './migrations/2027-01-06-19-shared-addresses';
 import * as moderation from './migrations/2027-01-06-20-moderation';
+import * as mediaSizes from './migrations/2027-01-06-21-media-sizes';
 import * as deletedWalks from './migrations/2027-01-06-22-deleted-walks';
 
 // A released migration is never edited: a change of format is a new one at the end.
@@ -43,6 +44,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '2027-01-06-18-venue-columns': venueColumns,
   '2027-01-06-19-shared-addresses': sharedAddresses,
   '2027-01-06-20-moderation': moderation,
+  '2027-01-06-21-media-sizes': mediaSizes,
   '2027-01-06-22-deleted-walks': deletedWalks,
 };
 

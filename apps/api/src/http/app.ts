@@ -4,6 +4,7 @@ import { DEFAULT_MAX_BODY_BYTES } from '@pet-friends/contracts/declare';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { Metrics } from '@/metrics';
 import { FEATURE_ROUTES } from '@/routes/features';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
@@ -20,7 +21,7 @@ import { serveWebApp } from './web-app';
 const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** Builds the HTTP app, without listening. */
-export async function buildApp(context: Context, webFolder: string): Promise<FastifyInstance> {
+export async function buildApp(context: Context, webFolder: string, metrics?: Metrics): Promise<FastifyInstance> {
   const { settings, log } = context;
   const handleError = createErrorHandler(log);
   const app = Fastify({
@@ -40,6 +41,12 @@ export async function buildApp(context: Context, webFolder: string): Promise<Fas
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, notFound('address')));
   app.decorateRequest('caller', null);
   acceptEmptyJsonBodies(app);
+  if (metrics) {
+    app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, next) => {
+      metrics.countCall(method, routeOptions.url ?? 'unknown', statusCode, elapsedTime);
+      next();
+    });
+  }
 
   await app.register(fastifyStatic, { serve: false, preCompressed: true });
   await app.register(multipart);

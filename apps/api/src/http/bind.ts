@@ -11,11 +11,17 @@ import type { Context } from '@/services/context';
 import { createGate } from './gate';
 import { routeSchema } from './openapi';
 import { PreparedJson, type FileReply } from './replies';
-import { receiveUpload } from './upload';
+import { receiveUpload, whenAbandoned } from './upload';
+
+interface Upload {
+  content: Readable;
+  /** Aborts if the connection closes before the reply. */
+  signal: AbortSignal;
+}
 
 type Call<E extends Endpoint> = CheckedInput<E> &
   (E['access'] extends 'public' | 'signedIn' ? unknown : { caller: Caller }) &
-  (E extends { upload: true } ? { content: Readable } : unknown) & {
+  (E extends { upload: true } ? Upload : unknown) & {
     /** The client's IP address. */
     client: string;
     userAgent: string | undefined;
@@ -48,6 +54,7 @@ export function createBinder(app: FastifyInstance, context: Context): Bind {
       onRequest: createGate(context, endpoint),
       async handler(request, reply) {
         const { params, query, body, caller } = request;
+        const signal = endpoint.upload && whenAbandoned(reply);
         const content = endpoint.upload && (await receiveUpload(request));
         const answer = await handle({
           params,
@@ -55,6 +62,7 @@ export function createBinder(app: FastifyInstance, context: Context): Bind {
           body,
           caller,
           content,
+          signal,
           client: request.ip,
           userAgent: request.headers['user-agent'],
           token: bearerToken(request.headers.authorization),

@@ -5,6 +5,7 @@ import {
 } from '@pet-friends/contracts/declare';
 import type { FastifyRequest } from 'fastify';
 import { admit, bearerToken, sessionFromToken, type Caller } from '@/services/auth/access';
+import { networkOf } from '@/services/auth/clients';
 import type { Context } from '@/services/context';
 import { createRateLimit } from '@/services/rate-limit';
 
@@ -33,17 +34,18 @@ export function createGate(context: Context, endpoint: Guarded): Gate {
   const limitRate = createRateLimit(context.settings, ratePerMinuteOf(endpoint));
   const { knownSessions } = context;
 
-  return async (request) => {
-    if (access === 'public') {
-      await limitRate?.(request.ip);
-      return;
-    }
+  /** Whose rate the call counts against. */
+  function identify(request: FastifyRequest): string | Promise<string> {
+    if (access === 'public') return networkOf(request.ip);
     const sessionId = sessionFromToken(bearerToken(request.headers.authorization));
-    if (access !== 'signedIn') {
-      request.caller = await admit(context, sessionId, access);
-    } else if (!knownSessions.has(sessionId)) {
-      await knownSessions.learn(sessionId, () => admit(context, sessionId, access));
-    }
-    if (limitRate) await limitRate(request.caller?.id ?? sessionId);
+    const check = (): Promise<Caller> => admit(context, sessionId, access);
+    if (access === 'signedIn')
+      return knownSessions.memberOf(sessionId) ?? knownSessions.identify(sessionId, check);
+    return knownSessions.learn(sessionId, check).then((caller) => (request.caller = caller).id);
+  }
+
+  return async (request) => {
+    const who = await identify(request);
+    if (limitRate) await limitRate(who);
   };
 }

@@ -1,6 +1,6 @@
 import { PassThrough, type Readable } from 'node:stream';
 import { LIMITS } from '@pet-friends/core/limits';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { AppError, fieldError } from '@/services/app-error';
 import { brokenUpload, fileTooLarge } from '@/services/media/refusals';
 
@@ -35,4 +35,12 @@ export async function receiveUpload(request: FastifyRequest): Promise<Readable> 
     throw fieldError('file', 'Send one multipart part named "file".');
   }
   return contentOf(part.file).once('close', discardRest);
+}
+
+/** Fastify's own `request.signal` would abort as soon as the body has been read. */
+export function whenAbandoned({ raw }: FastifyReply): AbortSignal {
+  const abandoned = new AbortController();
+  if (raw.destroyed) abandoned.abort();
+  raw.once('close', () => raw.writableEnded || abandoned.abort());
+  return abandoned.signal;
 }

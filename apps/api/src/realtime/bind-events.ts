@@ -3,8 +3,10 @@ import {
   type ClientEvent,
   type OutputOf,
 } from '@pet-friends/contracts/declare';
+import { ERROR_STATUS } from '@pet-friends/contracts/errors';
 import type { Server } from 'socket.io';
 import type { z } from 'zod';
+import type { Metrics } from '@/metrics';
 import { AppError, notFound } from '@/services/app-error';
 import { admit, type Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
@@ -27,19 +29,26 @@ interface EventBinder {
 type Responder = (sender: Caller, payload: unknown) => Promise<unknown>;
 
 /** Serves declared events, with the same checks as their HTTP counterparts. */
-export function createEventBinder(io: Server, context: Context): EventBinder {
+export function createEventBinder(io: Server, context: Context, metrics?: Metrics): EventBinder {
   const responders = new Map<string, Responder>();
   const events = new WorkInProgress();
   let isDraining = false;
 
   async function respond(name: string, sender: Caller, payload: unknown): Promise<unknown> {
+    const startedAt = performance.now();
+    const responder = responders.get(name);
+    let status = 200;
     try {
       if (isDraining) throw new AppError('unavailable', 'The server is stopping. Try again.');
-      const responder = responders.get(name);
       if (!responder) throw notFound('event');
       return await responder(sender, payload);
     } catch (error) {
-      return toErrorReply(toAppError(error, context.log, name));
+      const refusal = toAppError(error, context.log, name);
+      status = ERROR_STATUS[refusal.code];
+      return toErrorReply(refusal);
+    } finally {
+      const milliseconds = performance.now() - startedAt;
+      metrics?.countCall('EVENT', responder ? name : 'unknown', status, milliseconds);
     }
   }
 

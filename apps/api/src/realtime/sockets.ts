@@ -44,7 +44,9 @@ export async function openSocketServer(
     await once(link, 'listening');
     // Messages and sign-outs may have been missed during the break.
     link.on('listening', () => {
-      knownSessions.forgetAll();
+      knownSessions
+.reload()
+.catch((err: unknown) => log.error({ err }, 'The sessions could not be read'));
       closeTransports();
     });
   }

@@ -1,10 +1,13 @@
 import { systemEndpoints } from '@pet-friends/contracts/system';
 import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
+import { createHealthCheck } from '@/services/health';
 
-export function systemRoutes(bind: Bind, { settings }: Context): void {
-  // The venue index is loaded before the server listens, so any answer means ready.
-  bind(systemEndpoints.health, () => ({ status: 'ok' as const }));
+export function systemRoutes(bind: Bind, context: Context): void {
+  const { settings } = context;
+  const checkHealth = createHealthCheck(context);
+  // The venue index is loaded before the server listens, so only the database is in doubt.
+  bind(systemEndpoints.health, () => checkHealth().then(() => ({ status: 'ok' as const })));
   bind(systemEndpoints.appSettings, () => ({
     mapTileUrl: settings.mapTileUrl ?? null,
     operatorContact: settings.operatorContact ?? null,

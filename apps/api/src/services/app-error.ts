@@ -37,3 +37,7 @@ export function unavailable(): AppError {
     retryAfterSeconds: 5,
   });
 }
+
+export function storageFull(): AppError {
+  return new AppError('storage_full', 'The server has no room for this now. Try again later.');
+}

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { namesDeletedMember } from '@/db/deleted-members';
 import { DatabaseUnavailable } from '@/db/unavailable';
 import { isDiskFull } from '@/disk-space';
-import { AppError, notFound, unavailable } from './app-error';
+import { AppError, notFound, storageFull, unavailable } from './app-error';
 
 export function invalidInput(problems: { field: string; message: string }[]): AppError {
   const fields: FieldProblems = {};
@@ -18,8 +18,7 @@ export function toAppError(error: unknown, log: Logger, where: string): AppError
   if (namesDeletedMember(error)) return notFound('member');
   log.error({ err: error, where }, 'A call failed');
   if (error instanceof DatabaseUnavailable) return unavailable();
-  if (isDiskFull(error))
-    return new AppError('storage_full', 'The server has no room for this now. Try again later.');
+  if (isDiskFull(error)) return storageFull();
   return new AppError('internal', 'Something went wrong on our side. Try again.');
 }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@pet-friends/core/time';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { Settings } from '@/settings';
 import { tooManyRequests } from './app-error';
@@ -13,6 +14,7 @@ export function createRateLimit(
   const limiter = new RateLimiterMemory({ points: perMinute, duration: 60 });
   return (who) =>
     limiter.consume(who).catch((spent: RateLimiterRes) => {
-      throw tooManyRequests(spent.msBeforeNext);
+      // A timer ends the minute, but the library reckons what is left of it by the system's clock.
+      throw tooManyRequests(Math.min(spent.msBeforeNext, MINUTE_MS));
     });
 }

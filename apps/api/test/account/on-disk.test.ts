@@ -26,6 +26,7 @@ async function startOnDisk() {
   const settings = readSettings({ DATA_DIR: dataDir });
   const database = await openServedDatabase(settings);
   const server = await assembleServer({ settings, database, log: createLog(), webFolder: dataDir });
+  await server.firstChores;
   vi.stubEnv('DATA_DIR', dataDir).stubEnv('DATABASE_URL', '');
   onTestFinished(async () => {
     vi.unstubAllEnvs().restoreAllMocks();

@@ -39,5 +39,6 @@ export async function serveFolder(dataDir: string, now = Date.now) {
     webFolder: join(dataDir, 'web'),
     now,
   });
+  await server.firstChores;
   return { ...server, url: await server.app.listen({ port: 0, host: '127.0.0.1' }) };
 }

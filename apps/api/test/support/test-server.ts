@@ -28,6 +28,7 @@ export async function launchTestServer(environment: Record<string, string> = {})
     webFolder: join(dataDir, 'web'),
     now: () => clock.now,
   });
+  await server.firstChores;
   const url = await server.app.listen({ port: 0, host: '127.0.0.1' });
   const { closeSockets, ...visitors } = createVisitors(url, database.db, () => clock.now);
 
@@ -38,10 +39,11 @@ export async function launchTestServer(environment: Record<string, string> = {})
     await rm(dataDir, { recursive: true, force: true });
   }
 
-  const { context, app } = server;
+  const { context, app, metricsApp } = server;
   return {
     url,
     app,
+    metricsApp,
     context,
     db: database.db,
     databaseUrl: database.databaseUrl,

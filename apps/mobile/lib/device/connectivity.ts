@@ -8,7 +8,8 @@ export function watchConnectivity(): void {
   // NetInfo would otherwise probe an address of Google's.
   NetInfo.configure({
     reachabilityUrl: `${SERVER_URL}/health`,
-    reachabilityTest: async ({ ok }) => ok,
+    // With its database down the server says 503, and still answers searches.
+    reachabilityTest: async ({ ok, status }) => ok || status === 503,
   });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),

@@ -6,5 +6,5 @@ export interface AccountTables {
   /** Closed accounts whose data is still being erased. */
   erasures: { userId: string };
   /** What all server processes must agree on. */
-  serverValues: { name: 'throttleKey' | 'scrubDue'; value: string };
+  serverValues: { name: 'throttleKey' | 'scrubDue' | 'choreClock'; value: string };
 }

@@ -8,6 +8,8 @@ export interface MediaTables {
     type: MediaType;
     /** Width over height, as it is shown. */
     aspectRatio: Generated<number>;
+    /** With its smaller copies. Null for an earlier release's file, until a chore has measured it. */
+    bytes: number | null;
     /** A `deleted` file is no longer served, and waits to be taken off the disk. */
     state: 'unused' | 'used' | 'deleted';
     createdAt: number;

@@ -10,7 +10,7 @@ import { addCredentials, findSecrets } from './credentials';
 import { deviceOf } from './devices';
 import { hashPair, lockAddress, type Pair } from './pairs';
 import { issueRecoveryCode } from './recovery-codes';
-import { openSession } from './sessions';
+import { openSession, sessionIdOf } from './sessions';
 import { chargeNewPair, throttledSignIn } from './throttle';
 
 /** Where a call comes from. */
@@ -48,8 +48,10 @@ export async function startSession(
   { client, userAgent }: Origin,
 ): Promise<Pick<NewSession, 'token' | 'user'>> {
   await rememberClient(trx, userId, client, context.now());
+  const token = await openSession(trx, { userId, ...deviceOf(userAgent) }, context.now());
+  context.knownSessions.remember(sessionIdOf(token), userId);
   return {
-    token: await openSession(trx, { userId, ...deviceOf(userAgent) }, context.now()),
+    token,
     user: await readOwnProfile({ ...context, db: trx }, userId),
   };
 }

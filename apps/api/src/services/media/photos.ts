@@ -1,15 +1,15 @@
 import { stat, writeFile } from 'node:fs/promises';
 import { PHOTO_SIZES } from '@pet-friends/contracts/media';
 import { LIMITS } from '@pet-friends/core/limits';
-import pLimit from 'p-limit';
 import type { OutputInfo } from 'sharp';
 import { AppError } from '@/services/app-error';
 import type { CleanedMedia } from './cleaned-media';
+import { FairQueue, type Requester } from './fair-queue';
 import { SMALLER_SIZES } from './paths';
 
 const MAX_MEGAPIXELS = 70;
 // sharp shares Node's four worker threads with file reads and password hashing.
-const limited = pLimit(2);
+export const photoQueue = new FairQueue(2);
 
 /** An upright JPEG that fits the edge. sharp writes no metadata unless it is asked to. */
 async function render(
@@ -20,7 +20,8 @@ async function render(
   // Its cache would keep uploads open after they are deleted.
   sharp.cache(false);
   try {
-    return await sharp(source, { limitInputPixels: MAX_MEGAPIXELS * 1e6 })
+    // Some phones write whole photos at which the decoder warns. One that is cut off is an error.
+    return await sharp(source, { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 })
       .timeout({ seconds: 30 })
       .autoOrient()
       .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
@@ -35,11 +36,11 @@ async function render(
 }
 
 /** Writes the photo and its smaller copies beside the upload. */
-export async function cleanPhoto(upload: string): Promise<CleanedMedia> {
+export async function cleanPhoto(upload: string, requester: Requester): Promise<CleanedMedia> {
   if ((await stat(upload)).size > LIMITS.photoBytes) {
     throw new AppError('too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
   }
-  return limited(async () => {
+  return photoQueue.run(requester, async () => {
     const { data, info } = await render(upload, LIMITS.photoEdgePx);
     const full = { path: `${upload}-full` };
     await writeFile(full.path, data, { flush: true });

@@ -1,12 +1,5 @@
-import { rm } from 'node:fs/promises';
 import type { Context } from '@/services/context';
-import { mediaPath, SMALLER_SIZES } from './paths';
-
-export async function removeFiles(dataDir: string, key: string): Promise<void> {
-  await Promise.all(
-    [undefined, ...SMALLER_SIZES].map((size) => rm(mediaPath(dataDir, key, size), { force: true })),
-  );
-}
+import { removeFiles } from './files';
 
 /** Rows go after their files, so that a crash in between leaves work to redo and no stray file. */
 export async function purgeDeletedMedia({ db, settings }: Context): Promise<void> {

@@ -1,10 +1,6 @@
 import { LIMITS } from '@pet-friends/core/limits';
 import { AppError } from '@/services/app-error';
 
-export function storageFull(): AppError {
-  return new AppError('storage_full', 'The server has no room for this file. Try again later.');
-}
-
 export function fileTooLarge(): AppError {
   return new AppError('too_large', `A file can be at most ${LIMITS.videoBytes / 2 ** 20} MB.`);
 }

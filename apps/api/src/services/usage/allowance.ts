@@ -1,5 +1,5 @@
 import { TIER_LIMITS } from '@pet-friends/core/tiers';
-import { DAY_MS } from '@pet-friends/core/time';
+import { DAY_MS, HOUR_MS } from '@pet-friends/core/time';
 import { instantAt, localTimeAt } from '@pet-friends/core/zoned-time';
 import type { Db, Trx } from '@/db/database';
 import { lockNames } from '@/db/dialect';
@@ -12,6 +12,10 @@ const ALLOWANCES = {
   likes: { limit: 'likesPerDay', code: 'like_limit' },
   questions: { limit: 'questionsPerDay', code: 'assistant_limit' },
 } as const;
+
+/** The day after a change of zone: 24 h, and then until midnight, which summer time may put off. */
+const LONGEST_DAY_MS = 2 * DAY_MS + 2 * HOUR_MS;
+
 type Allowance = keyof typeof ALLOWANCES;
 
 async function readToday(
@@ -19,11 +23,13 @@ async function readToday(
   { id, timeZone }: Caller,
   now: number,
 ): Promise<Tables['usageCounters']> {
-  const last = await db
+  const stored = await db
     .selectFrom('usageCounters')
     .selectAll()
     .where('userId', '=', id)
     .executeTakeFirst();
+  // A day that ends further off than any can was counted by a wrong clock.
+  const last = stored && stored.resetsAt - now <= LONGEST_DAY_MS ? stored : undefined;
   if (last && now < last.resetsAt) return last;
   // After a change of zone a day lasts at least 24 h, so that no change brings an extra reset.
   const endsAfter =

@@ -8,6 +8,7 @@ import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readDogRows, requireDog } from '@/services/dogs/read-dogs';
 import { memberLock, withMembersLocked } from '@/services/member-lock';
+import { readWalkQuota } from './quota';
 import { LISTED_COLUMNS, toListedWalk } from './walk-rows';
 
 function toRow(id: string, userId: string, { dogIds, segments }: RecordedWalk): Tables['walks'] {
@@ -34,14 +35,15 @@ async function wasDeleted(trx: Trx, userId: string, id: string): Promise<boolean
 }
 
 /** The server measures the walk itself. A replay returns the first result. */
-export function saveWalk(
-  { db }: Context,
+export async function saveWalk(
+  context: Context,
   caller: Caller,
   id: string,
   walk: RecordedWalk,
 ): Promise<ListedWalk> {
   const row = toRow(id, caller.id, walk);
-  return db.transaction().execute(async (trx) => {
+  const requireQuota = await readWalkQuota(context, caller.id);
+  return context.db.transaction().execute(async (trx) => {
     await lockNames(trx, memberLock(caller.id), `walk:${id}`);
     const saved = await trx
       .selectFrom('walks')
@@ -56,6 +58,7 @@ export function saveWalk(
     if (row.durationSec < SHORTEST_WALK_SEC) {
       throw fieldError('segments', `A walk under ${SHORTEST_WALK_SEC} seconds is not saved.`);
     }
+    requireQuota(row.route);
     const ownDogs = await readDogRows(trx, caller.id);
     for (const dogId of walk.dogIds) requireDog(ownDogs, dogId);
     await trx.insertInto('walks').values(row).execute();

@@ -3,10 +3,9 @@ import { extname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { LIMITS } from '@pet-friends/core/limits';
 import { MINUTE_MS } from '@pet-friends/core/time';
-import pLimit from 'p-limit';
-import { AppError } from '@/services/app-error';
+import { AppError, storageFull } from '@/services/app-error';
 import type { CleanedMedia } from '../cleaned-media';
-import { storageFull } from '../refusals';
+import { FairQueue, type Requester } from '../fair-queue';
 import type { CopyOutcome, VideoProblem } from './outcome';
 
 // The build puts this module and the program side by side, as they are in the source.
@@ -26,27 +25,28 @@ const REFUSALS: Record<VideoProblem, () => AppError> = {
   disk_full: storageFull,
 };
 
-const limited = pLimit(2);
+export const videoQueue = new FairQueue(2);
 
 /** In a process of its own, no file can stall the server or exhaust its memory. */
-async function runCopier(source: string, target: string): Promise<CopyOutcome> {
+async function runCopier(source: string, target: string, signal: AbortSignal): Promise<CopyOutcome> {
   try {
     const { stdout } = await promisify(execFile)(process.execPath, [...PROGRAM, source, target], {
       cwd: import.meta.dirname,
       timeout: MINUTE_MS,
+      signal,
     });
     return JSON.parse(stdout) as CopyOutcome;
   } catch (error) {
-    const { killed: outOfTime, signal } = error as ExecFileException;
-    if (outOfTime || signal === 'SIGABRT') return { problem: 'damaged' };
+    const { killed: outOfTime, signal: endedBy } = error as ExecFileException;
+    if (outOfTime || endedBy === 'SIGABRT') return { problem: 'damaged' };
     throw error;
   }
 }
 
 /** Writes the video beside the upload, as an MP4. */
-export async function cleanVideo(upload: string): Promise<CleanedMedia> {
+export async function cleanVideo(upload: string, requester: Requester): Promise<CleanedMedia> {
   const path = `${upload}-full`;
-  const outcome = await limited(() => runCopier(upload, path));
+  const outcome = await videoQueue.run(requester, () => runCopier(upload, path, requester.signal));
   if ('problem' in outcome) throw REFUSALS[outcome.problem]();
   return { aspectRatio: outcome.aspectRatio, files: [{ path }] };
 }
