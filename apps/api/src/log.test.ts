@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { z } from 'zod';
 import { createLog } from './log';
 
 function capture() {
@@ -34,4 +36,27 @@ test('details that a caller should not have passed are dropped', () => {
   log.info('Signed in ada@example.com');
   expect(lines).toHaveLength(2);
   expect(JSON.stringify(lines)).not.toMatch(/secret|52\.5|ada@/);
+});
+
+const fromPostgres = (code: string, message: string) => () => {
+  throw Object.assign(new Error(message), { code, severity: 'ERROR' });
+};
+
+test.each([
+  ['open: no such file or directory', () => readFileSync('/missing/secret')],
+  ['Cannot read properties of null', () => JSON.parse('null').secret],
+  ['Invalid time zone', () => new Intl.DateTimeFormat('en', { timeZone: 'secret' })],
+  ['name invalid_type', () => z.object({ name: z.number() }).parse({ name: 'secret' })],
+  ['due to lock timeout', fromPostgres('55P03', 'canceling statement due to lock timeout')],
+  ['22P02', fromPostgres('22P02', 'invalid input syntax for type bigint: "secret"')],
+  ['SyntaxError', () => JSON.parse('secret')],
+])('the cause "%s" is logged, without the value at fault', (cause, fail) => {
+  const { log, lines } = capture();
+  try {
+    fail();
+  } catch (error) {
+    log.error({ err: new Error('secret', { cause: error }) }, 'A call failed');
+  }
+  expect(JSON.stringify(lines)).toContain(cause);
+  expect(JSON.stringify(lines)).not.toContain('secret');
 });

@@ -72,6 +72,29 @@ test('a photo is judged by its content, whatever it is called', async () => {
   expect(headers.get('content-type')).toBe('image/jpeg');
 });
 
+/** Some phones end the scan header with zeros, where the standard has 0, 63, 0. */
+async function withOddScanHeader() {
+  const photo = await samplePhoto(2000, 2000);
+  const scanHeader = photo.indexOf(Uint8Array.of(0xff, 0xda));
+  const end = scanHeader + 2 + photo.readUInt16BE(scanHeader + 2);
+  expect([...photo.subarray(end - 3, end)]).toEqual([0, 63, 0]);
+  return photo.fill(0, end - 3, end);
+}
+
+test('a whole JPEG with an odd scan header is accepted, and one that is cut off is not', async () => {
+  const { ada } = await start();
+  const photo = await withOddScanHeader();
+  expect((await ada.upload(photo)).status).toBe(200);
+  expect((await ada.upload(photo.subarray(0, photo.length * 0.9))).status).toBe(415);
+});
+
+test('a transparent PNG lands on white', async () => {
+  const { server, ada } = await start();
+  const clear = sharp({ create: { width: 8, height: 8, channels: 4, background: '#00000000' } });
+  const { bytes } = await download(server, await uploadedKey(ada, await clear.png().toBuffer()));
+  expect(new Set(await sharp(bytes).raw().toBuffer())).toEqual(new Set([255]));
+});
+
 const heic = () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'.padEnd(200, '\0'), 'latin1');
 const svg = () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
 const cutOff = async () => (await samplePhoto(2000, 2000)).subarray(0, 5000);

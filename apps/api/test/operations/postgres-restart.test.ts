@@ -37,7 +37,7 @@ describe.runIf(HAS_POSTGRES)('without a restart of their own', () => {
     const toldToCatchUp = nextEvent(await bob.connect(), 'disconnect');
 
     await postgres.stop(signal);
-    expect((await say(ada, friendshipId, 'Lost?')).status).toBeGreaterThanOrEqual(500);
+    expect((await say(ada, friendshipId, 'Lost?')).status).toBe(503);
     await postgres.start();
 
     // Any other reason would keep a Socket.IO client from reconnecting by itself.
