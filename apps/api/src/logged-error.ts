@@ -28,7 +28,9 @@ function safeMessageOf(error: Error): string | undefined {
   if ('syscall' in error && 'errno' in error)
     return `${String(error.syscall)}: ${getSystemErrorMap().get(Number(error.errno))?.[1] ?? code}`;
   if (error instanceof ZodError) {
-    const problems = error.issues.slice(0, 5).map((issue) => `${issue.path.join('.')} ${issue.code}`);
+    const problems = error.issues
+      .slice(0, 5)
+      .map((issue) => `${issue.path.join('.')} ${issue.code}`);
     return problems.join('; ');
   }
   return (SLIP.exec(error.message) ?? LOST_CONNECTION.exec(error.message))?.[0];

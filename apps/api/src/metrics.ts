@@ -40,7 +40,11 @@ export function createMetrics({ io, database, disk }: Measured): Metrics {
     labelNames: ['queue'],
     registers,
     collect() {
-      const lengths = { photos: photoQueue.length, videos: videoQueue.length, ...database.queues() };
+      const lengths = {
+        photos: photoQueue.length,
+        videos: videoQueue.length,
+        ...database.queues(),
+      };
       for (const [queue, length] of Object.entries(lengths)) this.set({ queue }, length);
     },
   });

@@ -5,7 +5,8 @@ export const systemEndpoints = {
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Answers 200 once searches can be answered, and 503 while the database does not answer',
+    summary:
+      'Answers 200 once searches can be answered, and 503 while the database does not answer',
     access: 'public',
     output: z.object({ status: z.literal('ok') }),
   },

@@ -17,14 +17,22 @@ function runTogether(db: Db, statements: string[]): Promise<void> {
   });
 }
 
-async function readDefinition(db: Db, name: string): Promise<{ columns: string; triggers: string[] }> {
+async function readDefinition(
+  db: Db,
+  name: string,
+): Promise<{ columns: string; triggers: string[] }> {
   const { rows } = await sql<{ type: string; text: string }>`select type, sql as text
     from sqlite_master where tbl_name = ${name} and sql is not null`.execute(db);
   const textsOf = (wanted: string): string[] =>
     rows.filter(({ type }) => type === wanted).map(({ text }) => text);
   // Unlike a `unique` constraint, an index cannot follow a table to its new name.
   if (textsOf('index').length > 0) throw new Error(`${name} must have no named index`);
-  return { columns: textsOf('table').join().replace(/^[^(]+/, ''), triggers: textsOf('trigger') };
+  return {
+    columns: textsOf('table')
+      .join()
+      .replace(/^[^(]+/, ''),
+    triggers: textsOf('trigger'),
+  };
 }
 
 async function copyRows(db: Db, { name, key }: Table): Promise<void> {
@@ -60,7 +68,10 @@ export async function rewriteTable(db: Db, table: Table): Promise<void> {
   const { name, key } = table;
   const [copy, old] = [`${name}_copy`, `${name}_old`];
   const stopMirroring = MIRRORED.map((event) => `drop trigger if exists ${copy}_${event}`);
-  await runTogether(db, [...stopMirroring, ...[copy, old].map((left) => `drop table if exists ${left}`)]);
+  await runTogether(db, [
+    ...stopMirroring,
+    ...[copy, old].map((left) => `drop table if exists ${left}`),
+  ]);
 
   const { columns, triggers } = await readDefinition(db, name);
   const remove = `delete from ${copy} where ${key} = old.${key};`;

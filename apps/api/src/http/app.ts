@@ -21,7 +21,11 @@ import { serveWebApp } from './web-app';
 const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** Builds the HTTP app, without listening. */
-export async function buildApp(context: Context, webFolder: string, metrics?: Metrics): Promise<FastifyInstance> {
+export async function buildApp(
+  context: Context,
+  webFolder: string,
+  metrics?: Metrics,
+): Promise<FastifyInstance> {
   const { settings, log } = context;
   const handleError = createErrorHandler(log);
   const app = Fastify({

@@ -45,8 +45,8 @@ export async function openSocketServer(
     // Messages and sign-outs may have been missed during the break.
     link.on('listening', () => {
       knownSessions
-.reload()
-.catch((err: unknown) => log.error({ err }, 'The sessions could not be read'));
+        .reload()
+        .catch((err: unknown) => log.error({ err }, 'The sessions could not be read'));
       closeTransports();
     });
   }

@@ -7,7 +7,9 @@ import { mediaFolder } from '@/services/media/paths';
 import { storeUpload } from '@/services/media/uploads';
 
 export function mediaRoutes(bind: Bind, context: Context): void {
-  bind(mediaEndpoints.upload, ({ caller, content, signal }) => storeUpload(context, caller, content, signal));
+  bind(mediaEndpoints.upload, ({ caller, content, signal }) =>
+    storeUpload(context, caller, content, signal),
+  );
   bind(mediaEndpoints.pass, ({ caller }) => issuePass(context, caller));
   bind(mediaEndpoints.download, async ({ params, query, token }) => ({
     folder: mediaFolder(context.settings.dataDir),

@@ -57,6 +57,8 @@ test('an allowance that was spent under a clock that was ahead does not stay spe
   const { db, member } = await startTestServer();
   const { id } = await member('ada');
   const caller = { id, sessionId: '', tier: 'free', timeZone: 'UTC' } as const;
-  await db.transaction().execute((trx) => spendAllowance(trx, caller, 'likes', TEST_NOW + YEARS_MS));
+  await db
+    .transaction()
+    .execute((trx) => spendAllowance(trx, caller, 'likes', TEST_NOW + YEARS_MS));
   expect(await allowanceLeft(db, caller, 'likes', TEST_NOW)).toBe(20);
 });

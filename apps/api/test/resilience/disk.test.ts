@@ -30,21 +30,24 @@ test('with only the reserve left, uploads and walks stop; signing in, chat and d
 test.each([
   ['a command', openDatabase],
   ['a server', openServedDatabase],
-])('when SQLite runs out of room, %s is told so, stores no part, and can go on', async (_, open) => {
-  const dataDir = join(await temporaryFolder(), 'data');
-  const { db } = await open({ dataDir, databaseUrl: undefined });
-  onTestFinished(() => db.destroy());
-  await sql`create table ballast (content blob)`.execute(db);
-  await sql`pragma max_page_count = 1000`.execute(db);
-  const add = (into: Db, bytes: number) =>
-    sql`insert into ballast values (zeroblob(${bytes}))`.execute(into);
+])(
+  'when SQLite runs out of room, %s is told so, stores no part, and can go on',
+  async (_, open) => {
+    const dataDir = join(await temporaryFolder(), 'data');
+    const { db } = await open({ dataDir, databaseUrl: undefined });
+    onTestFinished(() => db.destroy());
+    await sql`create table ballast (content blob)`.execute(db);
+    await sql`pragma max_page_count = 1000`.execute(db);
+    const add = (into: Db, bytes: number) =>
+      sql`insert into ballast values (zeroblob(${bytes}))`.execute(into);
 
-  const overflow = db.transaction().execute(async (trx) => {
-    await add(trx, 1);
-    await add(trx, 10_000_000);
-  });
-  await expect(overflow).rejects.toThrow('database or disk is full');
-  await db.transaction().execute((trx) => add(trx, 2));
-  const { rows } = await sql`select length(content) as bytes from ballast`.execute(db);
-  expect(rows).toEqual([{ bytes: 2 }]);
-});
+    const overflow = db.transaction().execute(async (trx) => {
+      await add(trx, 1);
+      await add(trx, 10_000_000);
+    });
+    await expect(overflow).rejects.toThrow('database or disk is full');
+    await db.transaction().execute((trx) => add(trx, 2));
+    const { rows } = await sql`select length(content) as bytes from ballast`.execute(db);
+    expect(rows).toEqual([{ bytes: 2 }]);
+  },
+);

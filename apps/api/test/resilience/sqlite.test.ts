@@ -27,7 +27,7 @@ describe.skipIf(HAS_POSTGRES)('on SQLite', () => {
     const waiting = say(ada, friendshipId, 'Three');
     await lifelines(bob);
     other.close();
-    expect((await waiting).body).toMatchObject({ seq: 1 });
+    expect((await waiting).body).toMatchObject({ message: { seq: 1 } });
   });
 
   test('reads go on beside an open transaction, and see none of it', async () => {

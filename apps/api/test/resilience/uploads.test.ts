@@ -13,8 +13,6 @@ import { sampleDog, samplePhoto } from '../support/samples';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { sampleStroll } from '../support/walks';
 
-const MB = 2 ** 20;
-
 /** Stands in for a huge photo of this member's: it is worked on until the test says so. */
 function occupy(memberId: string) {
   let finish = () => {};
@@ -29,7 +27,10 @@ function beginUpload({ url }: TestServer, token: string, content: Buffer) {
   const call = request(`${url}/media`, {
     method: 'POST',
     agent: false,
-    headers: { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=b' },
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
   }).on('error', () => undefined);
   call.write('--b\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\n');
   call.write(content);
@@ -97,7 +98,7 @@ test('uploads that are not attached, and all media, stop at their quotas, for th
 test('uploads that are still arriving count towards the quota', async () => {
   const server = await startTestServer({ UNATTACHED_QUOTA_MB: '1' });
   const ada = await server.member('ada');
-  const padded = Buffer.concat([await samplePhoto()], 0.6 * MB);
+  const padded = Buffer.concat([await samplePhoto()], 600_000);
   const calls = [1, 2].map(() => beginUpload(server, ada.token, padded));
   const refusal = await new Promise((resolve) =>
     calls.forEach((call) => call.on('response', ({ statusCode }) => resolve(statusCode))),

@@ -31,7 +31,10 @@ export async function storeUpload(
     const path = join(workFolder, 'file');
     return await receiveThen(context, { memberId, content, path }, async () => {
       const type = await mediaTypeOf(path);
-      const cleaned = await (type === 'photo' ? cleanPhoto : cleanVideo)(path, { memberId, signal });
+      const cleaned = await (type === 'photo' ? cleanPhoto : cleanVideo)(path, {
+        memberId,
+        signal,
+      });
       signal.throwIfAborted();
       return { key: await keep(context, memberId, type, cleaned) };
     });

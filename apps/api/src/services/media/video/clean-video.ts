@@ -28,7 +28,11 @@ const REFUSALS: Record<VideoProblem, () => AppError> = {
 export const videoQueue = new FairQueue(2);
 
 /** In a process of its own, no file can stall the server or exhaust its memory. */
-async function runCopier(source: string, target: string, signal: AbortSignal): Promise<CopyOutcome> {
+async function runCopier(
+  source: string,
+  target: string,
+  signal: AbortSignal,
+): Promise<CopyOutcome> {
   try {
     const { stdout } = await promisify(execFile)(process.execPath, [...PROGRAM, source, target], {
       cwd: import.meta.dirname,
