@@ -9,6 +9,7 @@ const megabytes = z.coerce
   .number(SIZE_RULE)
   .min(0, SIZE_RULE)
   .transform((size) => size * 2 ** 20);
+const TIMEOUT_RULE = 'must be a number of seconds, up to 13';
 
 const environment = z.object({
   PORT: port.default(3000),
@@ -37,6 +38,16 @@ const environment = z.object({
     .trim()
     .regex(/^\+?[\d ()./-]{3,30}$/, 'must be a phone number')
     .optional(),
+  ASSISTANT_MODEL_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http(s) address' })
+    .optional(),
+  ASSISTANT_MODEL: z.string().trim().default('default'),
+  // The app waits 15 s for an answer.
+  ASSISTANT_MODEL_TIMEOUT: z.coerce
+    .number(TIMEOUT_RULE)
+    .positive(TIMEOUT_RULE)
+    .max(13, TIMEOUT_RULE)
+    .default(12),
   APP_ID: z.string().trim().default('app.petfriendsmap'),
   APPLE_TEAM_ID: z
     .string()
@@ -71,6 +82,12 @@ const environment = z.object({
     .default([]),
 });
 
+export interface ModelSettings {
+  url: string;
+  name: string;
+  timeoutSeconds: number;
+}
+
 export interface Settings {
   port: number;
   metricsPort: number | undefined;
@@ -85,6 +102,7 @@ export interface Settings {
   operatorContact: string | undefined;
   houseRules: string | undefined;
   emergencyPhone: string | undefined;
+  assistantModel: ModelSettings | undefined;
   appLinks: { appId: string; appleTeamId?: string; androidCertificates?: string[] };
   trustedProxies: string[];
 }
@@ -114,6 +132,13 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     operatorContact: data.OPERATOR_CONTACT,
     houseRules: data.HOUSE_RULES,
     emergencyPhone: data.EMERGENCY_PHONE,
+    assistantModel: data.ASSISTANT_MODEL_URL
+      ? {
+          url: data.ASSISTANT_MODEL_URL,
+          name: data.ASSISTANT_MODEL,
+          timeoutSeconds: data.ASSISTANT_MODEL_TIMEOUT,
+        }
+      : undefined,
     appLinks: {
       appId: data.APP_ID,
       appleTeamId: data.APPLE_TEAM_ID,

@@ -1,12 +1,10 @@
+import { METRES_IN, spellDistance, type DistanceUnit } from '@pet-friends/core/distance-text';
 import { DAY_MS, MINUTE_MS } from '@pet-friends/core/time';
 import { getCalendars, getLocales } from 'expo-localization';
-import { usePreferences, type Unit } from '@/stores/preference-store';
+import { usePreferences } from '@/stores/preference-store';
 
 // Every distance, date and time on a screen is written here, as the member's locale writes it.
 // Screens are drawn afresh when the unit changes, so these need not be hooks.
-
-export const METRES_IN: Record<Unit, number> = { km: 1000, mi: 1609.344 };
-const METRES_IN_FOOT = 0.3048;
 
 const [{ languageCode, regionCode, measurementSystem }] = getLocales();
 const [{ uses24hourClock }] = getCalendars();
@@ -20,17 +18,12 @@ const usesMiles = measurementSystem
 /** The member's own language, such as `de`, in which they may search. */
 export const DEVICE_LANGUAGE = languageCode ?? 'en';
 
-export function distanceUnit(): Unit {
+export function distanceUnit(): DistanceUnit {
   return usePreferences.getState().unit ?? (usesMiles ? 'mi' : 'km');
 }
 
-/** "340 m", "1.2 km", "14 km"; or "450 ft", "0.7 mi". */
 export function distanceText(metres: number): string {
-  const unit = distanceUnit();
-  const amount = metres / METRES_IN[unit];
-  if (unit === 'km' && amount < 0.995) return `${Math.round(metres / 10) * 10} m`;
-  if (unit === 'mi' && amount < 0.1) return `${Math.round(metres / METRES_IN_FOOT / 10) * 10} ft`;
-  return `${Number(amount.toFixed(amount < 10 ? 1 : 0))} ${unit}`;
+  return spellDistance(metres, distanceUnit());
 }
 
 /** "2.35": a walk's length, to stand beside `distanceUnit()`. */

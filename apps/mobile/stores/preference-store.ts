@@ -1,14 +1,13 @@
+import type { DistanceUnit } from '@pet-friends/core/distance-text';
 import { createDeviceStore } from '@/lib/storage/kept-store';
 
 export const THEME_CHOICES = ['device', 'light', 'dark'] as const;
-export const UNIT_CHOICES = ['km', 'mi'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
-export type Unit = (typeof UNIT_CHOICES)[number];
 
 interface Preferences {
   theme: ThemeChoice;
   /** Null follows the device. */
-  unit: Unit | null;
+  unit: DistanceUnit | null;
 }
 
 export const usePreferences = createDeviceStore<Preferences>('preferences', {

@@ -1,3 +1,4 @@
+import { DISTANCE_UNITS } from '@pet-friends/core/distance-text';
 import { z } from 'zod';
 import type { Endpoint } from './declare';
 import {
@@ -17,6 +18,7 @@ const question = z.object({
   text: requiredText(MAX_QUESTION_LENGTH),
   lat: latitude.optional(),
   lon: longitude.optional(),
+  unit: z.enum(DISTANCE_UNITS).default('km').describe("For distances in the answer's text"),
 });
 export type AskedQuestion = z.output<typeof question>;
 
@@ -31,7 +33,10 @@ const storedMessage = z.object({
 export type StoredAssistantMessage = z.output<typeof storedMessage>;
 
 const assistantMessage = storedMessage.extend({
-  venues: z.array(listedVenue).describe('Those still listed; none without a position'),
+  venues: z
+    .array(listedVenue.extend({ phone: z.string().nullable().describe('For vets') }))
+    .describe('Those still listed; none without a position'),
+  at: instant.optional().describe('The planned time that the venues are shown for'),
 });
 export type AssistantMessage = z.output<typeof assistantMessage>;
 
@@ -55,7 +60,7 @@ export const assistantEndpoints = {
   ask: {
     method: 'POST',
     path: '/assistant',
-    summary: 'Ask a question; it counts against the daily limit only once it is answered',
+    summary: 'Ask a question; only an everyday answer counts against the daily limit',
     access: 'member',
     body: question,
     output: reply,

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { ComposerBar } from '@/components/ui/ComposerBar';
 import { Notice } from '@/components/ui/Notice';
-import { ProblemText } from '@/components/ui/ProblemText';
 import type { Asking } from '@/hooks/assistant/use-asking';
 import { useOnline } from '@/hooks/use-online';
 import { QUESTION_DRAFT } from '@/stores/draft-store';
@@ -28,9 +27,9 @@ export function QuestionBar({ asking, questionsLeft }: QuestionBarProps): ReactN
       canSend={isOnline && !asking.pending}
       onSend={asking.ask}
     >
-      {!isOnline || questionsLeft === 0 ? (
+      {!isOnline || asking.problem || questionsLeft === 0 ? (
         <Notice
-          message={t(isOnline ? 'assistant.usedUp' : 'assistant.offline')}
+          message={isOnline ? (asking.problem ?? t('assistant.usedUp')) : t('assistant.offline')}
           action={{
             label: t('assistant.emergency'),
             onPress: () => navigation.navigate('Emergency'),
@@ -42,7 +41,6 @@ export function QuestionBar({ asking, questionsLeft }: QuestionBarProps): ReactN
           {t('assistant.left', { count: questionsLeft })}
         </AppText>
       ) : null}
-      <ProblemText problem={isOnline ? asking.problem : undefined} />
     </ComposerBar>
   );
 }

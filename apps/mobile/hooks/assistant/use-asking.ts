@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
 import { callApi } from '@/lib/api/call-api';
 import { describeFailure, failedWith } from '@/lib/failure';
+import { distanceUnit } from '@/lib/format';
 import { QUESTION_DRAFT, restoreDraft } from '@/stores/draft-store';
 import { noteMember } from '@/stores/session-store';
 import { showToast } from '@/stores/toast-store';
@@ -40,7 +41,9 @@ export function useAsking(): Asking {
     async mutationFn(text: string) {
       const isSameMember = noteMember();
       try {
-        const reply = await callApi(assistantEndpoints.ask, { body: { text, ...position } });
+        const reply = await callApi(assistantEndpoints.ask, {
+          body: { text, ...position, unit: distanceUnit() },
+        });
         if (isSameMember()) await keepReply(reply);
       } catch (failure) {
         if (isSameMember()) giveBack(text, failure);

@@ -1,14 +1,12 @@
 import type { PublicDog } from '@pet-friends/contracts/dogs';
+import { monthsOld } from '@pet-friends/core/dog-age';
+import { dateOfDay, localTimeAt } from '@pet-friends/core/zoned-time';
 import { t } from 'i18next';
+import { deviceTimeZone } from '@/lib/device/time-zone';
 
-function ageText(birthDate: string, today: Date = new Date()): string {
-  const [year = 0, month = 1, day = 1] = birthDate.split('-').map(Number);
-  const months =
-    (today.getFullYear() - year) * 12 +
-    today.getMonth() +
-    1 -
-    month -
-    (today.getDate() < day ? 1 : 0);
+function ageText(birthDate: string): string {
+  const today = dateOfDay(localTimeAt(Date.now(), deviceTimeZone()).day);
+  const months = monthsOld(birthDate, today);
   if (months < 1) return t('dogs.age.newborn');
   return months < 12
     ? t('dogs.age.months', { count: months })

@@ -1,7 +1,8 @@
 import { dailyGoal } from '@pet-friends/contracts/walks';
+import { METRES_IN } from '@pet-friends/core/distance-text';
 import type { DailyGoal } from '@pet-friends/core/walk-goal';
 import { z } from 'zod';
-import { distanceUnit, METRES_IN } from '@/lib/format';
+import { distanceUnit } from '@/lib/format';
 
 /** The goal as text. Despite the server's name for it, the distance is in the member's unit. */
 type TypedGoal = Record<keyof DailyGoal, string>;

@@ -1,6 +1,7 @@
 import type { OwnDog } from '@pet-friends/contracts/dogs';
+import { METRES_IN } from '@pet-friends/core/distance-text';
 import { t } from 'i18next';
-import { distanceUnit, METRES_IN, momentText } from '@/lib/format';
+import { distanceUnit, momentText } from '@/lib/format';
 
 /** Under this distance, a pace says more about the GPS than about the walker. */
 const LEAST_PACED_M = 50;

@@ -1,3 +1,4 @@
+import { DISTANCE_UNITS } from '@pet-friends/core/distance-text';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { useOperatorSettings } from '@/hooks/use-operator-settings';
 import { distanceUnit } from '@/lib/format';
-import { THEME_CHOICES, UNIT_CHOICES, usePreferences } from '@/stores/preference-store';
+import { THEME_CHOICES, usePreferences } from '@/stores/preference-store';
 import { space } from '@/theme/tokens';
 
 function Paragraph({ title, text }: { title: string; text?: string | null }): ReactNode {
@@ -38,7 +39,7 @@ export function PreferencesScreen(): ReactNode {
         ))}
       </ListGroup>
       <ListGroup title={t('settings.unit')}>
-        {UNIT_CHOICES.map((unit) => (
+        {DISTANCE_UNITS.map((unit) => (
           <ListRow
             key={unit}
             label={t(`settings.units.${unit}`)}

@@ -9,6 +9,8 @@ export interface AssistantTables {
     /** JSON list. */
     venueIds: string;
     isUrgent: number;
+    /** JSON of what an answer searched for. */
+    search: string | null;
     createdAt: number;
   };
 }

@@ -1,70 +1,49 @@
-import { randomUUID } from 'node:crypto';
 import type { AskedQuestion, AssistantReply } from '@pet-friends/contracts/assistant';
-import type { LatLon } from '@pet-friends/core/distance';
-import { listEmergencyVets, listVenues } from '@/services/venue-search/answers';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
-import { spendAllowance } from '@/services/usage/allowance';
-import { readTodaysProgress } from '@/services/walks/goal';
-import type { Answer, AssistantEngine, Surroundings } from './engine';
-import { locateMember, prepareCards, toStoredMessage, type MessageRow } from './message-rows';
+import { readDogRows, toPublicDog } from '@/services/dogs/read-dogs';
+import { allowanceLeft } from '@/services/usage/allowance';
+import { answerByRules } from './answers/built-in';
+import { admitIgnorance } from './answers/vets';
+import type { Answer, Visit } from './answers/visit';
+import { keepExchange, readEarlierSearch } from './history';
+import { locateMember, prepareCards } from './message-rows';
+import { readQuestion } from './reading/question';
+import { triage } from './reading/triage';
 
-const PLACES_IN_AN_ANSWER = 3;
+/** The health rules come first. A language model gets only what they leave, and cannot undo them. */
+async function answer(visit: Visit): Promise<Answer> {
+  const { context, caller, question } = visit;
+  const verdict = triage(question);
+  const byRules = await answerByRules(visit, verdict);
+  const model = context.settings.assistantModel;
+  if (!model || (byRules.isFree && verdict.level !== 'unknown')) return byRules;
+  if ((await allowanceLeft(context.db, caller, 'questions', context.now())) === 0) return byRules;
 
-function surroundingsOf(context: Context, from: LatLon): Surroundings {
+  const { askModel } = await import('./model/ask-model');
+  const byModel = await askModel(visit, model);
+  if (!byModel || verdict.level !== 'unknown') return byModel ?? byRules;
+  const withVet = admitIgnorance(visit, byModel.text);
   return {
-    findPlaces: (wish) =>
-      listVenues(context, { ...from, ...wish, at: context.now() }, PLACES_IN_AN_ANSWER),
-    findRealVets: async () => listEmergencyVets(context, from, context.now()),
+    ...withVet,
+    venueIds: [...new Set([...(withVet.venueIds ?? []), ...(byModel.venueIds ?? [])])],
   };
 }
 
 export async function askAssistant(
   context: Context,
-  engine: AssistantEngine,
   caller: Caller,
   asked: AskedQuestion,
 ): Promise<AssistantReply> {
-  const from = await locateMember(context, caller, asked);
-  const answer = await engine.answer(asked.text, {
-    nearby: from && surroundingsOf(context, from),
-    readProgress: () => readTodaysProgress(context, caller),
-  });
-  const withCards = await prepareCards(context, [answer], from);
-
-  const now = context.now();
-  const rowOf = (role: MessageRow['role'], said: Answer): Omit<MessageRow, 'ordinal'> => ({
-    id: randomUUID(),
-    userId: caller.id,
-    role,
-    text: said.text,
-    venueIds: JSON.stringify(said.venueIds),
-    isUrgent: Number(said.isUrgent),
-    createdAt: now,
-  });
-  const questionRow = rowOf('user', { text: asked.text, venueIds: [], isUrgent: false });
-  const answerRow = rowOf('assistant', answer);
-
+  const [from, dogs, earlier] = await Promise.all([
+    locateMember(context, caller, asked),
+    readDogRows(context.db, caller.id),
+    readEarlierSearch(context, caller),
+  ]);
+  const question = readQuestion(asked.text, dogs.map(toPublicDog));
+  const said = await answer({ context, caller, question, from, unit: asked.unit, earlier });
   // Counting comes last, so that a question which fails costs nothing.
-  const questionsLeft = await context.db.transaction().execute(async (trx) => {
-    const left = await spendAllowance(trx, caller, 'questions', now);
-    const latest = await trx
-      .selectFrom('assistantMessages')
-      .select('ordinal')
-      .where('userId', '=', caller.id)
-      .orderBy('ordinal', 'desc')
-      .limit(1)
-      .executeTakeFirst();
-    const next = (latest?.ordinal ?? 0) + 1;
-    await trx
-      .insertInto('assistantMessages')
-      .values([questionRow, answerRow].map((row, index) => ({ ...row, ordinal: next + index })))
-      .execute();
-    return left;
-  });
-  return {
-    ...withCards(toStoredMessage(answerRow)),
-    question: withCards(toStoredMessage(questionRow)),
-    questionsLeft,
-  };
+  const { rows, questionsLeft } = await keepExchange(context, caller, asked.text, said);
+  const withCards = await prepareCards(context, rows, from);
+  return { ...withCards(rows[1]), question: withCards(rows[0]), questionsLeft };
 }

@@ -7,6 +7,7 @@ import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readMatchArea } from '@/services/match/whereabouts';
 import { readVenues } from '@/services/venues/read-venues';
+import type { PlaceSearch } from './answers/visit';
 
 export type MessageRow = Tables['assistantMessages'];
 
@@ -20,7 +21,7 @@ export async function locateMember(
   return (await readMatchArea(db, caller.id)).centre ?? null;
 }
 
-export function toStoredMessage(row: Omit<MessageRow, 'ordinal'>): StoredAssistantMessage {
+export function toStoredMessage(row: MessageRow): StoredAssistantMessage {
   return {
     id: row.id,
     role: row.role,
@@ -31,20 +32,28 @@ export function toStoredMessage(row: Omit<MessageRow, 'ordinal'>): StoredAssista
   };
 }
 
-/** Reads the venues of all these messages at once, as they are now, and seen from `from`. */
+export function searchOf({ search }: MessageRow): PlaceSearch | undefined {
+  return search ? (JSON.parse(search) as PlaceSearch) : undefined;
+}
+
+/** Reads the venues of all these messages at once, seen from where and when each was searched for. */
 export async function prepareCards(
   context: Context,
-  messages: { venueIds: string[] }[],
+  rows: MessageRow[],
   from: LatLon | null,
-): Promise<(message: StoredAssistantMessage) => AssistantMessage> {
-  if (!from) return (message) => ({ ...message, venues: [] });
-  const ids = [...new Set(messages.flatMap(({ venueIds }) => venueIds))];
+): Promise<(row: MessageRow) => AssistantMessage> {
+  const ids = [...new Set(rows.flatMap((row) => toStoredMessage(row).venueIds))];
   const stored = await readVenues(context.db, ids);
-  return (message) => ({
-    ...message,
-    venues: message.venueIds.flatMap((id) => {
+  return (row) => {
+    const message = toStoredMessage(row);
+    const { near = from, at = 0 } = searchOf(row) ?? {};
+    const now = context.now();
+    const venues = message.venueIds.flatMap((id) => {
       const venue = stored.get(id);
-      return venue?.status === 'active' ? toListedVenue(venue, from, context.now()) : [];
-    }),
-  });
+      if (!near || venue?.status !== 'active') return [];
+      const phone = venue.category === 'vet' ? (venue.emergencyPhone ?? venue.phone) : null;
+      return { ...toListedVenue(venue, near, Math.max(at, now)), phone };
+    });
+    return { ...message, venues, at: at > now ? toIso(at) : undefined };
+  };
 }

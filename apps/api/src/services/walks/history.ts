@@ -42,3 +42,41 @@ export async function readWalk(
   if (!row) throw notFound('walk');
   return toRoutedWalk(row);
 }
+
+export interface WalkSum {
+  walks: number;
+  metres: number;
+  seconds: number;
+  longestM: number;
+  /** The period begins before the oldest walk that the tier shows. */
+  isCutShort: boolean;
+}
+
+/** The walks that began from one instant up to another. */
+export async function sumUpWalks(
+  { db, now }: Context,
+  caller: Caller,
+  from: number,
+  to: number,
+): Promise<WalkSum> {
+  const oldest = oldestShown(caller.tier, now());
+  const sums = await db
+    .selectFrom('walks')
+    .select(({ fn }) => [
+      fn.countAll().as('walks'),
+      fn.sum('distanceM').as('metres'),
+      fn.sum('durationSec').as('seconds'),
+      fn.max('distanceM').as('longestM'),
+    ])
+    .where('userId', '=', caller.id)
+    .where('startedAt', '>=', Math.max(from, oldest))
+    .where('startedAt', '<', to)
+    .executeTakeFirstOrThrow();
+  return {
+    walks: Number(sums.walks),
+    metres: Number(sums.metres),
+    seconds: Number(sums.seconds),
+    longestM: Number(sums.longestM),
+    isCutShort: from < oldest,
+  };
+}

@@ -1,9 +1,10 @@
+import { METRES_IN } from '@pet-friends/core/distance-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { Streets } from '@/hooks/map/use-streets';
-import { distanceText, distanceUnit, METRES_IN } from '@/lib/format';
+import { distanceText, distanceUnit } from '@/lib/format';
 import { metresPerPoint, type Camera } from '@/lib/map/camera';
 import { OSM_COPYRIGHT_URL } from '@/lib/venues/links';
 import { corner, space } from '@/theme/tokens';

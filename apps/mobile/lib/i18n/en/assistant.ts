@@ -13,8 +13,10 @@ export const assistant = {
   typing: 'Looking into it…',
   unanswered: 'Your question to the assistant was not answered. {{cause}}',
   emergency: 'All emergency vets',
+  call: 'Call',
+  callVet: 'Call {{name}}',
   offline: 'The assistant needs a connection.',
   left_one: '{{count}} question left today',
   left_other: '{{count}} questions left today',
-  usedUp: 'You have used today’s questions. Emergency vets are always free to look up.',
+  usedUp: 'You have used today’s questions. Questions about your dog’s health are always answered.',
 };

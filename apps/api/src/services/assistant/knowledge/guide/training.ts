@@ -1,0 +1,104 @@
+import type { GuideEntry } from '../shapes';
+
+export const TRAINING: Record<string, GuideEntry> = {
+  'Pulling on the lead': {
+    about:
+      'pull, loose lead, heel, drag me, walk nicely, lead training, lead train, walk on lead, lead walking, tug on lead',
+    also: 'lead, walk, harness, arm',
+    isHabit: true,
+    answer:
+      'Stop the moment the lead goes tight, and walk on only when it is slack again. Reward your dog often for being at your side, first somewhere quiet. A well-fitting harness with a front clip helps; jerking the lead does not.',
+  },
+  'Coming when called': {
+    about:
+      'recall, come back, come when, not come, run off, runs away, off lead, ignore me, not listen, coming back, long line, whistle',
+    also: 'call, park, train, teach',
+    isHabit: true,
+    answer:
+      'Choose one word for coming back, and pay for it every time with something really good. Practise indoors, then on a long line, then in a fenced place. Call and release often, so that coming does not end the fun, and never scold a dog that comes late.',
+  },
+  'Sit, down and stay': {
+    about:
+      'sit, stay, lie down, lay down, basic command, command, obedience, wait, start training, basic training, first thing',
+    also: 'teach, train, learn',
+    answer:
+      'For sit, lift a treat slowly over the nose and reward as the bottom lands; for down, lower it between the front paws. Add the word once the movement is reliable. Build stay a second and a step at a time, with a release word. A few minutes, several times a day, is plenty.',
+  },
+  'Leave it and drop it': {
+    about:
+      'leave it, drop it, drop, let go, give back, steal, scavenge, pick up everything, picking things up, picks up, eats everything',
+    also: 'teach, mouth, sock, ground, street, ball',
+    isHabit: true,
+    answer:
+      'Teach “drop” as a swap: offer something better, say the word as the mouth opens, and often give the first thing back. For “leave it”, cover a treat with your hand and reward from the other hand when your dog backs off. Do not chase a thief, which makes it a game.',
+  },
+  Tricks: {
+    about: 'trick, spin, fetch, retrieve, clicker, teach paw',
+    also: 'paw, teach, fun, easy, ball',
+    answer:
+      'Break a trick into small steps, and mark each right move with a click or a “yes” and a treat. A hand touch, a spin and a paw are easy first ones. For fetch, use two toys, and throw the second as the first comes back. Stop while your dog still wants more.',
+  },
+  'Learning a name': {
+    about:
+      'learn name, teach name, know name, respond to name, new name, pay attention, focus, distracted',
+    answer:
+      'Say the name once, cheerfully, and reward the moment your dog looks at you. Do it a dozen times a day, first at home and then where more is going on. Keep the name out of any telling-off.',
+  },
+  'Rewards and telling off': {
+    about:
+      'punish, tell off, telling off, discipline, scold, positive reinforcement, stubborn, training session, how long train, how often train, dominance, alpha, naughty, shout',
+    answer:
+      'Reward what you want, and arrange things so that the rest cannot happen or does not pay. Punishment tends to bring fear, and a dog cannot link it to something done earlier. Keep sessions to about five minutes, and make the task easier whenever it fails twice.',
+  },
+  'House-training': {
+    about:
+      'housetraining, pee, poo in, poo inside, poo indoors, poo on, poo outside, toilet, potty, puppy pad, pee pad, hold bladder, hold it, bladder',
+    also: 'poo, house, indoors, inside, carpet, outside, night, rug, floor, puppy',
+    isHabit: true,
+    answer:
+      'Go out together after every sleep, meal and game, and reward on the spot. Never scold an accident; clean it with an enzyme cleaner so that no scent is left. Most adults need a toilet break every four to six hours by day. If a clean dog starts having accidents, consult a veterinarian.',
+    forPuppy:
+      'Take your puppy to the same spot after every sleep, meal and game, and every hour or two in between, and reward on the spot. Expect a trip or two at night at first. Never scold an accident; clean it with an enzyme cleaner. Most puppies are reliable by about six months.',
+  },
+  Marking: {
+    about:
+      'marking, mark territory, lift leg, cock leg, lifting leg, excited pee, pee when excited',
+    isHabit: true,
+    answer:
+      'Clean marked spots with an enzyme cleaner, keep your dog in sight indoors, and reward going outside. For puddles of excitement, keep greetings calm and outdoors. If this is new, consult a veterinarian first.',
+  },
+  'Crate training': {
+    about: 'crate, cage, playpen',
+    also: 'train, night, cry, whine, size, big',
+    isHabit: true,
+    answer:
+      'Choose a crate in which your dog can stand, turn and stretch out. Feed meals in it with the door open, then close it for moments, and build up slowly while your dog stays calm. Never use it as a punishment, or for more than three or four hours by day; less for a puppy.',
+  },
+  'Muzzle training': {
+    about: 'muzzle',
+    answer:
+      'Use a basket muzzle with room to pant, drink and take treats. Let your dog put its own nose in for food over several days before you fasten it, then add a little time each day.',
+  },
+  'Walking gear': {
+    about:
+      'harness, collar, retractable, which lead, what lead, best lead, lead length, kind lead, type lead',
+    also: 'size, suit, best, or, tight',
+    answer:
+      'A Y-shaped harness leaves the neck and shoulders free, and suits most dogs, flat-faced ones above all. Two fingers should slide under any strap. Keep a flat collar for the tag, and use a fixed lead of about two metres near roads rather than a retractable one.',
+  },
+  'Settling in public': {
+    about:
+      'settle, behave in, behave at, lie under table, calm in cafe, calm at, take to cafe, take to pub, take to restaurant, to office, to work',
+    also: 'cafe, pub, restaurant, public, table, mat',
+    answer:
+      'Teach lying on a mat at home, rewarding calm, then take the mat along. Walk first, choose a quiet corner at a quiet hour, and bring water and a chew. Keep the first visits short.',
+  },
+  'Stopping on walks': {
+    about:
+      'not walk, not want to walk, not go for walk, sits down on walk, lies down on walk, stops on walk, not move on walk, sniff',
+    also: 'walk, lead, stubborn, stop',
+    isHabit: true,
+    answer:
+      'Sniffing is half of what a walk is for, so allow time for it, and reward moving on at a cue. If your dog stops, wait rather than drag, and try a quieter route. If the reluctance is new, consult a veterinarian, since it can be pain.',
+  },
+};

@@ -1,0 +1,147 @@
+import type { Phrases, Rule } from './shapes';
+
+/** What makes a sentence a question or a request. */
+export const ASKING: Phrases = `how, what, when, where, which, why, who, should, can, could, would, will, may, tip, advice, advise, idea, suggest, suggestion, recommend,
+  recommendation, fancy, there, best, good, need, want, looking for, way to, tell me, okay, safe, normal, worth, allowed, thoughts, guide, or, vs, teach, train, training, schedule, checklist,
+  hate, not let, not like, do i, do dog, do you, assist, ate`;
+
+/** Asks for advice, even where a kind of place is named. */
+export const ASKING_HOW: Phrases = `how often, how long, how much, how many, how to, why, tip, advice, etiquette, teach, train him, train her, train dog,
+  train puppy, what age, when can, when should, should i, behave, prepare, what should, what to, safe for, okay for, okay to, bad for`;
+
+const WALKED: Phrases =
+  'walk, walked, walkies, km, kilometre, kilometer, mile, distance, minute, step, stats';
+const DOG: Phrases = 'dog, puppy, she, he, they';
+
+/** Questions that the member's own data answers. The first that holds is taken. */
+export const OWN_DATA = {
+  age: [
+    {
+      says: ['how old, what age, birthday, born, dog age, how many month old', DOG],
+      unless:
+        'should, can, before, start, stop, senior, considered, human, to, for, when they, party, treat',
+    },
+    { says: ['when', 'birthday, born'] },
+  ],
+  breed: [
+    {
+      says: ['what breed, which breed, what kind dog, what type dog, dog breed'],
+      unless: 'best, good, should, get, suit, for',
+    },
+  ],
+  traits: [
+    {
+      says: [
+        'what size dog, how big dog, dog size, energy level, dog name, dog called, about dog, dog profile, how many dog',
+      ],
+      unless: 'crate, harness, collar, bed, coat, will, get, should, change, edit, add, teach',
+    },
+  ],
+  lastWalk: [
+    {
+      says: [
+        'last walk, last walked, latest walk, recent walk, previous walk, last go out, last went, last time we, last time i, walk last, walked last, last go for, last out',
+      ],
+      unless: 'last week, last month, should',
+    },
+  ],
+  goal: [
+    { says: ['goal, target'], unless: 'plan, route, change, set, edit, suggest' },
+    {
+      says: [
+        'how much more, how far left, how many more, left today, left to walk, walked enough, enough today, have to walk today, to go today, how much further, how much longer',
+      ],
+      unless: 'food, feed, eat',
+    },
+  ],
+  walked: [
+    {
+      says: [
+        'how far, how much, how many, how long, total, what, show, have i, have we, we, summary, longest, average',
+        WALKED,
+        'today, yesterday, this week, last week, this month, last month, so far, past week, weekly, 7 day, 30 day, lately, recently, longest, average',
+      ],
+      unless: 'should, need, plan, where, can, hot, cold, rain',
+    },
+    {
+      says: [
+        'how far we walked, how far i walked, how far have, how many walk have, walk stats, walk history, walking stats',
+      ],
+    },
+  ],
+  plan: [
+    {
+      says: ['where should we go, where should i go, take', 'walk, stroll, walkies'],
+      unless: 'how, when, can i, should i take, what',
+    },
+    {
+      says: [
+        'plan, suggest, route, loop, idea, where, recommend, time for, give me, take us, lets, fancy, want, need, find, somewhere, good, nice',
+        'walk, walkies, stroll, route, loop, hike',
+      ],
+      unless:
+        'how much, how many, how often, how long, walker, harness, lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack',
+    },
+  ],
+} satisfies Record<string, Rule[]>;
+
+/** Each key is what is typed into Discover's search for the phrases beside it. */
+export const PLACE_WORDS: Record<string, Phrases> = {
+  'dog park': 'dog park, dog run, dog field, dog area, play with other dog, meet other dog',
+  'ice cream': 'ice cream, icecream, gelato',
+  'pet shop':
+    'pet shop, pet store, petshop, pet supplies, pet supply, get new, buy, sells, shop, store',
+  cafe: 'cafe, coffee, coffee shop, latte, espresso, cappuccino, tea, cake, brunch, breakfast, bakery, puppuccino',
+  pub: 'pub, bar, beer, pint, beer garden, brewery, wine, cocktail, drink, cider',
+  restaurant:
+    'restaurant, lunch, dinner, eat, hungry, food place, meal out, snack, bistro, diner, grab food, get food',
+  park: 'park, green space, woods, field, run around, run free, somewhere to run, place to run, picnic',
+  beach: 'beach, swim, lake',
+  groomer:
+    'groomer, grooming salon, grooming place, dog salon, dog wash, groomed, haircut, nails clipped, nails trimmed, nails done',
+  hotel:
+    'hotel, hostel, guest house, bnb, campsite, camp site, accommodation, place to stay, somewhere to stay, stay overnight',
+  boarding: 'boarding, kennels, daycare, day care, dog hotel',
+  training:
+    'trainer, training class, puppy class, dog school, puppy school, obedience class, training school',
+  vet: 'vet',
+};
+
+/** Likewise, for what narrows a search. */
+export const PLACE_CONDITIONS: Record<string, Phrases> = {
+  'off leash': 'off lead, offlead, offleash, run free, without lead',
+  fenced: 'fenced, fence, enclosed, secure',
+  'dogs inside': 'inside, indoors, indoor',
+  'outdoor seating': 'outdoor seating, outside seating, terrace, patio, sit outside, outdoor table',
+  'water bowl': 'water bowl',
+  'dog friendly':
+    'dog friendly, pet friendly, allow dog, dog allowed, take dog, welcome dog, dog welcome, let dog in, accept dog',
+};
+
+export const CUISINES: Phrases =
+  'pizza, burger, sushi, italian, indian, chinese, thai, mexican, japanese, vietnamese, greek, french, turkish, korean, spanish, vegan, vegetarian, kebab, ramen, tapas, steak, seafood';
+
+/** Shows that a place is wanted, and not advice. */
+export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, close by, close to, around here, round here, around me, somewhere, anywhere, place, spot, open,
+  show me, within, in town, in area, walking distance, km, mile`;
+
+/** Kinds that are a request even without those words, unless the guide has more to say. */
+export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant, park, beach, groomer, hotel, kennels, daycare, trainer, vet, off lead area, dog friendly,
+  brunch, pizza, fancy coffee, fancy beer, grab coffee, get coffee, grab lunch, get lunch, grab dinner`;
+
+/** Asks for a place of any kind. */
+export const ANY_PLACE: Phrases =
+  'where can we sit, where can i take, where can we go, where to go, where to take, where can i bring, somewhere to go, places, what open, anything open, anywhere, somewhere';
+
+/** After one of these, words that mean nothing else name a location. */
+export const BEFORE_LOCATION: Phrases =
+  'near, in, at, around, round, by, close to, next to, visiting, going to';
+
+export const FOLLOW_UPS = {
+  closer: 'closer, nearer, less far, far, closest one, nearest one',
+  more: 'another, other one, others, more, else, different, next one, further',
+  change: 'what about, how about, instead, ones, one, those',
+} satisfies Record<string, Phrases>;
+
+export const SMALL_TALK: Phrases = `hi, hello, hey, hiya, good morning, good evening, good afternoon, thanks, thank you, thx, cheers, bye, goodbye, cool, great, helpful,
+  who you, what can you, how you, real person, bot, what you`;

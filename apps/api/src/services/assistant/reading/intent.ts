@@ -1,0 +1,57 @@
+import {
+  ASKING,
+  ASKING_HOW,
+  FOLLOW_UPS,
+  OWN_DATA,
+  SEEKING,
+  SMALL_TALK,
+} from '@/services/assistant/knowledge/requests';
+import type { GuideEntry } from '@/services/assistant/knowledge/shapes';
+import { findInGuide } from './guide-search';
+import { holds, mentions } from './phrases';
+import { namesKindOutright, readPlaceRequest, type PlaceRequest } from './place-request';
+import type { Question } from './question';
+import { splitWords } from './words';
+
+export type OwnData = keyof typeof OWN_DATA;
+export type FollowUp = keyof typeof FOLLOW_UPS;
+
+export type Intent =
+  | { kind: 'ownData'; subject: OwnData }
+  | { kind: 'guide'; entry: GuideEntry }
+  | ({ kind: 'places'; followUp?: FollowUp } & PlaceRequest)
+  | { kind: 'smallTalk' };
+
+/** A text of so few words is a search, whether or not it asks anything. */
+const FEW_WORDS = 4;
+
+const keysOf = <Key extends string>(record: Record<Key, unknown>): Key[] =>
+  Object.keys(record) as Key[];
+
+/** What the question would be asking for, if it is an everyday one. */
+export function readIntent(question: Question): Intent | undefined {
+  const { text, words } = question;
+  const isShort = splitWords(text).length <= FEW_WORDS;
+  const subject = keysOf(OWN_DATA).find((key) => OWN_DATA[key].some((rule) => holds(rule, words)));
+  const request = readPlaceRequest(question);
+  const entry = findInGuide(words);
+  const isAsked = isShort || text.includes('?') || mentions(ASKING, words);
+  const mayWantPlace = !mentions(ASKING_HOW, words);
+
+  const isSeeking = mayWantPlace && request.sort !== undefined && mentions(SEEKING, words);
+  const wantsWalk = subject === 'plan' && !request.location && (request.sort ?? '').length === 0;
+  if (subject && (!isSeeking || wantsWalk)) return { kind: 'ownData', subject };
+
+  const followUp =
+    words.length <= FEW_WORDS + 2
+      ? keysOf(FOLLOW_UPS).find((key) => mentions(FOLLOW_UPS[key], words))
+      : undefined;
+  if (
+    isSeeking ||
+    (mayWantPlace && isAsked && request.sort !== undefined && namesKindOutright(words, entry))
+  )
+    return { ...request, kind: 'places', followUp };
+  if (entry && (isAsked || entry.isHabit)) return { kind: 'guide', entry };
+  if (words.length <= FEW_WORDS + 1 && mentions(SMALL_TALK, words)) return { kind: 'smallTalk' };
+  return followUp && { ...request, kind: 'places', followUp };
+}

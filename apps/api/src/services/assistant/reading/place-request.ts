@@ -1,0 +1,106 @@
+import { METRES_IN } from '@pet-friends/core/distance-text';
+import {
+  ANY_PLACE,
+  BEFORE_LOCATION,
+  CUISINES,
+  PLACE_CONDITIONS,
+  PLACE_NOUNS,
+  PLACE_WORDS,
+  SEEKING,
+} from '@/services/assistant/knowledge/requests';
+import type { GuideEntry } from '@/services/assistant/knowledge/shapes';
+import { mentions, spansOf, wordsBeyond } from './phrases';
+import type { Question } from './question';
+import { unusualWords } from './vocabulary';
+import type { Word } from './words';
+
+/** A sentence, boiled down to what one would type into Discover. */
+export interface PlaceRequest {
+  /** "cafe". It is empty for a place of any kind, and missing where none is asked for. */
+  sort: string | undefined;
+  conditions: string[];
+  cuisine: string | undefined;
+  location: string | undefined;
+  locationWords: Word[];
+  radius: number | undefined;
+  mustBeOpen: boolean;
+}
+
+/** These lose to any other kind: "buy a coffee", "eat at a pub". */
+const VAGUE = 'buy, get new, sells, shop, store, eat, drink, hungry';
+const UNIT_METRES: Record<string, number> = { m: 1, k: METRES_IN.km };
+
+export function radiusIn(text: string): number | undefined {
+  const [, amount, unit = ''] =
+    /(\d+(?:[.,]\d+)?|half an?|\ba|\bone) ?(km|kilomet|mi(?:les?|\b)|m\b|met)/i.exec(text) ?? [];
+  if (!amount) return undefined;
+  const number = Number(amount.replace(',', '.')) || (/half/i.test(amount) ? 0.5 : 1);
+  return (
+    number * (/^mi/i.test(unit) ? METRES_IN.mi : (UNIT_METRES[unit.charAt(0).toLowerCase()] ?? 1))
+  );
+}
+
+/** "Hyde Park" in "a cafe near Hyde Park tonight": words that have a capital, or are no usual ones. */
+function locationIn(words: Word[]): Word[] {
+  const unusual = unusualWords(words);
+  const isName = (word: Word): boolean =>
+    unusual.includes(word) ||
+    (word.written !== 'dog' && word.typed.toLowerCase() !== word.written) ||
+    (/^\p{Lu}\p{Ll}/u.test(word.typed) && !word.opensClause && !/day$|^dog$/.test(word.text));
+  const continuesName = (word: Word): boolean =>
+    !word.opensClause &&
+    (isName(word) ||
+      mentions('park, street, road, square, station, hill, town, bridge, market', [word]));
+  for (const { to } of spansOf(BEFORE_LOCATION, words)) {
+    const rest = words.slice(to);
+    const end = rest.findIndex((word) => !continuesName(word));
+    const run = end < 0 ? rest : rest.slice(0, end);
+    if (run.some(isName)) return run;
+  }
+  return [];
+}
+
+/** The longest wording wins, then a kind that is named outright, then the first after "where" or "find". */
+function sortIn(words: Word[]): string | undefined {
+  const asked = spansOf(SEEKING, words)[0]?.from ?? 0;
+  const [best] = Object.entries(PLACE_WORDS)
+    .flatMap(([sort, list]) => spansOf(list, words).map((span) => ({ sort, ...span })))
+    .map(({ sort, from, to }) => {
+      const isVague = wordsBeyond(VAGUE, words.slice(from, to)).length === 0;
+      return {
+        sort,
+        rank: Number(isVague) * 1000 + Number(from < asked) * 100 + from - (to - from) * 2,
+      };
+    })
+    .sort((a, b) => a.rank - b.rank);
+  return best?.sort;
+}
+
+export function readPlaceRequest({ text, words: all }: Question): PlaceRequest {
+  const locationWords = locationIn(all);
+  const words = all.filter((word) => !locationWords.includes(word));
+  const conditions = Object.keys(PLACE_CONDITIONS).filter((key) =>
+    mentions(PLACE_CONDITIONS[key], words),
+  );
+  const [dish] = spansOf(CUISINES, words);
+  const isForRunning = conditions.includes('off leash') || conditions.includes('fenced');
+  const implied = (dish && 'restaurant') ?? (isForRunning ? 'park' : undefined);
+  return {
+    sort: sortIn(words) ?? implied ?? (mentions(ANY_PLACE, words) ? '' : undefined),
+    conditions,
+    cuisine: dish && words[dish.from]?.text,
+    location: locationWords.map(({ typed }) => typed).join(' ') || undefined,
+    locationWords,
+    radius: radiusIn(text),
+    mustBeOpen: mentions('open', words),
+  };
+}
+
+/** "A good dog park?" asks for one. "He barks in the park" tells of a habit. */
+export function namesKindOutright(words: Word[], entry: GuideEntry | undefined): boolean {
+  const nouns = spansOf(PLACE_NOUNS, words);
+  const subjects = entry ? spansOf(entry.about, words) : [];
+  const isNoun = ({ from, to }: (typeof nouns)[number]): boolean =>
+    nouns.some((noun) => noun.from <= from && to <= noun.to);
+  return nouns.length > 0 && subjects.every(isNoun);
+}

@@ -1,0 +1,43 @@
+import type { PublicDog } from '@pet-friends/contracts/dogs';
+import { HAS_EATEN } from '@/services/assistant/knowledge/poisons';
+import { mendTypo } from './vocabulary';
+import { simplify, splitWords, wordOf, type Word } from './words';
+
+export interface Question {
+  text: string;
+  words: Word[];
+  /** The member's dogs that it names, or else all of them. */
+  dogs: PublicDog[];
+}
+
+/** After these, "cocoa" or "blue" is meant as it stands, even by the owner of a Cocoa or a Blue. */
+const BEFORE_NO_NAME = new Set(
+  splitWords(`${HAS_EATEN}, eat, eating, swallowed, licked, drink, gums, tongue`).map(
+    ({ written }) => written,
+  ),
+);
+
+/** Reads each name of this dog as "dog". */
+function withoutName(words: Word[], { name }: PublicDog): Word[] {
+  const parts = splitWords(name).map(({ written }) => written);
+  const startsName = (at: number): boolean =>
+    parts.length > 0 &&
+    parts.every((part, offset) => [part, `${part}s`].includes(words[at + offset]?.written ?? '')) &&
+    !words.slice(Math.max(0, at - 3), at).some(({ written }) => BEFORE_NO_NAME.has(written));
+  return words.flatMap((word, at) => {
+    if (startsName(at)) return wordOf('dog', word);
+    return parts.some((_, offset) => offset > 0 && at >= offset && startsName(at - offset))
+      ? []
+      : word;
+  });
+}
+
+export function readQuestion(text: string, dogs: PublicDog[]): Question {
+  const typed = splitWords(text);
+  const named = dogs.filter((dog) => withoutName(typed, dog).some((word) => !typed.includes(word)));
+  return {
+    text,
+    words: simplify(named.reduce(withoutName, typed).map(mendTypo)),
+    dogs: named.length > 0 ? named : dogs,
+  };
+}
