@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { isEmergencySearch } from './emergency';
 import { readingsOf } from './search-words';
-import { isEmergencySearch, matchText, wordsOfVenue } from './venue-text';
+import { FOUND, IN_NAME, matchText, wordlistOf } from './venue-text';
 
 test('any name with a letter in it is found by typing it', () => {
   const characters = [..."aAüßé ´'&-.,/さカー珈𠮷กาЯσς9", '\u0301'];
@@ -13,8 +14,9 @@ test('any name with a letter in it is found by typing it', () => {
     fc.property(names, (name) => {
       const readings = readingsOf(name);
       fc.pre(readings.length > 0);
-      const words = wordsOfVenue({ name, otherNames: [], address: '', cuisine: null });
-      expect(matchText(readings, words, 'other', false)).toBe('name');
+      const list = wordlistOf([{ name, otherNames: [], address: '', cuisine: null, kind: 'other' }]);
+      const terms = readings.map((texts) => ({ terms: texts.map((text) => ({ text, kinds: [] })) }));
+      expect(matchText(list, terms)?.[0]).toBe(FOUND | IN_NAME);
     }),
     { numRuns: 2000 },
   );

@@ -1,24 +1,26 @@
-import { searchPlaces } from '@pet-friends/core/cached-places';
-import { VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
+import { searchKept } from '@pet-friends/core/kept-venues';
+import { parseSearch } from '@pet-friends/core/parse-search';
+import { attempt, understand } from '@pet-friends/core/run-search';
+import { CATEGORY_OF_KIND, VENUE_CATEGORIES, VENUE_KINDS } from '@pet-friends/core/venue-kinds';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createDice } from '@/import/samples/dice';
-import { countVenues, findVenues } from '@/search/find-venues';
-import { VenueIndex } from '@/search/index/venue-index';
-import { toCachedPlace } from '@/services/venue-search/views';
-import { BLANK_DETAILS } from '@/services/venues/stored-venue';
-import { venueIdOf, type StoredVenue } from '@/services/venues/stored-venue';
+import { weekHoursOf } from '@/search/hours/venue-hours';
+import { joinParts } from '@/search/indexed-venue';
+import { VenueIndex } from '@/search/venue-index';
 
 const NOW = Date.parse('2027-03-27T12:00:00Z');
 const WORDS =
-  "Grüne Gruene Bark Barke Barkley Beckmann Bekmann Milo's K9 & さくら珈琲店 Кафе Park Petra".split(
+  "Grüne Gruene Bark Barke Barkley Beckmann Bekmann Milo's K9 & さくら珈琲店 Кафе Park Petra Open Sankt".split(
     ' ',
   );
 const TYPED = [
   ...WORDS,
-  ...'b gru grune bekcmann eckmann arkley 珈琲 kafe coffee cofee dog vet zzzzz'.split(' '),
+  ...'b gru grune bekcmann eckmann arkley 珈琲 kafe coffee cofee cafr dog vet zzzzz'.split(' '),
+  ...'fenced hotel saint barkpetra ley'.split(' '),
 ];
 const HOURS = [null, '24/7', 'Mo-Fr 09:00-18:00', 'Sa 20:00-03:00; Su off', '10:00+', 'ask'];
+const BAN = [{ from: '03-29', to: '09-30', policy: 'no' }];
 
 const REGIONS = {
   'in a city': { lat: [52.4, 52.6], lon: [13.2, 13.6] },
@@ -29,50 +31,85 @@ const REGIONS = {
   'on one spot': { lat: [35, 35], lon: [135, 135] },
 };
 
+const wrap = (lon) => ((lon + 540) % 360) - 180;
+
+function invent(dice, number, { lat, lon }) {
+  const kind = dice.pick(VENUE_KINDS);
+  const category = CATEGORY_OF_KIND[kind];
+  const openingHours = dice.pick(HOURS);
+  const dogPolicy = dice.pick(['unknown', 'inside', 'outside', 'no']);
+  const size = dice.pick([0.001, 0.01, 0.05]);
+  const corners = [-1, 2, 0, -1].map((east, at) => [
+    wrap(lon + east * size),
+    lat + (at === 2 ? size : -size),
+  ]);
+  const name = Array.from({ length: dice.between(1, 3) }, () => dice.pick(WORDS)).join(' ');
+  return {
+    number,
+    label: { id: `v_${number}`, name, lat, lon, address: dice.pick(WORDS), photoRefs: [] },
+    traits: {
+      category,
+      kind,
+      rating: dice.pick([null, 3, 4, 4.5]),
+      petFriendly: null,
+      dogPolicy,
+      dogFacts: dice.pick([{}, { fenced: 'yes' }, { leash: 'off_leash', sizeLimit: 'small' }]),
+      membersSayNo: (dogPolicy === 'no' && dice.chance(0.3)) || undefined,
+      dogSeasons: dice.chance(0.1) ? BAN : undefined,
+      noPostedHours: (category === 'park' && !openingHours) || undefined,
+      sample: false,
+      callFirst: false,
+    },
+    extras: {
+      otherNames: [],
+      cuisine: null,
+      phone: null,
+      brand: dice.chance(0.1) ? dice.pick(WORDS) : undefined,
+      outline: category === 'park' && Math.abs(lat) < 80 && dice.chance(0.3) ? [corners] : undefined,
+    },
+    ratingCount: 1,
+    hours: { openingHours, timeZone: 'Europe/Berlin', country: 'DE', region: null, lat, lon },
+  };
+}
+
+const filters = fc.record(
+  {
+    radius: fc.constantFrom(1000, 5000, 50_000),
+    at: fc.integer({ min: NOW, max: NOW + 3 * 86_400_000 }),
+    q: fc.array(fc.constantFrom(...TYPED), { maxLength: 2 }).map((words) => words.join(' ')),
+    category: fc.subarray([...VENUE_CATEGORIES]),
+    kind: fc.subarray(VENUE_KINDS, { maxLength: 2 }),
+    openNow: fc.boolean(),
+    unknownHours: fc.boolean(),
+    minRating: fc.constantFrom(0, 4),
+    dogs: fc.constantFrom(undefined, undefined, 'confirmed', 'inside'),
+    dogSize: fc.constantFrom(undefined, 'large'),
+    fenced: fc.constantFrom(false, false, true),
+    offLeash: fc.constantFrom(false, false, true),
+  },
+  { requiredKeys: ['radius', 'at'] },
+);
+
 test.each(Object.entries(REGIONS))('search equals a scan of every venue %s', async (_, region) => {
   const dice = createDice(7);
   const spot = () => ({
-    lat: dice.between(region.lat[0]!, region.lat[1]!),
-    lon: ((dice.between(region.lon[0]!, region.lon[1]!) + 180) % 360) - 180,
+    lat: dice.between(region.lat[0], region.lat[1]),
+    lon: wrap(dice.between(region.lon[0], region.lon[1])),
   });
-  const invent = (number: number): StoredVenue => {
-    const category = dice.pick(VENUE_CATEGORIES);
-    return {
-      ...BLANK_DETAILS,
-      ...spot(),
-      id: venueIdOf(number),
-      number,
-      name: `${dice.pick(WORDS)} ${dice.pick(WORDS)}`,
-      address: dice.pick(WORDS),
-      category,
-      kind: category === 'park' && dice.chance(0.5) ? ('dog_park' as const) : category,
-      openingHours: dice.pick(HOURS),
-      rating: dice.pick([null, 3, 4, 4.5]),
-      facts: {
-        policy: dice.pick([undefined, 'inside', 'outside', 'no']),
-        fenced: dice.pick([undefined, 'yes']),
-        leash: dice.pick([undefined, 'off_leash']),
-      },
-      timeZone: 'Europe/Berlin',
-      country: 'DE',
-      source: 'osm',
-      status: dice.chance(0.1) ? 'closed' : 'active',
-      fetchedAt: NOW,
-      factOrigins: {},
-      community: { facts: {}, ratingSum: 0, ratingCount: 0, photoKeys: [] },
-    };
-  };
 
   // Later rounds add, move, rate and close venues, and split tiles that are already in use.
   const index = new VenueIndex();
-  const venues = new Map<number, StoredVenue>();
+  const venues = new Map();
   for (const highest of [1200, 2500, 2500]) {
     const numbers = new Set(
       Array.from({ length: 1500 }, () => Math.ceil(dice.between(0, highest))),
     );
     const changed = [...numbers].map((number) => {
       const known = venues.get(number);
-      return known && dice.chance(0.3) ? { ...known, rating: 5 } : invent(number);
+      if (known?.label && dice.chance(0.3)) {
+        return { ...known, traits: { ...known.traits, rating: 5, dogPolicy: 'inside' } };
+      }
+      return dice.chance(0.1) ? { number } : invent(dice, number, spot());
     });
     for (const venue of changed) venues.set(venue.number, venue);
     await index.update(
@@ -82,39 +119,35 @@ test.each(Object.entries(REGIONS))('search equals a scan of every venue %s', asy
       })(),
     );
   }
-  const places = [...venues.values()]
-    .filter(({ status }) => status === 'active')
-    .map((venue) => toCachedPlace(venue, NOW));
+  const kept = [...venues.values()]
+    .filter(({ label }) => label)
+    .map((venue) =>
+      joinParts(venue, { timeZone: 'Europe/Berlin', hours: weekHoursOf(venue.hours, NOW) }),
+    );
+  expect(index.census()).toEqual({
+    places: kept.length,
+    confirmed: kept.filter(({ dogPolicy }) => dogPolicy !== 'unknown').length,
+  });
 
-  const filters = fc.record(
-    {
-      radius: fc.constantFrom(1000, 5000, 50_000),
-      at: fc.integer({ min: NOW, max: NOW + 3 * 86_400_000 }),
-      q: fc.array(fc.constantFrom(...TYPED), { maxLength: 2 }).map((words) => words.join(' ')),
-      category: fc.subarray([...VENUE_CATEGORIES]),
-      openNow: fc.boolean(),
-      unknownHours: fc.boolean(),
-      minRating: fc.constantFrom(0, 4),
-      dogs: fc.constantFrom(undefined, undefined, 'confirmed', 'inside'),
-      fenced: fc.constantFrom(false, false, true),
-      offLeash: fc.constantFrom(false, false, true),
-    },
-    { requiredKeys: ['radius', 'at'] },
-  );
+  const sightings = (list) => list.map((one) => [one.id, one.distanceM, one.dogPolicy].join());
   let found = 0;
   fc.assert(
-    fc.property(filters, fc.integer({ min: 10, max: 200 }), (chosen, pageSize) => {
+    fc.property(filters, fc.integer({ min: 30, max: 200 }), (chosen, pageSize) => {
       const query = { ...spot(), ...chosen };
-      const expected = searchPlaces(places, query);
-      const ids = [];
-      for (let page = findVenues(index, query, pageSize); page.hits.length > 0;) {
-        expect(page.closeMatches).toBe(expected.closeMatches);
-        ids.push(...page.hits.map(({ number }) => venueIdOf(number)));
-        page = findVenues(index, query, pageSize, page.hits.at(-1));
+      const expected = searchKept(kept, query);
+      const search = understand(index, query, { parsed: parseSearch(query.q ?? '') });
+      const { criteria, closeMatches, furtherOff } = attempt(index, search);
+      const hits = [];
+      for (let isMore = criteria; isMore; ) {
+        const page = index.page(criteria, pageSize, hits.at(-1)).hits;
+        hits.push(...page);
+        isMore = page.length > 0;
       }
-      expect(ids).toEqual(expected.venues.map(({ id }) => id));
-      expect(countVenues(index, query)).toBe(ids.length);
-      found += ids.length;
+      expect(sightings(index.listed(hits, query.at))).toEqual(sightings(expected.venues));
+      expect(sightings(index.listed(furtherOff, query.at))).toEqual(sightings(expected.furtherOff));
+      expect([closeMatches, search.understood]).toEqual([expected.closeMatches, expected.understood]);
+      expect(criteria ? index.count(criteria) : 0).toBe(hits.length);
+      found += hits.length;
     }),
     { numRuns: 120 },
   );

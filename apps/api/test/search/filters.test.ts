@@ -14,6 +14,8 @@ test('a listed venue has exactly the declared fields', async () => {
       id: ids[0],
       name: '"Ümit\'s" \\ </b> 🐶',
       category: 'cafe',
+      kind: 'cafe',
+      dogFacts: {},
       lat: expect.closeTo(north(100).lat, 6),
       lon: HERE.lon,
       address: '',

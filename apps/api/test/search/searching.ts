@@ -10,6 +10,7 @@ export function north(metres: number, from = HERE) {
 }
 
 export const cafe = (name: string, tags = {}) => ({ amenity: 'cafe', name, ...tags });
+export const park = (name: string, tags = {}) => ({ leisure: 'park', name, ...tags });
 export const vet = (name: string, tags = {}) => ({ amenity: 'veterinary', name, ...tags });
 
 /** A server with these places, 100 m apart in a line north of `from`. */

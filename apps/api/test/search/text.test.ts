@@ -49,6 +49,35 @@ test('addresses, cuisines and names in other languages are searched', async () =
   expect(await names({ q: 'mill' })).toEqual(['Zur Mühle']);
 });
 
+const WRITTEN_OTHERWISE: [tags: Record<string, string>, typed: string[]][] = [
+  [cafe('Wag Inn'), ['waginn']],
+  [cafe('PawMart'), ['paw mart', 'paw ma']],
+  [cafe('Noodle Dog House'), ['noodledog', 'doghouse', 'noodledoghouse']],
+  [vet('Tierklinik Sankt Florian'), ['St. Florian', 'saint florian']],
+  [cafe("St Brendan's Green"), ['saint brendans']],
+  [
+    cafe('Kiosk Eck', { 'addr:street': 'Amselstraße', 'addr:housenumber': '4' }),
+    ['Amselstr. 4', 'Amsel Str.', 'Amsel Straße'],
+  ],
+  [cafe('Zinc Table', { 'addr:street': 'Coburger Straße' }), ['Coburgerstr.', 'coburgerstrasse']],
+  [cafe('Tin Cup', { 'addr:street': 'Finkenstr.' }), ['Finkenstraße', 'finken strasse']],
+  [vet('Abbey', { 'addr:street': 'Mill Road', 'addr:postcode': 'LE2 7QX' }), ['LE2 7QX', 'le27qx', 'mill rd']],
+  [vet('Riverside Surgery', { brand: 'VetsUnited', operator: 'Quillon Ltd' }), ['vetsunited', 'quillon']],
+  [{ shop: 'pet', brand: 'Futterwelt' }, ['futterwelt']],
+  [{ natural: 'beach', name: 'Hundestrand Nord', dog: 'designated' }, ['hundestrand']],
+];
+
+test('joined, split and shortened words match, as do postcodes, brands and operators', async () => {
+  const { search } = await startSearching(WRITTEN_OTHERWISE.map(([tags]) => tags));
+  for (const [{ name, brand }, typed] of WRITTEN_OTHERWISE) {
+    for (const q of typed) {
+      expect
+        .soft(await search({ q }), q)
+        .toMatchObject({ venues: [{ name: name ?? brand }], closeMatches: false });
+    }
+  }
+});
+
 test('words that only say what the app is for are passed over', async () => {
   const { names } = await startSearching([cafe('Zinc Table'), vet('Alder Practice')]);
   for (const q of [
@@ -85,6 +114,7 @@ test('category words find the category, alone or beside a name', async () => {
     { amenity: 'restaurant', name: 'Zinc Table' },
   ]);
   expect(await names({ q: 'coffee' })).toEqual(['Sunrise']);
+  expect(await names({ q: 'cafr' })).toEqual(['Sunrise']);
   expect(await names({ q: 'dog park' })).toEqual(['Birch Meadow']);
   expect(await names({ q: 'parks' })).toEqual(['Birch Meadow', 'Rose Garden']);
   expect(await names({ q: 'pet store' })).toEqual(['Kibble']);
@@ -113,7 +143,7 @@ test('one slip in each long word is forgiven, and the reply says so', async () =
       closeMatches: true,
     });
   }
-  for (const q of ['vekmann', 'nuok', '10116']) expect(await names({ q })).toEqual([]);
+  for (const q of ['vekmann', 'nuk', 'beko', '10116']) expect(await names({ q })).toEqual([]);
 });
 
 test('slips are tried only when nothing matches as typed, on later pages too', async () => {

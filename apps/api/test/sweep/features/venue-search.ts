@@ -12,6 +12,11 @@ export const sweep: FeatureSweep = async ({ server }) => {
     exercise(venueSearchEndpoints.search, () => ({
       query: { ...HOME, radius: 1000, q: 'corner' },
     })),
+    exercise(venueSearchEndpoints.count, () => ({ query: { ...HOME, q: 'open vet' } })),
+    exercise(venueSearchEndpoints.map, () => ({
+      query: { ...HOME, west: -180, south: -80, east: 180, north: 80 },
+    })),
+    exercise(venueSearchEndpoints.shelf, () => ({ query: { ...HOME, dogSize: 'large' } })),
     exercise(venueSearchEndpoints.waysOut, () => ({ query: { ...HOME, minRating: 4 } })),
     exercise(venueSearchEndpoints.emergency, () => ({ query: HOME })),
     exercise(venueSearchEndpoints.area, () => ({ query: HOME })),

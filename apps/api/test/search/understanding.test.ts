@@ -1,0 +1,124 @@
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
+import { expect, test } from 'vitest';
+import { importPlaces } from '../support/venues';
+import { cafe, HERE, north, startSearching, vet } from './searching';
+
+const OPEN = { opening_hours: '24/7' };
+const SHUT = { opening_hours: '20:00-23:00' };
+
+test('typed words set the filters that they mean, and each can be taken back', async () => {
+  const { search, names } = await startSearching([
+    cafe('Amber', OPEN),
+    cafe('Basil', { ...SHUT, outdoor_seating: 'yes' }),
+    vet('Cedar', OPEN),
+    vet('Dune', SHUT),
+    { leisure: 'dog_park', name: 'Elm', barrier: 'fence' },
+    { leisure: 'dog_park', name: 'Fern' },
+    { leisure: 'park', name: 'Gorse' },
+    { tourism: 'hotel', name: 'Hazel' },
+    { amenity: 'restaurant', name: 'Old Hotel Grill' },
+  ]);
+  for (const [q, ...expected] of [
+    ['open cafe', 'Amber'],
+    ['vet open now', 'Cedar'],
+    ['fenced dog park', 'Elm'],
+    ['off leash', 'Elm', 'Fern'],
+    ['Off-Leash fern', 'Fern'],
+    ['hotel', 'Hazel'],
+    ['a café with outdoor seating', 'Basil'],
+    ['hotel or vet', 'Cedar', 'Dune', 'Hazel'],
+  ]) {
+    expect.soft(await names({ q }), q).toEqual(expected);
+  }
+
+  const { understood } = await search({ q: 'vet open now' });
+  expect(understood).toEqual([
+    { typed: 'vet', textWithout: 'open now', filters: { category: ['vet'] } },
+    { typed: 'open now', textWithout: 'vet', filters: { openNow: true } },
+  ]);
+  expect(await names({ q: understood[1].textWithout })).toEqual(['Cedar', 'Dune']);
+});
+
+test('a venue that is really called so is still found', async () => {
+  const { search, names } = await startSearching([
+    cafe('Open House', SHUT),
+    cafe('Noodle House', OPEN),
+    { amenity: 'restaurant', name: 'Beach' },
+    { amenity: 'restaurant', name: 'Café Ludwig' },
+    cafe('Dog in the Fog'),
+    vet('Ames', { 'addr:street': 'Park Lane' }),
+  ]);
+  expect(await search({ q: 'open house' })).toMatchObject({
+    venues: [{ name: 'Open House' }],
+    understood: [],
+  });
+  expect(await names({ q: 'open cafe' })).toEqual(['Noodle House']);
+  expect(await names({ q: 'open house', openNow: true })).toEqual(['Noodle House']);
+  expect(await names({ q: 'beach' })).toEqual(['Beach']);
+  expect(await names({ q: 'cafe ludwig' })).toEqual(['Café Ludwig']);
+  expect(await names({ q: 'dog in the fog' })).toEqual(['Dog in the Fog']);
+  expect(await names({ q: 'park lane' })).toEqual(['Ames']);
+});
+
+test('"near" moves the search to a location, or is text where there is none such', async () => {
+  const { server, member, search, names } = await startSearching([
+    cafe('Home Cup', { 'addr:street': 'Quillgasse' }),
+    cafe('Other Cup'),
+  ]);
+  const potsdam = { lat: 52.399, lon: 13.066 };
+  await importPlaces(server, [
+    { ...potsdam, tags: cafe('Far Cup', OPEN) },
+    { ...north(50, potsdam), tags: vet('Far Vet', OPEN) },
+  ]);
+  const q = 'cafe near Potsdam open now';
+  const { venues, understood } = await search({ q });
+  expect(venues).toMatchObject([{ name: 'Far Cup' }]);
+  expect(venues[0].distanceM).toBeLessThan(500);
+  expect(understood.at(-1)).toMatchObject({
+    typed: 'near Potsdam',
+    textWithout: 'cafe open now',
+    location: { name: 'Potsdam' },
+  });
+  expect(await member.call(venueSearchEndpoints.count, { query: { ...HERE, q } })).toEqual({
+    total: 1,
+  });
+  expect(await names({ q: 'cafe near quillgasse' })).toEqual(['Home Cup']);
+  expect((await search({ q: 'cafe near quillgasse' })).understood).toHaveLength(1);
+});
+
+test("words for kinds work in the country's languages and in the member's own", async () => {
+  const { server, names } = await startSearching([
+    vet('Praxis Dr. Amsel'),
+    { leisure: 'dog_park', name: 'Am Weiher' },
+    cafe('Sunrise'),
+    { amenity: 'restaurant', name: 'Zinc Table' },
+  ]);
+  for (const q of ['Tierarzt', 'tierärztin', 'tierar']) {
+    expect(await names({ q })).toEqual(['Praxis Dr. Amsel']);
+  }
+  expect(await names({ q: 'Hundewiese' })).toEqual(['Am Weiher']);
+  expect(await names({ q: 'pizzeria' })).toEqual([]);
+  expect(await names({ q: 'kahvila' })).toEqual([]);
+  expect(await names({ q: 'kahvila', lang: 'fi-FI' })).toEqual(['Sunrise']);
+  expect(await names({ q: 'ドッグラン', lang: 'ja' })).toEqual(['Am Weiher']);
+  expect(await names({ q: 'vet', lang: 'constructor' })).toEqual(['Praxis Dr. Amsel']);
+
+  const helsinki = { lat: 60.17, lon: 24.94 };
+  await importPlaces(server, [{ ...helsinki, tags: cafe('Aamu') }]);
+  expect(await names({ ...helsinki, q: 'kahvila' })).toEqual(['Aamu']);
+});
+
+test('an exact name further off beats a near miss', async () => {
+  const { server, search } = await startSearching([cafe('Valeria Wine')]);
+  expect(await search({ q: 'Valera' })).toMatchObject({ venues: [{}], closeMatches: true });
+  await importPlaces(server, [{ ...north(14_000), tags: vet('Valera') }]);
+  expect(await search({ q: 'Valera' })).toMatchObject({
+    venues: [],
+    closeMatches: false,
+    furtherOff: [{ name: 'Valera', distanceM: 14_000 }],
+  });
+  expect(await search({ q: 'Valera', category: 'cafe' })).toMatchObject({
+    venues: [{ name: 'Valeria Wine' }],
+    furtherOff: [],
+  });
+});
