@@ -126,7 +126,7 @@ export const venueSearchEndpoints = {
       understood,
       furtherOff: z
         .array(listedVenue)
-        .describe('When nothing matched: a few venues of exactly that name within 50 km'),
+        .describe('When nothing matched: a few venues of exactly that name within 25 km'),
     }),
   },
   count: {

@@ -4,7 +4,10 @@ import { ColumnsWriter, fromColumns } from './columns';
 
 test('records come back from their columns as they were, through JSON, at about the stated size', () => {
   const value = fc.constantFrom(undefined, null, 0, '', 'a', 'b', [1], { c: 2 });
-  const record = fc.record({ id: fc.nat(), one: value, same: fc.constant(1) }, { requiredKeys: [] });
+  const record = fc.record(
+    { id: fc.nat(), one: value, same: fc.constant(1) },
+    { requiredKeys: [] },
+  );
   fc.assert(
     fc.property(fc.array(record, { maxLength: 30 }), (records) => {
       const writer = new ColumnsWriter();

@@ -19,12 +19,16 @@ export interface SearchableVenue extends Outlined, Seasonal, VenueText, VenueTra
 /** A venue as seen from one position at one time. */
 export type Sighted<Venue> = Venue & { distanceM: number; open: OpenStatus };
 
+function millimetresTo(venue: Outlined, from: LatLon): number {
+  return Math.round(metresTo(venue, from) * 1000);
+}
+
 export function sight<Venue extends Outlined & Seasonal & Pick<SearchableVenue, 'hours'>>(
   venue: Venue,
   from: LatLon,
   at: number,
 ): Sighted<Venue> {
-  const distanceM = Math.round(metresTo(venue, from));
+  const distanceM = Math.round(millimetresTo(venue, from) / 1000);
   return { ...inSeason(venue, at), distanceM, open: openStatusAt(venue, at) };
 }
 
@@ -39,7 +43,7 @@ export function finderOf<Venue extends SearchableVenue>(
     return venues
       .flatMap((venue, row) => {
         const flags = (matches?.[row] ?? FOUND) & criteria.needs(inSeason(venue, at));
-        const mm = flags === 0 ? Infinity : Math.round(metresTo(venue, from) * 1000);
+        const mm = flags === 0 ? Infinity : millimetresTo(venue, from);
         if (mm > radius * 1000) return [];
         const passes = !hoursPass || hoursPass(openStatusAt(venue, at).state, venue, flags);
         return passes ? { venue, id: venue.id, mm } : [];

@@ -14,7 +14,7 @@ const ENGLISH: Record<VenueKind, string> = {
   park: 'park',
   dog_park: 'dog park, dog run, dog area, dog field, run',
   beach: 'beach, beaches, dog beach, dog beaches',
-  vet: 'vet, veterinary, veterinarian, vet clinic, veterinary clinic, animal hospital, animal clinic, pet hospital, pet clinic',
+  vet: 'vet, veterinary, veterinarian, emergency vet, vet clinic, veterinary clinic, animal hospital, animal clinic, pet hospital, pet clinic',
   groomer: 'groomer, grooming, dog groomer, dog grooming, pet groomer, pet grooming',
   pet_shop: 'pet shop, pet store, pet supplies, pet food, dog food',
   stay: 'hotel, hostel, guest house, camp site, campground, camping, accommodation, place to stay, places to stay',

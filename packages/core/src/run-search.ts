@@ -9,10 +9,12 @@ import {
   withSpacesPutBack,
   type Search,
 } from './search-criteria';
-import { MAX_RADIUS_M, type VenueQuery } from './venue-filters';
+import type { VenueQuery } from './venue-filters';
 
 // The steps of a search, which are the same on the server and on a phone that is offline.
 
+/** Across a large city. From further away, a slip is likelier than that venue being meant. */
+const FURTHER_OFF_M = 25_000;
 const MOST_FURTHER_OFF = 5;
 
 export interface Understood extends SearchPart {
@@ -75,9 +77,9 @@ export function attempt<Hit>(
     const criteria = read(search);
     if (criteria && findsAny(criteria)) return { criteria, closeMatches: false, furtherOff: [] };
   }
-  const named = search.query.radius < MAX_RADIUS_M && byExactName(search);
+  const named = search.query.radius < FURTHER_OFF_M && byExactName(search);
   const furtherOff = named
-    ? finder.nearest({ ...named, radius: MAX_RADIUS_M }, MOST_FURTHER_OFF)
+    ? finder.nearest({ ...named, radius: FURTHER_OFF_M }, MOST_FURTHER_OFF)
     : [];
   const criteria = furtherOff.length === 0 && withSlipsForgiven(search);
   return criteria && findsAny(criteria)

@@ -14,8 +14,12 @@ test('any name with a letter in it is found by typing it', () => {
     fc.property(names, (name) => {
       const readings = readingsOf(name);
       fc.pre(readings.length > 0);
-      const list = wordlistOf([{ name, otherNames: [], address: '', cuisine: null, kind: 'other' }]);
-      const terms = readings.map((texts) => ({ terms: texts.map((text) => ({ text, kinds: [] })) }));
+      const list = wordlistOf([
+        { name, otherNames: [], address: '', cuisine: null, kind: 'other' },
+      ]);
+      const terms = readings.map((texts) => ({
+        terms: texts.map((text) => ({ text, kinds: [] })),
+      }));
       expect(matchText(list, terms)?.[0]).toBe(FOUND | IN_NAME);
     }),
     { numRuns: 2000 },

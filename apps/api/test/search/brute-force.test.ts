@@ -65,7 +65,8 @@ function invent(dice, number, { lat, lon }) {
       cuisine: null,
       phone: null,
       brand: dice.chance(0.1) ? dice.pick(WORDS) : undefined,
-      outline: category === 'park' && Math.abs(lat) < 80 && dice.chance(0.3) ? [corners] : undefined,
+      outline:
+        category === 'park' && Math.abs(lat) < 80 && dice.chance(0.3) ? [corners] : undefined,
     },
     ratingCount: 1,
     hours: { openingHours, timeZone: 'Europe/Berlin', country: 'DE', region: null, lat, lon },
@@ -138,14 +139,17 @@ test.each(Object.entries(REGIONS))('search equals a scan of every venue %s', asy
       const search = understand(index, query, { parsed: parseSearch(query.q ?? '') });
       const { criteria, closeMatches, furtherOff } = attempt(index, search);
       const hits = [];
-      for (let isMore = criteria; isMore; ) {
+      for (let isMore = criteria; isMore;) {
         const page = index.page(criteria, pageSize, hits.at(-1)).hits;
         hits.push(...page);
         isMore = page.length > 0;
       }
       expect(sightings(index.listed(hits, query.at))).toEqual(sightings(expected.venues));
       expect(sightings(index.listed(furtherOff, query.at))).toEqual(sightings(expected.furtherOff));
-      expect([closeMatches, search.understood]).toEqual([expected.closeMatches, expected.understood]);
+      expect([closeMatches, search.understood]).toEqual([
+        expected.closeMatches,
+        expected.understood,
+      ]);
       expect(criteria ? index.count(criteria) : 0).toBe(hits.length);
       found += hits.length;
     }),

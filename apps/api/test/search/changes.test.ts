@@ -1,13 +1,15 @@
 import { venuesWhere } from '@pet-friends/core/criteria';
 import { expect, test } from 'vitest';
 import { runImport } from '@/import/run-import';
-import { closeVenue, correctVenue, setContributions } from '@/services/venues/write-venues';
+import { correctVenue } from '@/services/venues/correct-venue';
+import { closeVenue, setContributions } from '@/services/venues/write-venues';
 import { cafe, north, startSearching } from './searching';
 
 test("a rating and members' word show at once, and leave the index's tiles as they are", async () => {
   const { server, ids, search } = await startSearching([cafe('Amber')]);
   const { venueSearch } = server.context;
-  const tile = () => venueSearch.index.nearest(venuesWhere({ from: north(0), radius: 500, at: 0 }), 1)[0]?.rows;
+  const tile = () =>
+    venueSearch.index.nearest(venuesWhere({ from: north(0), radius: 500, at: 0 }), 1)[0]?.rows;
   const tileBefore = tile();
   await server.db.transaction().execute((trx) =>
     setContributions(trx, ids[0]!, {

@@ -65,7 +65,8 @@ test('other branches that welcome dogs are a hint, which follows votes and confi
   expect(await hints()).toEqual([1, 0, 1, 0, 0, 0]);
   expect(await names({ dogs: 'confirmed' })).toEqual(['Bean South', 'Corner']);
 
-  for (const id of [ids[2], ids[6]]) await vote(server, id, { policy: { value: 'inside', voices: 1 } });
+  for (const id of [ids[2], ids[6]])
+    await vote(server, id, { policy: { value: 'inside', voices: 1 } });
   expect(await hints()).toEqual([2, 0, 0, 2, 0, 0]);
   await vote(server, ids[2], {});
   expect(await hints()).toEqual([1, 0, 1, 2, 0, 0]);

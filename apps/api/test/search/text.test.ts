@@ -61,8 +61,14 @@ const WRITTEN_OTHERWISE: [tags: Record<string, string>, typed: string[]][] = [
   ],
   [cafe('Zinc Table', { 'addr:street': 'Coburger Straße' }), ['Coburgerstr.', 'coburgerstrasse']],
   [cafe('Tin Cup', { 'addr:street': 'Finkenstr.' }), ['Finkenstraße', 'finken strasse']],
-  [vet('Abbey', { 'addr:street': 'Mill Road', 'addr:postcode': 'LE2 7QX' }), ['LE2 7QX', 'le27qx', 'mill rd']],
-  [vet('Riverside Surgery', { brand: 'VetsUnited', operator: 'Quillon Ltd' }), ['vetsunited', 'quillon']],
+  [
+    vet('Abbey', { 'addr:street': 'Mill Road', 'addr:postcode': 'LE2 7QX' }),
+    ['LE2 7QX', 'le27qx', 'mill rd'],
+  ],
+  [
+    vet('Riverside Surgery', { brand: 'VetsUnited', operator: 'Quillon Ltd' }),
+    ['vetsunited', 'quillon'],
+  ],
   [{ shop: 'pet', brand: 'Futterwelt' }, ['futterwelt']],
   [{ natural: 'beach', name: 'Hundestrand Nord', dog: 'designated' }, ['hundestrand']],
 ];

@@ -110,6 +110,7 @@ test("words for kinds work in the country's languages and in the member's own", 
 
 test('an exact name further off beats a near miss', async () => {
   const { server, search } = await startSearching([cafe('Valeria Wine')]);
+  await importPlaces(server, [{ ...north(29_000), tags: vet('Valera') }]);
   expect(await search({ q: 'Valera' })).toMatchObject({ venues: [{}], closeMatches: true });
   await importPlaces(server, [{ ...north(14_000), tags: vet('Valera') }]);
   expect(await search({ q: 'Valera' })).toMatchObject({

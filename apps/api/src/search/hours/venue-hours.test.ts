@@ -99,8 +99,10 @@ test('an open end lasts until midnight, and is marked as late', () => {
 
 test('the week says when holidays could not be looked up', () => {
   const mayDiffer = (country: string | null) =>
-    weekHoursOf({ ...BERLIN, region: null, country, openingHours: '09:00-18:00; PH off' }, instant('07-07T12:00'))
-      ?.holidaysMayDiffer;
+    weekHoursOf(
+      { ...BERLIN, region: null, country, openingHours: '09:00-18:00; PH off' },
+      instant('07-07T12:00'),
+    )?.holidaysMayDiffer;
   expect(['DE', 'GB', 'IN', 'KR', 'TH', null].map(mayDiffer)).toEqual([
     false,
     true,
@@ -174,7 +176,10 @@ test('no jumble of words throws, hangs or gives a change in the past', () => {
 
 test('whatever the hours, a day has no more spans than they name times, and few days are worked out', () => {
   const hour = fc.nat(24).map((value) => `${value}`);
-  const clock = fc.oneof(hour, fc.tuple(hour, fc.nat(5)).map(([one, tens]) => `${one}:${tens}0`));
+  const clock = fc.oneof(
+    hour,
+    fc.tuple(hour, fc.nat(5)).map(([one, tens]) => `${one}:${tens}0`),
+  );
   const range = fc.tuple(clock, clock).map((ends) => ends.join('-'));
   const rule = fc
     .tuple(
@@ -186,18 +191,25 @@ test('whatever the hours, a day has no more spans than they name times, and few 
   const gaps = Array.from({ length: 28 }, (_, index) => `${index}-${index + 1}`);
   const at = instant('07-07T12:00');
   fc.assert(
-    fc.property(fc.array(rule, { maxLength: 4 }).map((rules) => ['24/7', ...rules].join(';')), (openingHours) => {
-      const hours = new VenueHours({ ...BERLIN, openingHours });
-      const schedule = hours.schedule();
-      if (!schedule) return;
-      const spansOn = vi.spyOn(schedule, 'spansOn');
-      hours.statusAt(at);
-      expect(spansOn.mock.calls.length).toBeLessThanOrEqual(2 * 367);
-      const days = new Set(spansOn.mock.results.map(({ value }) => value));
-      expect(days.size).toBeLessThanOrEqual(2 ** 4);
-      for (const spans of days) expect(spans.length).toBeLessThanOrEqual(openingHours.split('-').length);
-      spansOn.mockRestore();
-    }),
-    { numRuns: 150, examples: [[`24/7;${gaps.slice(0, 24).join()},${gaps.slice(0, 4).join()} off`]] },
+    fc.property(
+      fc.array(rule, { maxLength: 4 }).map((rules) => ['24/7', ...rules].join(';')),
+      (openingHours) => {
+        const hours = new VenueHours({ ...BERLIN, openingHours });
+        const schedule = hours.schedule();
+        if (!schedule) return;
+        const spansOn = vi.spyOn(schedule, 'spansOn');
+        hours.statusAt(at);
+        expect(spansOn.mock.calls.length).toBeLessThanOrEqual(2 * 367);
+        const days = new Set(spansOn.mock.results.map(({ value }) => value));
+        expect(days.size).toBeLessThanOrEqual(2 ** 4);
+        for (const spans of days)
+          expect(spans.length).toBeLessThanOrEqual(openingHours.split('-').length);
+        spansOn.mockRestore();
+      },
+    ),
+    {
+      numRuns: 150,
+      examples: [[`24/7;${gaps.slice(0, 24).join()},${gaps.slice(0, 4).join()} off`]],
+    },
   );
 });

@@ -28,7 +28,7 @@ export interface HoursSource extends LatLon {
   timeZone: string;
   country: string | null;
   /** GeoNames' code, such as `DE.02`. */
-  region?: string | null;
+  region: string | null;
 }
 
 /** A venue's opening hours, which are read when they are first asked about. */
@@ -42,7 +42,7 @@ export class VenueHours {
     const source = (this.source = { openingHours, timeZone, holidayArea: '', lat: 0, lon: 0 });
     this.key = openingHours ?? '';
     if (!openingHours || SAME_EVERYWHERE.test(openingHours)) return;
-    source.holidayArea = holidayAreaOf(venue.country, venue.region ?? null);
+    source.holidayArea = holidayAreaOf(venue.country, venue.region);
     this.key += `\0${source.holidayArea}`;
     if (!FOLLOWS_SUN.test(openingHours)) return;
     // A tenth of a degree moves the sun by less than a minute.

@@ -10,23 +10,8 @@ import type { VenueIndex } from '@/search/venue-index';
 import { membersSayNo, standingFacts, standingRating } from '@/services/venues/standing';
 import type { StoredVenue } from '@/services/venues/stored-venue';
 
-// Until the stored venue has these fields.
-type Coming = Record<'near' | 'brand' | 'operator' | 'emergencyPhone' | 'region', string | null> & {
-  kind: IndexedVenue['traits']['kind'];
-  areaM2: number | null;
-  outline: IndexedVenue['extras']['outline'];
-  dogSeasons: NonNullable<IndexedVenue['traits']['dogSeasons']>;
-};
-function widen(venue: StoredVenue): StoredVenue & Coming {
-  if ('dogSeasons' in venue) return venue as StoredVenue & Coming;
-  const old = venue as StoredVenue & { isDogPark?: boolean };
-  const kind = old.isDogPark ? 'dog_park' : old.category;
-  return { ...old, kind, dogSeasons: [] } as unknown as StoredVenue & Coming;
-}
-
 /** All that search knows of a venue, with members' votes counted in. */
-export function toIndexedVenue(stored: StoredVenue): IndexedVenue {
-  const venue = widen(stored);
+export function toIndexedVenue(venue: StoredVenue): IndexedVenue {
   const { id, name, lat, lon, address, category, kind } = venue;
   const {
     policy = 'unknown',
