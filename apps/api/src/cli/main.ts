@@ -2,8 +2,13 @@
 import { program } from 'commander';
 import { causeOf } from '@/system-error';
 import { version } from '../../../../package.json';
+import type { ImportFlags } from './import-venues';
 
 // Each command is loaded when it runs, so that none pays for the others' libraries.
+
+function repeatable(value: string, earlier: string[] = []): string[] {
+  return [...earlier, value];
+}
 
 program.name('pet-friends-map').description('The Pet Friends Map server.').version(version);
 
@@ -20,8 +25,22 @@ program
 program
   .command('import-venues')
   .description('import places from .osm.pbf, OSM XML, Overpass JSON, GeoJSON or CSV files')
-  .argument('<files...>')
-  .action(async (files: string[]) => (await import('./import-venues')).importVenues(files));
+  .argument('<files...>', 'paths or http(s) addresses')
+  .option('--column <field=header>', 'read a field from a column of another name', repeatable)
+  .option('--set <field=value>', 'give a value to every row that lacks one', repeatable)
+  .option('--only <header=value>', 'keep only such rows', repeatable)
+  .option('--encoding <label>', 'for text that is not UTF-8, such as windows-1252')
+  .option('--source <name>', "the list that the file updates (default: the file's name)")
+  .option('--dry-run', 'print the report and change nothing')
+  .addHelpText(
+    'after',
+    `
+--column, --set and --only can be repeated. For a city's own list:
+  import-venues runs.csv --set category=dog_park --column name=PARK --column geometry=SHAPE`,
+  )
+  .action(async (files: string[], flags: ImportFlags) =>
+    (await import('./import-venues')).importVenues(files, flags),
+  );
 
 program
   .command('grant-moderator')

@@ -15,11 +15,10 @@ export function createProgressLine(output: WriteStream): { show: Progress; clear
     output.clearLine(0);
   }
 
-  function show(step: string, count?: number): void {
+  function show(step: string, done?: number | string): void {
     const at = Date.now();
     if (step === last.step && at - last.at < everyMs) return;
-    const text =
-      step === last.step && count ? `${step}: ${count.toLocaleString('en')}` : `${step}…`;
+    const text = step === last.step && done ? `${step}: ${done.toLocaleString('en')}` : `${step}…`;
     last = { step, at };
     clear();
     output.write(output.isTTY ? text.slice(0, output.columns - 1) : `${text}\n`);

@@ -3,13 +3,13 @@ import { CATEGORY_OF_KIND, type VenueKind } from '@pet-friends/core/venue-kinds'
 import { localeAt } from '@/services/venues/locale';
 import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readFacts } from './facts';
+import { statedAreaOf } from './outlines';
 import { readSeasons } from './seasons';
 import { numberOf, textOf, wordOf, wordsOf, type Tags } from './tags';
 
 const OTHER_NAME_KEY =
   /^(name:[a-z]{2,3}([-_][A-Za-z]+)*|(alt|short|old|official|int|loc)_name(:[a-z]{2,3})?)$/;
 const MAX_OTHER_NAMES = 30;
-const MAX_AREA_M2 = 1e11;
 
 const FOR_DOGS = ['yes', 'designated', 'unleashed', 'off_leash'];
 const PHONE_KEYS = ['phone', 'contact:phone', 'mobile', 'phone:mobile', 'contact:mobile'];
@@ -78,11 +78,6 @@ function ratingOf(tags: Tags): number | null {
   return rating !== undefined && rating >= 1 && rating <= 5 ? rating : null;
 }
 
-function areaOf(tags: Tags): number | null {
-  const area = numberOf(tags, 'area_m2');
-  return area !== undefined && area >= 1 && area < MAX_AREA_M2 ? Math.round(area) : null;
-}
-
 /** Undefined for a venue that needs a name and has none. */
 export function readDetails(
   tags: Tags,
@@ -104,9 +99,8 @@ export function readDetails(
     lat,
     lon,
     outline: isPark ? (shape?.outline ?? null) : null,
-    areaM2: isPark ? (areaOf(tags) ?? shape?.areaM2 ?? null) : null,
+    areaM2: isPark ? (statedAreaOf(tags) ?? shape?.areaM2 ?? null) : null,
     address: addressOf(tags, { lat, lon }),
-    near: null,
     brand: textOf(tags, 'brand') ?? null,
     operator: textOf(tags, 'operator') ?? null,
     phone: phoneOf(tags, PHONE_KEYS) ?? emergencyPhone,

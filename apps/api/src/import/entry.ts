@@ -1,5 +1,6 @@
+import { basename } from 'node:path';
 import type { LatLon } from '@pet-friends/core/distance';
-import type { Tags } from './tags';
+import { textOf, type Tags } from './tags';
 
 /** The coordinates of a GeoJSON MultiPolygon: each part's outer ring, then its holes. */
 export type Polygons = number[][][][];
@@ -13,10 +14,20 @@ export interface Entry {
   position?: LatLon;
   /** For anything drawn as an area. */
   outline?: Polygons;
+  /** Values by the file's own headings, for the options that name them. */
+  cells?: Tags;
 }
 
 export interface Source {
-  /** The file's path, as the operator gave it. */
+  /** The file's path or address, as the operator gave it. */
   name: string;
+  /** The list that it updates, if that is not named after the file. */
+  sourceName?: string;
   entries: AsyncIterable<Entry> | Iterable<Entry>;
+  /** The end of a refusal, which tells how to supply a field that no row had. */
+  advise?(field: string): string;
+}
+
+export function sourceNameOf({ name, sourceName }: Source): string {
+  return textOf({ sourceName }, 'sourceName') ?? basename(name);
 }

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { VenueSource } from '@pet-friends/contracts/venue-fields';
 import {
   BLANK_DETAILS,
@@ -10,9 +9,15 @@ import {
 // A venue keeps what each origin last said of it, oldest change first. So two files can each
 // supply some of its details, and importing either of them again changes nothing.
 
+export const FILE_ORIGIN = 'file:';
+/** For what is listed of a venue that a moderator merged into this one. */
+export const TWIN_ORIGIN = 'twin:';
+
 export interface Listing {
-  /** An OpenStreetMap id such as `node/42`, `file:` and a file's name, `moderator` or `sample`. */
+  /** An OpenStreetMap id, `file:` and a list, `twin:` and a number, `moderator` or `sample`. */
   origin: string;
+  /** The lists that carry it, and none once all have dropped it. Absent where none ever did. */
+  lists?: string[];
   /** The file's own id for the row. */
   rowId?: string;
   /** The OpenStreetMap element that a file's row is about. */
@@ -21,36 +26,48 @@ export interface Listing {
   isGone?: true;
   details: VenueDetails;
 }
+export type Identity = Omit<Listing, 'details'>;
 
 export function isOsmId(text: string): boolean {
   return /^(node|way|relation)\/[1-9]\d*$/.test(text);
 }
 
-export function osmIdOf({ origin, osmId }: Omit<Listing, 'details'>): string | undefined {
+export function osmIdOf({ origin, osmId }: Identity): string | undefined {
   return isOsmId(origin) ? origin : osmId;
+}
+
+/** The list that a file's own row belongs to. */
+export function listOfRow({ origin }: Identity): string | undefined {
+  return origin.startsWith(FILE_ORIGIN) ? origin.slice(FILE_ORIGIN.length) : undefined;
 }
 
 const OPTIONAL_FIELDS = Object.keys(BLANK_DETAILS) as (keyof typeof BLANK_DETAILS)[];
 
-export function detailsOf(venue: VenueDetails): VenueDetails {
+function detailsOf(venue: VenueDetails): VenueDetails {
   const { name, category, kind, lat, lon } = venue;
   const details = { name, category, kind, lat, lon, ...BLANK_DETAILS };
   for (const field of OPTIONAL_FIELDS) details[field as 'address'] = venue[field] as string;
   return details;
 }
 
-/** A venue's only listing says just what the venue does, so it is stored without its details. */
+/** Leaves out what goes without saying: a row's own list, and the details of an only listing. */
 export function encodeListings(listings: Listing[]): string {
-  if (listings.length > 1) return JSON.stringify(listings);
-  return JSON.stringify(listings.map(({ details, ...rest }) => rest));
+  return JSON.stringify(
+    listings.map(({ details, lists, ...rest }) => ({
+      ...rest,
+      lists: listOfRow(rest) !== undefined && lists?.length ? undefined : lists,
+      details: listings.length > 1 ? details : undefined,
+    })),
+  );
 }
 
 export function decodeListings(json: unknown, venue: ImportedVenue): Listing[] {
-  return (json as (Omit<Listing, 'details'> & Partial<Listing>)[]).map((listing) =>
-    Object.assign(listing, {
-      details: listing.details ? { ...BLANK_DETAILS, ...listing.details } : detailsOf(venue),
-    }),
-  );
+  return (json as (Identity & Partial<Listing>)[]).map((listing) => {
+    const list = listOfRow(listing);
+    if (list !== undefined) listing.lists ??= [list];
+    const details = listing.details ? { ...BLANK_DETAILS, ...listing.details } : detailsOf(venue);
+    return Object.assign(listing, { details });
+  });
 }
 
 /** The newer details, with their gaps filled from the older. */
@@ -68,40 +85,32 @@ export function overlay(older: VenueDetails, newer: VenueDetails): VenueDetails 
   details.factsCheckedAt = { ...Object.fromEntries(olderDates), ...newer.factsCheckedAt };
   if (details.category !== 'vet') details.emergency = false;
   if (details.category !== 'park') details.outline = details.areaM2 = null;
-  if (details.address) details.near = null;
   return details;
 }
 
 function sourceOf(listings: Listing[]): VenueSource {
   // OpenStreetMap's licence asks for credit wherever any of its data shows.
   if (listings.some(osmIdOf)) return 'osm';
-  return listings.some(({ origin }) => origin.startsWith('file:')) ? 'file' : 'moderator';
+  return listings.every(({ origin }) => origin === 'moderator') ? 'moderator' : 'file';
 }
 
 /** The venue that its listings add up to. */
 export function combine(
   listings: Listing[],
 ): VenueDetails & Pick<ImportedVenue, 'source' | 'status'> {
-  const present = listings.filter(({ isGone }) => !isGone);
-  // A node that was redrawn as a building is gone, but the place is not.
-  const isGone = listings.at(-1)?.isGone && !present.some(({ origin }) => isOsmId(origin));
-  const telling = isGone ? listings : present;
+  const carried = listings.filter(({ lists, isGone }) => isGone || lists?.length !== 0);
+  const present = carried.filter(({ isGone }) => !isGone);
+  // A node that was redrawn as a building is gone, but the venue is not.
+  const isClosed = carried.at(-1)?.isGone && !present.some(({ origin }) => isOsmId(origin));
+  const isRetired = isClosed || present.length === 0;
+  const isOwn = ({ origin }: Listing): boolean => !origin.startsWith(TWIN_ORIGIN);
+  // A twin only fills gaps, even where it is all that keeps the venue listed.
+  const telling = (isRetired || !present.some(isOwn) ? listings : present).toSorted(
+    (a, b) => Number(isOwn(a)) - Number(isOwn(b)),
+  );
   return {
     ...telling.map(({ details }) => details).reduce(overlay),
     source: sourceOf(listings),
-    status: isGone ? 'retired' : 'active',
+    status: isRetired ? 'retired' : 'active',
   };
-}
-
-/** A venue's listings after an import, or undefined if it tells nothing new. */
-export function updateListings(known: Listing[], incoming: Listing[]): Listing[] | undefined {
-  const news = incoming.filter((listing) => !known.some((old) => isDeepStrictEqual(old, listing)));
-  if (news.length === 0) return undefined;
-  const kept = known.filter((old) => !news.some(({ origin }) => origin === old.origin));
-  const updated = [...kept, ...news];
-  const isSame =
-    known.length > 0 &&
-    kept.length === known.length &&
-    isDeepStrictEqual(combine(known), combine(updated));
-  return isSame ? undefined : updated;
 }

@@ -1,9 +1,11 @@
 import type { LatLon } from '@pet-friends/core/distance';
+import type { Outline } from '@pet-friends/core/outline';
 import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readDetails } from './details';
 import type { Entry } from './entry';
 import { formerKindOfTags, kindOfCategory, kindOfTags } from './kinds';
-import { measurePolygons } from './outlines';
+import { AREA_KEYS, measurePolygons } from './outlines';
+import { isOnEarth } from './readers/geometry';
 import type { SkipReason, Warning } from './report';
 import { numberOf, textOf, wordOf, type Tags } from './tags';
 
@@ -17,21 +19,22 @@ export interface Problem<Cause> {
 }
 
 export type Reading =
-  { details: VenueDetails; warnings: Problem<Warning>[] } | { skipped: Problem<SkipReason> };
+  | { details: VenueDetails; outline?: Outline; warnings: Problem<Warning>[] }
+  | { skipped: Problem<SkipReason> };
 
 function positionOf({ position, tags }: Entry): LatLon | undefined {
   const { lat = NaN, lon = NaN } = position ?? {
     lat: numberOf(tags, 'lat'),
     lon: numberOf(tags, 'lon'),
   };
-  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return undefined;
+  if (!isOnEarth({ lat, lon })) return undefined;
   // OpenStreetMap's precision, about a centimetre, so that every format gives the same number.
   return { lat: Math.round(lat * 1e7) / 1e7, lon: Math.round(lon * 1e7) / 1e7 };
 }
 
 function positionAsGiven({ position, tags }: Entry): string {
   const { lat, lon } = position ?? tags;
-  return [lat, lon].filter(Boolean).join(' ');
+  return [lat, lon].filter(Boolean).join(' ') || (tags.geometry ?? '');
 }
 
 function isTooLong(details: VenueDetails): boolean {
@@ -41,17 +44,25 @@ function isTooLong(details: VenueDetails): boolean {
   );
 }
 
-function warningsOn(tags: Tags, { rating, facts }: VenueDetails): Problem<Warning>[] {
-  const warnings: Problem<Warning>[] = [];
-  if (rating === null && textOf(tags, 'rating'))
-    warnings.push({ cause: 'rating', value: tags.rating });
-  if (!facts.policy && (wordOf(tags, 'dog') ?? 'unknown') !== 'unknown') {
-    warnings.push({ cause: 'dog', value: tags.dog });
-  }
-  return warnings;
+/** The tags that deserve a warning when they hold something and none of it was understood. */
+const CHECKS: [Warning, keys: string[], isRead: (details: VenueDetails) => unknown][] = [
+  ['rating', ['rating'], ({ rating }) => rating],
+  ['dog', ['dog'], ({ facts }) => facts.policy],
+  ['season', ['dog:conditional'], ({ dogSeasons }) => dogSeasons.length],
+  ['fact', ['fenced'], ({ facts }) => facts.fenced],
+  ['fact', ['leash', 'off_leash'], ({ facts }) => facts.leash],
+  ['fact', ['dog:size'], ({ facts }) => facts.sizeLimit],
+  ['area', AREA_KEYS, ({ areaM2, category }) => areaM2 ?? category !== 'park'],
+];
+
+function warningsOn(tags: Tags, details: VenueDetails): Problem<Warning>[] {
+  return CHECKS.flatMap(([cause, keys, isRead]) => {
+    const value = textOf(tags, ...keys);
+    return !value || isRead(details) || /^unknown$/i.test(value) ? [] : { cause, value };
+  });
 }
 
-/** The place that an entry describes, or why it describes none. */
+/** The venue that an entry describes, or why it describes none. */
 export function readEntry(entry: Entry): Reading {
   const { tags } = entry;
   const kind = kindOfTags(tags) ?? kindOfCategory(tags);
@@ -69,5 +80,5 @@ export function readEntry(entry: Entry): Reading {
   const details = readDetails(tags, kind, position, shape);
   if (!details) return { skipped: { cause: 'unnamed' } };
   if (isTooLong(details)) return { skipped: { cause: 'tooLong' } };
-  return { details, warnings: warningsOn(tags, details) };
+  return { details, outline: shape?.outline, warnings: warningsOn(tags, details) };
 }

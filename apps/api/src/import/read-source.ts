@@ -1,21 +1,18 @@
-import { basename } from 'node:path';
 import type { LatLon } from '@pet-friends/core/distance';
 import type { Entry, Source } from './entry';
 import type { Intake } from './intake';
 import { kindOfTags } from './kinds';
-import { isOsmId, osmIdOf, type Listing } from './listings';
+import { FILE_ORIGIN, isOsmId, osmIdOf, type Identity } from './listings';
 import { readEntry, type Problem } from './read-entry';
-import { SKIP_REASONS, tally, type ImportReport } from './report';
+import { SKIP_REASONS, tally, type ImportReport, type SkipReason } from './report';
 import { excerptOf, textOf } from './tags';
 
 interface Destination {
   intake: Intake;
   report: ImportReport;
-  /** The file's position in the import. */
-  file: number;
   /** Put before the rows that the report names, to tell several files apart. */
   prefix: string;
-  onEntry(place?: LatLon): void;
+  onEntry(position?: LatLon): void;
 }
 
 function exampleOf({ where }: Entry, { value }: Problem<unknown>): string {
@@ -23,44 +20,52 @@ function exampleOf({ where }: Entry, { value }: Problem<unknown>): string {
   return quotable ? `${where} ("${quotable}")` : where;
 }
 
-/** Only OpenStreetMap's own tags speak for its element. A row in our columns is the file's word. */
-function identityOf({ tags }: Entry, fileOrigin: string): Omit<Listing, 'details'> {
+/** Only OpenStreetMap's own tags speak for its element. A row in our columns is the file's own. */
+function identityOf({ tags }: Entry): Identity {
   const id = textOf(tags, 'id');
-  if (!id || !isOsmId(id)) return { origin: fileOrigin, rowId: id };
-  return kindOfTags(tags) ? { origin: id } : { origin: fileOrigin, osmId: id };
+  if (!id || !isOsmId(id)) return { origin: FILE_ORIGIN, rowId: id };
+  return kindOfTags(tags) ? { origin: id } : { origin: FILE_ORIGIN, osmId: id };
 }
+
+/** The field to supply, for each fault that a whole file can have. */
+const FIELD_AT_FAULT: Partial<Record<SkipReason, string>> = {
+  position: 'position',
+  category: 'category',
+  unnamed: 'name',
+};
 
 /** Reads one file into the intake. It throws on a file that holds faulty rows and no good one. */
 export async function readSource(source: Source, destination: Destination): Promise<void> {
-  const { intake, report, file, prefix, onEntry } = destination;
-  const fileOrigin = `file:${basename(source.name)}`;
-  let hasPlaces = false;
-  let firstFault: string | undefined;
+  const { intake, report, prefix, onEntry } = destination;
+  let hasVenues = false;
+  let firstFault: { text: string; field: string } | undefined;
 
   for await (const entry of source.entries) {
-    const identity = identityOf(entry, fileOrigin);
+    const identity = identityOf(entry);
     const reading = readEntry(entry);
     if ('skipped' in reading) {
       const { cause } = reading.skipped;
       const example = exampleOf(entry, reading.skipped);
       tally(report.skipped, cause, prefix + example);
       const osmId = osmIdOf(identity);
-      if (osmId && (cause === 'closed' || cause === 'private')) intake.addGone(osmId, file);
-      if (cause === 'position' || cause === 'category') {
-        firstFault ??= `${example} has ${SKIP_REASONS[cause]}`;
-      }
+      if (osmId && (cause === 'closed' || cause === 'private')) intake.addGone(osmId);
+      // Many of OpenStreetMap's elements have no name, and no option would find one.
+      const field = !(osmId && cause === 'unnamed') && FIELD_AT_FAULT[cause];
+      if (field) firstFault ??= { text: `${example} has ${SKIP_REASONS[cause]}`, field };
       onEntry();
       continue;
     }
-    const { details, warnings } = reading;
+    const { details, outline, warnings } = reading;
     for (const warning of warnings) {
       tally(report.warnings, warning.cause, prefix + exampleOf(entry, warning));
     }
-    if (!intake.add({ ...identity, details }, file)) {
+    if (!intake.add({ ...identity, details }, outline)) {
       tally(report.skipped, 'repeated', prefix + entry.where);
     }
-    hasPlaces = true;
+    hasVenues = true;
     onEntry(details);
   }
-  if (!hasPlaces && firstFault) throw new Error(`it holds no usable place: ${firstFault}`);
+  if (hasVenues || !firstFault) return;
+  const advice = source.advise?.(firstFault.field) ?? '';
+  throw new Error(`it holds no usable place: ${firstFault.text}${advice}`);
 }

@@ -14,6 +14,9 @@ export type SkipReason = keyof typeof SKIP_REASONS;
 export const WARNINGS = {
   rating: 'a rating that is not a number from 1 to 5',
   dog: 'a dog value that is not known',
+  season: 'a dog:conditional rule that cannot be read',
+  fact: 'a fenced, leash or dog size value that is not known',
+  area: 'a size that is not a park’s area',
 } as const;
 export type Warning = keyof typeof WARNINGS;
 
@@ -27,14 +30,18 @@ export interface ImportReport {
   unchanged: number;
   /** Known venues that the files say are gone. */
   retired: number;
+  /** Known venues that their only list no longer holds. */
+  dropped: number;
   samplesRetired: number;
+  /** The sources whose file was no update of the earlier one of its name. */
+  otherLists: string[];
   skipped: Tallies<SkipReason>;
   warnings: Tallies<Warning>;
 }
 
 export function emptyReport(): ImportReport {
-  const counts = { added: 0, updated: 0, unchanged: 0, retired: 0, samplesRetired: 0 };
-  return { ...counts, skipped: {}, warnings: {} };
+  const counts = { added: 0, updated: 0, unchanged: 0, retired: 0, dropped: 0, samplesRetired: 0 };
+  return { ...counts, otherLists: [], skipped: {}, warnings: {} };
 }
 
 export function tally<Cause extends string>(
@@ -60,7 +67,7 @@ function linesOf<Cause extends string>(
 }
 
 export function describeReport(report: ImportReport): string {
-  const { added, updated, unchanged, retired, samplesRetired } = report;
+  const { added, updated, unchanged, retired, dropped, samplesRetired } = report;
   const skipped = Object.values(report.skipped).reduce((sum, { count }) => sum + count, 0);
   const warnings = linesOf(report.warnings, WARNINGS);
   return [
@@ -68,6 +75,10 @@ export function describeReport(report: ImportReport): string {
     ...linesOf(report.skipped, SKIP_REASONS),
     ...(warnings.length > 0 ? ['Imported with a value left out:', ...warnings] : []),
     ...(retired > 0 ? [`Places retired as closed or private: ${retired}`] : []),
+    ...(dropped > 0 ? [`Places retired as no longer listed: ${dropped}`] : []),
+    ...report.otherLists.map(
+      (name) => `${name} holds under half of the last list of that name, so it retires nothing.`,
+    ),
     ...(samplesRetired > 0 ? [`Sample places retired: ${samplesRetired}`] : []),
   ].join('\n');
 }

@@ -1,123 +1,119 @@
-import { basename } from 'node:path';
 import type { Db } from '@/db/database';
-import type { Source } from './entry';
-import { createIntake, type Intake } from './intake';
-import { nextVersion } from './next-version';
+import { isDiskFull, type DataDisk } from '@/disk-space';
+import { causeOf } from '@/system-error';
+import { sourceNameOf, type Source } from './entry';
+import { Intake } from './intake';
+import { learnKnownVenues, type KnownVenues } from './known-venues';
+import { nextVersion, type NearOf } from './next-version';
 import { readSource } from './read-source';
 import { emptyReport, type ImportReport } from './report';
-import { createSampleRetirement, type SampleRetirement } from './samples/retirement';
 import { openScratch } from './scratch';
-import { readAllVersions, readVersions } from './staging/live-versions';
-import { STAGE_BATCH_SIZE, stageImport, type Stage, type Version } from './staging/stage';
-import { createVenueMatcher, EARLIER_IMPORTS, type VenueMatcher } from './venue-matcher';
+import { readVersions } from './staging/live-versions';
+import { DRY_STAGE, STAGE_BATCH_SIZE, stageImport, type Stage } from './staging/stage';
 
-/** Called often, with what is being done and how many things of that step are done. */
-export type Progress = (step: string, count?: number) => void;
+/** Called often, with what is being done and how much of that step is done. */
+export type Progress = (step: string, done?: number | string) => void;
+
+export interface ImportOptions {
+  now: number;
+  progress?: Progress;
+  /** Works out the report, and changes nothing. */
+  dryRun?: boolean;
+  /** The disk to stop short of filling. */
+  disk?: DataDisk;
+}
 
 interface Run {
   db: Db;
   now: number;
   progress: Progress;
   report: ImportReport;
-  retirement: SampleRetirement;
+  known: KnownVenues;
+  intake: Intake;
+  stage: Stage;
 }
 
-/** Returns the highest of their numbers. */
-async function learnKnownVenues(
-  { db, retirement, progress }: Run,
-  matcher: VenueMatcher,
-): Promise<number> {
-  let count = 0;
-  let highest = 0;
-  for await (const versions of readAllVersions(db)) {
-    for (const version of versions) {
-      const { number, venue, listings } = version;
-      highest = Math.max(highest, number);
-      if (venue.source !== 'sample') {
-        for (const listing of listings)
-          matcher.remember(listing, { number, file: EARLIER_IMPORTS });
-      } else if (venue.status === 'active') retirement.watch(version);
-    }
-    progress('Reading the known places', (count += versions.length));
-  }
-  return highest;
+/** The error that an operator sees when an import has failed on one of its files. */
+export function refusalOf(file: string, cause: unknown): Error {
+  const fault = isDiskFull(cause) ? 'The disk is full' : `${file}: ${causeOf(cause)}`;
+  return new Error(`${fault}. Nothing was imported.`, { cause });
 }
 
-async function readSources(run: Run, intake: Intake, sources: Source[]): Promise<void> {
-  for (const [file, source] of sources.entries()) {
+async function readSources(run: Run, sources: Source[]): Promise<void> {
+  const { intake, report, progress } = run;
+  for (const source of sources) {
+    const name = sourceNameOf(source);
     const step = `Reading ${source.name}`;
     let count = 0;
-    run.progress(step);
+    progress(step);
     await readSource(source, {
       intake,
-      report: run.report,
-      file,
-      prefix: sources.length > 1 ? `${basename(source.name)} ` : '',
-      onEntry(place) {
-        if (place) run.retirement.noticeRealPlace(place);
-        run.progress(step, ++count);
+      report,
+      prefix: sources.length > 1 ? `${name} ` : '',
+      onEntry(position) {
+        if (position) run.known.samples.noticeRealVenue(position);
+        progress(step, ++count);
       },
-    }).catch((error: unknown) => {
-      const fault = error instanceof Error ? error.message : String(error);
-      throw new Error(`${source.name}: ${fault}. Nothing was imported.`, { cause: error });
+    }).catch((cause: unknown) => {
+      throw refusalOf(source.name, cause);
     });
+    const { venueCount, isAnotherList } = intake.endFile(name);
+    run.stage.credit({ name, venueCount, importedAt: run.now });
+    if (isAnotherList) report.otherLists.push(name);
   }
 }
 
-function outcomeOf(live: Version | undefined, next: Version): 'added' | 'updated' | 'retired' {
-  if (!live) return 'added';
-  return next.venue.status === 'retired' && live.venue.status === 'active' ? 'retired' : 'updated';
-}
+async function stageChanges(run: Run, nearOf: NearOf): Promise<void> {
+  const { db, now, report, intake, stage } = run;
+  const placed: number[] = [];
+  for (const venue of run.known.unplaced()) if (nearOf(venue)) placed.push(venue.number);
+  for (const number of placed) intake.revisit(number);
 
-async function stageChanges(run: Run, intake: Intake, stage: Stage): Promise<void> {
-  const { db, now, report } = run;
-  const { firstNewNumber } = intake;
-  const firstNumber = await stage.reserve(intake.newVenueCount());
+  let nextNumber = await stage.reserve(intake.newVenueCount);
   let count = 0;
   for (const page of intake.pages(STAGE_BATCH_SIZE)) {
-    const stored = await readVersions(
-      db,
-      [...page.keys()].filter((key) => key < firstNewNumber),
-    );
-    const known = new Map(stored.map((version) => [version.number, version]));
-    const versions: Version[] = [];
-    for (const [key, words] of page) {
-      const live = known.get(key);
-      const next = nextVersion(live ? key : firstNumber + key - firstNewNumber, live, words, now);
-      if (next) {
-        versions.push(next);
-        report[outcomeOf(live, next)] += 1;
-      } else if (words.some(({ isGone }) => !isGone)) report.unchanged += 1;
-    }
+    const knownNumbers = [...page.keys()].filter((key) => key < intake.firstNewNumber);
+    const stored = await readVersions(db, knownNumbers);
+    const liveVersions = new Map(stored.map((version) => [version.number, version]));
+    const versions = [...page].flatMap(([key, news]) => {
+      const live = liveVersions.get(key);
+      const change = nextVersion(live ? key : nextNumber++, live, news, { now, nearOf });
+      const isListed = news.listings.some(({ isGone }) => !isGone);
+      if (isListed || change.outcome !== 'unchanged') report[change.outcome] += 1;
+      return change.version ?? [];
+    });
     await stage.put(versions);
-    run.progress('Storing places', (count += page.size));
+    run.progress(stage === DRY_STAGE ? 'Comparing places' : 'Storing places', (count += page.size));
   }
-  await stage.put(run.retirement.versions());
-  report.samplesRetired = run.retirement.versions().length;
+  const samples = run.known.samples.versions();
+  await stage.put(samples);
+  report.samplesRetired = samples.length;
 }
 
 /** Imports all of the sources, or none of them. */
 export async function runImport(
   db: Db,
   sources: Source[],
-  { now, progress = () => undefined }: { now: number; progress?: Progress },
+  { now, progress = () => undefined, dryRun, disk }: ImportOptions,
 ): Promise<ImportReport> {
   const scratch = openScratch();
-  try {
-    const matcher = createVenueMatcher(scratch);
-    const retirement = createSampleRetirement();
-    const run: Run = { db, now, progress, report: emptyReport(), retirement };
-    await stageImport(
-      db,
-      async (stage) => {
-        const highest = await learnKnownVenues(run, matcher);
-        const intake = createIntake(scratch, matcher, highest + 1);
-        await readSources(run, intake, sources);
-        await stageChanges(run, intake, stage);
-      },
-      () => progress('Waiting for another import to end'),
+  const report = emptyReport();
+
+  async function work(stage: Stage): Promise<void> {
+    const known = await learnKnownVenues(db, scratch, sources.map(sourceNameOf), (count) =>
+      progress('Reading the known places', count),
     );
-    return run.report;
+    const run = { db, now, progress, report, known, intake: new Intake(scratch, known), stage };
+    await readSources(run, sources);
+    await stageChanges(run, () => null);
+  }
+
+  try {
+    const onWait = (): void => progress('Waiting for another import to end');
+    await (dryRun ? work(DRY_STAGE) : stageImport(db, work, { onWait, disk }));
+    return report;
+  } catch (error) {
+    throw isDiskFull(error) ? refusalOf('', error) : error;
   } finally {
     scratch.close();
   }

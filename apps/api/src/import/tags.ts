@@ -53,6 +53,10 @@ const COLUMN_ALIASES = new Map([
   ['lng', 'lon'],
   ['long', 'lon'],
   ['openinghours', 'opening_hours'],
+  ['wkt', 'geometry'],
+  ['geom', 'geometry'],
+  ['the_geom', 'geometry'],
+  ['dog_size', 'dog:size'],
 ]);
 
 /** The tag that a column's heading stands for: "Opening Hours" is `opening_hours`. */

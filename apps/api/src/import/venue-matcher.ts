@@ -5,11 +5,16 @@ import {
   type LatLon,
 } from '@pet-friends/core/distance';
 import { foldedForms } from '@pet-friends/core/fold-text';
+import { isInside, type Outline } from '@pet-friends/core/outline';
 import type Sqlite from 'better-sqlite3';
-import { osmIdOf, type Listing } from './listings';
+import type { VenueDetails } from '@/services/venues/stored-venue';
 
 const SAME_SPOT_M = 30;
-const SAME_AREA_M = 50_000;
+/** A row with its old id and name has surely moved this far, and perhaps as far as the second. */
+const SHORT_MOVE_M = 2000;
+const LONG_MOVE_M = 50_000;
+/** No outline reaches further than this from its venue's position. */
+const LARGEST_REACH_DEGREES = 0.5;
 
 /** Venues from before this import count as coming from this file. */
 export const EARLIER_IMPORTS = -1;
@@ -20,75 +25,120 @@ export interface Match {
   file: number;
 }
 
-type Candidate = Match & LatLon & { likeness: string };
-
-export interface VenueMatcher {
-  remember(listing: Listing, match: Match): void;
-  /** The venues that a listing may be, the likeliest first. */
-  matchesOf(listing: Listing): Match[];
-  /** Weaker evidence, for a listing that is none of those. */
-  matchesOfRowId(listing: Listing): Match[];
-  matchesOfOsmId(osmId: string): Match[];
+/** What tells venues apart. Here a building has an outline too. */
+export interface Mark extends LatLon {
+  likeness: string;
+  outline: Outline | null;
+  osmId?: string;
 }
 
-function likenessOf({ details }: Listing): string {
+export interface RowMatch {
+  number: number;
+  list: string;
+  /** Whether it shows that the file is an update of that list. */
+  isSure: boolean;
+}
+
+type Spot = Match & LatLon;
+type Area = Spot & { outline: string };
+
+export interface VenueMatcher {
+  remember(mark: Mark, match: Match): void;
+  rememberRow(mark: Mark, number: number, list: string, rowId: string): void;
+  /** The venues that something may be, the likeliest first. */
+  matchesOf(mark: Mark): Match[];
+  matchesOfOsmId(osmId: string): Match[];
+  /** Weaker evidence, which holds only within a list. */
+  matchesOfRow(mark: Mark, rowId: string): RowMatch[];
+}
+
+export function markOf(details: VenueDetails, osmId?: string, outline = details.outline): Mark {
   // A name of symbols alone folds to nothing.
-  return `${foldedForms(details.name)[0] || details.name}|${details.category}`;
+  const likeness = `${foldedForms(details.name)[0] || details.name}|${details.category}`;
+  return { likeness, lat: details.lat, lon: details.lon, outline, osmId };
 }
 
 export function createVenueMatcher(scratch: Sqlite.Database): VenueMatcher {
   scratch.exec(`
-    create table spots (likeness, lat, lon, number, file,
+    create table spots (likeness, lat, lon, number, file, is_area,
       primary key (likeness, lat, lon, number, file)) without rowid;
-    create table ids (id, number, file, likeness, lat, lon,
-      primary key (id, number, file)) without rowid;
+    create table areas (likeness, lat, lon, number, file, outline);
+    create index areas_by_likeness on areas (likeness, lat, lon);
+    create table osm_ids (id, number, file, primary key (id, number, file)) without rowid;
+    create table row_ids (id, number, list, likeness, lat, lon,
+      primary key (id, number, list)) without rowid;
   `);
-  const addSpot = scratch.prepare('insert or ignore into spots values (?, ?, ?, ?, ?)');
-  const addId = scratch.prepare('insert or ignore into ids values (?, ?, ?, ?, ?, ?)');
-  const withId = scratch.prepare<[string], Candidate>('select * from ids where id = ?');
+  const addSpot = scratch.prepare('insert or ignore into spots values (?, ?, ?, ?, ?, ?)');
+  const addArea = scratch.prepare('insert into areas values (?, ?, ?, ?, ?, ?)');
+  const addOsmId = scratch.prepare('insert or ignore into osm_ids values (?, ?, ?)');
+  const addRowId = scratch.prepare('insert or ignore into row_ids values (?, ?, ?, ?, ?, ?)');
+  const withOsmId = scratch.prepare<[string], Match>('select * from osm_ids where id = ?');
+  const withRowId = scratch.prepare<[string], Omit<RowMatch, 'isSure'> & Omit<Mark, 'outline'>>(
+    'select * from row_ids where id = ?',
+  );
   // The second test on longitude is for neighbours on either side of 180°.
-  const inBox = scratch.prepare<unknown[], Candidate>(`
-    select * from spots where likeness = ? and lat between ? and ?
-    and min(abs(lon - ?), 360 - abs(lon - ?)) <= ?
-  `);
+  const inBox = `likeness = ? and lat between ? and ? and min(abs(lon - ?), 360 - abs(lon - ?)) <= ?`;
+  const spots = scratch.prepare<unknown[], Spot>(`select * from spots where ${inBox}`);
+  const points = scratch.prepare<unknown[], Spot>(
+    `select * from spots where ${inBox} and not is_area`,
+  );
+  const areas = scratch.prepare<unknown[], Area>(`select * from areas where ${inBox}`);
+  /** By likeness, how far its largest area reaches. Most have none, and need no search. */
+  const reaches = new Map<string, number>();
 
-  function atSameSpot(listing: Listing): Candidate[] {
-    const { lat, lon } = listing.details;
-    const height = SAME_SPOT_M / METRES_PER_DEGREE;
-    const width = (2 * height) / Math.cos(lat * RADIANS_PER_DEGREE);
-    const metresTo = (other: LatLon): number => metresBetween(listing.details, other);
-    return inBox
-      .all(likenessOf(listing), lat - height, lat + height, lon, lon, width)
-      .filter((other) => metresTo(other) <= SAME_SPOT_M)
-      .sort((a, b) => metresTo(a) - metresTo(b));
+  function around<Row>(rows: Sqlite.Statement<unknown[], Row>, mark: Mark, degrees: number): Row[] {
+    const { likeness, lat, lon } = mark;
+    const width = (2 * degrees) / Math.cos(lat * RADIANS_PER_DEGREE);
+    return rows.all(likeness, lat - degrees, lat + degrees, lon, lon, width);
   }
 
-  /** Any two files may number their rows from 1, so the name or the spot has to agree too. */
-  function withSameRowId(listing: Listing): Candidate[] {
-    if (listing.rowId === undefined) return [];
-    return withId.all(listing.rowId).filter((other) => {
-      const reach = other.likeness === likenessOf(listing) ? SAME_AREA_M : SAME_SPOT_M;
-      return metresBetween(listing.details, other) <= reach;
-    });
+  function reachOf(mark: Mark, outline: Outline): number {
+    const metres = outline.flat().map(([lon, lat]) => metresBetween(mark, { lat, lon }));
+    return Math.min(Math.max(...metres) / METRES_PER_DEGREE, LARGEST_REACH_DEGREES);
+  }
+
+  function atSameSpot(mark: Mark): Match[] {
+    return around(spots, mark, SAME_SPOT_M / METRES_PER_DEGREE)
+      .filter((other) => metresBetween(mark, other) <= SAME_SPOT_M)
+      .sort((a, b) => metresBetween(mark, a) - metresBetween(mark, b));
+  }
+
+  /** A point inside an area, or two areas that each hold the other's middle. */
+  function overlapping(mark: Mark): Match[] {
+    const { outline } = mark;
+    const reach = reaches.get(mark.likeness);
+    const holders = (reach === undefined ? [] : around(areas, mark, reach)).filter((area) =>
+      isInside(JSON.parse(area.outline) as Outline, mark),
+    );
+    if (!outline) return holders;
+    const others = [...holders, ...around(points, mark, reachOf(mark, outline))];
+    return others.filter((other) => isInside(outline, other));
   }
 
   return {
-    remember(listing, { number, file }) {
-      const { lat, lon } = listing.details;
-      const likeness = likenessOf(listing);
-      addSpot.run(likeness, lat, lon, number, file);
-      const osmId = osmIdOf(listing);
-      if (osmId) addId.run(osmId, number, file, likeness, lat, lon);
-      // Row ids only follow a place from one import to the next.
-      if (listing.rowId !== undefined && file === EARLIER_IMPORTS) {
-        addId.run(listing.rowId, number, file, likeness, lat, lon);
-      }
+    remember(mark, { number, file }) {
+      const { likeness, lat, lon, outline, osmId } = mark;
+      addSpot.run(likeness, lat, lon, number, file, outline ? 1 : 0);
+      if (osmId) addOsmId.run(osmId, number, file);
+      if (!outline) return;
+      addArea.run(likeness, lat, lon, number, file, JSON.stringify(outline));
+      reaches.set(likeness, Math.max(reaches.get(likeness) ?? 0, reachOf(mark, outline)));
     },
-    matchesOf(listing) {
-      const osmId = osmIdOf(listing);
-      return [...(osmId ? withId.all(osmId) : []), ...atSameSpot(listing)];
+    rememberRow({ likeness, lat, lon }, number, list, rowId) {
+      addRowId.run(rowId, number, list, likeness, lat, lon);
     },
-    matchesOfRowId: withSameRowId,
-    matchesOfOsmId: (osmId) => withId.all(osmId),
+    matchesOf(mark) {
+      const sameElement = mark.osmId ? withOsmId.all(mark.osmId) : [];
+      return [...sameElement, ...atSameSpot(mark), ...overlapping(mark)];
+    },
+    matchesOfOsmId: (osmId) => withOsmId.all(osmId),
+    matchesOfRow(mark, rowId) {
+      // Exports number their rows afresh, so the name or the spot has to agree too.
+      return withRowId.all(rowId).flatMap(({ number, list, ...other }) => {
+        const metres = metresBetween(mark, other);
+        const reach = other.likeness === mark.likeness ? LONG_MOVE_M : SAME_SPOT_M;
+        return metres <= reach ? { number, list, isSure: metres <= SHORT_MOVE_M } : [];
+      });
+    },
   };
 }

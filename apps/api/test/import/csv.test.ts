@@ -94,7 +94,7 @@ test.each([
   [`${PLAIN}Cut,cafe,48.7,-1,"4 Elm`, 'row 4 opens a quote that is never closed'],
   [`${PLAIN}Shifted,cafe,48,7,-1,2,,\n`, 'row 4 has 8 cells under 6 headings'],
   [csv(HEADER, 'A,cafe,48.500.000,1,,'), 'row 2 ("48.500.000 1") has no valid position'],
-  [Buffer.from(PLAIN, 'latin1'), 'save as "CSV UTF-8"'],
+  [Buffer.from(PLAIN, 'latin1'), '--encoding windows-1252'],
 ])('faulty CSV %# is refused whole', async (content, fault) => {
   const { importFiles, names } = await startImporter();
   await expect(importFiles({ 'a.csv': content })).rejects.toThrow(fault);

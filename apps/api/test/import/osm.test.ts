@@ -99,7 +99,7 @@ test.each([
   ['<osm><remark>runtime error: out of memory</remark></osm>', 'Overpass did not finish'],
   ['{"elements": [{"type": "node", "id": 1, "lat": "x"}]}', 'element 1 has no valid lat'],
   ['<html><body>Too many requests</body></html>', 'not OpenStreetMap XML'],
-  ['{"venues": []}', 'neither Overpass JSON nor a GeoJSON'],
+  ['{"venues": []}', 'neither Overpass JSON nor GeoJSON'],
   ['PK\x03\x04\0\0', 'unpack an archive'],
   ['// Vets\n{"elements": []}', 'it starts neither as JSON or XML, nor with a CSV header'],
   [' \n', 'it is empty'],

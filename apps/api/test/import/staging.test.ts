@@ -61,11 +61,7 @@ test('an import that falls silent loses its lease, and cannot go live afterwards
         .set({ importSeenAt: Date.now() - 2 * SILENCE_MS })
         .execute();
     await fallSilent();
-    await stageImport(
-      db,
-      async () => undefined,
-      () => void fallSilent(),
-    );
+    await stageImport(db, async () => undefined, { onWait: () => void fallSilent() });
   });
   await expect(stalled).rejects.toThrow('another took over');
   expect(await names()).toEqual(['Amber']);

@@ -1,21 +1,27 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
+import type { Columns } from '../columns';
 import type { Entry } from '../entry';
+import type { Tags } from '../tags';
 import { findHeader, type CsvHeader } from './csv-header';
 import { readText } from './text';
 
-const MAX_ROW_BYTES = 1024 * 1024;
+/** A forest's outline can take megabytes. */
+const MAX_ROW_BYTES = 8 * 1024 * 1024;
 
-function toEntry(cells: string[], row: number, { width, columns }: CsvHeader): Entry {
+function toEntry(cells: string[], row: number, { width, fields, named }: CsvHeader): Entry {
   // Even where the extra cells are empty, the values before them may have shifted.
   if (cells.length > width) {
     throw new Error(
       `row ${row} has ${cells.length} cells under ${width} headings (put quotes around a value that holds the separator)`,
     );
   }
-  const tags: Record<string, string | undefined> = {};
-  for (const [key, index] of columns) tags[key] = cells[index];
-  return { where: `row ${row}`, tags };
+  function pick(indexes: CsvHeader['fields']): Tags {
+    const picked: Record<string, string | undefined> = {};
+    for (const [key, index] of indexes) picked[key] = cells[index];
+    return picked;
+  }
+  return { where: `row ${row}`, tags: pick(fields), cells: pick(named) };
 }
 
 function explain(error: unknown, header: CsvHeader): unknown {
@@ -23,16 +29,16 @@ function explain(error: unknown, header: CsvHeader): unknown {
   const row = header.row + Number(error.records);
   const faults: Partial<Record<CsvError['code'], string>> = {
     CSV_QUOTE_NOT_CLOSED: 'opens a quote that is never closed, so the file may be cut off',
-    CSV_MAX_RECORD_SIZE: 'is longer than 1 MB, or opens a quote that is never closed',
+    CSV_MAX_RECORD_SIZE: 'is longer than 8 MB, or opens a quote that is never closed',
   };
   return new Error(`row ${row} ${faults[error.code] ?? 'has a misplaced quote'}`, { cause: error });
 }
 
-export async function* readCsv(path: string): AsyncGenerator<Entry> {
+export async function* readCsv(path: string, columns: Columns): AsyncGenerator<Entry> {
   const chunks = readText(path);
   try {
     const head = String((await chunks.next()).value);
-    const header = findHeader(head);
+    const header = findHeader(head, columns);
     let lastChunk = head;
     async function* fromHeader(): AsyncGenerator<string> {
       yield head.slice(header.offset);

@@ -1,42 +1,31 @@
-import type { LatLon } from '@pet-friends/core/distance';
 import { z } from 'zod';
+import { plainForm, type Columns } from '../columns';
 import type { Entry } from '../entry';
 import { isOsmId } from '../listings';
-import { keyOfHeading, numberOf, type Tags } from '../tags';
-import { centreOf } from './centre';
-import { readJsonValues, textValuesOf } from './json';
+import { keyOfHeading, type Tags } from '../tags';
+import { geometry, readGeometry } from './geometry';
+import { textValuesOf } from './json';
 
 const properties = z.record(z.string(), z.unknown());
-const shape = z.object({ coordinates: z.unknown().optional() });
 const feature = z.object({
   id: z.union([z.string(), z.number()]).nullish(),
   properties: properties.nullish(),
-  geometry: shape.extend({ geometries: z.array(shape).optional() }).nullish(),
+  geometry: geometry.nullish(),
 });
 type Feature = z.output<typeof feature>;
 
-/** A MultiPolygon's positions lie this deep, in a GeometryCollection. */
-const MAX_DEPTH = 4;
+/** GDAL and PostGIS write the tags that have no column as `"dog"=>"yes","phone"=>"…"`. */
+const HSTORE_PAIR = /"([^"\\]{1,255})"=>"((?:[^"\\]|\\.){0,2000})"/g;
 
-/** Scripts often write coordinates as text. */
-function toDegrees(value: unknown): number {
-  return typeof value === 'number'
-    ? value
-    : (numberOf({ value: typeof value === 'string' ? value : '' }, 'value') ?? NaN);
+/** Converters nest the tags, as an object or as text. */
+function nestedTags(given: Feature['properties']): object | undefined {
+  const nested = given?.tags ?? given?.other_tags;
+  if (typeof nested !== 'string') return properties.safeParse(nested).data;
+  const pairs = [...nested.matchAll(HSTORE_PAIR)];
+  return Object.fromEntries(pairs.map(([, key, text]) => [key, text?.replace(/\\(.)/g, '$1')]));
 }
 
-function pointsIn(coordinates: unknown, depth = 0): LatLon[] {
-  if (!Array.isArray(coordinates) || depth > MAX_DEPTH) return [];
-  const [lon, lat] = coordinates as unknown[];
-  if (typeof lon === 'number' || typeof lon === 'string')
-    return [{ lat: toDegrees(lat), lon: toDegrees(lon) }];
-  return coordinates.flatMap((part) => pointsIn(part, depth + 1));
-}
-
-function tagsOf({ id, properties: given }: Feature): Tags {
-  // Older converters nest the tags.
-  const nested = properties.safeParse(given?.tags).data;
-  const values = textValuesOf({ ...given, ...nested });
+function tagsOf(id: Feature['id'], values: [string, string][]): Tags {
   const tags: Tags = Object.fromEntries(
     values.map(([key, text]) => [key.includes(':') ? key : keyOfHeading(key), text]),
   );
@@ -46,14 +35,24 @@ function tagsOf({ id, properties: given }: Feature): Tags {
   return { ...tags, id: osmId ?? ids.find(Boolean) };
 }
 
-export async function* readGeoJson(path: string): AsyncGenerator<Entry> {
+export async function* readGeoJson(
+  features: AsyncIterable<unknown>,
+  columns: Columns,
+): AsyncGenerator<Entry> {
+  const needsCells = columns.named.length > 0;
   let count = 0;
-  for await (const value of readJsonValues(path, /^features\.\d+$/)) {
+  for await (const value of features) {
     const where = `feature ${++count}`;
     const { data } = feature.safeParse(value);
     if (!data) throw new Error(`${where} is not a GeoJSON feature`);
-    const shapes = data.geometry?.geometries ?? [data.geometry];
-    const position = centreOf(pointsIn(shapes.map((part) => part?.coordinates)));
-    yield { where, tags: tagsOf(data), position };
+    const given = { ...data.properties, ...nestedTags(data.properties) };
+    columns.notice(Object.keys(given));
+    const values = textValuesOf(given);
+    const entry: Entry = { where, tags: tagsOf(data.id, values), ...readGeometry(data.geometry) };
+    if (needsCells) {
+      const cells = [...Object.keys(given).map((key) => [key, '']), ...values];
+      entry.cells = Object.fromEntries(cells.map(([key, text]) => [plainForm(key), text]));
+    }
+    yield entry;
   }
 }

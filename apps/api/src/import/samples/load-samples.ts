@@ -21,6 +21,7 @@ export async function stageSamples(
       venue: {
         ...details,
         ...localeAt(details),
+        near: null,
         source: 'sample',
         status: 'active',
         fetchedAt: now,

@@ -6,7 +6,7 @@ const CLUSTER_RADIUS_M = 20_000;
 
 export interface SampleRetirement {
   watch(sample: Version): void;
-  noticeRealPlace(place: LatLon): void;
+  noticeRealVenue(place: LatLon): void;
   /** The retired version of each sample that a real place has come near. */
   versions(): Version[];
 }
@@ -22,7 +22,7 @@ export function createSampleRetirement(): SampleRetirement {
       if (near) near.samples.add(sample);
       else clusters.push({ anchor: venue, samples: new Set([sample]) });
     },
-    noticeRealPlace(place) {
+    noticeRealVenue(place) {
       for (const { anchor, samples } of clusters) {
         if (metresBetween(anchor, place) > RETIRE_WITHIN_M + CLUSTER_RADIUS_M) continue;
         for (const sample of samples) {

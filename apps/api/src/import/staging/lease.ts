@@ -11,20 +11,23 @@ const RETRY_MS = 250;
 /** The right to import, which one process holds at a time. */
 export interface ImportLease {
   importId: number;
-  /** The last import that went live. */
-  liveImport: number;
   /** One short transaction. It fails if another import has taken over. */
   write<T>(work: (trx: Trx) => Promise<T>): Promise<T>;
   end(): Promise<void>;
 }
 
-function claim(db: Db): Promise<{ lastImport: number; liveImport: number } | undefined> {
+function claim(db: Db): Promise<{ lastImport: number } | undefined> {
   const now = Date.now();
   return db
     .updateTable('venueState')
     .set((eb) => ({ lastImport: eb('lastImport', '+', 1), importSeenAt: now }))
-    .where((eb) => eb('importSeenAt', 'is', null).or('importSeenAt', '<', now - SILENCE_MS))
-    .returning(['lastImport', 'liveImport'])
+    .where((eb) =>
+      // A sign of life from the future was given under a wrong clock.
+      eb('importSeenAt', 'is', null).or(
+        eb.not(eb.between('importSeenAt', now - SILENCE_MS, now + SILENCE_MS)),
+      ),
+    )
+    .returning('lastImport')
     .executeTakeFirst();
 }
 
@@ -34,7 +37,7 @@ export async function acquireImportLease(db: Db, onWait: () => void): Promise<Im
     onWait();
     await sleep(RETRY_MS);
   }
-  const { lastImport: importId, liveImport } = claimed;
+  const importId = claimed.lastImport;
 
   async function signal(executor: Db, importSeenAt: number | null): Promise<boolean> {
     const { numUpdatedRows } = await executor
@@ -54,7 +57,6 @@ export async function acquireImportLease(db: Db, onWait: () => void): Promise<Im
 
   return {
     importId,
-    liveImport,
     async write(work) {
       // SQLite does not queue writers, so leave it free for at least as long as it was held.
       const rest = restUntil - performance.now();

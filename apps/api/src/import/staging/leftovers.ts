@@ -1,56 +1,59 @@
+import { sql } from 'kysely';
+import type { Db } from '@/db/database';
+import { isPostgres } from '@/db/dialect';
+import { measureDisk, type DataDisk } from '@/disk-space';
 import type { ImportLease } from './lease';
 
 const BATCH_SIZE = 500;
 
-async function repeatWhileFull(batch: () => Promise<bigint>): Promise<void> {
-  while ((await batch()) >= BATCH_SIZE);
-}
-
-function deleteVersions(
+/** Deletes, or restores, the versions that compare so with the live import, a batch at a time. */
+async function sweep(
   lease: ImportLease,
+  action: 'delete' | 'restore',
   column: 'addedBy' | 'replacedBy',
   comparison: '>' | '<=',
-  importId: number,
 ): Promise<void> {
-  return repeatWhileFull(() =>
-    lease.write(async (trx) => {
+  let count;
+  do {
+    count = await lease.write(async (trx) => {
       const batch = trx
         .selectFrom('venueVersions')
         .select(['number', 'addedBy'])
-        .where(column, comparison, importId)
-        .limit(BATCH_SIZE)
-        .$asTuple('number', 'addedBy');
-      const result = await trx
-        .deleteFrom('venueVersions')
-        .where((eb) => eb(eb.refTuple('number', 'addedBy'), 'in', batch))
-        .executeTakeFirstOrThrow();
-      return result.numDeletedRows;
-    }),
-  );
+        .where(column, comparison, trx.selectFrom('venueState').select('liveImport'))
+        .limit(BATCH_SIZE);
+      const isInBatch = sql<boolean>`(number, added_by) in ${batch}`;
+      if (action === 'delete') {
+        const query = trx.deleteFrom('venueVersions').where(isInBatch);
+        return (await query.executeTakeFirstOrThrow()).numDeletedRows;
+      }
+      const query = trx.updateTable('venueVersions').set({ replacedBy: null }).where(isInBatch);
+      return (await query.executeTakeFirstOrThrow()).numUpdatedRows;
+    });
+  } while (count >= BATCH_SIZE);
 }
 
-/** Undoes what failed or killed imports staged, which would otherwise go live with this one. */
+/** Undoes what failed or killed imports staged, which would otherwise go live with the next. */
 export async function discardUnfinished(lease: ImportLease): Promise<void> {
-  await deleteVersions(lease, 'addedBy', '>', lease.liveImport);
-  await repeatWhileFull(() =>
-    lease.write(async (trx) => {
-      const batch = trx
-        .selectFrom('venueVersions')
-        .select(['number', 'addedBy'])
-        .where('replacedBy', '>', lease.liveImport)
-        .limit(BATCH_SIZE)
-        .$asTuple('number', 'addedBy');
-      const result = await trx
-        .updateTable('venueVersions')
-        .set({ replacedBy: null })
-        .where((eb) => eb(eb.refTuple('number', 'addedBy'), 'in', batch))
-        .executeTakeFirstOrThrow();
-      return result.numUpdatedRows;
-    }),
-  );
+  await sweep(lease, 'delete', 'addedBy', '>');
+  await sweep(lease, 'restore', 'replacedBy', '>');
 }
 
 /** Frees the versions that live imports have replaced. */
 export function discardReplaced(lease: ImportLease): Promise<void> {
-  return deleteVersions(lease, 'replacedBy', '<=', lease.importId);
+  return sweep(lease, 'delete', 'replacedBy', '<=');
+}
+
+/** Hands the space of deleted rows back to the disk. Both databases would keep it for later. */
+export async function shrinkDatabase(db: Db, disk?: DataDisk): Promise<void> {
+  if (isPostgres(db)) return void (await sql`vacuum venue_versions`.execute(db));
+  const emptyLog = sql`pragma wal_checkpoint(truncate)`;
+  await emptyLog.execute(db);
+  const { rows } = await sql<{ used: number; unused: number }>`
+    select (page_count - freelist_count) * page_size as used, freelist_count as unused
+    from pragma_page_count, pragma_freelist_count, pragma_page_size`.execute(db);
+  const { used = 0, unused = 0 } = rows[0] ?? {};
+  // SQLite rewrites what it keeps, once in a temporary file and once in its log.
+  if (unused === 0 || (disk && measureDisk(disk).freeBytes < 2 * used)) return;
+  await sql`vacuum`.execute(db);
+  await emptyLog.execute(db);
 }

@@ -1,13 +1,18 @@
 import type { Db } from '@/db/database';
+import { isDiskFull, requireRoom, type DataDisk } from '@/disk-space';
+import type { LastImport } from '@/services/venues/last-import';
 import type { ImportedVenue } from '@/services/venues/stored-venue';
 import { toColumns } from '@/services/venues/venue-columns';
 import { nextRevision, reserveNumbers } from '@/services/venues/write-venues';
 import { encodeListings, type Listing } from '../listings';
-import { discardReplaced, discardUnfinished } from './leftovers';
+import { discardReplaced, discardUnfinished, shrinkDatabase } from './leftovers';
 import { acquireImportLease, type ImportLease } from './lease';
 
 /** Rows in one transaction: few enough that a member's write waits only milliseconds. */
 export const STAGE_BATCH_SIZE = 500;
+
+/** About what a venue takes in the database, with its indexes. */
+const VENUE_BYTES = 300;
 
 export interface Version {
   number: number;
@@ -20,7 +25,16 @@ export interface Stage {
   /** Reserves numbers for new venues, and returns the first. */
   reserve(count: number): Promise<number>;
   put(versions: Version[]): Promise<void>;
+  /** Records a source as imported, once the import goes live. */
+  credit(source: LastImport): void;
 }
+
+/** Takes everything, and stores nothing. */
+export const DRY_STAGE: Stage = {
+  reserve: async () => 0,
+  put: async () => undefined,
+  credit: () => undefined,
+};
 
 async function putBatch(db: Db, lease: ImportLease, versions: Version[]): Promise<void> {
   const replaced = versions.filter(({ isNew }) => !isNew).map(({ number }) => number);
@@ -44,8 +58,16 @@ async function putBatch(db: Db, lease: ImportLease, versions: Version[]): Promis
   });
 }
 
-function goLive(lease: ImportLease, changes: number): Promise<void> {
+function goLive(lease: ImportLease, changes: number, sources: LastImport[]): Promise<void> {
   return lease.write(async (trx) => {
+    for (const source of sources) {
+      await trx
+        .insertInto('venueSources')
+        .values(source)
+        .onConflict((conflict) => conflict.column('name').doUpdateSet(source))
+        .execute();
+    }
+    if (changes === 0) return;
     const revision = await nextRevision(trx);
     await trx.updateTable('venueState').set({ liveImport: lease.importId }).execute();
     await trx
@@ -59,24 +81,38 @@ function goLive(lease: ImportLease, changes: number): Promise<void> {
 export async function stageImport(
   db: Db,
   work: (stage: Stage) => Promise<void>,
-  onWait: () => void = () => undefined,
+  { onWait = () => undefined, disk }: { onWait?: () => void; disk?: DataDisk } = {},
 ): Promise<void> {
+  const needRoom = (venues: number): void => disk && requireRoom(disk, venues * VENUE_BYTES);
   const lease = await acquireImportLease(db, onWait);
+  // Tidying that fails is done by the next import.
+  const ignore = (): void => undefined;
   try {
     await discardUnfinished(lease);
+    needRoom(0);
     let changes = 0;
+    const sources: LastImport[] = [];
     await work({
-      reserve: (count) => lease.write((trx) => reserveNumbers(trx, count)),
+      reserve(count) {
+        needRoom(count);
+        return lease.write((trx) => reserveNumbers(trx, count));
+      },
       async put(versions) {
         for (let start = 0; start < versions.length; start += STAGE_BATCH_SIZE) {
+          needRoom(STAGE_BATCH_SIZE);
           await putBatch(db, lease, versions.slice(start, start + STAGE_BATCH_SIZE));
         }
         changes += versions.length;
       },
+      credit: (source) => sources.push(source),
     });
-    if (changes > 0) await goLive(lease, changes);
-    await discardReplaced(lease);
+    await goLive(lease, changes, sources);
+    await discardReplaced(lease).catch(ignore);
+  } catch (error) {
+    await discardUnfinished(lease).catch(ignore);
+    if (isDiskFull(error)) await shrinkDatabase(db, disk).catch(ignore);
+    throw error;
   } finally {
-    await lease.end();
+    await lease.end().catch(ignore);
   }
 }

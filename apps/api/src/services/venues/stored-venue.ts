@@ -19,8 +19,6 @@ export interface VenueDetails {
   areaM2: number | null;
   /** Empty when unknown. */
   address: string;
-  /** "Street, District", for a venue without an address. */
-  near: string | null;
   brand: string | null;
   operator: string | null;
   phone: string | null;
@@ -50,7 +48,6 @@ export const BLANK_DETAILS: Omit<VenueDetails, Essential> = {
   outline: null,
   areaM2: null,
   address: '',
-  near: null,
   brand: null,
   operator: null,
   phone: null,
@@ -82,6 +79,8 @@ export interface Locale {
 
 /** A venue as the imports left it. */
 export interface ImportedVenue extends VenueDetails, Locale {
+  /** "Street, District", for a venue without an address. */
+  near: string | null;
   source: VenueSource;
   status: 'active' | 'retired';
   /** When an import last changed it. */
@@ -90,7 +89,7 @@ export interface ImportedVenue extends VenueDetails, Locale {
 
 export type CorrectableField = keyof Omit<
   VenueDetails,
-  'outline' | 'near' | 'facts' | 'factsCheckedAt' | 'rating'
+  'outline' | 'facts' | 'factsCheckedAt' | 'rating'
 >;
 
 export interface Contributions {

@@ -65,6 +65,7 @@ const UNREAD: StoredVenue & ImportedVenue = {
   lat: NaN,
   lon: NaN,
   ...BLANK_DETAILS,
+  near: null,
   timeZone: '',
   country: null,
   region: null,

@@ -96,6 +96,7 @@ export async function addVenue(trx: Trx, venue: NewVenue, now: number): Promise<
     ...localeAt(venue),
     kind,
     category: CATEGORY_OF_KIND[kind],
+    near: null,
     source: 'moderator',
     status: 'active',
     fetchedAt: now,
