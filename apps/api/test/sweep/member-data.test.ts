@@ -100,8 +100,12 @@ test('the export reads every such table, and each feature has sections of its ow
   }
   expect(Object.keys(exported).sort()).toEqual(sections.sort());
   const wasRead = (table: string) => queries.some((query) => query.includes(`"name":"${table}"`));
-  // `chats` holds only unread counts, which follow from the exported messages.
-  expect((await tablesThatReferToMembers()).filter((table) => !wasRead(table))).toEqual(['chats']);
+  // `chats` holds only unread counts, which follow from the exported messages, and
+  // `deleted_walks` only the ids of walks that are gone.
+  expect((await tablesThatReferToMembers()).filter((table) => !wasRead(table))).toEqual([
+    'chats',
+    'deleted_walks',
+  ]);
   expect(exported.email).toBe(world.owner.email);
 });
 

@@ -163,7 +163,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Accidents and wounds': [
     {
       says: [
-        `ran over, run over, knocked down, knocked over by, got hit, hit by, hit and run, struck, crush, trample, impale, stab,
+        `ran over, run over, ran him over, ran dog over, knocked down, knocked over by, got hit, hit by, hit and run, struck, crush, trample, impale, stab,
         shot by, got shot, gash, slice, slash, laceration, puncture, maul, savage, fracture, electrocute, electric shock, scald, burnt, burned, on fire,
         smoke inhalation, house fire, inhale, arrow, barbed wire, snare, fish hook, fishhook, fishing hook, porcupine, quill,
         sticking out, poking out, hanging out, hanging off, popped out, prolapse, intestine, car accident, car crash, road accident, ripped open, torn open, split open, cut open`,
@@ -210,7 +210,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         'eye, eyeball',
-        'bulge, pop, out socket, poke, scratch, injure, injury, stick, thorn, shut, not open, swollen, chemical, spray, cloudy',
+        'bulge, pop, come out, came out, out socket, poke, scratch, injure, injury, stick, thorn, shut, not open, swollen, chemical, spray, cloudy',
       ],
     },
     {

@@ -6,7 +6,7 @@ import type { Phrases } from './shapes';
 
 /** The commonest English words count as harmless, but for these and for those in the lists of harm. */
 export const WORRYING_WORDS: Phrases = `abuse, affect, alive, awake, balance, bend, bent, bizarre, blank, bottom, bug, circulation, compulsory, condition, consumption, crisis, critical, cure,
-  damage, death, desperate, died, disappear, disaster, drastic, drew, examine, fail, failure, fatal, felt, fire, float, flow, force, frequent, function, gas, grave, growth, gun,
+  damage, death, liquid, chest, neck, limb, spine, rib, pushing, desperate, died, disappear, disaster, drastic, drew, examine, fail, failure, fatal, felt, fire, float, flow, force, frequent, function, gas, grave, growth, gun,
   hang, horrible, impact, inability, incident, injure, irritate, kill, lack, lain, loss, mass, metal, motion, movement, mysterious, nasty, numb, object, odd, patch, peculiar, poor,
   pressure, prone, rapidly, reaction, recover, reluctant, response, sensitive, serious, sharp, shoot, sight, spread, stable, state, strange, survive, suspect, suspicion, threat,
   treatment, unusual, upset, vision, vital, weapon, weird, wrong`;

@@ -61,7 +61,7 @@ export const OWN_DATA = {
         WALKED,
         'today, yesterday, this week, last week, this month, last month, so far, past week, weekly, 7 day, 30 day, lately, recently, longest, average',
       ],
-      unless: 'should, need, plan, where, can, hot, cold, rain',
+      unless: 'should, need, good, idea, suggest, plan, where, can, hot, cold, rain',
     },
     {
       says: [

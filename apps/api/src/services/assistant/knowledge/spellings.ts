@@ -28,6 +28,7 @@ export const READ_AS: Record<string, Phrases> = {
   vet: 'vets, veterinarian, veterinary, animal hospital, animal clinic',
   toxic: 'poisonous',
   paralysed: 'cant walk, cannot walk, can not walk, unable to walk',
+  cry: 'cries, cried, crying',
   okay: 'ok, alright',
   minute: 'min, mins',
   hour: 'hr, hrs',

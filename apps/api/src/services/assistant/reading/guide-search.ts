@@ -1,7 +1,7 @@
 import MiniSearch from 'minisearch';
 import { GUIDE } from '@/services/assistant/knowledge/guide/all';
 import type { GuideEntry } from '@/services/assistant/knowledge/shapes';
-import { spansOf } from './phrases';
+import { spansOf, type Span } from './phrases';
 import { simplify, splitWords, type Word } from './words';
 
 /** These say nothing of the subject. */
@@ -42,10 +42,12 @@ const index = new MiniSearch<GuideEntry & { id: string }>({
 });
 index.addAll(Object.entries(GUIDE).map(([id, entry]) => ({ id, ...entry })));
 
-/** The best of the entries whose subject the question names. A subject named in more words counts more. */
+/** The best of the entries whose subject the question names. A longer and an earlier mention count more. */
 export function findInGuide(words: Word[]): GuideEntry | undefined {
-  const longestMention = (id: string): number =>
-    Math.max(0, ...spansOf(GUIDE[id]?.about ?? '', words).map(({ from, to }) => to - from));
-  const [best] = index.search(stemsOf(words).join(' '), { boostDocument: longestMention });
+  const weightOf = ({ from, to }: Span): number =>
+    (1 + (to - from) / 2) * (1.5 - from / words.length / 2);
+  const boostDocument = (id: string): number =>
+    Math.max(0, ...spansOf(GUIDE[id]?.about ?? '', words).map(weightOf));
+  const [best] = index.search(stemsOf(words).join(' '), { boostDocument });
   return best && GUIDE[best.id as string];
 }

@@ -1,5 +1,4 @@
 import {
-  ASKING,
   ASKING_HOW,
   FOLLOW_UPS,
   OWN_DATA,
@@ -35,7 +34,7 @@ export function readIntent(question: Question): Intent | undefined {
   const subject = keysOf(OWN_DATA).find((key) => OWN_DATA[key].some((rule) => holds(rule, words)));
   const request = readPlaceRequest(question);
   const entry = findInGuide(words);
-  const isAsked = isShort || text.includes('?') || mentions(ASKING, words);
+  const isAsked = isShort || question.isAsked;
   const mayWantPlace = !mentions(ASKING_HOW, words);
 
   const isSeeking = mayWantPlace && request.sort !== undefined && mentions(SEEKING, words);

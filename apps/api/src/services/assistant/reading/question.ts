@@ -1,11 +1,15 @@
 import type { PublicDog } from '@pet-friends/contracts/dogs';
 import { HAS_EATEN } from '@/services/assistant/knowledge/poisons';
+import { ASKING } from '@/services/assistant/knowledge/requests';
+import { mentions } from './phrases';
 import { mendTypo } from './vocabulary';
 import { simplify, splitWords, wordOf, type Word } from './words';
 
 export interface Question {
   text: string;
   words: Word[];
+  /** It asks or wishes for something, and does not only tell. */
+  isAsked: boolean;
   /** The member's dogs that it names, or else all of them. */
   dogs: PublicDog[];
 }
@@ -35,9 +39,11 @@ function withoutName(words: Word[], { name }: PublicDog): Word[] {
 export function readQuestion(text: string, dogs: PublicDog[]): Question {
   const typed = splitWords(text);
   const named = dogs.filter((dog) => withoutName(typed, dog).some((word) => !typed.includes(word)));
+  const words = simplify(named.reduce(withoutName, typed).map(mendTypo));
   return {
     text,
-    words: simplify(named.reduce(withoutName, typed).map(mendTypo)),
+    words,
+    isAsked: /\?|^\W*(is|are|does|do|did|has|have|any)\b/i.test(text) || mentions(ASKING, words),
     dogs: named.length > 0 ? named : dogs,
   };
 }

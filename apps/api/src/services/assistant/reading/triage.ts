@@ -20,7 +20,7 @@ import { ASKING } from '@/services/assistant/knowledge/requests';
 import { readIntent, type Intent } from './intent';
 import { holds, mentions, spansOf, wordsBeyond, type Span } from './phrases';
 import type { Question } from './question';
-import { unusualWords } from './vocabulary';
+import { unusualWords, worryingWords } from './vocabulary';
 import { splitWords, type Word } from './words';
 
 export interface Concern {
@@ -120,7 +120,11 @@ export function triage(question: Question): Verdict {
   }
   if (grave.length > 0 || symptoms > 0 || mentions(MEDICAL_MATTERS, words))
     return verdict('health');
-  if (!intent) return verdict(isInDistress && words.length > 1 ? 'urgent' : 'unknown');
+  if (!intent) {
+    // Who tells of trouble and asks nothing is rarely making conversation.
+    const isAlarming = worryingWords(words).length >= (question.isAsked ? 2 : 1);
+    return verdict(isAlarming || (isInDistress && words.length > 1) ? 'urgent' : 'unknown');
+  }
 
   const suitsDistress = intent.kind === 'guide' && intent.entry.isHabit;
   const isEveryday = explainsAll(intent, words) && (!isInDistress || suitsDistress);

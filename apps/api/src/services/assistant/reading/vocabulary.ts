@@ -19,7 +19,7 @@ import * as poisons from '@/services/assistant/knowledge/poisons';
 import * as requests from '@/services/assistant/knowledge/requests';
 import type { Phrases } from '@/services/assistant/knowledge/shapes';
 import { LITTLE_WORDS, READ_AS } from '@/services/assistant/knowledge/spellings';
-import { phrasesOf, wordsBeyond } from './phrases';
+import { mentions, phrasesOf, wordsBeyond } from './phrases';
 import { splitWords, wordOf, type Word } from './words';
 
 const { OWN_DATA, PLACE_WORDS, PLACE_CONDITIONS, FOLLOW_UPS, ...requestLists } = requests;
@@ -77,6 +77,14 @@ const KNOWN_STEMS = new Set([
 /** The words that keep a question from being an everyday one. */
 export function unusualWords(words: Word[]): Word[] {
   return wordsBeyond(HARMLESS, words).filter(({ stem }) => !PLAIN_STEMS.has(stem));
+}
+
+/** The words that hint at harm, though they make no danger sign. */
+export function worryingWords(words: Word[]): Word[] {
+  const unusual = unusualWords(words);
+  return words.filter(
+    (word) => (unusual.includes(word) && worrying.has(word.stem)) || mentions(BODY_WORDS, [word]),
+  );
 }
 
 /** The shorter a word, the more other words lie a slip away: one of three letters may only be shuffled. */

@@ -16,7 +16,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   },
   'Being left alone': {
     about:
-      'alone, separation, when i leave, when we leave, when i go out, at work, by himself, by herself, full time, clingy, follows me, lonely, leave dog, leave puppy, leave him, while i work',
+      'alone, separation, when i leave, when we leave, when i go out, at work, by himself, by herself, full time, clingy, follow me, lonely, leave dog, leave puppy, leave him, while i work',
     also: 'home, hour, long, anxiety, bark, howl, cry, left, leave',
     isHabit: true,
     answer:
@@ -26,7 +26,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   },
   Chewing: {
     about: 'chew, destroy, destructive, shred, gnaw, wreck, rip up',
-    also: 'shoe, table leg, chair leg, furniture, sofa, slipper, table, cushion, stop, everything',
+    also: 'shoe, teething, table leg, chair leg, furniture, sofa, slipper, table, cushion, stop, everything',
     isHabit: true,
     answer:
       'Dogs need to chew, so put shoes and cables out of reach and keep a few safe chews on offer. Swap calmly, and praise chewing the right thing. More company and sniffing games help a bored dog. If a piece may have been swallowed, phone a vet.',
@@ -146,7 +146,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   },
   'Meeting other dogs': {
     about:
-      'introduce, second dog, another dog, other dog, new dog meet, playdate, play date, make friend, get along, dog park etiquette, dog park, play rough',
+      'introduce, second dog, another dog, with other dog, meet other dog, meet dog, new dog meet, playdate, play date, make friend, get along, dog park etiquette, dog park, play rough',
     also: 'meet, first, play',
     answer:
       'Meet on neutral ground, and walk side by side at a distance before a short sniff on loose leads. Good play is bouncy, with pauses and changes of role; call a break when one dog keeps trying to leave. At home, feed apart and put prized toys away at first.',

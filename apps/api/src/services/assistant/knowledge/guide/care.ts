@@ -145,10 +145,17 @@ export const CARE: Record<string, GuideEntry> = {
   },
   'Check-ups, vaccines and parasites': {
     about:
-      'vaccine, vaccination, vaccinate, jab, shots, booster, injection, check up, checkup, flea, tick, worm, deworm, wormer, neuter, spay, castrate, first season, in heat, in season, vet visit, how often vet, go to vet, see vet',
+      'vaccine, vaccination, vaccinate, jab, shots, booster, injection, check up, checkup, flea, tick, worm, deworm, wormer, neuter, spay, castrate, first season, in heat, in season, vet visit, how often vet, see vet',
     isHealth: true,
     answer:
       'Vaccines, worming, flea and tick protection and the time to neuter depend on your dog and where you live, so consult a veterinarian for a plan. Puppies start at six to eight weeks, and adults should be seen yearly. Never use a product meant for another animal.',
+  },
+  'Dreading the vet or the groomer': {
+    about:
+      'hate vet, scared vet, afraid vet, nervous at vet, hate groomer, scared groomer, handling, being touched',
+    isHabit: true,
+    answer:
+      'At home, touch a paw or an ear for a moment and pay with a treat, a little more each day. Drop in at the practice just for treats and a fuss, book a quiet hour, and tell the staff that your dog is nervous.',
   },
   'Chips, insurance and the law': {
     about:
