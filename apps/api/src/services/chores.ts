@@ -2,11 +2,12 @@ import { HOUR_MS } from '@pet-friends/core/time';
 import { tidyAccounts } from './account/tidy';
 import { readChoreClock } from './chore-clock';
 import type { Context } from './context';
+import { tidyPosts } from './feed/erasure';
 import { tidyMedia } from './media/tidy';
 import { finaliseVerdicts } from './reports/undo';
 import { lapseOldVotes } from './venues/recount-queue';
 
-export const CHORES = { tidyAccounts, tidyMedia, lapseOldVotes, finaliseVerdicts };
+export const CHORES = { tidyAccounts, tidyMedia, lapseOldVotes, finaliseVerdicts, tidyPosts };
 
 /** Runs each chore once, `ranMs` after this process last did. */
 export async function runChores(context: Context, ranMs: number): Promise<void> {

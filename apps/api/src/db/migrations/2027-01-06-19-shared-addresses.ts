@@ -7,7 +7,8 @@ const SQLITE_STEPS = [
      user_id text primary key references users (id),
      email text not null,
      password_hash text not null,
-     recovery_hash text)`,
+     recovery_hash text,
+     constraint credentials_by_pair unique (email, password_hash))`,
   'insert into new_credentials select user_id, email, password_hash, recovery_hash from credentials',
   'drop table credentials',
   'alter table new_credentials rename to credentials',
@@ -15,17 +16,12 @@ const SQLITE_STEPS = [
      when (select status from users where id = new.user_id) = 'deleted'
      begin select raise(abort, 'deleted member'); end`,
 ];
-const POSTGRES_STEPS = ['alter table credentials drop constraint credentials_email_key'];
+const POSTGRES_STEPS = ['alter table credentials drop constraint credentials_email_key',
+'alter table credentials add constraint credentials_by_pair unique (email, password_hash)'];
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   for (const step of isPostgres(db) ? POSTGRES_STEPS : SQLITE_STEPS)
     await sql.raw(step).execute(db);
-  await db.schema
-    .createIndex('credentials_by_pair')
-    .unique()
-    .on('credentials')
-    .columns(['email', 'password_hash'])
-    .execute();
 
   const sessions = db.schema.alterTable('sessions');
   await sessions.addColumn('browser', 'text').execute();

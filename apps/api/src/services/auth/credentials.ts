@@ -1,6 +1,7 @@
 import { addressInUsername, spellsAddress } from '@pet-friends/core/own-address';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import type { Db, Trx } from '@/db/database';
+import { rewriteTable } from '@/db/rewrite-table';
 import type { Tables } from '@/db/schema';
 import type { MemberData } from '@/services/account/member-data';
 
@@ -71,17 +72,8 @@ export async function countCredentials(db: Db): Promise<number> {
   return count;
 }
 
-/** Moves the table to fresh SQLite pages, which zeroes the old ones. */
-export async function rewriteCredentials(trx: Trx): Promise<void> {
-  for (const statement of [
-    sql`create temp table kept as select * from credentials`,
-    sql`delete from credentials`,
-    sql`reindex credentials`,
-    sql`insert into credentials select * from kept`,
-    sql`drop table kept`,
-  ]) {
-    await statement.execute(trx);
-  }
+export function rewriteCredentials(db: Db): Promise<void> {
+  return rewriteTable(db, { name: 'credentials', key: 'user_id' });
 }
 
 export const addressData: MemberData<{ email: string | null }> = {

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { Db, Trx } from '@/db/database';
 import { isPostgres } from '@/db/dialect';
 import type { Tables } from '@/db/schema';
 import { countCredentials, rewriteCredentials } from './credentials';
 
-/** A larger table is rewritten by the hourly chore, as that holds up every other call. */
+/** A larger table is rewritten by the hourly chore, as the member would wait too long. */
 const QUICK_REWRITE_ROWS = 5000;
 const CHECKPOINT_TRIES = 20;
+
+const oneAtATime = pLimit(1);
 
 /** Call it in the transaction that removes an address, so that a crash cannot skip the scrub. */
 export async function markScrubDue(trx: Trx): Promise<void> {
@@ -30,23 +33,28 @@ async function emptyWriteAheadLog(db: Db): Promise<boolean> {
   return false;
 }
 
+function readDue(db: Db): Promise<Tables['serverValues'] | undefined> {
+  return db.selectFrom('serverValues').selectAll().where('name', '=', 'scrubDue').executeTakeFirst();
+}
+
+async function rewriteIfDue(db: Db): Promise<void> {
+  const due = await readDue(db);
+  if (!due) return;
+  await rewriteCredentials(db);
+  if (!(await emptyWriteAheadLog(db))) return;
+  await db
+    .deleteFrom('serverValues')
+    .where((where) => where.and(due))
+    .execute();
+}
+
 /**
  * Takes removed addresses out of SQLite's files. `secure_delete` zeroes a deleted row, but neither
  * its older versions in the write-ahead log nor the copies that a page split can leave behind.
  */
 export async function scrubAddresses(db: Db, effort: 'quick' | 'full'): Promise<void> {
-  const due = await db
-    .selectFrom('serverValues')
-    .selectAll()
-    .where('name', '=', 'scrubDue')
-    .executeTakeFirst();
-  if (!due) return;
-  const rewrites = effort === 'full' || (await countCredentials(db)) <= QUICK_REWRITE_ROWS;
-  if (rewrites) await db.transaction().execute(rewriteCredentials);
-  if ((await emptyWriteAheadLog(db)) && rewrites) {
-    await db
-      .deleteFrom('serverValues')
-      .where((where) => where.and(due))
-      .execute();
-  }
+  if (!(await readDue(db))) return;
+  if (effort === 'full' || (await countCredentials(db)) <= QUICK_REWRITE_ROWS)
+    await oneAtATime(rewriteIfDue, db);
+  else await emptyWriteAheadLog(db);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { DogChanges, DogFields, OwnDog } from '@pet-friends/contracts/dogs';
 import { TIER_LIMITS } from '@pet-friends/core/tiers';
+import { inBatches } from '@/db/batches';
 import type { Trx } from '@/db/database';
 import { toFlag } from '@/db/dialect';
 import { AppError, fieldError } from '@/services/app-error';
@@ -10,6 +11,7 @@ import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
 import { withMembersLocked } from '@/services/member-lock';
 import { refuseAddressInDog } from '@/services/members/own-address';
+import { deleteLikes } from './erasure';
 import { dogsInMatch, listDogs, readDogRows, requireDog, type DogRow } from './read-dogs';
 
 /** Runs a change to a member's dogs under a lock, so that the dog limit is exact. */
@@ -21,7 +23,7 @@ async function changeDogs<Result>(
   const result = await withMembersLocked(context.db, [caller.id], async (trx) =>
     change(trx, await readDogRows(trx, caller.id)),
   );
-  await purgeDeletedMedia(context);
+  await purgeDeletedMedia(context, caller.id);
   return result;
 }
 
@@ -115,7 +117,8 @@ async function makeRoomInMatch(
     .execute();
 }
 
-export function removeDog(context: Context, caller: Caller, id: string): Promise<OwnDog> {
+export async function removeDog(context: Context, caller: Caller, id: string): Promise<OwnDog> {
+  await inBatches(() => deleteLikes(context.db, caller.id, id));
   return changeDogs(context, caller, async (trx) => {
     const dog = await readOwnDog(trx, caller, id);
     await eraseDog(trx, id);

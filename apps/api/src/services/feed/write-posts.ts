@@ -8,6 +8,7 @@ import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
 import { withMembersLocked, memberLock } from '@/services/member-lock';
 import { announceFeedChange } from './announce';
+import { clearRestOf, deleteReactionsTo } from './erasure';
 import { selectPosts } from './post-rows';
 import { requirePost } from './read-posts';
 
@@ -75,13 +76,18 @@ async function requireOwnDog(trx: Trx, ownerId: string, id: string): Promise<voi
     .executeTakeFirstOrThrow(() => fieldError('dogId', 'This dog was not found.', 'not_found'));
 }
 
+async function finishRemoval(context: Context, authorId: string, id: string): Promise<void> {
+  await purgeDeletedMedia(context, authorId);
+  announceFeedChange(context, { goneId: id });
+  clearRestOf(context, id);
+}
+
 export async function removeOwnPost(context: Context, authorId: string, id: string): Promise<void> {
   await withMembersLocked(context.db, [authorId], async (trx) => {
     if ((await findAuthor(trx, id))?.authorId !== authorId) throw notFound('post');
     await removePost(trx, id);
   });
-  await purgeDeletedMedia(context);
-  announceFeedChange(context, { goneId: id });
+  await finishRemoval(context, authorId, id);
 }
 
 /** An emptied row under the post's id keeps a request that is still on its way from publishing. */
@@ -99,15 +105,13 @@ export async function withdrawPost(context: Context, authorId: string, id: strin
     return arrived?.authorId === authorId;
   });
   if (!hadArrived) return;
-  await purgeDeletedMedia(context);
-  announceFeedChange(context, { goneId: id });
+  await finishRemoval(context, authorId, id);
 }
 
-/** Call `purgeDeletedMedia` after the commit. */
+/** Call `purgeDeletedMedia` after the commit. A chore clears the reactions that are left. */
 export async function removePost(trx: Trx, id: string): Promise<void> {
   await trx.updateTable('posts').set(EMPTIED).where('id', '=', id).execute();
-  await trx.deleteFrom('postLikes').where('postId', '=', id).execute();
-  await trx.deleteFrom('comments').where('postId', '=', id).execute();
+  await deleteReactionsTo(trx, id);
   await releaseMedia(trx, holderOf('post', id));
 }
 

@@ -72,7 +72,7 @@ export async function removeOwnPhoto(context: Context, userId: string, id: strin
     await removeVenuePhoto(trx, id);
   });
   await context.venueSearch.catchUp();
-  await purgeDeletedMedia(context);
+  await purgeDeletedMedia(context, userId);
 }
 
 export async function readPhotoPage(
