@@ -16,8 +16,10 @@ const SQLITE_STEPS = [
      when (select status from users where id = new.user_id) = 'deleted'
      begin select raise(abort, 'deleted member'); end`,
 ];
-const POSTGRES_STEPS = ['alter table credentials drop constraint credentials_email_key',
-'alter table credentials add constraint credentials_by_pair unique (email, password_hash)'];
+const POSTGRES_STEPS = [
+  'alter table credentials drop constraint credentials_email_key',
+  'alter table credentials add constraint credentials_by_pair unique (email, password_hash)',
+];
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   for (const step of isPostgres(db) ? POSTGRES_STEPS : SQLITE_STEPS)

@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { chatServerEvents } from '@pet-friends/contracts/chat';
+import { inBatches } from '@/db/batches';
 import type { Trx } from '@/db/database';
 import { lockMember } from '@/db/deleted-members';
 import { eraseCredentials } from '@/services/auth/credentials';
@@ -44,10 +44,10 @@ export async function closeAccount(trx: Trx, id: string): Promise<string[]> {
 
 /** Erases a closed account's data. If it is cut short, the hourly chore runs it again. */
 export async function eraseClosedAccount({ db, now }: Context, id: string): Promise<void> {
-  for (const feature of MEMBER_DATA) {
-    await withMembersLocked(db, [id], (trx) => feature.erase(trx, id, now()));
-    // On SQLite, other members' calls get in only between transactions.
-    await setImmediate();
+  for (const { batches = [], erase } of MEMBER_DATA) {
+    for (const batch of batches)
+      await inBatches(() => withMembersLocked(db, [id], (trx) => batch(trx, id)));
+    if (erase) await withMembersLocked(db, [id], (trx) => erase(trx, id, now()));
   }
   await db.deleteFrom('erasures').where('userId', '=', id).execute();
 }
@@ -62,7 +62,7 @@ export async function deleteOwnAccount(context: Context, call: ProvenCall): Prom
     context.live.send([friendId], chatServerEvents.friendshipChanged, { friendshipId });
   }
   announceFeedChange(context, { goneAuthorId: id });
-  await purgeDeletedMedia(context);
+  await purgeDeletedMedia(context, id);
   await scrubAddresses(context.db, 'quick');
   // Their ratings and facts leave search at once.
   await context.venueSearch.catchUp();

@@ -1,5 +1,6 @@
 import type { assistantRecords } from '@pet-friends/contracts/assistant';
 import type { z } from 'zod';
+import { ownRows } from '@/services/account/erasure';
 import type { MemberData } from '@/services/account/member-data';
 import { toStoredMessage } from './message-rows';
 
@@ -14,7 +15,5 @@ export const assistantData: MemberData<z.output<typeof assistantRecords>> = {
       .execute();
     return { assistantMessages: rows.map(toStoredMessage) };
   },
-  async erase(trx, memberId) {
-    await trx.deleteFrom('assistantMessages').where('userId', '=', memberId).execute();
-  },
+  batches: [ownRows(['assistantMessages', 'id'])],
 };

@@ -34,7 +34,11 @@ async function emptyWriteAheadLog(db: Db): Promise<boolean> {
 }
 
 function readDue(db: Db): Promise<Tables['serverValues'] | undefined> {
-  return db.selectFrom('serverValues').selectAll().where('name', '=', 'scrubDue').executeTakeFirst();
+  return db
+    .selectFrom('serverValues')
+    .selectAll()
+    .where('name', '=', 'scrubDue')
+    .executeTakeFirst();
 }
 
 async function rewriteIfDue(db: Db): Promise<void> {

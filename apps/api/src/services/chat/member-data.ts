@@ -4,6 +4,7 @@ import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import type { z } from 'zod';
 import type { Tables } from '@/db/schema';
 import type { MemberData } from '@/services/account/member-data';
+import { CHAT_ERASURE } from './erasure';
 import { toMessage } from './message-rows';
 
 function includes(
@@ -40,21 +41,5 @@ export const chatData: MemberData<z.output<typeof chatRecords>> = {
       sentMessages: messages.map((row) => ({ ...toMessage(row), body: row.body })),
     };
   },
-  /** Friends keep their side of each chat. A chat goes once both of its members have. */
-  async erase(trx, memberId) {
-    await trx.deleteFrom('chats').where('userId', '=', memberId).execute();
-    await trx
-      .deleteFrom('friendships')
-      .where(includes(memberId))
-      .where(({ exists, selectFrom }) =>
-        exists(
-          selectFrom('users')
-            .select('users.id')
-            .where((eb) => eb('users.id', 'in', [eb.ref('firstUserId'), eb.ref('secondUserId')]))
-            .where('users.id', '!=', memberId)
-            .where('users.status', '=', 'deleted'),
-        ),
-      )
-      .execute();
-  },
+  batches: CHAT_ERASURE,
 };

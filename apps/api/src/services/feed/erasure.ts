@@ -2,7 +2,7 @@ import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import { BATCH_ROWS, deleteBatch, inBatches } from '@/db/batches';
 import type { Db, Trx } from '@/db/database';
 import type { Tables } from '@/db/schema';
-import type { ErasureBatch } from '@/services/account/member-data';
+import type { ErasureBatch } from '@/services/account/erasure';
 import type { Context } from '@/services/context';
 import { isStanding } from './visibility';
 
@@ -59,7 +59,12 @@ async function postsWith(
   table: 'postLikes' | 'comments',
   isMembers: Expression<SqlBool>,
 ): Promise<string[]> {
-  const rows = await trx.selectFrom(table).select('postId').where(isMembers).limit(BATCH_ROWS).execute();
+  const rows = await trx
+    .selectFrom(table)
+    .select('postId')
+    .where(isMembers)
+    .limit(BATCH_ROWS)
+    .execute();
   return rows.map(({ postId }) => postId);
 }
 
@@ -73,7 +78,11 @@ async function takeBackLikes(trx: Trx, userId: string): Promise<number> {
     .set((eb) => ({ likeCount: eb('likeCount', '-', 1) }))
     .where('id', 'in', ids)
     .execute();
-  await trx.deleteFrom('postLikes').where('userId', '=', userId).where('postId', 'in', ids).execute();
+  await trx
+    .deleteFrom('postLikes')
+    .where('userId', '=', userId)
+    .where('postId', 'in', ids)
+    .execute();
   return ids.length;
 }
 

@@ -1,6 +1,7 @@
 import type { feedRecords } from '@pet-friends/contracts/feed';
 import type { z } from 'zod';
 import type { MemberData } from '@/services/account/member-data';
+import { FEED_ERASURE } from './erasure';
 import { toBarePost } from './post-rows';
 import { selectComments, toComment } from './read-comments';
 import { selectOwnPosts } from './read-posts';
@@ -29,33 +30,5 @@ export const feedData: MemberData<z.output<typeof feedRecords>> = {
       likedPostIds: likes.map(({ postId }) => postId),
     };
   },
-  /** The posts' files go with the rest of the member's media. */
-  async erase(trx, memberId) {
-    const likes = trx.selectFrom('postLikes').where('userId', '=', memberId);
-    const comments = trx
-      .selectFrom('comments')
-      .where('comments.authorId', '=', memberId)
-      .where(isStanding);
-    await trx
-      .updateTable('posts')
-      .set((eb) => ({ likeCount: eb('likeCount', '-', 1) }))
-      .where('id', 'in', likes.select('postId'))
-      .execute();
-    await trx
-      .updateTable('posts')
-      .set((eb) => ({
-        commentCount: eb(
-          'commentCount',
-          '-',
-          comments
-            .select(({ fn }) => fn.countAll<number>().as('count'))
-            .where('postId', '=', eb.ref('posts.id')),
-        ),
-      }))
-      .where('id', 'in', comments.select('postId'))
-      .execute();
-    await trx.deleteFrom('postLikes').where('userId', '=', memberId).execute();
-    await trx.deleteFrom('comments').where('authorId', '=', memberId).execute();
-    await trx.deleteFrom('posts').where('authorId', '=', memberId).execute();
-  },
+  batches: FEED_ERASURE,
 };

@@ -6,7 +6,10 @@ import { removeFiles } from './files';
  * Rows go after their files, so that a crash in between leaves work to redo and no stray file. A
  * member's call names the owner, so that it never waits for the thousands that another has deleted.
  */
-export async function purgeDeletedMedia({ db, settings }: Context, ownerId?: string): Promise<void> {
+export async function purgeDeletedMedia(
+  { db, settings }: Context,
+  ownerId?: string,
+): Promise<void> {
   for (;;) {
     const deleted = await db
       .selectFrom('media')

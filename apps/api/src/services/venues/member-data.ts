@@ -1,11 +1,27 @@
 import type { venueRecords } from '@pet-friends/contracts/venues';
 import { toIso } from '@pet-friends/core/time';
 import type { z } from 'zod';
+import { ownRows, type ErasureBatch } from '@/services/account/erasure';
 import type { MemberData } from '@/services/account/member-data';
 import { toOwnRating } from './ratings';
 import { recountVenues } from './recount';
 
 const CONTRIBUTIONS = ['venueVoices', 'venueRatings', 'venuePhotos'] as const;
+const VENUES_AT_ONCE = 5;
+
+function withdrawing(table: (typeof CONTRIBUTIONS)[number]): ErasureBatch {
+  return async (trx, userId) => {
+    const venues = trx.selectFrom(table).select('venueId').where('userId', '=', userId);
+    const erased = await trx
+      .deleteFrom(table)
+      .where('userId', '=', userId)
+      .where('venueId', 'in', venues.limit(VENUES_AT_ONCE))
+      .returning('venueId')
+      .execute();
+    await recountVenues(trx, erased);
+    return erased.length;
+  };
+}
 
 export const venueData: MemberData<z.output<typeof venueRecords>> = {
   tables: ['savedVenues', ...CONTRIBUTIONS],
@@ -23,14 +39,5 @@ export const venueData: MemberData<z.output<typeof venueRecords>> = {
       venuePhotos: photos.map((row) => ({ ...row, createdAt: toIso(row.createdAt) })),
     };
   },
-  async erase(trx, id) {
-    await trx.deleteFrom('savedVenues').where('userId', '=', id).execute();
-    const erased = [];
-    for (const table of CONTRIBUTIONS) {
-      erased.push(
-        await trx.deleteFrom(table).where('userId', '=', id).returning('venueId').execute(),
-      );
-    }
-    await recountVenues(trx, erased.flat());
-  },
+  batches: [ownRows(['savedVenues', 'userId', 'venueId']), ...CONTRIBUTIONS.map(withdrawing)],
 };

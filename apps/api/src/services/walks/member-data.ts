@@ -1,5 +1,6 @@
 import type { walkRecords } from '@pet-friends/contracts/walks';
 import type { z } from 'zod';
+import { ownRows } from '@/services/account/erasure';
 import type { MemberData } from '@/services/account/member-data';
 import { readGoal } from './goal';
 import { ROUTED_COLUMNS, toRoutedWalk } from './walk-rows';
@@ -16,9 +17,10 @@ export const walkData: MemberData<z.output<typeof walkRecords>> = {
       .execute();
     return { walkGoal: await readGoal(context, memberId), walks: rows.map(toRoutedWalk) };
   },
-  async erase(trx, memberId) {
-    await trx.deleteFrom('walks').where('userId', '=', memberId).execute();
-    await trx.deleteFrom('deletedWalks').where('userId', '=', memberId).execute();
-    await trx.deleteFrom('walkGoals').where('userId', '=', memberId).execute();
-  },
+  batches: [
+    // A long walk's route fills hundreds of pages.
+    ownRows(['walks', 'id'], 5),
+    ownRows(['deletedWalks', 'userId', 'id']),
+    ownRows(['walkGoals', 'userId']),
+  ],
 };
