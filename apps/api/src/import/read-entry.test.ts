@@ -119,3 +119,65 @@ test('only the first phone number is kept, so that it can be dialled', () => {
   );
   expect(cafe({ phone: 'n/a' })).toHaveProperty('phone', null);
 });
+
+test.each([
+  [{ amenity: 'bar' }, 'pub', 'restaurant'],
+  [{ amenity: 'ice_cream' }, 'ice_cream', 'cafe'],
+  [{ natural: 'beach' }, 'beach', 'park'],
+  [{ tourism: 'camp_site' }, 'stay', 'other'],
+  [{ amenity: 'animal_training' }, 'training', 'other'],
+  [{ category: 'Guest House' }, 'stay', 'other'],
+])('%j is of the kind %s', (tags, kind, category) => {
+  expect(read({ name: 'Amber', ...tags })).toMatchObject({ kind, category });
+});
+
+test('a brand names a shop that has no name, and a dog beach needs neither', () => {
+  expect(read({ shop: 'pet', brand: 'Kibble', operator: 'Ames Ltd' })).toMatchObject({
+    name: 'Kibble',
+    brand: 'Kibble',
+    operator: 'Ames Ltd',
+  });
+  expect(read({ natural: 'beach', dog: 'designated' })).toMatchObject({ name: 'Dog beach' });
+  expect(read({ natural: 'beach' })).toBe('unnamed');
+});
+
+test.each([
+  [{ mobile: '555 0101' }, '555 0101', null],
+  [{ phone: 'none', 'phone:mobile': '555 0101' }, '555 0101', null],
+  [{ 'emergency:phone': '555 0199' }, '555 0199', '555 0199'],
+  [{ phone: '555 0100', 'emergency:phone': '555 0199' }, '555 0100', '555 0199'],
+])('%j gives a number to call', (tags, phone, emergencyPhone) => {
+  expect(read({ amenity: 'veterinary', ...tags })).toMatchObject({ phone, emergencyPhone });
+});
+
+test.each([
+  [{ dogs: 'yes' }, { policy: 'welcome' }],
+  [{ dog: 'leashed;outside' }, { policy: 'outside', leash: 'required' }],
+  [{ dog: 'outside; inside' }, { policy: 'inside' }],
+  [{ dog: 'no', dogs: 'yes' }, { policy: 'no' }],
+])('%j means %j', (tags, facts) => {
+  expect(cafe(tags)).toHaveProperty('facts', facts);
+});
+
+const SUMMER_BAN = { from: '05-01', to: '09-30', policy: 'no' };
+
+test.each([
+  ['no @ (May 01-Sep 30)', [SUMMER_BAN]],
+  ['no@May-Sep', [SUMMER_BAN]],
+  ['no @ (1 May - 30 September)', [SUMMER_BAN]],
+  ['no @ (May 1-Sep 30 09:00-18:00)', [{ ...SUMMER_BAN, times: '09:00-18:00' }]],
+  ['no @ (May-Sep 10:00-18:00)', [{ ...SUMMER_BAN, times: '10:00-18:00' }]],
+  ['no @ (May-Sep, Dec 24-26)', [SUMMER_BAN, { from: '12-24', to: '12-26', policy: 'no' }]],
+  [
+    'no @ (May-Sep); unleashed @ (Nov-Feb)',
+    [SUMMER_BAN, { from: '11-01', to: '02-29', policy: 'welcome', leash: 'off_leash' }],
+  ],
+  ['no @ (Sa,Su)', [{ from: '01-01', to: '12-31', policy: 'no', times: 'Sa,Su' }]],
+  ['no @ (market days)', [{ from: '01-01', to: '12-31', policy: 'no', times: 'market days' }]],
+  ['no @ (2019 May-Sep)', [{ from: '01-01', to: '12-31', policy: 'no', times: '2019 May-Sep' }]],
+  ['no @ (May 40-Sep 30)', [{ from: '01-01', to: '12-31', policy: 'no', times: 'May 40-Sep 30' }]],
+  ['perhaps @ (May-Sep)', []],
+  ['ask first', []],
+])('dog:conditional=%s', (rule, seasons) => {
+  expect(cafe({ 'dog:conditional': rule })).toHaveProperty('dogSeasons', seasons);
+});

@@ -2,12 +2,16 @@ import { WHOLE_YEAR, type DogSeason } from '@pet-friends/core/dog-seasons';
 import { dogRuleOf } from './facts';
 import { textOf, type Tags } from './tags';
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+const MONTHS = MONTH_NAMES.map((name) => name.slice(0, 3));
 const LAST_DAYS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const MAX_SEASONS = 12;
 const MAX_TIMES_LENGTH = 80;
 
-const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}\\.?`;
+const MONTH = `(?:${[...MONTH_NAMES, 'sept', ...MONTHS].join('|')})(?![a-z])\\.?`;
 const DAY = '\\d\\d?(?![\\d:])';
 const DATE = `(?:${DAY}\\.? ?${MONTH}|${MONTH}(?: ?${DAY})?)`;
 /** "May 01-Sep 30", "1 May - 30 September", "May-Sep", "Dec 24-26" or "Aug". */
@@ -34,8 +38,11 @@ function toRange([, first = '', last = first]: RegExpMatchArray): Pick<DogSeason
 
 /** What is not a date that comes every year is kept as text. */
 function periodsOf(condition: string): Pick<DogSeason, 'from' | 'to' | 'times'>[] {
-  const namesYear = /\b20\d\d\b/.test(condition);
-  const ranges = namesYear ? [] : [...condition.matchAll(DATES)].map(toRange);
+  const found = [...condition.matchAll(DATES)].map(toRange);
+  const isYearly =
+    !/\b20\d\d\b/.test(condition) &&
+    found.every(({ from, to }) => [from, to].every((date) => date.slice(3) <= '31'));
+  const ranges = isYearly ? found : [];
   const rest = ranges.length > 0 ? condition.replace(DATES, '') : condition;
   const times = rest.replace(/^[ ,]*(AND )?|[ ,]+$/g, '').slice(0, MAX_TIMES_LENGTH);
   if (ranges.length === 0) return times ? [{ ...WHOLE_YEAR, times }] : [];

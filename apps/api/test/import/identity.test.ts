@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readVenueRevision } from '@/services/venues/changes';
+import { correctVenue } from '@/services/venues/correct-venue';
 import { requireVenue } from '@/services/venues/read-venues';
 import { csv, osmNodes, startImporter } from './support';
 
@@ -43,7 +44,47 @@ test("a file's own id follows a renamed or moved place, and never joins stranger
   ]);
 });
 
-test("overlapping files fill each other's gaps, and a file can take back its own word", async () => {
+test.each([
+  ['two names', 'a.csv', 'b.csv'],
+  ['one name', 'shops.csv', 'shops.csv'],
+])(
+  'two files of %s, each with a row 1 of one chain, are two shops',
+  async (_how, first, second) => {
+    const { importFiles, venues } = await startImporter();
+    await importFiles({ [first]: csv(HEADER, '1,Kibble,pet_shop,50,10,555 0100,') });
+    await importFiles({ [second]: csv(HEADER, '1,Kibble,pet_shop,50.29,10,,') });
+    expect(await venues()).toMatchObject([
+      { lat: 50, phone: '555 0100' },
+      { lat: 50.29, phone: null },
+    ]);
+  },
+);
+
+test('in an update, a row id follows a shop across town, and new rows get the next ids', async () => {
+  const { importFiles, venues } = await startImporter();
+  const stays = '2,Basil,cafe,51,10,,';
+  await importFiles({ 'a.csv': csv(HEADER, '1,Kibble,pet_shop,50,10,,', stays) });
+  const moved = csv(HEADER, '1,Kibble,pet_shop,50.1,10,,', stays, '3,Cedar,cafe,52,10,,');
+  expect(await importFiles({ 'a.csv': moved })).toMatchObject({ added: 1, updated: 1, dropped: 0 });
+  expect((await venues()).map(({ id, lat }) => `${id} ${lat}`)).toEqual([
+    'v_1 50.1',
+    'v_2 51',
+    'v_3 52',
+  ]);
+});
+
+test.each([
+  ['old', 50],
+  ['new', 50.001],
+])('after a moderator moves a place 110 m, a row at its %s spot is that place', async (_, lat) => {
+  const { db, importFiles, venues } = await startImporter();
+  await importFiles({ 'a.csv': csv(HEADER, ',Amber,cafe,50,10,,') });
+  await db.transaction().execute((trx) => correctVenue(trx, 'v_1', { lat: 50.001, lon: 10 }, 0));
+  await importFiles({ 'b.csv': csv(HEADER, `,Amber,cafe,${lat},10,555 0100,`) });
+  expect(await venues()).toMatchObject([{ id: 'v_1', lat: 50.001, phone: '555 0100' }]);
+});
+
+test("overlapping files fill each other's gaps, and a file can take back what it said", async () => {
   const { importFiles, venues } = await startImporter();
   const osm = osmNodes([1, 50, 10, { ...AMBER, dog: 'outside', opening_hours: '24/7' }]);
   await importFiles({ 'a.json': osm });
@@ -57,7 +98,7 @@ test("overlapping files fill each other's gaps, and a file can take back its own
   expect(await venues()).toMatchObject([{ phone: null, facts: { policy: 'outside' } }]);
 });
 
-test("a row with an OpenStreetMap id adds to the element's word, and keeps its credit", async () => {
+test("a row with an OpenStreetMap id adds to the element's listing, and keeps its credit", async () => {
   const { importFiles, venues } = await startImporter();
   const vet = { amenity: 'veterinary', name: 'Night Vet', emergency: 'yes', phone: '555 0100' };
   const rows = { 'b.csv': csv(HEADER, 'node/1,Night Vet,vet,50,10,,no', 'way/2,Elm,park,9,9,,') };
@@ -88,7 +129,7 @@ test('a repeated row adds what the first lacked', async () => {
   expect(await venues()).toMatchObject([{ phone: '555 0100', facts: { policy: 'no' } }]);
 });
 
-test('a place stays when a file leaves it out, and retires when OpenStreetMap has it closed', async () => {
+test('an empty file retires nothing, and a place retires when OpenStreetMap has it closed', async () => {
   const { db, importFiles, names } = await startImporter();
   await importFiles({ 'a.json': osmNodes([1, 50, 10, AMBER]) });
   await importFiles({ 'a.json': osmNodes() });

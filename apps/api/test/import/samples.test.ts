@@ -1,6 +1,6 @@
 import { metresBetween } from '@pet-friends/core/distance';
 import { HOUR_MS } from '@pet-friends/core/time';
-import { VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
+import { VENUE_CATEGORIES, VENUE_KINDS } from '@pet-friends/core/venue-kinds';
 import { expect, test } from 'vitest';
 import { generateSamplePlaces } from '@/import/samples/generate';
 import { loadSamplePlaces } from '@/import/samples/load-samples';
@@ -57,6 +57,14 @@ test('at any hour, every filter finds a place within 1 km of each centre, and so
         city,
       ).toBe(true);
     }
+  }
+});
+
+test('every kind is within the default radius of each centre', () => {
+  const samples = generateSamplePlaces();
+  for (const [city, centre] of Object.entries(CENTRES)) {
+    const near = samples.filter((venue) => metresBetween(centre, venue) <= 3000);
+    expect(new Set([...near.map(({ kind }) => kind), 'other']), city).toEqual(new Set(VENUE_KINDS));
   }
 });
 

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import type { Db } from '@/db/database';
+import { Columns, type ColumnOptions } from '@/import/columns';
 import { openSource } from '@/import/readers/open-source';
 import { runImport } from '@/import/run-import';
 import { readActiveVenues } from '@/services/venues/read-venues';
@@ -32,11 +33,11 @@ export async function startImporter() {
 export function createImporter(db: Db, folder: string) {
   let now = TEST_NOW;
 
-  async function importFiles(files: Record<string, string | Uint8Array>) {
+  async function importFiles(files: Record<string, string | Uint8Array>, options?: ColumnOptions) {
     const sources = [];
     for (const [name, content] of Object.entries(files)) {
       await writeFile(join(folder, name), content);
-      sources.push(openSource(join(folder, name)));
+      sources.push(openSource(join(folder, name), new Columns(options)));
     }
     return runImport(db, sources, { now: now++ });
   }

@@ -48,7 +48,7 @@ export const CORE_PLACES: CorePlace[] = [
     tags: ALWAYS_OPEN,
   },
   {
-    category: 'other',
+    category: 'boarding',
     name: { de: 'Hundehotel %', en: '% Dog Hotel', ja: 'ペットホテル %' },
     tags: ALWAYS_OPEN,
   },

@@ -5,11 +5,20 @@ import type { Tags } from '../tags';
 import { CORE_PLACES } from './core-places';
 import { createDice, type Dice } from './dice';
 import { SAMPLE_CITIES, type SampleCity } from './sample-cities';
-import { SAMPLE_KINDS, type SampleCategory, type SampleKind } from './sample-kinds';
+import { OUTING_KINDS, SAMPLE_KINDS, type SampleKind } from './sample-kinds';
 
 const SEED = 52_521_340;
 const CORE_RADIUS_M = 520;
 const CITY_RADIUS_M = 9500;
+const OUTING_RADII_M = [1200, 2400] as const;
+
+type Invent = (
+  category: string,
+  kind: SampleKind,
+  metres: number,
+  fixed?: Tags,
+  pattern?: string,
+) => VenueDetails;
 
 function positionIn({ centre, inland }: SampleCity, metres: number, dice: Dice): LatLon {
   const degrees = metres > CORE_RADIUS_M ? dice.between(...inland) : dice.between(0, 360);
@@ -50,16 +59,10 @@ function withoutContradictions(tags: Tags): Tags {
   return { ...tags, 'dog:size': undefined, 'dog:water_bowl': undefined };
 }
 
-function generateCity(city: SampleCity, dice: Dice): VenueDetails[] {
+/** Returns what invents a venue in a city, under a name that no other there has. */
+function inventorFor(city: SampleCity, dice: Dice): Invent {
   const names = new Set<string | undefined>();
-
-  function place(
-    category: SampleCategory,
-    metres: number,
-    fixed?: Tags,
-    pattern?: string,
-  ): VenueDetails {
-    const kind: SampleKind = SAMPLE_KINDS[category];
+  return (category, kind, metres, fixed, pattern) => {
     let naming = drawName(city, kind, dice, pattern);
     while (names.has(naming.name)) naming = drawName(city, kind, dice, pattern);
     names.add(naming.name);
@@ -74,22 +77,42 @@ function generateCity(city: SampleCity, dice: Dice): VenueDetails[] {
     const reading = readEntry({ where: city.name, tags, position: positionIn(city, metres, dice) });
     if ('skipped' in reading) throw new Error(`A sample is not valid: ${reading.skipped.cause}`);
     return reading.details;
-  }
+  };
+}
 
-  const core = CORE_PLACES.map(({ category, tags, name }) =>
-    place(category, dice.between(90, CORE_RADIUS_M), tags, name?.[city.language]),
-  );
-  const others = Object.entries(SAMPLE_KINDS).flatMap(([category, { count }]) =>
-    Array.from({ length: count }, () =>
+function generateCity(city: SampleCity, dice: Dice): VenueDetails[] {
+  const invent = inventorFor(city, dice);
+  const core = CORE_PLACES.map(({ category, tags, name }) => {
+    const metres = dice.between(90, CORE_RADIUS_M);
+    return invent(category, SAMPLE_KINDS[category], metres, tags, name?.[city.language]);
+  });
+  const others = Object.entries(SAMPLE_KINDS).flatMap(([category, kind]) =>
+    Array.from({ length: kind.count }, () =>
       // Squaring crowds them toward the centre.
-      place(category as SampleCategory, 200 + dice.between(0, Math.sqrt(CITY_RADIUS_M)) ** 2),
+      invent(category, kind, 200 + dice.between(0, Math.sqrt(CITY_RADIUS_M)) ** 2),
     ),
   );
   return [...core, ...others];
 }
 
-/** The invented places. They are the same on every run, and have no phone number or website. */
+function generateOutings(city: SampleCity, dice: Dice): VenueDetails[] {
+  const invent = inventorFor(city, dice);
+  return Object.entries(OUTING_KINDS).flatMap(([category, kind]) =>
+    Array.from({ length: kind.count }, () =>
+      invent(category, kind, dice.between(...OUTING_RADII_M)),
+    ),
+  );
+}
+
+/** The invented venues. They are the same on every run, and have no phone number or website. */
 export function generateSamplePlaces(): VenueDetails[] {
   const dice = createDice(SEED);
-  return SAMPLE_CITIES.flatMap((city) => generateCity(city, dice));
+  const venues = [generateCity, generateOutings].flatMap((generate) =>
+    SAMPLE_CITIES.flatMap((city) => generate(city, dice)),
+  );
+  return venues.map((venue) =>
+    venue.category === 'park'
+      ? { ...venue, areaM2: 100 * Math.round(dice.between(8, 150)) }
+      : venue,
+  );
 }

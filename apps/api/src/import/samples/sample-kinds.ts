@@ -120,14 +120,42 @@ export const SAMPLE_KINDS = {
     },
     tags: { 'dog:water_bowl': ['yes', ''], opening_hours: SHOP_HOURS },
   },
-  other: {
-    count: 14,
-    names: {
-      de: ['Hundeschule %', 'Hundetagesstätte %'],
-      en: ['% Dog School', '% Doggy Daycare'],
-      ja: ['%しつけ教室', '犬の保育園 %'],
-    },
+  boarding: {
+    count: 7,
+    names: { de: ['Hundetagesstätte %'], en: ['% Doggy Daycare'], ja: ['犬の保育園 %'] },
     tags: { dog: ['yes', 'inside'], opening_hours: SHOP_HOURS },
+  },
+  training: {
+    count: 7,
+    names: { de: ['Hundeschule %'], en: ['% Dog School'], ja: ['%しつけ教室'] },
+    tags: { dog: ['yes', 'inside'], opening_hours: SHOP_HOURS },
+  },
+} satisfies Record<string, SampleKind>;
+
+/** Kinds for an outing, which lie a walk away from the centre. */
+export const OUTING_KINDS = {
+  pub: {
+    count: 8,
+    names: { de: ['Schänke %', 'Biergarten %'], en: ['The % Arms'], ja: ['酒場 %'] },
+    tags: { ...AT_THE_TABLE, opening_hours: ['Mo-Su 16:00-01:00', 'Tu-Su 12:00-24:00'] },
+  },
+  ice_cream: {
+    count: 5,
+    names: { de: ['Eisdiele %'], en: ['% Gelato'], ja: ['ジェラート %'] },
+    tags: { ...AT_THE_TABLE, cuisine: ['ice_cream'], opening_hours: ['Mo-Su 12:00-20:00'] },
+  },
+  stay: {
+    count: 6,
+    names: { de: ['Pension %'], en: ['% Guest House'], ja: ['%旅館'] },
+    tags: { dog: ['inside', 'inside', 'yes'], 'dog:size': ['any', 'medium', 'small', ''] },
+  },
+  beach: {
+    count: 2,
+    names: { de: ['Strand %'], en: ['% Sands'], ja: ['%浜'] },
+    tags: {
+      dog: ['unleashed', 'leashed'],
+      'dog:conditional': ['no @ (May 01-Sep 30)', ''],
+    },
   },
 } satisfies Record<string, SampleKind>;
 
