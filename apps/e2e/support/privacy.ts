@@ -23,6 +23,19 @@ export async function submitSignIn(page: Page, email: string, password = PASSWOR
   await button(page, 'Sign in').click();
 }
 
+/** From Sign-in to Onboarding. */
+export async function submitJoining(page: Page, email: string) {
+  await submitSignIn(page, email);
+  await button(page, "I'm new here").click();
+  await field(page, 'Repeat password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+}
+
+export async function typeNewPassword(page: Page, password: string) {
+  await field(page, 'New password').fill(password);
+  await field(page, 'Repeat password').fill(password);
+}
+
 /** From Onboarding to Discover. */
 export async function finishOnboarding(page: Page, { username, dog }: Person) {
   await field(page, 'Username').fill(username);
@@ -37,8 +50,9 @@ export async function finishOnboarding(page: Page, { username, dog }: Person) {
 /** Joins through the screens, opens Profile, and returns the recovery code. */
 export async function joinAndOpenProfile(page: Page, person: Person) {
   await page.goto('/');
-  await submitSignIn(page, person.email);
+  await submitJoining(page, person.email);
   const code = await page.getByText(RECOVERY_CODE).innerText();
+  await button(page, 'I have saved it').click();
   await finishOnboarding(page, person);
   await button(page, 'Profile').click();
   return code;

@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { CallFailure, describeFailure } from '@/lib/failure';
+import { noteRefusal } from '@/stores/refusal-store';
 import { useSheetGuard } from './use-discard-guard';
 
 export interface CheckedForm<Values extends FieldValues> {
@@ -44,7 +45,7 @@ export function useCheckedForm<Values extends FieldValues>(
   }
 
   const submit = (): void => {
-    if (!isSubmitting) void handleSubmit((values) => save(values).catch(show))();
+    if (!isSubmitting) void handleSubmit((values) => save(values).catch(show), noteRefusal)();
   };
   return { control, setValue, submit, isSubmitting, isDirty, problem: errors.root?.message };
 }

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import { resumeRevoking } from '@/lib/account/ended-tokens';
 import { watchConnectivity } from '@/lib/device/connectivity';
 import { watchForUpdate } from '@/lib/device/updates';
 import { loadOutbox } from '@/lib/outbox/queue';
@@ -20,6 +21,7 @@ function offerUpdate(load: () => void): void {
 export function useStartUp(): boolean {
   const [hasFonts, fontError] = useFonts(FONTS);
   const [hasStorage, setHasStorage] = useState(false);
+  useEffect(resumeRevoking, []);
   useEffect(() => {
     watchConnectivity();
     watchForUpdate(offerUpdate);

@@ -3,6 +3,7 @@ import { SocialWatcher } from '@/components/chat/SocialWatcher';
 import { SavedPlacesWatcher } from '@/components/venues/SavedPlacesWatcher';
 import { VenueWatcher } from '@/components/venues/VenueWatcher';
 import { WalkWatcher } from '@/components/walks/WalkWatcher';
+import { useDueCode } from '@/hooks/account/use-unsaved-code';
 import { useLikeLimitOffer } from '@/hooks/match/use-like-limit-offer';
 import { usePresence } from '@/hooks/members/use-presence';
 import { useServerLink } from '@/hooks/use-server-link';
@@ -12,6 +13,7 @@ import { ScreenPreloader } from './ScreenPreloader';
 export function MemberWatchers(): ReactNode {
   useServerLink();
   usePresence();
+  useDueCode();
   useLikeLimitOffer();
   return (
     <>

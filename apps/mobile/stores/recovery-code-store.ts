@@ -1,7 +1,22 @@
-import { create } from 'zustand';
-import { onForgetMember } from '@/lib/storage/forget-member';
+import { createMemberStore } from '@/lib/storage/kept-store';
 
-/** A new account's code, on its way from Sign-in to Onboarding. It is never written to the device. */
-export const useFirstRecoveryCode = create<{ code: string | null }>(() => ({ code: null }));
+export interface UnsavedCode {
+  code: string;
+  /** `repeated`: an earlier try had set the password already, and its reply was lost. */
+  cause: 'joined' | 'renewed' | 'changed' | 'reset' | 'repeated';
+}
 
-onForgetMember(() => useFirstRecoveryCode.setState({ code: null }));
+/** The server gives a code only once, so the device keeps it until the member has saved it. */
+export const useRecoveryCode = createMemberStore('recovery-code', {
+  unsaved: null as UnsavedCode | null,
+  /** It came with a sign-in, and is to be shown as soon as the app has opened. */
+  isDue: false,
+});
+
+export function keepCode(unsaved: UnsavedCode, { isDue = false } = {}): void {
+  useRecoveryCode.setState({ unsaved, isDue });
+}
+
+export function dropCode(): void {
+  useRecoveryCode.setState({ unsaved: null, isDue: false });
+}

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { emailField, passwordField, recoveryFields } from './auth';
 import type { Endpoint } from './declare';
 import { done } from './fields';
-import { memberExport } from './member-export';
 
 export const passwordProof = z.object({
   password: z
@@ -59,12 +58,14 @@ export const accountEndpoints = {
     output: z.object({ isCurrent: z.boolean() }),
   },
   exportData: {
-    method: 'GET',
+    method: 'POST',
     path: '/me/export',
-    summary: 'All that is stored about you; the only reply that holds your address',
+    summary: 'A ZIP of data.json, your photos and videos, and your walks as GPX',
     access: 'member',
     ratePerMinute: 10,
-    output: memberExport,
+    body: passwordProof,
+    output: 'file',
+    fileType: 'application/zip',
   },
   remove: {
     method: 'DELETE',

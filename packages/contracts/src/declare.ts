@@ -22,6 +22,8 @@ export interface Endpoint {
   upload?: true;
   /** The reply's allow-list: a field that is not named here never leaves the server. */
   output: z.ZodType | 'file';
+  /** The media type of a `file` output that is no photo or video. */
+  fileType?: string;
   /** Calls a minute for one member, or one client where nobody is signed in. */
   ratePerMinute?: number;
   maxBodyBytes?: number;

@@ -14,6 +14,7 @@ import { reportRecords } from './reports';
 import { venueRecords } from './venues';
 import { walkRecords } from './walks';
 
+/** The allow-list of an export's `data.json`, the only reply that holds an address. */
 export const memberExport = z.object({
   exportedAt: instant,
   email: z.string().nullable(),

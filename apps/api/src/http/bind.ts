@@ -10,7 +10,7 @@ import { bearerToken, type Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { createGate } from './gate';
 import { routeSchema } from './openapi';
-import { PreparedJson, type FileReply } from './replies';
+import { PreparedJson, StreamedFile, type FileReply } from './replies';
 import { receiveUpload, whenAbandoned } from './upload';
 
 interface Upload {
@@ -30,7 +30,7 @@ type Call<E extends Endpoint> = CheckedInput<E> &
   };
 
 type Answer<E extends Endpoint> = E['output'] extends 'file'
-  ? FileReply
+  ? FileReply | StreamedFile
   : OutputOf<E> extends Record<string, never>
     ? void
     : OutputOf<E> | (E['access'] extends 'signedIn' ? PreparedJson : never);
@@ -69,6 +69,12 @@ export function createBinder(app: FastifyInstance, context: Context): Bind {
         } as unknown as Call<E>);
         if (answer instanceof PreparedJson)
           return reply.type('application/json; charset=utf-8').send(answer.body);
+        if (answer instanceof StreamedFile) {
+          return reply
+            .type(endpoint.fileType ?? 'application/octet-stream')
+            .header('content-disposition', `attachment; filename="${answer.name}"`)
+            .send(answer.content);
+        }
         if (endpoint.output !== 'file') return answer ?? {};
         const { name, folder, isRestricted } = answer as FileReply;
         return reply

@@ -16,6 +16,12 @@ const FILE_REPLY = {
   content: { 'image/jpeg': { schema: z.file() }, 'video/mp4': { schema: z.file() } },
 };
 
+function describeFile({ fileType }: Endpoint): object {
+  return fileType
+    ? { description: 'The file', content: { [fileType]: { schema: z.file() } } }
+    : FILE_REPLY;
+}
+
 function describeAccess(route: Guarded): string {
   return `Access: ${route.access}. Rate: ${ratePerMinuteOf(route)} calls a minute.`;
 }
@@ -37,7 +43,7 @@ export function routeSchema(endpoint: Endpoint): FastifySchema {
     ...(body && { body }),
     ...(upload && { consumes: ['multipart/form-data'] }),
     response: {
-      200: output === 'file' ? FILE_REPLY : output,
+      200: output === 'file' ? describeFile(endpoint) : output,
       '4xx': errorReply,
       '5xx': errorReply,
     },

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { z } from 'zod';
 
 /** Lets through only what the schema names. Compiled, that is eight times as fast on long lists. */
@@ -16,4 +17,12 @@ export interface FileReply {
   name: string;
   /** Not for everyone who knows its address, so no cache may keep it. */
   isRestricted?: boolean;
+}
+
+/** A download that is made while it is sent. */
+export class StreamedFile {
+  constructor(
+    readonly name: string,
+    readonly content: Readable,
+  ) {}
 }

@@ -1,7 +1,8 @@
 import { accountEndpoints } from '@pet-friends/contracts/account';
 import type { Bind } from '@/http/bind';
+import { StreamedFile } from '@/http/replies';
 import { deleteOwnAccount } from '@/services/account/delete-account';
-import { exportMemberData } from '@/services/account/export-data';
+import { exportAccount } from '@/services/account/export/archive';
 import {
   changeAddress,
   changePassword,
@@ -17,6 +18,9 @@ export function accountRoutes(bind: Bind, context: Context): void {
   bind(accountEndpoints.checkRecoveryCode, async ({ caller, body }) => ({
     isCurrent: await isCurrentCode(context.db, caller.id, body.recoveryCode),
   }));
-  bind(accountEndpoints.exportData, ({ caller }) => exportMemberData(context, caller.id));
+  bind(accountEndpoints.exportData, async (call) => {
+    const { name, content } = await exportAccount(context, call);
+    return new StreamedFile(name, content);
+  });
   bind(accountEndpoints.remove, (call) => deleteOwnAccount(context, call));
 }

@@ -11,7 +11,7 @@ interface Page<Row> {
   nextCursor: string | null;
 }
 
-const listPosition = z.tuple([z.int(), z.string().regex(/^[\w:/-]*$/)]);
+const listPosition = z.tuple([z.int(), z.string().regex(/^[\w.:/-]*$/)]);
 
 export function readCursor(cursor: string | undefined): ListPosition | undefined {
   if (cursor === undefined) return undefined;
@@ -57,4 +57,19 @@ export async function readPage<Tables, From extends keyof Tables, Row>(
     .$castTo<Row & { listOrder: number; listId: string }>()
     .execute();
   return cutPage(fetched, limit, (row) => [row.listOrder, row.listId]);
+}
+
+/** A whole list, with only one page in memory at a time. */
+export async function* everyPage<Tables, From extends keyof Tables, Row, Item>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  columns: [order: StringReference<Tables, From>, id: StringReference<Tables, From>],
+  toItem: (row: Row) => Item,
+  { limit = 500, direction = 'asc' }: { limit?: number; direction?: 'asc' | 'desc' } = {},
+): AsyncGenerator<Item[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await readPage(query, columns, direction, { limit, cursor });
+    yield page.rows.map(toItem);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
 }

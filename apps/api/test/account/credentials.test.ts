@@ -107,20 +107,23 @@ test('an address that the username spells cannot be changed to', async () => {
   });
 });
 
-test.each(['changeAddress', 'changePassword', 'renewRecoveryCode', 'remove'] as const)(
-  '%s with a wrong password is refused, and changes nothing',
-  async (name) => {
-    const server = await startTestServer();
-    const ada = await signedInDevice(server);
-    const stored = () => server.db.selectFrom('credentials').selectAll().execute();
-    const before = await stored();
-    const { status, body } = await ada.send(accountEndpoints[name], {
-      body: { password: 'not the password', newPassword, email: 'new@example.com' },
-    });
-    expect([status, body.error?.code]).toEqual([403, 'wrong_password']);
-    expect([await stored(), await ada.isSignedIn()]).toEqual([before, true]);
-  },
-);
+test.each([
+  'changeAddress',
+  'changePassword',
+  'renewRecoveryCode',
+  'exportData',
+  'remove',
+] as const)('%s with a wrong password is refused, and changes nothing', async (name) => {
+  const server = await startTestServer();
+  const ada = await signedInDevice(server);
+  const stored = () => server.db.selectFrom('credentials').selectAll().execute();
+  const before = await stored();
+  const { status, body } = await ada.send(accountEndpoints[name], {
+    body: { password: 'not the password', newPassword, email: 'new@example.com' },
+  });
+  expect([status, body.error?.code]).toEqual([403, 'wrong_password']);
+  expect([await stored(), await ada.isSignedIn()]).toEqual([before, true]);
+});
 
 test('a username that spells the whole address is refused; its first part is only pointed out', async () => {
   const ada = await signedInDevice(await startTestServer());

@@ -10,6 +10,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../../../../package.json';
 import { temporaryFolder } from '../import/support';
 import { createClient } from '../support/client';
+import { exportOf } from '../support/export';
 import { startTestServer, TEST_NOW } from '../support/test-server';
 import { setUpFeatures } from '../sweep/calls';
 import { createWorld } from '../sweep/world';
@@ -29,7 +30,7 @@ if (process.env.RECORD_RELEASE) {
     await setUpFeatures(world);
     const { call, password } = world.owner;
     await call(accountEndpoints.changePassword, { body: { password, newPassword: PASSWORD } });
-    const exported = await call(accountEndpoints.exportData);
+    const exported = await exportOf(world.owner, PASSWORD);
     const dump = await dumpOf(world.server.db);
     expect(dump).toContain(exported.email);
     await mkdir(join(RELEASES, version), { recursive: true });
@@ -58,11 +59,13 @@ test.each(readdirSync(RELEASES))('a data folder of release %s opens whole', asyn
   const body = { email: exported.email, password: PASSWORD };
   const { token } = await createClient(server.url).call(authEndpoints.signIn, { body });
   const member = createClient(server.url, token);
+  // Files of one instant are in no set order.
+  const media = expect.arrayContaining(exported.media);
   // Signing in has added a session.
   const sessions = expect.arrayContaining(
     exported.sessions.map((one: object) => expect.objectContaining(one)),
   );
-  expect(await member.call(accountEndpoints.exportData)).toMatchObject({ ...exported, sessions });
+  expect(await exportOf(member, PASSWORD)).toMatchObject({ ...exported, sessions, media });
   const file = await member.send(mediaEndpoints.download, { params: { key }, query: {} });
   expect(file.text).toBe('a stored file');
 });

@@ -5,6 +5,7 @@ import { toRequest } from '@pet-friends/contracts/request';
 export interface Reply<E extends Endpoint> {
   status: number;
   headers: Headers;
+  bytes: Buffer;
   text: string;
   body: OutputOf<E> & Partial<ErrorReply>;
 }
@@ -15,10 +16,12 @@ export function createClient(url: string, token?: string) {
 
   async function read<E extends Endpoint>(response: Response): Promise<Reply<E>> {
     const { status, headers } = response;
-    const text = await response.text();
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const text = bytes.toString();
     return {
       status,
       headers,
+      bytes,
       text,
       body: headers.get('content-type')?.includes('json') ? JSON.parse(text) : {},
     };

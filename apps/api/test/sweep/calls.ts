@@ -1,4 +1,5 @@
 import { toRequest } from '@pet-friends/contracts/request';
+import { unzipSync } from 'fflate';
 import type { Exercise, FeatureSweep, HttpInput } from './exercise';
 import type { Person, Role, World } from './world';
 
@@ -49,7 +50,9 @@ export async function sendCall(
   const form = new FormData();
   if (file) form.append('file', new Blob([file]), `${caller?.email}.jpg`);
   const response = await fetch(server.url + path, file ? { ...init, body: form } : init);
-  const body = Buffer.from(await response.arrayBuffer());
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const isArchive = response.headers.get('content-type') === 'application/zip';
+  const body = isArchive ? Buffer.concat([bytes, ...Object.values(unzipSync(bytes))]) : bytes;
   const code = response.ok ? 'ok' : JSON.parse(body.toString()).error.code;
   return { code, headers: response.headers, body };
 }

@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { text } from 'node:stream/consumers';
 import { accountEndpoints } from '@pet-friends/contracts/account';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -8,7 +9,9 @@ import {
   listMemberColumns,
 } from '@/db/migrations/support/member-guards';
 import { isPostgres } from '@/db/dialect';
+import { writeDataJson } from '@/services/account/export/data-json';
 import { MEMBER_DATA } from '@/services/account/features';
+import { exportOf } from '../support/export';
 import { launchTestServer, type TestServer } from '../support/test-server';
 import { prepareCall, sendCall, setUpFeatures } from './calls';
 import { addressesIn } from './traces';
@@ -93,10 +96,11 @@ test('the export reads every such table, and each feature has sections of its ow
     transformQuery: ({ node }) => (queries.push(JSON.stringify(node)), node),
     transformResult: async ({ result }) => result,
   });
-  const exported = await world.owner.call(accountEndpoints.exportData);
+  const exported = await exportOf(world.owner, world.owner.password);
+  await text(writeDataJson({ ...server.context, db }, world.owner.id));
   const sections = ['exportedAt', 'profile'];
   for (const feature of MEMBER_DATA) {
-    sections.push(...Object.keys(await feature.export({ ...server.context, db }, world.owner.id)));
+    sections.push(...Object.keys(await feature.export(server.context, world.owner.id)));
   }
   expect(Object.keys(exported).sort()).toEqual(sections.sort());
   const wasRead = (table: string) => queries.some((query) => query.includes(`"name":"${table}"`));

@@ -4,6 +4,7 @@ import {
   ALL_SERVER_EVENTS,
 } from '@pet-friends/contracts/catalog';
 import { publicDog } from '@pet-friends/contracts/dogs';
+import { memberExport } from '@pet-friends/contracts/member-export';
 import { publicMember } from '@pet-friends/contracts/members';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
@@ -26,14 +27,14 @@ const ALLOWED: Record<string, RegExp> = {
   'GET /walks': OWN_ROUTE,
   'GET /walks/:id': OWN_ROUTE,
   'GET /venues/area': /^position centre\./,
-  'GET /me/export': new RegExp(`^(private email|position .*|${OWN_PROFILE})$`),
+  'data.json': new RegExp(`^(private email|position .*|${OWN_PROFILE})$`),
 };
 
 const outputs = [...ALL_ENDPOINTS, ...ALL_CLIENT_EVENTS, ...ALL_SERVER_EVENTS].flatMap(
   (declared) => (declared.output === 'file' ? [] : [[nameOf(declared), declared.output] as const]),
 );
 
-test.each(outputs)(
+test.each([...outputs, ['data.json', memberExport] as const])(
   'the output of %s has no private field and no open-ended object',
   (name, output) => {
     const findings = auditOutput(output).map(({ kind, path }) => `${kind} ${path}`);

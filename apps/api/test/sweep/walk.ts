@@ -4,7 +4,7 @@ import { declarationOf, nameOf, type Exercise } from './exercise';
 import { addressesIn } from './traces';
 import { ROLES, type Role, type World } from './world';
 
-const OWN_EXPORT = 'GET /me/export';
+const OWN_EXPORT = 'POST /me/export';
 
 type Visitor = Role | 'nobody';
 

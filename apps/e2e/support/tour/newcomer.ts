@@ -18,11 +18,13 @@ export const JOINING: Leg = {
   'sign-in': { path: 'sign-in', shows: 'New here?' },
   problems: { steps: [(page) => submitSignIn(page, 'ada', 'short')], shows: /^Use at least/ },
   recover: { path: 'recover', shows: 'You were given the code' },
-  welcome: {
+  'no-match': {
     path: 'sign-in',
     steps: [(page) => submitSignIn(page, 'ada@example.com')],
-    shows: 'Where you are',
+    shows: 'No account found',
   },
+  join: { steps: ["I'm new here"], shows: 'Create your account' },
+  welcome: { steps: [type('Repeat password', PASSWORD), 'Create account'], shows: 'Where you are' },
   dog: { steps: [type('Username', 'rex_and_me'), 'Continue'], shows: 'what other owners see' },
   'no-dog': {
     steps: ['Not now', (page) => tab(page, 'Match').click()],
@@ -61,6 +63,8 @@ export const NEWCOMER_LEGS: Record<string, Leg> = {
       steps: [type('Current password', PASSWORD), 'Make a new code'],
       shows: 'no longer works',
     },
+    devices: { path: 'profile/devices', shows: 'This device' },
+    export: { path: 'profile/export', shows: 'One ZIP file' },
     delete: { path: 'profile/delete', shows: 'Deleted for good' },
     'other-tab': { steps: [visitInNewTab], shows: 'Open in another tab' },
     expired: { steps: [expireSession, reload], shows: 'You were signed out' },

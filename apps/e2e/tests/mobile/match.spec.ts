@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { accountEndpoints } from '@pet-friends/contracts/account';
 import { chatEndpoints } from '@pet-friends/contracts/chat';
 import type { Page } from '@playwright/test';
+import { exportOf } from '../../../api/test/support/export';
+import { PASSWORD } from '../../support/members';
 import { button, expect } from '../../support/fixtures';
 import { test, type Owner } from '../../support/social';
 
 const card = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const celebration = (page: Page) => page.getByRole('dialog', { name: "It's a friendship!" });
-const likesOf = async (member: Owner) => (await member.call(accountEndpoints.exportData)).likes;
+const likesOf = async (member: Owner) => (await exportOf(member, PASSWORD)).likes;
 
 async function swipe(page: Page, name: string, direction: 'left' | 'right') {
   await card(page, name).hover();

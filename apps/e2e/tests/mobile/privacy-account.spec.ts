@@ -6,6 +6,7 @@ import {
   newPerson,
   RECOVERY_CODE,
   submitSignIn,
+  typeNewPassword,
 } from '../../support/privacy';
 
 test.use({
@@ -24,7 +25,7 @@ test('the code from Onboarding resets a forgotten password, and a new code takes
   await button(page, 'Forgot your password?').click();
   await field(page, 'Recovery code').fill('WRONG');
   await field(page, 'E-mail').fill(ada.email);
-  await field(page, 'New password').fill(NEW_PASSWORD);
+  await typeNewPassword(page, NEW_PASSWORD);
   await button(page, 'Reset password').click();
   await expect(page.getByRole('alert')).toContainText('does not match');
   await field(page, 'Recovery code').fill(code);
@@ -35,8 +36,12 @@ test('the code from Onboarding resets a forgotten password, and a new code takes
   const copied = await page.evaluate(() => navigator.clipboard.readText());
   await expect(page.getByText(RECOVERY_CODE)).toHaveText(copied);
   expect(copied).not.toBe(code);
-  await button(page, 'Done').click();
+  // Going back leaves the member signed in, and the code at hand.
+  await page.goBack();
   await button(page, 'Profile').click();
+  await button(page, 'Show code').click();
+  await expect(page.getByText(RECOVERY_CODE)).toHaveText(copied);
+  await button(page, 'I have saved it').click();
   await button(page, 'New recovery code').click();
   await field(page, 'Current password').fill(NEW_PASSWORD);
   await button(page, 'Make a new code').click();
@@ -47,17 +52,21 @@ test('the code from Onboarding resets a forgotten password, and a new code takes
 test('a member changes their address and password, and signs in with the new ones', async ({
   page,
 }) => {
-  const [ada, moved] = [newPerson(), newPerson()];
+  const ada = newPerson();
+  const { marker } = newPerson();
+  const moved = { marker, email: `${ada.username}@${marker}.example` };
   await joinAndOpenProfile(page, ada);
   await button(page, 'Change e-mail').click();
   await field(page, 'New e-mail').fill(moved.email);
   await field(page, 'Current password').fill(PASSWORD);
   await button(page, 'Save').click();
+  await expect(page.getByText('This is how your e-mail address starts')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Change password').click();
-  await field(page, 'New password').fill(NEW_PASSWORD);
+  await typeNewPassword(page, NEW_PASSWORD);
   await field(page, 'Current password').fill(PASSWORD);
   await button(page, 'Save').click();
-  await button(page, 'Done').click();
+  await button(page, 'I have saved it').click();
   expect(await allOnDevice(page)).not.toContain(moved.marker);
 
   await button(page, 'Sign out').click();
@@ -84,5 +93,5 @@ test('deleting the account takes the password and a confirmation, and clears the
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
   await expect.poll(() => allOnDevice(page)).not.toContain(ada.username);
   await submitSignIn(page, ada.email);
-  await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
+  await expect(page.getByText('No account found')).toBeVisible();
 });

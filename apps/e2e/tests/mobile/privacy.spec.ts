@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { strFromU8, unzipSync } from 'fflate';
 import { button, expect, field, test } from '../../support/fixtures';
 import { PASSWORD } from '../../support/members';
 import {
@@ -7,7 +8,7 @@ import {
   joinAndOpenProfile,
   newPerson,
   RECOVERY_CODE,
-  submitSignIn,
+  submitJoining,
 } from '../../support/privacy';
 
 test.use({ permissions: ['geolocation'], geolocation: { latitude: 52.52, longitude: 13.4 } });
@@ -25,11 +26,18 @@ test('after sign-in, the address is on no screen and in no storage', async ({ pa
     ).toEqual([]);
   }
 
+  await button(page, 'Export my data').click();
+  await field(page, 'Current password').fill('not the password');
+  await button(page, 'Save the file').click();
+  await expect(page.getByRole('alert')).toHaveText('This is not your password.');
+  await field(page, 'Current password').fill(PASSWORD);
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    button(page, 'Export my data').click(),
+    button(page, 'Save the file').click(),
   ]);
-  const exported = JSON.parse(await readFile(await download.path(), 'utf8'));
+  const exported = JSON.parse(
+    strFromU8(unzipSync(await readFile(await download.path()))['data.json']!),
+  );
   expect(exported).toMatchObject({ email: ada.email, dogs: [{ name: ada.dog }] });
   await expectNoTrace('Profile');
 
@@ -39,6 +47,7 @@ test('after sign-in, the address is on no screen and in no storage', async ({ pa
     ['Change e-mail'],
     ['Change password'],
     ['New recovery code'],
+    ['Signed-in devices'],
     ['Delete account'],
   ] as [string, string?][]) {
     await button(page, row).click();
@@ -64,7 +73,7 @@ for (const leaving of ['signs out', 'is signed out from elsewhere']) {
     if (leaving === 'signs out') await button(page, 'Sign out').click();
     else
       await page.request.post('/auth/signout', { headers: { authorization: `Bearer ${token}` } });
-    await submitSignIn(page, ben.email);
+    await submitJoining(page, ben.email);
     await expect(field(page, 'Username')).toHaveValue('');
     const onDevice = await allOnDevice(page);
     const traces = [ada.marker, ada.username, ada.dog, token, memberId, ben.marker];
@@ -76,7 +85,7 @@ test('Onboarding and the dog form keep an address out of what others see', async
   const ada = { ...newPerson(), email: `${newPerson().marker}@ex.org` };
   const [name] = ada.email.split('@') as [string];
   await page.goto('/');
-  await submitSignIn(page, ada.email);
+  await submitJoining(page, ada.email);
   await expect(page.getByText(RECOVERY_CODE)).toBeVisible();
   // The warning needs no memory of the address.
   await page.reload();
@@ -88,6 +97,10 @@ test('Onboarding and the dog form keep an address out of what others see', async
 
   await finishOnboarding(page, ada);
   await page.goto('/app/profile');
+  await button(page, 'Edit username').click();
+  await field(page, 'Username').fill(name);
+  await expect(page.getByText('This is how your e-mail address starts')).toBeVisible();
+  await page.reload();
   await button(page, new RegExp(ada.dog)).click();
   await field(page, 'Bio').fill('Write to ada (at) example (dot) com');
   await button(page, 'Save dog').click();

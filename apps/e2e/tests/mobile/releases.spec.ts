@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { accountEndpoints } from '@pet-friends/contracts/account';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import type { Page } from '@playwright/test';
+import { exportOf } from '../../../api/test/support/export';
+import { PASSWORD } from '../../support/members';
 import { button, expect, field, test } from '../../support/fixtures';
 import { tab } from '../../support/locators';
 import { CENTRE } from '../../support/places';
@@ -60,7 +61,7 @@ async function expectAllToSurvive(page: Page, device: DeviceStore, { ada, ids }:
   await page.reload();
   const including = (fields: object) => expect.arrayContaining([expect.objectContaining(fields)]);
   await expect
-    .poll(() => ada.call(accountEndpoints.exportData), { intervals: [3000] })
+    .poll(() => exportOf(ada, PASSWORD), { intervals: [3000] })
     .toMatchObject({
       sentMessages: including({ body: 'On my way' }),
       savedVenues: including({ venueId: ids.cafe }),

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../../support/fixtures';
-import { finishOnboarding, newPerson, submitSignIn } from '../../support/privacy';
+import { finishOnboarding, newPerson, submitJoining } from '../../support/privacy';
 
 const BUDGET_BYTES = 600_000;
 
@@ -38,7 +38,7 @@ test('a returning member loads at most 600 KB of gzipped script', async ({ page,
 test('a new member loads at most 600 KB of gzipped script', async ({ page }) => {
   const ada = newPerson();
   await expectWithinBudget(page, async () => {
-    await submitSignIn(page, ada.email);
+    await submitJoining(page, ada.email);
     await finishOnboarding(page, ada);
   });
 });

@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { saveOwnData } from '@/hooks/account/account-actions';
 import { useSession } from '@/stores/session-store';
-import { showFailure } from '@/stores/toast-store';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const id = useSession((session) => session.memberId ?? '');
-  const saving = useMutation({ mutationFn: saveOwnData, onError: showFailure });
   return (
     <>
       <ListGroup title={t('account.privacy')}>
@@ -29,13 +24,8 @@ export function AccountSection(): ReactNode {
         />
         <ListRow
           glyph="tray-arrow-down"
-          label={t('account.export.button')}
-          trailing={
-            saving.isPending ? (
-              <ActivityIndicator aria-label={t('common.loading')} size={18} />
-            ) : undefined
-          }
-          onPress={() => saving.isPending || saving.mutate()}
+          label={t('account.export.title')}
+          onPress={() => navigate('Export')}
         />
       </ListGroup>
       <ListGroup title={t('account.section')}>
@@ -53,6 +43,11 @@ export function AccountSection(): ReactNode {
           glyph="key-outline"
           label={t('account.code.title')}
           onPress={() => navigate('RenewRecoveryCode')}
+        />
+        <ListRow
+          glyph="tab"
+          label={t('account.devices.title')}
+          onPress={() => navigate('Devices')}
         />
         <ListRow
           glyph="trash-can-outline"

@@ -1,7 +1,9 @@
 import { LIMITS } from '@pet-friends/core/limits';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { TextField } from '@/components/ui/TextField';
 import type { CheckedForm } from '@/hooks/use-checked-form';
 
@@ -38,6 +40,7 @@ export function PasswordField<Values extends FieldValues>({
   ...field
 }: FieldProps<Values> & { isNew?: boolean; showsRule?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const [isShown, setIsShown] = useState(false);
   return (
     <TextField
       {...field}
@@ -47,8 +50,41 @@ export function PasswordField<Values extends FieldValues>({
       placeholder={
         showsRule ? t('auth.signIn.passwordRule', LIMITS.password) : t('account.required')
       }
-      secureTextEntry
+      secureTextEntry={!isShown}
+      accessory={
+        <GlyphButton
+          glyph={isShown ? 'eye-off-outline' : 'eye-outline'}
+          glyphSize={20}
+          tone="secondary"
+          label={t(isShown ? 'account.hide' : 'account.show', { field: field.label.toLowerCase() })}
+          onPress={() => setIsShown(!isShown)}
+        />
+      }
       autoComplete={isNew ? 'new-password' : 'current-password'}
     />
+  );
+}
+
+/** The two rows of `newPasswordForm`. */
+export function NewPasswordFields<Values extends { newPassword: string; repeated: string }>({
+  form,
+  footer,
+}: {
+  form: CheckedForm<Values>;
+  footer?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [first, second] = ['newPassword', 'repeated'] as [Path<Values>, Path<Values>];
+  return (
+    <ListGroup footer={footer}>
+      <PasswordField form={form} name={first} label={t('account.newPassword')} isNew />
+      <PasswordField
+        form={form}
+        name={second}
+        label={t('account.repeatPassword')}
+        isNew
+        showsRule={false}
+      />
+    </ListGroup>
   );
 }

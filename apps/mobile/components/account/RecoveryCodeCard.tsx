@@ -5,15 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { dropCode } from '@/stores/recovery-code-store';
+import { holdTaps } from '@/stores/tap-store';
 import { showToast } from '@/stores/toast-store';
 import { space } from '@/theme/tokens';
 
-export function RecoveryCodeCard({ code }: { code: string }): ReactNode {
+export function RecoveryCodeCard({
+  code,
+  onSaved,
+}: {
+  code: string;
+  onSaved?: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const [isCopied, setIsCopied] = useState(false);
   async function copy(): Promise<void> {
     if (await setStringAsync(code).catch(() => false)) setIsCopied(true);
     else showToast(t('account.code.copyFailed'));
+  }
+  function confirmSaved(): void {
+    holdTaps();
+    onSaved?.();
+    dropCode();
   }
   return (
     <ListGroup title={t('account.code.label')} footer={t('account.code.footer')}>
@@ -30,6 +43,12 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactNode {
           onPress={copy}
         />
       </View>
+      <ActionButton
+        look="plain"
+        glyph="check"
+        label={t('account.code.saved')}
+        onPress={confirmSaved}
+      />
     </ListGroup>
   );
 }

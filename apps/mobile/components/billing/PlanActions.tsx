@@ -7,6 +7,7 @@ import { ProblemText } from '@/components/ui/ProblemText';
 import { useBillingAction, useOffers } from '@/hooks/billing/use-billing';
 import { describeFailure } from '@/lib/failure';
 import { askToConfirm } from '@/stores/question-store';
+import { holdTaps } from '@/stores/tap-store';
 import { showToast } from '@/stores/toast-store';
 import { space } from '@/theme/tokens';
 
@@ -14,6 +15,7 @@ interface PlanActionsProps {
   plan: Entitlement;
   /** The member came for something that Plus does not give. */
   needsPremium: boolean;
+  onBought: (plan: Entitlement) => void;
 }
 
 function stepTo(tier: PaidTier, plan: Entitlement): 'resume' | 'buy' | 'change' {
@@ -21,11 +23,11 @@ function stepTo(tier: PaidTier, plan: Entitlement): 'resume' | 'buy' | 'change' 
   return plan.tier === 'free' ? 'buy' : 'change';
 }
 
-export function PlanActions({ plan, needsPremium }: PlanActionsProps): ReactNode {
+export function PlanActions({ plan, needsPremium, onBought }: PlanActionsProps): ReactNode {
   const { t } = useTranslation();
   const offers = useOffers().filter(({ tier }) => tier !== plan.tier || !plan.tierRenews);
   const suggested = needsPremium || plan.tier !== 'free' ? 'premium' : 'plus';
-  const { mutate, isPending, error } = useBillingAction();
+  const { mutate, mutateAsync, isPending, error } = useBillingAction();
 
   const onSuccess = ({ tier }: Entitlement): void =>
     showToast(
@@ -33,7 +35,20 @@ export function PlanActions({ plan, needsPremium }: PlanActionsProps): ReactNode
         ? t('billing.nothingToRestore')
         : t('billing.nowOn', { tier: t(`billing.tiers.${tier}`) }),
     );
-  const buy = (tier: PaidTier): void => mutate((billing) => billing.purchase(tier), { onSuccess });
+  const buy = async (tier: PaidTier): Promise<void> => {
+    const names = { from: t(`billing.tiers.${plan.tier}`), tier: t(`billing.tiers.${tier}`) };
+    const question = {
+      title: t('billing.changeQuestion.title', names),
+      message: t('billing.changeQuestion.message', names),
+      confirmLabel: t('billing.changeQuestion.confirm'),
+    };
+    if (stepTo(tier, plan) === 'change' && !(await askToConfirm(question))) return;
+    holdTaps();
+    const bought = await mutateAsync((billing) => billing.purchase(tier), { onSuccess }).catch(
+      () => null,
+    );
+    if (bought) onBought(bought);
+  };
   const restore = (): void => mutate((billing) => billing.restore(), { onSuccess });
   const cancel = async (): Promise<void> => {
     const isSure = await askToConfirm({

@@ -2,7 +2,7 @@ import { DOG_ENERGIES, dogFields, type DogFields } from '@pet-friends/contracts/
 import { DOG_SIZES } from '@pet-friends/core/venue-filters';
 import { LIMITS } from '@pet-friends/core/limits';
 import { useIsMutating } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SelectField } from '@/components/ui/SelectField';
@@ -26,15 +26,16 @@ const BLANK_DOG: DogFields = {
 
 interface DogEditorProps {
   dog?: DogFields;
-  save: (fields: DogFields) => Promise<void>;
+  save: (fields: DogFields, opened: DogFields) => Promise<void>;
   onSaved: () => void;
 }
 
 export function DogEditor({ dog = BLANK_DOG, save, onSaved }: DogEditorProps): ReactNode {
   const { t } = useTranslation();
   const isAddingPhotos = useIsMutating({ mutationKey: PHOTO_ADDER_KEY }) > 0;
-  const form = useCheckedForm(dogFields, dog, async (fields) => {
-    await save(fields);
+  const [opened] = useState(dog);
+  const form = useCheckedForm(dogFields, opened, async (fields) => {
+    await save(fields, opened);
     onSaved();
   });
   useDiscardGuard(form.isDirty && !form.isSubmitting);

@@ -13,7 +13,8 @@ import { ProblemText } from '@/components/ui/ProblemText';
 import { Tappable } from '@/components/ui/Tappable';
 import { usePhotoAdder } from '@/hooks/media/use-photo-adder';
 import { describeFailure } from '@/lib/failure';
-import { space } from '@/theme/tokens';
+import { holdTaps } from '@/stores/tap-store';
+import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
 export function DogPhotosField({ control }: { control: Control<DogFields> }): ReactNode {
@@ -27,6 +28,13 @@ export function DogPhotosField({ control }: { control: Control<DogFields> }): Re
   const adder = usePhotoAdder((key) => field.onChange([...latestKeys.current, key]));
   const room = LIMITS.dogPhotos - keys.length;
 
+  // The next photo moves under the finger.
+  function rearrange(next: string[]): void {
+    holdTaps();
+    field.onChange(next);
+  }
+  const without = (key: string): string[] => keys.filter((other) => other !== key);
+
   return (
     <View style={styles.field}>
       <TileGrid>
@@ -34,7 +42,7 @@ export function DogPhotosField({ control }: { control: Control<DogFields> }): Re
           <RemovableTile
             key={key}
             removeLabel={t('dogs.removePhoto', { number: index + 1 })}
-            onRemove={() => field.onChange(keys.filter((other) => other !== key))}
+            onRemove={() => rearrange(without(key))}
           >
             <Photo
               mediaKey={key}
@@ -42,6 +50,22 @@ export function DogPhotosField({ control }: { control: Control<DogFields> }): Re
               alt={t('dogs.photo', { number: index + 1 })}
               style={StyleSheet.absoluteFill}
             />
+            {index > 0 && (
+              <Tappable
+                aria-label={t('dogs.putFirstSpoken', { number: index + 1 })}
+                onPress={() => rearrange([key, ...without(key)])}
+                style={styles.putFirst}
+              >
+                <AppText
+                  variant="caption"
+                  tone="blue"
+                  strong
+                  style={[styles.tag, { backgroundColor: palette.card }]}
+                >
+                  {t('dogs.putFirst')}
+                </AppText>
+              </Tappable>
+            )}
           </RemovableTile>
         ))}
         {room > 0 && (
@@ -71,5 +95,18 @@ export function DogPhotosField({ control }: { control: Control<DogFields> }): Re
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
+  putFirst: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    padding: space.sm,
+  },
+  tag: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: corner.control,
+    overflow: 'hidden',
+  },
   adder: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
 });

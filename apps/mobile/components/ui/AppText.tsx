@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { face, textStyles, type Tone, type TypeScale } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TypeScale;
   tone?: Tone;
   strong?: boolean;

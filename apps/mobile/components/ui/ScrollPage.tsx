@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme/tokens';
+import { RevealingScrollView } from './RevealingScrollView';
 
 /** A screen's scrolling body. `isBare` is for one with no header above it. */
 export function ScrollPage({
@@ -15,8 +16,7 @@ export function ScrollPage({
     paddingBottom: bottom + space.xxl,
   };
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <RevealingScrollView
       contentContainerStyle={[styles.content, clearance, contentContainerStyle]}
       {...rest}
     />

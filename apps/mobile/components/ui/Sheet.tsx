@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Activity, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { confirmDiscard, SheetGuard } from '@/hooks/use-discard-guard';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
+import { RevealingScrollView } from './RevealingScrollView';
 
 /**
  * A dialog at the foot of the screen; mount it to open it. Keep a form's state in a component
@@ -58,9 +59,9 @@ export function Sheet({
                 onPress={leave}
               />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <RevealingScrollView contentContainerStyle={styles.content}>
               <SheetGuard value={setHasUnsavedInput}>{children}</SheetGuard>
-            </ScrollView>
+            </RevealingScrollView>
           </View>
         </Modal>
       </Activity>

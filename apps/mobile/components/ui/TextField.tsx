@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldRow } from './FieldRow';
 
@@ -8,12 +9,15 @@ interface TextFieldProps<Values extends FieldValues> extends Omit<BareInputProps
   name: Path<Values>;
   /** Shows how many of this many characters are used. Nothing typed is cut off. */
   countUpTo?: number;
+  /** A button at the end of the line. */
+  accessory?: ReactNode;
 }
 
 export function TextField<Values extends FieldValues>({
   control,
   name,
   countUpTo,
+  accessory,
   ...input
 }: TextFieldProps<Values>): ReactNode {
   const {
@@ -23,7 +27,22 @@ export function TextField<Values extends FieldValues>({
   const note = countUpTo ? `${[...String(value)].length}/${countUpTo}` : undefined;
   return (
     <FieldRow label={input.label} note={note} problem={fieldState.error?.message}>
-      <BareInput ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} {...input} />
+      <View style={styles.line}>
+        <BareInput
+          ref={ref}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          {...input}
+          style={[styles.input, input.style]}
+        />
+        {accessory}
+      </View>
     </FieldRow>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  input: { flex: 1 },
+});

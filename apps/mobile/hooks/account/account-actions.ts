@@ -1,41 +1,36 @@
 import {
   accountEndpoints,
   type AddressChange,
-  type PasswordChange,
   type PasswordProof,
 } from '@pet-friends/contracts/account';
-import { authEndpoints, type NewSession, type RecoveryFields } from '@pet-friends/contracts/auth';
+import { memberEndpoints } from '@pet-friends/contracts/members';
+import { toIso } from '@pet-friends/core/time';
 import { t } from 'i18next';
-import { saveJson } from '@/lib/account/save-json';
+import { saveArchive } from '@/lib/account/save-archive';
 import { callApi } from '@/lib/api/call-api';
+import { fetchFile } from '@/lib/api/fetch-file';
 import { forgetMember } from '@/lib/storage/forget-member';
 import { askToConfirm } from '@/stores/question-store';
 import { showToast } from '@/stores/toast-store';
 
 // None of these goes through the query cache: each carries an address, a password or a code.
 
-export async function submitAddress(body: AddressChange): Promise<void> {
+/** Returns whether the username is how the new address starts. */
+export async function submitAddress(body: AddressChange, username: string): Promise<boolean> {
   await callApi(accountEndpoints.changeAddress, { body });
   showToast(t('account.address.changed'));
+  const check = await callApi(memberEndpoints.checkUsername, { body: { username } }).catch(
+    () => null,
+  );
+  return check?.reveals === 'name';
 }
 
-/** Returns the new recovery code. */
-export async function submitPassword(body: PasswordChange): Promise<string> {
-  return (await callApi(accountEndpoints.changePassword, { body })).recoveryCode;
-}
-
-export async function requestRecoveryCode(body: PasswordProof): Promise<string> {
-  return (await callApi(accountEndpoints.renewRecoveryCode, { body })).recoveryCode;
-}
-
-export function submitRecovery(body: RecoveryFields): Promise<NewSession> {
-  return callApi(authEndpoints.recover, { body });
-}
-
-export async function saveOwnData(): Promise<void> {
-  const data = await callApi(accountEndpoints.exportData, {});
-  const name = `pet-friends-map-${data.exportedAt.slice(0, 19).replace(/[T:]/g, '-')}.json`;
-  if (await saveJson(name, JSON.stringify(data, null, 2))) showToast(t('account.export.saved'));
+/** False if the member chose no folder for it. */
+export async function saveOwnData(body: PasswordProof): Promise<boolean> {
+  const name = `pet-friends-map-${toIso(Date.now()).slice(0, 19).replace(/[T:]/g, '-')}.zip`;
+  const isSaved = await saveArchive(name, () => fetchFile(accountEndpoints.exportData, { body }));
+  if (isSaved) showToast(t('account.export.saved'));
+  return isSaved;
 }
 
 export async function confirmAndDeleteAccount(body: PasswordProof): Promise<void> {

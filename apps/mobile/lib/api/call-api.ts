@@ -6,7 +6,7 @@ import { SERVER_URL } from '@/lib/server-address';
 import { currentToken } from '@/stores/session-store';
 import { readReply } from './read-reply';
 
-const TIMEOUT_MS = 15 * SECOND_MS;
+export const TIMEOUT_MS = 15 * SECOND_MS;
 
 interface CallOptions {
   signal?: AbortSignal;

@@ -7,6 +7,8 @@ export type AccountParams = {
   ChangeAddress: undefined;
   ChangePassword: undefined;
   RenewRecoveryCode: undefined;
+  Devices: undefined;
+  Export: undefined;
   DeleteAccount: undefined;
 };
 
@@ -46,6 +48,16 @@ export const accountRoutes: StackRoutes<AccountParams> = {
       async () =>
         (await import('@/screens/account/RenewRecoveryCodeScreen')).RenewRecoveryCodeScreen,
     ),
+  },
+  Devices: {
+    path: 'profile/devices',
+    title: 'account.devices.title',
+    screen: lazyScreen(async () => (await import('@/screens/account/DevicesScreen')).DevicesScreen),
+  },
+  Export: {
+    path: 'profile/export',
+    title: 'account.export.title',
+    screen: lazyScreen(async () => (await import('@/screens/account/ExportScreen')).ExportScreen),
   },
   DeleteAccount: {
     path: 'profile/delete',

@@ -1,20 +1,33 @@
 import { addressChange } from '@pet-friends/contracts/account';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressField, PasswordField } from '@/components/account/CredentialFields';
+import { UsernameEditor } from '@/components/members/UsernameEditor';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { submitAddress } from '@/hooks/account/account-actions';
+import { useOwnProfile } from '@/hooks/members/use-own-profile';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 
 export function ChangeAddressScreen(): ReactNode {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
+  const username = useOwnProfile().data?.username ?? '';
+  const [isNameRevealing, setIsNameRevealing] = useState(false);
   const form = useCheckedForm(addressChange, { email: '', password: '' }, (fields) =>
-    submitAddress(fields).then(goBack),
+    submitAddress(fields, username).then((reveals) =>
+      reveals ? setIsNameRevealing(true) : goBack(),
+    ),
   );
+  if (isNameRevealing) {
+    return (
+      <ScrollPage>
+        <UsernameEditor username={username} onSaved={goBack} />
+      </ScrollPage>
+    );
+  }
   return (
     <ScrollPage>
       <ListGroup footer={t('account.address.footer')}>

@@ -1,30 +1,34 @@
-import { passwordChange } from '@pet-friends/contracts/account';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { passwordProof } from '@pet-friends/contracts/account';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PasswordField } from '@/components/account/CredentialFields';
-import { NewCodePage } from '@/components/account/NewCodePage';
+import { NewPasswordFields, PasswordField } from '@/components/account/CredentialFields';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { submitPassword } from '@/hooks/account/account-actions';
+import { submitPassword } from '@/hooks/account/password-actions';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { BLANK_NEW_PASSWORD, newPasswordForm } from '@/lib/account/new-password';
+
+const changeForm = newPasswordForm.safeExtend(passwordProof.shape);
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
-  const [code, setCode] = useState<string>();
-  const form = useCheckedForm(passwordChange, { password: '', newPassword: '' }, (fields) =>
-    submitPassword(fields).then(setCode),
+  const { dispatch } = useNavigation();
+  const form = useCheckedForm(
+    changeForm,
+    { password: '', ...BLANK_NEW_PASSWORD },
+    async (fields) => {
+      await submitPassword(fields);
+      dispatch(StackActions.replace('RenewRecoveryCode'));
+    },
   );
-  if (code)
-    return <NewCodePage message={t('account.password.changed')} code={code} onDone={goBack} />;
   return (
     <ScrollPage>
-      <ListGroup footer={t('account.password.footer')}>
+      <ListGroup>
         <PasswordField form={form} name="password" label={t('account.currentPassword')} />
-        <PasswordField form={form} name="newPassword" label={t('account.newPassword')} isNew />
       </ListGroup>
+      <NewPasswordFields form={form} footer={t('account.password.footer')} />
       <SubmitButton form={form} label={t('common.save')} />
     </ScrollPage>
   );

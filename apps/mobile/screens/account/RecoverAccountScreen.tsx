@@ -1,33 +1,21 @@
-import { recoveryFields, type NewSession } from '@pet-friends/contracts/auth';
-import { useState, type ReactNode } from 'react';
+import { recoveryFields } from '@pet-friends/contracts/auth';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddressField, PasswordField } from '@/components/account/CredentialFields';
-import { NewCodePage } from '@/components/account/NewCodePage';
+import { AddressField, NewPasswordFields } from '@/components/account/CredentialFields';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
-import { submitRecovery } from '@/hooks/account/account-actions';
-import { enterSession } from '@/hooks/auth/session-actions';
+import { submitRecovery } from '@/hooks/account/password-actions';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { BLANK_NEW_PASSWORD, newPasswordForm } from '@/lib/account/new-password';
+
+const recoveryForm = newPasswordForm.safeExtend(recoveryFields.omit({ newPassword: true }).shape);
 
 export function RecoverAccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const [session, setSession] = useState<NewSession>();
-  const form = useCheckedForm(
-    recoveryFields,
-    { email: '', recoveryCode: '', newPassword: '' },
-    (fields) => submitRecovery(fields).then(setSession),
-  );
-  if (session?.recoveryCode) {
-    return (
-      <NewCodePage
-        message={t('account.recover.done')}
-        code={session.recoveryCode}
-        onDone={() => enterSession(session)}
-      />
-    );
-  }
+  const blank = { email: '', recoveryCode: '', ...BLANK_NEW_PASSWORD };
+  const form = useCheckedForm(recoveryForm, blank, submitRecovery);
   return (
     <ScrollPage>
       <ListGroup footer={t('account.recover.footer')}>
@@ -42,8 +30,8 @@ export function RecoverAccountScreen(): ReactNode {
           autoComplete="off"
           onSubmitEditing={form.submit}
         />
-        <PasswordField form={form} name="newPassword" label={t('account.newPassword')} isNew />
       </ListGroup>
+      <NewPasswordFields form={form} />
       <SubmitButton form={form} label={t('account.recover.title')} />
     </ScrollPage>
   );

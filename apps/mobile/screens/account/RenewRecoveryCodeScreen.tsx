@@ -1,29 +1,27 @@
-import { passwordProof } from '@pet-friends/contracts/account';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PasswordField } from '@/components/account/CredentialFields';
-import { NewCodePage } from '@/components/account/NewCodePage';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { PasswordProofForm } from '@/components/account/PasswordProofForm';
+import { RecoveryCodeCard } from '@/components/account/RecoveryCodeCard';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollPage } from '@/components/ui/ScrollPage';
-import { SubmitButton } from '@/components/ui/SubmitButton';
-import { requestRecoveryCode } from '@/hooks/account/account-actions';
-import { useCheckedForm } from '@/hooks/use-checked-form';
+import { renewCode } from '@/hooks/account/password-actions';
+import { useUnsavedCode } from '@/hooks/account/use-unsaved-code';
 
 export function RenewRecoveryCodeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(undefined, { keyPrefix: 'account.code' });
   const { goBack } = useNavigation();
-  const [code, setCode] = useState<string>();
-  const form = useCheckedForm(passwordProof, { password: '' }, (fields) =>
-    requestRecoveryCode(fields).then(setCode),
-  );
-  if (code) return <NewCodePage message={t('account.code.renewed')} code={code} onDone={goBack} />;
+  const unsaved = useUnsavedCode();
   return (
     <ScrollPage>
-      <ListGroup footer={t('account.code.renewFooter')}>
-        <PasswordField form={form} name="password" label={t('account.currentPassword')} />
-      </ListGroup>
-      <SubmitButton form={form} label={t('account.code.renew')} />
+      {unsaved ? (
+        <>
+          <Notice glyph="check-circle" tone="green" message={t(`causes.${unsaved.cause}`)} />
+          <RecoveryCodeCard code={unsaved.code} onSaved={goBack} />
+        </>
+      ) : (
+        <PasswordProofForm footer={t('renewFooter')} label={t('renew')} act={renewCode} />
+      )}
     </ScrollPage>
   );
 }

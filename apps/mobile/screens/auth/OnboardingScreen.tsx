@@ -2,14 +2,15 @@ import type { City } from '@pet-friends/contracts/cities';
 import { snapToGrid } from '@pet-friends/core/grid';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FirstRecoveryCode } from '@/components/account/FirstRecoveryCode';
-import { UsernameHint } from '@/components/account/UsernameHint';
+import { RecoveryCodeCard } from '@/components/account/RecoveryCodeCard';
 import { PlaceChoice } from '@/components/auth/PlaceChoice';
 import { UsernameField } from '@/components/members/UsernameField';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { SubmitButton } from '@/components/ui/SubmitButton';
+import { useUnsavedCode } from '@/hooks/account/use-unsaved-code';
 import { leaveSession } from '@/hooks/auth/session-actions';
 import { saveProfile } from '@/hooks/members/use-own-profile';
 import { useCheckedForm } from '@/hooks/use-checked-form';
@@ -22,6 +23,7 @@ import { useSession } from '@/stores/session-store';
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const [city, setCity] = useState<City | null>(null);
+  const unsaved = useUnsavedCode();
   const form = useCheckedForm(usernameForm, { username: '' }, async ({ username }) => {
     const position = await locate(city ? 'quiet' : 'ask');
     if (!position && !city) throw new CallFailure('invalid', t('auth.onboarding.placeNeeded'));
@@ -37,9 +39,12 @@ export function OnboardingScreen(): ReactNode {
     <ScrollPage isBare>
       <PageIntro title={t('auth.onboarding.title')} message={t('auth.onboarding.message')} />
       <UsernameField form={form} />
-      <UsernameHint control={form.control} />
       <PlaceChoice city={city} onCity={setCity} />
-      <FirstRecoveryCode />
+      {unsaved ? (
+        <RecoveryCodeCard code={unsaved.code} />
+      ) : (
+        <Notice glyph="key-outline" message={t('account.code.later')} />
+      )}
       <SubmitButton form={form} label={t('auth.onboarding.continue')} />
       <ActionButton
         look="plain"

@@ -1,10 +1,11 @@
-import { signInFields } from '@pet-friends/contracts/auth';
+import { signInFields, type SignInFields } from '@pet-friends/contracts/auth';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AddressField, PasswordField } from '@/components/account/CredentialFields';
-import { AppTile } from '@/components/auth/AppTile';
+import { NoMatchSheet } from '@/components/auth/NoMatchSheet';
+import { WelcomePicture } from '@/components/auth/WelcomePicture';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
@@ -13,17 +14,25 @@ import { ScrollPage } from '@/components/ui/ScrollPage';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { removeOwnData, signInWithPassword } from '@/hooks/auth/session-actions';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { failedWith } from '@/lib/failure';
 import { useSession } from '@/stores/session-store';
 import { space } from '@/theme/tokens';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const hasExpired = useSession((session) => session.memberId !== null);
-  const form = useCheckedForm(signInFields, { email: '', password: '' }, signInWithPassword);
+  const [unmatched, setUnmatched] = useState<SignInFields>();
+  const form = useCheckedForm(signInFields, { email: '', password: '' }, (fields) =>
+    signInWithPassword(fields).catch((error: unknown) => {
+      if (!failedWith(error, 'unauthenticated')) throw error;
+      Keyboard.dismiss();
+      setUnmatched(fields);
+    }),
+  );
   const { navigate } = useNavigation();
   return (
     <ScrollPage isBare contentContainerStyle={styles.page}>
-      <AppTile />
+      <WelcomePicture />
       <PageIntro title={t('common.appName')} message={t('auth.signIn.tagline')} />
       {hasExpired && <Notice message={t('auth.signIn.expired')} />}
       <ListGroup footer={t('auth.signIn.firstTime')}>
@@ -46,6 +55,7 @@ export function SignInScreen(): ReactNode {
           onPress={removeOwnData}
         />
       )}
+      {unmatched && <NoMatchSheet typed={unmatched} onClose={() => setUnmatched(undefined)} />}
     </ScrollPage>
   );
 }

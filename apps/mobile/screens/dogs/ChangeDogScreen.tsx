@@ -6,7 +6,7 @@ import { DogEditor } from '@/components/dogs/DogEditor';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { EmptyView, LoadingView } from '@/components/ui/StatusViews';
-import { changeOwnDog, removeOwnDog } from '@/hooks/dogs/dog-actions';
+import { removeOwnDog, saveEditedDog } from '@/hooks/dogs/dog-actions';
 import { useOwnProfile } from '@/hooks/members/use-own-profile';
 import { useGoToDiscover } from '@/hooks/use-go-to-discover';
 import type { WithParams } from '@/navigation/route';
@@ -39,7 +39,11 @@ export function ChangeDogScreen({ route }: WithParams<{ id: string }>): ReactNod
   };
   return (
     <ScrollPage>
-      <DogEditor dog={dog} save={(fields) => changeOwnDog(id, fields)} onSaved={goToDiscover} />
+      <DogEditor
+        dog={dog}
+        save={(fields, opened) => saveEditedDog(id, opened, fields)}
+        onSaved={goToDiscover}
+      />
       <ActionButton
         look="plain"
         tone="red"

@@ -18,8 +18,9 @@ import { Panel } from '@/components/ui/Panel';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { Sheet } from '@/components/ui/Sheet';
 import { SavedPlacesSection } from '@/components/venues/SavedPlacesSection';
+import { useUnsavedCode } from '@/hooks/account/use-unsaved-code';
 import { leaveSession } from '@/hooks/auth/session-actions';
-import { saveProfile, useOwnProfile } from '@/hooks/members/use-own-profile';
+import { saveHomeCity, useOwnProfile } from '@/hooks/members/use-own-profile';
 import { showFailure } from '@/stores/toast-store';
 
 export function ProfileScreen(): ReactNode {
@@ -27,6 +28,7 @@ export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
   const { data: profile } = useOwnProfile();
   const [editing, setEditing] = useState<'username' | 'city' | null>(null);
+  const unsavedCode = useUnsavedCode();
   const close = (): void => setEditing(null);
   if (!profile?.username) return null;
 
@@ -41,6 +43,17 @@ export function ProfileScreen(): ReactNode {
       </MemberCard>
       {profile.suspended && (
         <Notice glyph="alert-circle-outline" tone="red" message={t('members.suspended')} />
+      )}
+      {unsavedCode && (
+        <Notice
+          glyph="key-outline"
+          tone="orange"
+          message={t('account.code.reminder')}
+          action={{
+            label: t('account.code.show'),
+            onPress: () => navigation.navigate('RenewRecoveryCode'),
+          }}
+        />
       )}
       <OwnDogsSection profile={profile} />
       <ListGroup>
@@ -87,10 +100,7 @@ export function ProfileScreen(): ReactNode {
         </Sheet>
       )}
       {editing === 'city' && (
-        <CitySheet
-          onPick={({ id }) => void saveProfile({ cityId: id }).catch(showFailure)}
-          onClose={close}
-        />
+        <CitySheet onPick={({ id }) => void saveHomeCity(id).catch(showFailure)} onClose={close} />
       )}
     </ScrollPage>
   );

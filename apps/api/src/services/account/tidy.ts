@@ -5,13 +5,14 @@ import type { Tables } from '@/db/schema';
 import { sweepAttempts } from '@/services/auth/attempts';
 import { KNOWN_CLIENT_LIFE_MS } from '@/services/auth/clients';
 import { scrubAddresses } from '@/services/auth/scrub';
+import { sweepLapsedSessions } from '@/services/auth/sessions';
 import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
 import { closeAccount, eraseClosedAccount } from './delete-account';
 
 const NAMELESS_LIFE_MS = DAY_MS;
 
-/** A mistyped address makes an account that nobody returns to. */
+/** Whoever gave up while joining leaves no address behind. */
 async function closeNamelessAccounts({ db, now, live }: Context): Promise<void> {
   const isAbandoned = (where: ExpressionBuilder<Tables, 'users'>): Expression<SqlBool> =>
     where('username', 'is', null)
@@ -36,6 +37,7 @@ async function closeNamelessAccounts({ db, now, live }: Context): Promise<void> 
 export async function tidyAccounts(context: Context): Promise<void> {
   const { db, now } = context;
   await sweepAttempts(context);
+  await sweepLapsedSessions(context);
   await db
     .deleteFrom('knownClients')
     .where('seenAt', '<=', now() - KNOWN_CLIENT_LIFE_MS)

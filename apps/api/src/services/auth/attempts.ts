@@ -98,8 +98,6 @@ export async function latestAttemptId(
 export async function sweepAttempts({ db, now }: Context): Promise<void> {
   await db
     .deleteFrom('attempts')
-    .where((where) =>
-      where('madeAt', '<=', now() - ATTEMPT_LIFE_MS).or('madeAt', '>', now() + ATTEMPT_LIFE_MS),
-    )
+    .where('madeAt', '<=', now() - ATTEMPT_LIFE_MS)
     .execute();
 }

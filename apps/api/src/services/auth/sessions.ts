@@ -53,3 +53,10 @@ export async function endSessions(
     .execute();
   return ended.map(({ tokenHash }) => tokenHash);
 }
+
+export async function sweepLapsedSessions({ db, now }: Context): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', now() - SESSION_LIFE_MS)
+    .execute();
+}

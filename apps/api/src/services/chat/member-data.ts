@@ -1,9 +1,10 @@
-import type { chatRecords } from '@pet-friends/contracts/chat';
+import type { chatRecords, Message } from '@pet-friends/contracts/chat';
 import { toIso } from '@pet-friends/core/time';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import type { z } from 'zod';
 import type { Tables } from '@/db/schema';
 import type { MemberData } from '@/services/account/member-data';
+import { everyPage } from '@/services/paging';
 import { CHAT_ERASURE } from './erasure';
 import { toMessage } from './message-rows';
 
@@ -24,13 +25,15 @@ export const chatData: MemberData<z.output<typeof chatRecords>> = {
       .where(includes(memberId))
       .orderBy('createdAt')
       .execute();
-    const messages = await db
-      .selectFrom('messages')
-      .selectAll()
-      .where('senderId', '=', memberId)
-      .orderBy('friendshipId')
-      .orderBy('seq')
-      .execute();
+    async function* sentMessages(): AsyncGenerator<Message[]> {
+      for (const friendshipId of friendships.map(({ id }) => id).sort()) {
+        const sent = db
+          .selectFrom('messages')
+          .selectAll()
+          .where((where) => where.and({ friendshipId, senderId: memberId }));
+        yield* everyPage(sent, ['seq', 'id'], (row) => ({ ...toMessage(row), body: row.body }));
+      }
+    }
     return {
       friendships: friendships.map(({ id, firstUserId, secondUserId, status, createdAt }) => ({
         id,
@@ -38,7 +41,7 @@ export const chatData: MemberData<z.output<typeof chatRecords>> = {
         status,
         createdAt: toIso(createdAt),
       })),
-      sentMessages: messages.map((row) => ({ ...toMessage(row), body: row.body })),
+      sentMessages: sentMessages(),
     };
   },
   batches: CHAT_ERASURE,

@@ -1,6 +1,7 @@
 import type { feedRecords } from '@pet-friends/contracts/feed';
 import type { z } from 'zod';
 import type { MemberData } from '@/services/account/member-data';
+import { everyPage } from '@/services/paging';
 import { FEED_ERASURE } from './erasure';
 import { toBarePost } from './post-rows';
 import { selectComments, toComment } from './read-comments';
@@ -10,23 +11,16 @@ import { isStanding } from './visibility';
 export const feedData: MemberData<z.output<typeof feedRecords>> = {
   tables: ['posts', 'postLikes', 'comments'],
   async export({ db }, memberId) {
-    const posts = await selectOwnPosts(db, memberId)
-      .orderBy('posts.createdAt', 'desc')
-      .orderBy('posts.id', 'desc')
-      .execute();
-    const comments = await selectComments(db)
-      .where('authorId', '=', memberId)
-      .where(isStanding)
-      .orderBy('comments.createdAt')
-      .execute();
+    const posts = selectOwnPosts(db, memberId);
+    const comments = selectComments(db).where('authorId', '=', memberId).where(isStanding);
     const likes = await db
       .selectFrom('postLikes')
       .select('postId')
       .where('userId', '=', memberId)
       .execute();
     return {
-      posts: posts.map(toBarePost),
-      comments: comments.map(toComment),
+      posts: everyPage(posts, ['posts.createdAt', 'posts.id'], toBarePost, { direction: 'desc' }),
+      comments: everyPage(comments, ['comments.createdAt', 'comments.id'], toComment),
       likedPostIds: likes.map(({ postId }) => postId),
     };
   },

@@ -3,21 +3,30 @@ import { toIso } from '@pet-friends/core/time';
 import type { z } from 'zod';
 import type { MemberData } from '@/services/account/member-data';
 import { endFriendship } from '@/services/chat/write-friendships';
+import { readDogRows } from '@/services/dogs/read-dogs';
 import { notBlocked } from '@/services/not-blocked';
+import { everyPage } from '@/services/paging';
 import { blocksBy, toBlock } from './blocks';
 
-export const matchData: MemberData<z.output<typeof matchRecords>> = {
+type MatchRecords = z.output<typeof matchRecords>;
+
+export const matchData: MemberData<MatchRecords> = {
   tables: ['likes', 'blocks'],
   async export({ db }, memberId) {
-    const likes = await db
-      .selectFrom('likes')
-      .innerJoin('dogs', 'dogs.id', 'likes.fromDogId')
-      .select(['fromDogId', 'toDogId', 'kind', 'likes.createdAt'])
-      .where('ownerId', '=', memberId)
-      .orderBy('likes.createdAt')
-      .execute();
+    async function* likes(): AsyncGenerator<MatchRecords['likes']> {
+      for (const { id } of await readDogRows(db, memberId)) {
+        const given = db
+          .selectFrom('likes')
+          .select(['fromDogId', 'toDogId', 'kind', 'createdAt'])
+          .where('fromDogId', '=', id);
+        yield* everyPage(given, ['createdAt', 'toDogId'], (like) => ({
+          ...like,
+          createdAt: toIso(like.createdAt),
+        }));
+      }
+    }
     return {
-      likes: likes.map((like) => ({ ...like, createdAt: toIso(like.createdAt) })),
+      likes: likes(),
       blocks: (await blocksBy(db, memberId).orderBy('blocks.createdAt', 'desc').execute()).map(
         toBlock,
       ),

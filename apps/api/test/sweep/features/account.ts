@@ -14,6 +14,6 @@ export const sweep: FeatureSweep = ({ newAddress }) => [
   })),
   exercise(accountEndpoints.renewRecoveryCode, ({ password }) => ({ body: { password } })),
   exercise(accountEndpoints.checkRecoveryCode, () => ({ body: { recoveryCode: 'AAAAA' } })),
-  exercise(accountEndpoints.exportData),
+  exercise(accountEndpoints.exportData, ({ password }) => ({ body: { password } })),
   exercise(accountEndpoints.remove, ({ password }) => ({ body: { password } }), DISPOSABLE),
 ];

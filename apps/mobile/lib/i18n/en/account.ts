@@ -3,6 +3,9 @@ export const account = {
   section: 'Account',
   currentPassword: 'Current password',
   newPassword: 'New password',
+  repeatPassword: 'Repeat password',
+  show: 'Show {{field}}',
+  hide: 'Hide {{field}}',
   required: 'Required',
   done: 'Done',
   publicProfile: {
@@ -35,22 +38,34 @@ export const account = {
   password: {
     title: 'Change password',
     footer: 'Your other devices will be signed out, and you get a new recovery code.',
-    changed:
-      'Your password has been changed. Your old recovery code no longer works, so save this one.',
+    unsure:
+      'We did not hear back, so your password may have been changed. Send this again to find out and to get your new code. If you leave now, try the new password first.',
   },
   code: {
     label: 'Recovery code',
     footer:
-      'We send no mail. If you forget your password, this code gets you back in. Keep it somewhere safe: it is not shown again.',
+      'We send no mail. If you forget your password, this code gets you back in. Keep it somewhere safe. This device shows it until you have.',
     copy: 'Copy',
     copySpoken: 'Copy recovery code',
     copied: 'Copied',
     copyFailed: 'Copying is not available here. Select the code, or write it down.',
-    later: 'Make a recovery code in Profile, in case you forget your password.',
+    saved: 'I have saved it',
+    reminder: 'You have not saved your recovery code yet.',
+    show: 'Show code',
+    later: 'You can make a new recovery code in Profile at any time.',
     title: 'New recovery code',
     renewFooter: 'A recovery code resets a forgotten password. Making a new one ends the old one.',
     renew: 'Make a new code',
-    renewed: 'Your old recovery code no longer works.',
+    unsure: 'We did not hear back, so your old code may have ended. Try again.',
+    causes: {
+      joined: 'This code came with your account.',
+      renewed: 'Your old recovery code no longer works.',
+      changed:
+        'Your password has been changed. Your old recovery code no longer works, so save this one.',
+      reset: 'Your password has been reset. A code works only once, so save this new one.',
+      repeated:
+        'Your new password was already in place, so use that one. Save this new code: earlier ones no longer work.',
+    },
   },
   recover: {
     link: 'Forgot your password?',
@@ -58,11 +73,31 @@ export const account = {
     footer:
       'You were given the code when you joined. If you have lost it, whoever runs this service can make you a new one.',
     codeExample: 'XXXXX-XXXXX-XXXXX-XXXXX',
-    done: 'Your password has been reset. A code works only once, so save this new one.',
+    notEntered: 'Your password has been reset. Sign in with it, and make a new code in Profile.',
   },
   export: {
-    button: 'Export my data',
+    title: 'Export my data',
+    holds: 'One ZIP file with',
+    records: 'Your profile, messages, posts and all other records',
+    media: 'Your photos and videos',
+    walks: 'Your walks, also as GPX for other apps',
+    footer: 'The file holds your e-mail address, so it takes your password.',
+    button: 'Save the file',
     saved: 'Your data has been saved. The file holds your e-mail address.',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    browserOn: '{{browser}} on {{system}}',
+    unknown: 'Unknown device',
+    thisOne: 'This device',
+    dates: 'Signed in {{since}}, last used {{last}}',
+    signOut: 'Sign out',
+    signOutSpoken: 'Sign out {{name}}',
+    signOutAll: 'Sign out all other devices',
+    question: 'Sign out {{name}}?',
+    questionForAll: 'Sign out all other devices?',
+    footer:
+      'A device is signed out after {{days}} days without use. If you do not know one, change your password.',
   },
   remove: {
     title: 'Delete account',

@@ -1,13 +1,26 @@
 export const auth = {
   signIn: {
-    tagline: 'Places that welcome your dog, and friends to meet there.',
+    tagline: 'Find cafés, parks and vets that welcome your dog, and friends to meet there.',
+    picture: 'A map with a café, a vet and a dog in a park',
     email: 'E-mail',
     emailExample: 'name@example.com',
     password: 'Password',
     passwordRule: 'At least {{min}} characters',
-    firstTime: 'New here? Signing in creates your account. Your e-mail is never shown to anyone.',
+    firstTime:
+      'New here? Enter your e-mail and choose a password. Your e-mail is never shown to anyone.',
     expired: 'You were signed out. Sign in again to pick up where you left off.',
     button: 'Sign in',
+  },
+  noMatch: {
+    title: 'No account found',
+    message: 'No account has this address together with that password. Check both for slips.',
+    forgot: 'Forgot password',
+    isNew: "I'm new here",
+  },
+  join: {
+    title: 'Create your account',
+    message: 'We send no mail, so check the spelling: this is what you will sign in with.',
+    button: 'Create account',
   },
   signOut: {
     button: 'Sign out',

@@ -35,6 +35,11 @@ export const billing = {
     message: 'You keep it until the month is over. Your dogs and walks stay.',
     keep: 'Keep it',
   },
+  changeQuestion: {
+    title: 'Switch to {{tier}}?',
+    message: '{{from}} ends now, and a month of {{tier}} starts.',
+    confirm: 'Switch',
+  },
   nowOn: 'You are on {{tier}}.',
   nothingToRestore: 'There is no subscription to restore.',
   noPayment: 'No payment is taken. A plan renews every month until you cancel it.',

@@ -22,6 +22,8 @@ export const dogs = {
   addPhotos: 'Add photos',
   photo: 'Photo {{number}}',
   removePhoto: 'Remove photo {{number}}',
+  putFirst: 'Put first',
+  putFirstSpoken: 'Put first: photo {{number}}',
   age: {
     newborn: 'Newborn',
     months_one: '{{count}} month',
