@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { SocialWatcher } from '@/components/chat/SocialWatcher';
+import { NoticeWatcher } from '@/components/reports/NoticeWatcher';
 import { SavedPlacesWatcher } from '@/components/venues/SavedPlacesWatcher';
 import { VenueWatcher } from '@/components/venues/VenueWatcher';
 import { WalkWatcher } from '@/components/walks/WalkWatcher';
 import { useDueCode } from '@/hooks/account/use-unsaved-code';
+import { useBlockUpdates } from '@/hooks/match/use-blocks';
 import { useLikeLimitOffer } from '@/hooks/match/use-like-limit-offer';
 import { usePresence } from '@/hooks/members/use-presence';
 import { useServerLink } from '@/hooks/use-server-link';
@@ -15,12 +17,14 @@ export function MemberWatchers(): ReactNode {
   usePresence();
   useDueCode();
   useLikeLimitOffer();
+  useBlockUpdates();
   return (
     <>
       <VenueWatcher />
       <SavedPlacesWatcher />
       <SocialWatcher />
       <WalkWatcher />
+      <NoticeWatcher />
       <ScreenPreloader />
     </>
   );

@@ -4,6 +4,7 @@ import { authEndpoints } from './auth';
 import { billingEndpoints } from './billing';
 import { chatEndpoints, chatClientEvents, chatServerEvents } from './chat';
 import { cityEndpoints } from './cities';
+import { deskEndpoints } from './desk';
 import { dogEndpoints } from './dogs';
 import { feedClientEvents, feedEndpoints, feedServerEvents } from './feed';
 import { matchEndpoints, matchServerEvents } from './match';
@@ -34,6 +35,7 @@ export const ALL_ENDPOINTS: Endpoint[] = [
   feedEndpoints,
   reportEndpoints,
   noticeEndpoints,
+  deskEndpoints,
   walkEndpoints,
   assistantEndpoints,
   billingEndpoints,

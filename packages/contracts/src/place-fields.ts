@@ -7,7 +7,7 @@ import {
 import { z } from 'zod';
 import { latitude, longitude, requiredText, typedText } from './fields';
 
-const PHONE = /^(\+?[\d ()/.-]{3,})?$/;
+const phone = typedText(40).regex(/^(\+?[\d ()/.-]{3,})?$/, 'Write a number like +49 30 123456.');
 const webAddress = z.url({ protocol: /^https?$/ });
 
 /** What a member can suggest about a place. */
@@ -25,7 +25,10 @@ export type SuggestedFields = z.output<typeof suggestedFields>;
 /** What a moderator can correct. Empty text is unknown, and `kind` decides `category`. */
 export const placeFields = suggestedFields.extend({
   kind: z.enum(VENUE_KINDS),
-  phone: typedText(40).regex(PHONE, 'Write a phone number like +49 30 123456.'),
+  cuisine: typedText(120),
+  phone,
+  emergencyPhone: phone,
+  takesEmergencies: z.enum(['yes', 'no']),
   website: typedText(300).refine(
     (text) => text === '' || webAddress.safeParse(text).success,
     'Write an address that starts with https://.',
@@ -43,7 +46,9 @@ export const placeAsItStands = placeFields.extend({
   name: z.string(),
   address: z.string(),
   openingHours: z.string(),
+  cuisine: z.string(),
   phone: z.string(),
+  emergencyPhone: z.string(),
   website: z.string(),
 });
 

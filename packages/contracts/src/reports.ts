@@ -106,7 +106,8 @@ const queuedReport = report.extend({
   /** As it was when it was reported. */
   content: reportedContent.nullable(),
   contentNow: z.enum(['same', 'changed', 'gone']),
-  /** For a report that votes raised, which has no reporter: the newest of those votes. */
+  /** Votes raised it, so it has no reporter. `votes` has the newest of them. */
+  isFromVotes: z.boolean(),
   votes: z.array(castVote.extend({ member: publicMember })),
   decision: z
     .object({

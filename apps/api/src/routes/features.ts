@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { billingRoutes } from './billing';
 import { chatRoutes } from './chat';
 import { cityRoutes } from './cities';
+import { deskRoutes } from './desk';
 import { dogRoutes } from './dogs';
 import { feedRoutes } from './feed';
 import { matchRoutes } from './match';
@@ -29,6 +30,7 @@ export const FEATURE_ROUTES = [
   chatRoutes,
   feedRoutes,
   reportRoutes,
+  deskRoutes,
   walkRoutes,
   assistantRoutes,
   billingRoutes,

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
 import { deleteOwnPost } from '@/hooks/feed/feed-actions';
+import { useMediaPass } from '@/hooks/media/use-media-pass';
 import { space } from '@/theme/tokens';
 import { DeleteOrReportButton } from './DeleteOrReportButton';
 import { PostByline } from './PostByline';
@@ -22,6 +23,7 @@ interface PostCardProps {
 export function PostCard({ post, isInView, onComment, onDeleted }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const { caption, latestComment } = post;
+  useMediaPass(post.status === 'hidden' && post.mediaKeys);
   return (
     <Panel role="article">
       <View style={styles.head}>

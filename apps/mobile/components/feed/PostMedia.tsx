@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
-import { mediaUrl } from '@/lib/media/media-url';
+import { useMediaUrl } from '@/stores/media-pass-store';
 import { usePalette } from '@/theme/use-palette';
 import { PhotoPager } from './PhotoPager';
 import { VideoPlayer } from './VideoPlayer';
@@ -32,10 +32,11 @@ export function PostMedia({
   if (isAskedFor && isInView) setIsAskedFor(false);
   const aspectRatio = Math.min(WIDEST, Math.max(TALLEST, media.aspectRatio));
   const [first = ''] = media.mediaKeys;
+  const videoUrl = useMediaUrl(first);
 
   const video =
     isFocused && (isInView || isAskedFor) ? (
-      <VideoPlayer uri={mediaUrl(first)} />
+      <VideoPlayer uri={videoUrl} />
     ) : (
       <Tappable
         aria-label={t('feed.video.play')}

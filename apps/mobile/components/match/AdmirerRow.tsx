@@ -9,8 +9,10 @@ import { Tappable } from '@/components/ui/Tappable';
 import type { Answer } from '@/hooks/match/use-cards';
 import { describeDog } from '@/lib/dogs/describe-dog';
 import { describeBand } from '@/lib/match/describe-card';
+import { holdTaps } from '@/stores/tap-store';
 import { size, space } from '@/theme/tokens';
 import { AnswerButton } from './AnswerButton';
+import { CardOptions } from './CardOptions';
 
 export function AdmirerRow({
   card,
@@ -20,6 +22,10 @@ export function AdmirerRow({
   onAnswer: (kind: Answer) => void;
 }): ReactNode {
   const navigation = useNavigation();
+  function answer(kind: Answer): void {
+    holdTaps();
+    onAnswer(kind);
+  }
   return (
     <Panel style={styles.row}>
       <Tappable
@@ -39,24 +45,35 @@ export function AdmirerRow({
           </AppText>
         </View>
       </Tappable>
-      <AnswerButton
-        kind="pass"
-        dogName={card.name}
-        size={size.target}
-        onPress={() => onAnswer('pass')}
-      />
-      <AnswerButton
-        kind="like"
-        dogName={card.name}
-        size={size.target}
-        onPress={() => onAnswer('like')}
-      />
+      <CardOptions card={card} />
+      <View style={styles.answers}>
+        <AnswerButton
+          kind="pass"
+          dogName={card.name}
+          size={size.target}
+          onPress={() => answer('pass')}
+        />
+        <AnswerButton
+          kind="like"
+          dogName={card.name}
+          size={size.target}
+          onPress={() => answer('like')}
+        />
+      </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
-  dog: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+  },
+  dog: { flexGrow: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  answers: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportDialog } from '@/components/reports/ReportDialog';
+import type { ReportedThing } from '@/components/reports/ReportForm';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { confirmBlock } from '@/hooks/match/block-actions';
@@ -11,7 +12,7 @@ export function CardOptions({ card }: { card: MatchCard }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isReporting, setIsReporting] = useState(false);
+  const [reported, setReported] = useState<ReportedThing | null>(null);
   return (
     <>
       <GlyphButton
@@ -33,7 +34,12 @@ export function CardOptions({ card }: { card: MatchCard }): ReactNode {
             {
               label: t('match.reportDog'),
               glyph: 'flag-outline',
-              onPress: () => setIsReporting(true),
+              onPress: () => setReported({ type: 'dog', id: card.id }),
+            },
+            {
+              label: t('reports.title.member'),
+              glyph: 'flag-outline',
+              onPress: () => setReported({ type: 'member', id: card.owner.id }),
             },
             {
               label: t('match.block.action'),
@@ -44,10 +50,7 @@ export function CardOptions({ card }: { card: MatchCard }): ReactNode {
           ]}
         />
       )}
-      <ReportDialog
-        target={isReporting ? { type: 'dog', id: card.id } : null}
-        onClose={() => setIsReporting(false)}
-      />
+      <ReportDialog target={reported} onClose={() => setReported(null)} />
     </>
   );
 }

@@ -1,54 +1,64 @@
 import type { PlaceFields } from '@pet-friends/contracts/place-fields';
-import { DOG_POLICIES, VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
-import type { ReactNode } from 'react';
+import { CATEGORY_OF_KIND, DOG_FACT_VALUES, VENUE_KINDS } from '@pet-friends/core/venue-kinds';
+import { DOG_FACTS } from '@pet-friends/core/votes';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SelectField } from '@/components/ui/SelectField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
+import { useHoursPreview } from '@/hooks/reports/use-place-editing';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { placeChanges, placeForm, toPlaceForm } from '@/lib/reports/place-form';
+import {
+  fieldOfFact,
+  placeChanges,
+  placeForm,
+  readPosition,
+  toPlaceForm,
+} from '@/lib/reports/place-form';
+import { claimOf } from '@/lib/venues/describe-fact';
+import { DuplicateWarning } from './DuplicateWarning';
+import { WeekPreview } from './WeekPreview';
 
 interface PlaceEditorProps {
   place: PlaceFields;
+  /** It is about to be added, so it may repeat one that is there. */
+  isNew?: boolean;
   save: (changes: Partial<PlaceFields>) => Promise<void>;
+  /** Rendered with the form's state, for a screen that guards its way out. */
+  children?: (hasUnsavedInput: boolean) => ReactNode;
 }
 
-export function PlaceEditor({ place, save }: PlaceEditorProps): ReactNode {
+export function PlaceEditor({ place: given, isNew, save, children }: PlaceEditorProps): ReactNode {
   const { t } = useTranslation();
+  // What others change meanwhile must not pass for this moderator's change.
+  const [place] = useState(given);
   const form = useCheckedForm(placeForm, toPlaceForm(place), (edited) =>
     save(placeChanges(place, edited)),
   );
   const { control } = form;
+  const [name, kind, position, openingHours] = useWatch({
+    control,
+    name: ['name', 'kind', 'position', 'openingHours'],
+  });
+  const { lat, lon } = readPosition(position) ?? place;
+  const category = CATEGORY_OF_KIND[kind];
+  const week = useHoursPreview(openingHours.trim(), { lat, lon });
   return (
     <>
+      {isNew && <DuplicateWarning place={{ name, category, lat, lon }} />}
       <ListGroup>
         <TextField control={control} name="name" label={t('reports.place.name')} />
         <SelectField
           control={control}
-          name="category"
-          label={t('reports.place.category')}
-          options={VENUE_CATEGORIES.map((value) => ({
-            value,
-            label: t(`venues.categories.${value}`),
-          }))}
+          name="kind"
+          label={t('reports.place.kind')}
+          options={VENUE_KINDS.map((value) => ({ value, label: t(`venues.kinds.${value}`) }))}
         />
-        <SelectField
-          control={control}
-          name="dogPolicy"
-          label={t('reports.place.dogPolicy')}
-          options={DOG_POLICIES.map((value) => ({
-            value,
-            label: t(`reports.place.policies.${value}`),
-          }))}
-        />
-        <TextField
-          control={control}
-          name="openingHours"
-          label={t('reports.place.hours')}
-          placeholder={t('reports.place.hoursExample')}
-          autoCorrect={false}
-        />
+        {['cafe', 'restaurant'].includes(category) && (
+          <TextField control={control} name="cuisine" label={t('reports.place.cuisine')} />
+        )}
         <TextField control={control} name="address" label={t('reports.place.address')} />
         <TextField
           control={control}
@@ -56,8 +66,69 @@ export function PlaceEditor({ place, save }: PlaceEditorProps): ReactNode {
           label={t('reports.place.position')}
           keyboardType="numbers-and-punctuation"
         />
+        <TextField
+          control={control}
+          name="phone"
+          label={t('reports.place.phone')}
+          keyboardType="phone-pad"
+          autoComplete="off"
+        />
+        <TextField
+          control={control}
+          name="website"
+          label={t('reports.place.website')}
+          placeholder="https://"
+          keyboardType="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
       </ListGroup>
-      <SubmitButton form={form} label={t('common.save')} />
+      {category === 'vet' && (
+        <ListGroup>
+          <SelectField
+            control={control}
+            name="takesEmergencies"
+            label={t('reports.place.takesEmergencies')}
+            options={(['no', 'yes'] as const).map((value) => ({
+              value,
+              label: t(`reports.place.${value}`),
+            }))}
+          />
+          <TextField
+            control={control}
+            name="emergencyPhone"
+            label={t('reports.place.emergencyPhone')}
+            keyboardType="phone-pad"
+            autoComplete="off"
+          />
+        </ListGroup>
+      )}
+      <ListGroup>
+        {DOG_FACTS.map((fact) => (
+          <SelectField
+            key={fact}
+            control={control}
+            name={fieldOfFact(fact)}
+            label={t(`venues.page.facts.names.${fact}`)}
+            options={[
+              { value: 'unknown', label: t('reports.place.unknown') },
+              ...DOG_FACT_VALUES[fact].map((value) => ({ value, label: claimOf(fact, value) })),
+            ]}
+          />
+        ))}
+      </ListGroup>
+      <ListGroup>
+        <TextField
+          control={control}
+          name="openingHours"
+          label={t('reports.place.hours')}
+          placeholder={t('reports.place.hoursExample')}
+          autoCorrect={false}
+        />
+        {openingHours.trim() !== '' && <WeekPreview preview={week.preview} error={week.error} />}
+      </ListGroup>
+      <SubmitButton form={form} label={t('common.save')} isDisabled={week.isAwaited} />
+      {children?.(form.isDirty && !form.isSubmitting)}
     </>
   );
 }

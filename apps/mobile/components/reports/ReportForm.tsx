@@ -46,13 +46,13 @@ export function ReportForm({
   const { t } = useTranslation();
   const form = useCheckedForm(reportForm, BLANK_REPORT, async ({ problem, details }) => {
     const named = problem === 'other' || problem === '' ? '' : t(`reports.problems.${problem}`);
-    await sendReport({
+    const { status } = await sendReport({
       targetType: target.type,
       targetId: target.id,
       reason: [named, details].filter(Boolean).join(': '),
       venueProblem: VENUE_PROBLEMS.find((known) => known === problem),
     });
-    showToast(t('reports.sent'));
+    showToast(t(status === 'open' ? 'reports.sent' : 'reports.decidedBefore'));
     onSent();
   });
   const { field: chosen } = useController({ control: form.control, name: 'problem' });

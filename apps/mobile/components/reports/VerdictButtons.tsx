@@ -7,20 +7,28 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { decideMatter } from '@/hooks/reports/use-moderation';
+import { failedWith } from '@/lib/failure';
 import type { Matter } from '@/lib/reports/matters';
+import { asVoted } from '@/lib/reports/place-form';
+import { claimOf } from '@/lib/venues/describe-fact';
 import { askToConfirm } from '@/stores/question-store';
-import { showFailure } from '@/stores/toast-store';
+import { showFailure, showToast } from '@/stores/toast-store';
 import { space } from '@/theme/tokens';
 import { PlaceEditor } from './PlaceEditor';
 
 type Action = Verdict['action'];
 
-function actionsFor({ targetType, content, author, authorSuspended }: Matter): Action[] {
+function canRemove({ targetType, contentNow }: Matter): boolean {
+  return targetType !== 'member' && contentNow !== 'gone';
+}
+
+function actionsFor(matter: Matter): Action[] {
+  const { targetType, author, authorSuspended } = matter;
   if (targetType === 'suggested_place') return ['dismiss', 'add_venue'];
   if (targetType === 'venue') return ['dismiss', 'correct_venue', 'close_venue'];
   return [
     'dismiss',
-    ...(content ? ['remove' as const] : []),
+    ...(canRemove(matter) ? ['remove' as const] : []),
     ...(author && !authorSuspended ? ['suspend' as const] : []),
   ];
 }
@@ -44,9 +52,28 @@ export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
     if (await askToConfirm({ ...question, isDestructive: true })) decision.mutate({ action });
   }
 
+  // The card goes when another moderator has come first, and takes the form and its error along.
+  async function savePlace(verdict: Verdict): Promise<void> {
+    await decideMatter(matter, verdict).catch((error: unknown) => {
+      if (!failedWith(error, 'conflict', 'not_found')) throw error;
+      showToast(t('reports.queue.beaten'));
+    });
+  }
+
   const place = matter.content?.place;
+  const [vote] = matter.votes;
   return (
     <View style={styles.row}>
+      {vote && (
+        <ActionButton
+          isCompact
+          look="quiet"
+          label={t('reports.actions.confirmVotes', { claim: claimOf(vote.fact, vote.value) })}
+          isDisabled={decision.isPending}
+          onPress={() => decision.mutate({ action: 'correct_venue', changes: asVoted(vote) })}
+          style={styles.button}
+        />
+      )}
       {actionsFor(matter).map((action) => (
         <ActionButton
           key={action}
@@ -62,7 +89,7 @@ export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
       {open === 'suspend' && (
         <MenuSheet
           title={t('reports.suspend.title', { username: matter.author?.username })}
-          items={(matter.content ? [true, false] : [false]).map((removeContent) => ({
+          items={(canRemove(matter) ? [true, false] : [false]).map((removeContent) => ({
             label: t(removeContent ? 'reports.suspend.andRemove' : 'reports.suspend.only'),
             tone: 'red',
             onPress: () => decision.mutate({ action: 'suspend', removeContent }),
@@ -74,7 +101,8 @@ export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
         <Sheet title={t(`reports.place.${open}`)} onClose={close}>
           <PlaceEditor
             place={place}
-            save={(changes) => decideMatter(matter, { action: open, changes })}
+            isNew={open === 'add_venue'}
+            save={(changes) => savePlace({ action: open, changes })}
           />
         </Sheet>
       )}

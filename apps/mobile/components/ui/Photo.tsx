@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@pet-friends/contracts/media';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import { mediaUrl } from '@/lib/media/media-url';
+import { useMediaUrl } from '@/stores/media-pass-store';
 import { usePalette } from '@/theme/use-palette';
 
 interface PhotoProps extends ImageProps {
@@ -13,9 +13,10 @@ interface PhotoProps extends ImageProps {
 
 export function Photo({ mediaKey, size, alt, style, ...rest }: PhotoProps): ReactNode {
   const palette = usePalette();
+  const url = useMediaUrl(mediaKey, size);
   return (
     <Image
-      source={mediaUrl(mediaKey, size)}
+      source={url}
       recyclingKey={mediaKey}
       accessibilityLabel={alt}
       alt={alt}

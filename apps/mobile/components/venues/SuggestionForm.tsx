@@ -1,18 +1,21 @@
 import { suggestedFields } from '@pet-friends/contracts/place-fields';
 import { suggestionFields } from '@pet-friends/contracts/reports';
-import type { LatLon } from '@pet-friends/core/distance';
+import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { LIMITS } from '@pet-friends/core/limits';
 import { DOG_FACT_VALUES, VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { ProblemText } from '@/components/ui/ProblemText';
 import { SelectField } from '@/components/ui/SelectField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { suggestPlace } from '@/hooks/venues/venue-actions';
+import { canDrawMap } from '@/lib/map/can-draw-map';
 import { newId } from '@/lib/new-id';
 import { claimOf } from '@/lib/venues/describe-fact';
 import { PositionPicker } from './PositionPicker';
@@ -29,14 +32,26 @@ const BLANK: z.output<typeof typedFields> = {
   note: '',
 };
 
-export function SuggestionForm({ near, onSent }: { near: LatLon; onSent: () => void }): ReactNode {
+/** Zooming moves a map's centre by less than this. */
+const LEAST_MOVE_M = 2;
+
+interface SuggestionFormProps {
+  name: string;
+  near: LatLon;
+  onSent: () => void;
+}
+
+export function SuggestionForm({ name, near, onSent }: SuggestionFormProps): ReactNode {
   const { t } = useTranslation();
   // One id for every attempt, so that a lost reply does not make two suggestions.
   const [id] = useState(newId);
   const [start] = useState(near);
-  const [{ lat, lon }, setPosition] = useState(near);
-  const form = useCheckedForm(typedFields, BLANK, async (fields) => {
-    await suggestPlace({ ...fields, id, lat, lon, openingHours: '' });
+  // The map starts where the member is, which may be their home. That is never sent unasked.
+  const [pin, setPin] = useState<LatLon>();
+  const [wasPinMissing, setWasPinMissing] = useState(false);
+  const form = useCheckedForm(typedFields, { ...BLANK, name }, async (fields) => {
+    if (!pin) return setWasPinMissing(true);
+    await suggestPlace({ ...fields, id, lat: pin.lat, lon: pin.lon, openingHours: '' });
     onSent();
   });
   useDiscardGuard(form.isDirty && !form.isSubmitting);
@@ -89,7 +104,28 @@ export function SuggestionForm({ near, onSent }: { near: LatLon; onSent: () => v
           numberOfLines={2}
         />
       </ListGroup>
-      <PositionPicker start={start} onPick={setPosition} />
+      {canDrawMap() ? (
+        <PositionPicker
+          start={start}
+          onPick={(centre) =>
+            setPin(metresBetween(start, centre) < LEAST_MOVE_M ? undefined : centre)
+          }
+        />
+      ) : (
+        <ListGroup>
+          <ListRow
+            label={t('reports.suggest.here')}
+            detail={t('reports.suggest.hereDetail')}
+            isChosen={pin !== undefined}
+            onPress={() => setPin(pin ? undefined : start)}
+          />
+        </ListGroup>
+      )}
+      {wasPinMissing && !pin && (
+        <ProblemText
+          problem={t(canDrawMap() ? 'reports.suggest.needsPin' : 'reports.suggest.needsHere')}
+        />
+      )}
       <SubmitButton form={form} label={t('venues.page.suggest.send')} />
     </>
   );

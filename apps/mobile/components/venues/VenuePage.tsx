@@ -4,6 +4,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EditPlaceButton } from '@/components/reports/EditPlaceButton';
 import { ReportDialog } from '@/components/reports/ReportDialog';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -90,6 +91,7 @@ export function VenuePage({ venue, plannedAt, children }: VenuePageProps): React
               onPress={() => setReported({ type: 'venue', id: venue.id })}
             />
           </ListGroup>
+          <EditPlaceButton id={venue.id} />
           <DataCredit venue={venue} />
         </View>
       </ScrollView>

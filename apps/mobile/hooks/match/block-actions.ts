@@ -5,6 +5,7 @@ import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/api/query-client';
 import { memberName } from '@/lib/chat/describe-chat';
 import { askToConfirm } from '@/stores/question-store';
+import { holdTaps } from '@/stores/tap-store';
 import { showFailure, showToast } from '@/stores/toast-store';
 
 async function changeBlock(change: 'block' | 'unblock', id: string): Promise<boolean> {
@@ -33,6 +34,10 @@ export async function confirmBlock(member: PublicMember): Promise<boolean> {
   return isBlocked;
 }
 
-export function liftBlock(member: PublicMember): Promise<boolean> {
-  return changeBlock('unblock', member.id);
+export async function liftBlock(member: PublicMember): Promise<void> {
+  holdTaps();
+  if (!(await changeBlock('unblock', member.id))) return;
+  // The next row moves up only once the list has come again.
+  await queryClient.refetchQueries({ queryKey: ['blocks'], exact: true }, { cancelRefetch: false });
+  holdTaps();
 }

@@ -1,8 +1,17 @@
-import { matchEndpoints } from '@pet-friends/contracts/match';
+import { feedServerEvents } from '@pet-friends/contracts/feed';
+import { matchEndpoints, type Block } from '@pet-friends/contracts/match';
 import type { PublicMember } from '@pet-friends/contracts/members';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServerEvent } from '@/hooks/use-server-event';
 import { byCursor } from '@/lib/api/by-cursor';
 import { callApi } from '@/lib/api/call-api';
+import { refresh } from '@/lib/api/refresh';
+import { dropCardsOf } from '@/lib/match/card-cache';
 
 export function useBlockedMembers(): UseInfiniteQueryResult<PublicMember[]> {
   return useInfiniteQuery({
@@ -14,5 +23,23 @@ export function useBlockedMembers(): UseInfiniteQueryResult<PublicMember[]> {
       }),
     ...byCursor,
     select: ({ pages }) => pages.flatMap((page) => page.blocks.map((block) => block.member)),
+  });
+}
+
+/** Asked only once a member's profile is not found, to tell one's own block from any other cause. */
+export function useOwnBlock(id: string): UseQueryResult<Block> {
+  return useQuery({
+    queryKey: ['blocks', id],
+    queryFn: ({ signal }) => callApi(matchEndpoints.readBlock, { params: { id }, signal }),
+    gcTime: 0,
+  });
+}
+
+/** Keeps profiles and Match current when another member blocks this one, or goes. */
+export function useBlockUpdates(): void {
+  useServerEvent(feedServerEvents.changed, ({ goneAuthorId }) => {
+    if (!goneAuthorId) return;
+    void refresh(['member', goneAuthorId]);
+    dropCardsOf(goneAuthorId);
   });
 }

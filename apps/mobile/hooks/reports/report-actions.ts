@@ -1,6 +1,6 @@
-import { reportEndpoints, type ReportFields } from '@pet-friends/contracts/reports';
+import { reportEndpoints, type Report, type ReportFields } from '@pet-friends/contracts/reports';
 import { callApi } from '@/lib/api/call-api';
 
-export async function sendReport(body: ReportFields): Promise<void> {
-  await callApi(reportEndpoints.create, { body });
+export function sendReport(body: ReportFields): Promise<Report> {
+  return callApi(reportEndpoints.create, { body });
 }

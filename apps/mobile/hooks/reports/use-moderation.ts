@@ -1,20 +1,27 @@
-import { reportEndpoints, type Verdict } from '@pet-friends/contracts/reports';
+import { deskEndpoints, type MemberRecord, type Overview } from '@pet-friends/contracts/desk';
 import type { PublicMember } from '@pet-friends/contracts/members';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { reportEndpoints, type QueueQuery, type Verdict } from '@pet-friends/contracts/reports';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { byCursor } from '@/lib/api/by-cursor';
 import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/api/query-client';
 import { groupByMatter, type Matter } from '@/lib/reports/matters';
+import { holdTaps } from '@/stores/tap-store';
 
 // Nothing here is kept on the device: the queue holds private messages.
-const MODERATION = ['moderation'];
+export const MODERATION = ['moderation'];
 
-export function useOpenMatters(): UseInfiniteQueryResult<Matter[]> {
+export function useMatters(status: QueueQuery['status']): UseInfiniteQueryResult<Matter[]> {
   return useInfiniteQuery({
     ...byCursor,
-    queryKey: [...MODERATION, 'reports'],
+    queryKey: [...MODERATION, 'reports', status],
     queryFn: ({ pageParam, signal }) =>
-      callApi(reportEndpoints.listOpen, { query: { cursor: pageParam }, signal }),
+      callApi(reportEndpoints.listOpen, { query: { status, cursor: pageParam }, signal }),
     select: ({ pages }) => groupByMatter(pages.flatMap((page) => page.reports)),
     staleTime: 0,
   });
@@ -31,16 +38,54 @@ export function useSuspendedMembers(): UseInfiniteQueryResult<PublicMember[]> {
   });
 }
 
-/** A verdict can change anything that the app shows. A refusal may mean that another came first. */
-async function refreshAfter(action: Promise<unknown>): Promise<void> {
+export function useOpenReportCount(): number | undefined {
+  return useQuery({
+    queryKey: [...MODERATION, 'count'],
+    queryFn: ({ signal }) => callApi(deskEndpoints.countOpen, { signal }),
+    staleTime: 0,
+  }).data?.total;
+}
+
+export function useOverview(): UseQueryResult<Overview> {
+  return useQuery({
+    queryKey: [...MODERATION, 'overview'],
+    queryFn: ({ signal }) => callApi(deskEndpoints.overview, { signal }),
+  });
+}
+
+export function useMemberRecord(id: string): UseQueryResult<MemberRecord> {
+  return useQuery({
+    queryKey: [...MODERATION, 'member', id],
+    queryFn: ({ signal }) => callApi(deskEndpoints.readMember, { params: { id }, signal }),
+    staleTime: 0,
+  });
+}
+
+/**
+ * A moderator's act can change anything that the app shows, and a refusal may mean that another
+ * came first. Rows move up when the answer arrives, which may be between the taps of a double tap.
+ */
+export async function refreshAfter(action: Promise<unknown>): Promise<void> {
+  holdTaps();
   await action.finally(async () => {
-    await queryClient.invalidateQueries({ refetchType: 'none' });
-    await queryClient.refetchQueries({ queryKey: MODERATION, type: 'active' });
+    void queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => queryKey[0] !== MODERATION[0],
+    });
+    await queryClient.invalidateQueries({ queryKey: MODERATION });
+    holdTaps();
   });
 }
 
 export function decideMatter({ id }: Matter, body: Verdict): Promise<void> {
   return refreshAfter(callApi(reportEndpoints.decide, { params: { id }, body }));
+}
+
+export function undoVerdict({ id }: Matter): Promise<void> {
+  return refreshAfter(callApi(reportEndpoints.undo, { params: { id } }));
+}
+
+export function suspendMember({ id }: PublicMember): Promise<void> {
+  return refreshAfter(callApi(reportEndpoints.suspend, { params: { id } }));
 }
 
 export function liftSuspension({ id }: PublicMember): Promise<void> {

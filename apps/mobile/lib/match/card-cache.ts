@@ -30,3 +30,16 @@ export function dropCard({ fromDogId, toDogId }: LikeFields, changes: Partial<De
   // A fetch that is under way could bring the card back.
   if (isLow || queryClient.isFetching({ queryKey })) void refresh(queryKey);
 }
+
+/** Fetches again only the decks and lists that show one of this member's dogs. */
+export function dropCardsOf(ownerId: string): void {
+  const held = queryClient.getQueriesData<CardPage | InfiniteData<CardPage>>({
+    queryKey: ['match'],
+  });
+  for (const [queryKey, data] of held) {
+    const pages = data && 'pages' in data ? data.pages : [data];
+    if (pages.some((page) => page?.dogs.some(({ owner }) => owner.id === ownerId))) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  }
+}

@@ -1,20 +1,30 @@
-import { placeFields, type PlaceFields } from '@pet-friends/contracts/place-fields';
+import {
+  placeAsItStands,
+  placeFields,
+  type PlaceFields,
+} from '@pet-friends/contracts/place-fields';
+import type { LatLon } from '@pet-friends/core/distance';
+import type { DogFact } from '@pet-friends/core/venue-kinds';
+import type { FactValue } from '@pet-friends/core/votes';
 import { z } from 'zod';
 
 const coordinates = placeFields.pick({ lat: true, lon: true });
 
-function readPosition(text: string): z.output<typeof coordinates> | undefined {
+export function readPosition(text: string): LatLon | undefined {
   const [, lat, lon] = /^\s*(-?[\d.]+)\s*,\s*(-?[\d.]+)\s*$/.exec(text) ?? [];
   return coordinates.safeParse({ lat: Number(lat), lon: Number(lon) }).data;
 }
 
-/** The position is one field, since map apps copy it as one. */
-export const placeForm = placeFields.omit({ lat: true, lon: true }).extend({
+/**
+ * The position is one field, since map apps copy it as one. Text is left to the server, which sees
+ * only the changes: an imported value need not keep to the rules for a typed one.
+ */
+export const placeForm = placeAsItStands.omit({ category: true, lat: true, lon: true }).extend({
   position: z.string().refine(readPosition, 'Write a position like 52.5200, 13.4050.'),
 });
-type PlaceForm = z.output<typeof placeForm>;
+export type PlaceForm = z.output<typeof placeForm>;
 
-export function toPlaceForm({ lat, lon, ...plain }: PlaceFields): PlaceForm {
+export function toPlaceForm({ category, lat, lon, ...plain }: PlaceFields): PlaceForm {
   return { ...plain, position: `${lat}, ${lon}` };
 }
 
@@ -26,4 +36,18 @@ export function placeChanges(place: PlaceFields, edited: PlaceForm): Partial<Pla
   );
   const { position, ...plain }: Partial<PlaceForm> = Object.fromEntries(changed);
   return { ...plain, ...(position && readPosition(position)) };
+}
+
+export function fieldOfFact(fact: DogFact): 'dogPolicy' | Exclude<DogFact, 'policy'> {
+  return fact === 'policy' ? 'dogPolicy' : fact;
+}
+
+export function asVoted({
+  fact,
+  value,
+}: {
+  fact: DogFact;
+  value: FactValue;
+}): Partial<PlaceFields> {
+  return { [fieldOfFact(fact)]: value };
 }

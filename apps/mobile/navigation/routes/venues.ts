@@ -6,7 +6,7 @@ export type VenueParams = {
   /** `at` is the ISO instant of a planned outing. */
   Venue: { id: string; at?: string };
   Emergency: undefined;
-  SuggestPlace: undefined;
+  SuggestPlace: { name?: string } | undefined;
   SavedPlaces: undefined;
 };
 

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PublicDogCard } from '@/components/account/PublicDogCard';
+import { MissingMember } from '@/components/match/MissingMember';
 import { MemberCard } from '@/components/members/MemberCard';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { ReportDialog } from '@/components/reports/ReportDialog';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { EmptyView } from '@/components/ui/StatusViews';
 import { usePublicProfile } from '@/hooks/account/use-public-profile';
 import { confirmBlock } from '@/hooks/match/block-actions';
+import { useIsModerator } from '@/hooks/reports/use-is-moderator';
 import { failedWith } from '@/lib/failure';
 import type { WithParams } from '@/navigation/route';
 import { useSession } from '@/stores/session-store';
@@ -19,10 +23,12 @@ export function PublicProfileScreen({ route }: WithParams<{ id: string }>): Reac
   const navigation = useNavigation();
   const profile = usePublicProfile(route.params.id);
   const isOwn = useSession((session) => session.memberId === route.params.id);
+  const isModerator = useIsModerator();
+  const [isReporting, setIsReporting] = useState(false);
   const leaveIf = (isBlocked: boolean): unknown =>
     isBlocked && navigation.canGoBack() && navigation.goBack();
   if (failedWith(profile.error, 'not_found', 'invalid') || profile.data?.username === null) {
-    return <EmptyView glyph="account-off-outline" title={t('goneTitle')} message={t('gone')} />;
+    return <MissingMember id={route.params.id} />;
   }
   return (
     <QueryView query={profile}>
@@ -35,14 +41,32 @@ export function PublicProfileScreen({ route }: WithParams<{ id: string }>): Reac
           ))}
           {dogs.length === 0 && <EmptyView glyph="dog" message={t('noDogs')} />}
           {!isOwn && (
-            <ActionButton
-              look="plain"
-              tone="red"
-              glyph="cancel"
-              label={t('block', { username })}
-              onPress={() => confirmBlock({ id, username }).then(leaveIf)}
-            />
+            <ListGroup>
+              {isModerator && (
+                <ListRow
+                  glyph="history"
+                  label={t('record')}
+                  onPress={() => navigation.navigate('MemberRecord', { id })}
+                />
+              )}
+              <ListRow
+                glyph="flag-outline"
+                tone="blue"
+                label={t('report', { username })}
+                onPress={() => setIsReporting(true)}
+              />
+              <ListRow
+                glyph="cancel"
+                tone="red"
+                label={t('block', { username })}
+                onPress={() => confirmBlock({ id, username }).then(leaveIf)}
+              />
+            </ListGroup>
           )}
+          <ReportDialog
+            target={isReporting ? { type: 'member', id } : null}
+            onClose={() => setIsReporting(false)}
+          />
         </ScrollPage>
       )}
     </QueryView>

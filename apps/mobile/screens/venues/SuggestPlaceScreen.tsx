@@ -5,9 +5,11 @@ import { ScrollPage } from '@/components/ui/ScrollPage';
 import { EmptyView } from '@/components/ui/StatusViews';
 import { SuggestionForm } from '@/components/venues/SuggestionForm';
 import { useOrigin } from '@/hooks/venues/use-origin';
+import type { WithParams } from '@/navigation/route';
+import type { VenueParams } from '@/navigation/routes/venues';
 import { showToast } from '@/stores/toast-store';
 
-export function SuggestPlaceScreen(): ReactNode {
+export function SuggestPlaceScreen({ route }: WithParams<VenueParams['SuggestPlace']>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { position } = useOrigin();
@@ -26,7 +28,7 @@ export function SuggestPlaceScreen(): ReactNode {
 
   return (
     <ScrollPage>
-      <SuggestionForm near={position} onSent={finish} />
+      <SuggestionForm name={route.params?.name ?? ''} near={position} onSent={finish} />
     </ScrollPage>
   );
 }

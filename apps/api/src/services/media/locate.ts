@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@pet-friends/contracts/media';
 import type { Db } from '@/db/database';
 import { notFound } from '@/services/app-error';
-import { sessionIdOf } from '@/services/auth/sessions';
+import { SESSION_LIFE_MS, sessionIdOf } from '@/services/auth/sessions';
 import type { Context } from '@/services/context';
 import { EVIDENCE_HOLDER } from '@/services/reports/evidence';
 import { sessionOfPass } from './pass';
@@ -45,6 +45,7 @@ async function requireOwnerOrModerator(
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select('id')
     .where('tokenHash', '=', sessionId ?? '')
+    .where('lastUsedAt', '>', context.now() - SESSION_LIFE_MS)
     .where((eb) => eb('id', '=', ownerId).or(eb.and({ role: 'moderator', status: 'active' })))
     .executeTakeFirstOrThrow(() => notFound('file'));
 }

@@ -4,10 +4,11 @@ import type { Trx } from '@/db/database';
 import { fieldError, notFound } from '@/services/app-error';
 import { requireFriendId } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
+import { addressMaskFor } from '@/services/members/own-address';
 import { evidenceOf, isSameContent, keepFiles } from './evidence';
 import { reviewPost } from './hiding';
 import { moderate } from './moderate';
-import { toReport, type ReportRow } from './report-rows';
+import { maskPlace, toReport, type ReportRow } from './report-rows';
 import { readContent, type FoundContent } from './reported-content';
 
 type NewReport = Pick<
@@ -15,11 +16,12 @@ type NewReport = Pick<
   'id' | 'targetType' | 'targetId' | 'matter' | 'reason' | 'venueProblem' | 'place'
 > & { reporterId: string };
 
-export function fileReport(
+export async function fileReport(
   context: Context,
   reporterId: string,
   { id = randomUUID(), targetType, targetId, reason, venueProblem }: ReportFields,
 ): Promise<Report> {
+  const mask = await addressMaskFor(context.db, reporterId);
   const target = `${targetType}:${targetId}`;
   const isVenue = targetType === 'venue';
   return store(context, {
@@ -28,26 +30,27 @@ export function fileReport(
     targetType,
     targetId,
     matter: isVenue ? `${target}:${venueProblem ?? 'other'}` : target,
-    reason,
+    reason: mask(reason),
     venueProblem: (isVenue && venueProblem) || null,
     place: null,
   });
 }
 
-export function suggestPlace(
+export async function suggestPlace(
   context: Context,
   reporterId: string,
   { id = randomUUID(), note, ...place }: SuggestionFields,
 ): Promise<Report> {
+  const mask = await addressMaskFor(context.db, reporterId);
   return store(context, {
     id,
     reporterId,
     targetType: 'suggested_place',
     targetId: id,
     matter: `suggested_place:${id}`,
-    reason: note,
+    reason: mask(note),
     venueProblem: null,
-    place: JSON.stringify(place),
+    place: JSON.stringify(maskPlace(place, mask)),
   });
 }
 

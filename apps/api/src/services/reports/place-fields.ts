@@ -1,6 +1,6 @@
 import type { PlaceFields, SuggestedFields } from '@pet-friends/contracts/place-fields';
 import { readTypedHours } from '@pet-friends/core/typed-hours';
-import { CATEGORY_OF_KIND, type DogFacts } from '@pet-friends/core/venue-kinds';
+import type { DogFacts } from '@pet-friends/core/venue-kinds';
 import { readRules } from '@/search/hours/rules';
 import { fieldError } from '@/services/app-error';
 import { standingFacts } from '@/services/venues/standing';
@@ -10,6 +10,14 @@ import type { VenueCorrection } from '@/services/venues/correct-venue';
 // Between a venue and the flat fields that a moderator edits, in which nothing is null.
 
 type FactFields = Pick<PlaceFields, 'dogPolicy' | Exclude<keyof DogFacts, 'policy'>>;
+
+const NOT_SUGGESTED = {
+  cuisine: '',
+  phone: '',
+  emergencyPhone: '',
+  takesEmergencies: 'no',
+  website: '',
+} as const;
 
 function toFactFields(facts: DogFacts): FactFields {
   return {
@@ -24,15 +32,18 @@ function toFactFields(facts: DogFacts): FactFields {
 
 /** The facts are those that members see, with their votes counted in. */
 export function toPlaceFields(venue: StoredVenue): PlaceFields {
-  const { name, category, lat, lon, address } = venue;
+  const { name, category, kind, lat, lon, address } = venue;
   return {
     name,
     category,
-    kind: category,
+    kind,
     lat,
     lon,
     address,
+    cuisine: venue.cuisine ?? '',
     phone: venue.phone ?? '',
+    emergencyPhone: venue.emergencyPhone ?? '',
+    takesEmergencies: venue.emergency ? 'yes' : 'no',
     website: venue.website ?? '',
     openingHours: venue.openingHours ?? '',
     ...toFactFields(standingFacts(venue)),
@@ -40,7 +51,7 @@ export function toPlaceFields(venue: StoredVenue): PlaceFields {
 }
 
 export function fromSuggestion(suggested: SuggestedFields): PlaceFields {
-  return { ...toFactFields({}), kind: suggested.category, phone: '', website: '', ...suggested };
+  return { ...toFactFields({}), ...NOT_SUGGESTED, kind: suggested.category, ...suggested };
 }
 
 /** Hours that search could not read would silently show as unknown. */
@@ -66,14 +77,16 @@ export function toCorrection(changes: Partial<PlaceFields>): VenueCorrection {
   if ((lat === undefined) !== (lon === undefined)) {
     throw fieldError('changes', 'Give lat and lon together.');
   }
-  // Each category is also the name of its plainest kind.
-  const kind = changes.kind ?? changes.category;
   return {
     name,
     address,
     lat,
     lon,
-    category: kind && CATEGORY_OF_KIND[kind],
+    // Each category is also the name of its plainest kind.
+    kind: changes.kind ?? changes.category,
+    cuisine: textOrNull(changes.cuisine),
+    emergencyPhone: textOrNull(changes.emergencyPhone),
+    emergency: changes.takesEmergencies && changes.takesEmergencies === 'yes',
     phone: textOrNull(changes.phone),
     website: textOrNull(changes.website),
     openingHours: textOrNull(openingHours && checkedHours(openingHours)),

@@ -2,7 +2,7 @@ import type { PlaceFields } from '@pet-friends/contracts/place-fields';
 import type { Verdict } from '@pet-friends/contracts/reports';
 import { DOG_FACTS } from '@pet-friends/core/votes';
 import type { Trx } from '@/db/database';
-import { correctVenue } from '@/services/venues/correct-venue';
+import { correctVenue, undoCorrection, type CorrectionUndo } from '@/services/venues/correct-venue';
 import { disputeMatter, isDisputing, votesAgainst } from '@/services/venues/disputes';
 import { requireVenue } from '@/services/venues/read-venues';
 import { recountVenues } from '@/services/venues/recount';
@@ -13,6 +13,7 @@ import { fromSuggestion, toCorrection } from './place-fields';
 import { suggestedPlaceOf, type ReportRow } from './report-rows';
 
 export interface PlaceUndo {
+  correction?: CorrectionUndo;
   closedId?: string;
   addedId?: string;
 }
@@ -33,14 +34,14 @@ export async function correctPlace(
     const value = correction.facts?.[fact];
     if (value !== undefined) await dismissVotes(trx, venueId, votesAgainst(fact, value), now);
   }
-  await correctVenue(trx, venueId, correction, now);
-  return {};
+  return { correction: await correctVenue(trx, venueId, correction, now) };
 }
 
 async function addPlace({ trx, now }: Moderation, place: PlaceFields): Promise<PlaceUndo> {
   const { name, category, lat, lon } = place;
-  const id = await addVenue(trx, { name, category, lat, lon }, now);
-  await correctVenue(trx, id, toCorrection(place), now);
+  const { facts = {}, ...details } = toCorrection(place);
+  const known = Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null));
+  const id = await addVenue(trx, { ...details, name, category, lat, lon, facts: known }, now);
   return { addedId: id };
 }
 
@@ -77,13 +78,15 @@ export async function decideOnPlace(
 
 export async function undoOnPlace(
   { trx }: Moderation,
-  { targetType, targetId: venueId, decidedAt }: ReportRow,
-  { closedId, addedId }: PlaceUndo,
+  { targetType, targetId, decidedAt }: ReportRow,
+  { correction, closedId, addedId }: PlaceUndo,
 ): Promise<void> {
   // Members may have saved or rated an added place meanwhile, so it is closed and not erased.
   if (addedId) await closeVenue(trx, addedId);
   if (closedId) await closeVenue(trx, closedId, false);
   if (targetType !== 'venue' || decidedAt === null) return;
+  const { id: venueId } = await requireVenue(trx, targetId);
+  if (correction) await undoCorrection(trx, venueId, correction);
   await restoreVotes(trx, venueId, decidedAt);
   await recountVenues(trx, [{ venueId }]);
 }

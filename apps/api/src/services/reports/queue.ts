@@ -18,11 +18,17 @@ import { NO_CONTENT, readContent, type FoundContent } from './reported-content';
 const VOTES_SHOWN = 10;
 
 /** A suspended member's reports wait, unseen, in case the suspension is lifted. */
-export function openReports(db: Db): SelectQueryBuilder<Tables, 'reports', object> {
+function openReports(db: Db): SelectQueryBuilder<Tables, 'reports', object> {
   return db
     .selectFrom('reports')
     .where('reports.status', '=', 'open')
     .where(notSuspended('reports.reporterId'));
+}
+
+export function countOpenReports({ db }: Context): Promise<{ total: number }> {
+  return openReports(db)
+    .select(({ fn }) => fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow();
 }
 
 /** The rows' content as it is now, by `type:id`, read with one query for each type. */
@@ -57,8 +63,11 @@ function contentOf(
   };
 }
 
+function isFromVotes({ matter, targetId }: ReportRow): boolean {
+  return matter === disputeMatter(targetId);
+}
+
 async function votesBehind(db: Db, row: ReportRow): Promise<QueuedReport['votes']> {
-  if (row.matter !== disputeMatter(row.targetId)) return [];
   const venue = (await readVenues(db, [row.targetId])).get(row.targetId);
   if (!venue) return [];
   const asking =
@@ -118,7 +127,8 @@ export async function listReports(
     reporter: named(row.reporterId, row.reporterName),
     author: named(row.authorId, row.authorName),
     authorSuspended: row.authorStatus === 'suspended',
-    votes: await votesBehind(db, row),
+    isFromVotes: isFromVotes(row),
+    votes: isFromVotes(row) ? await votesBehind(db, row) : [],
     decision:
       row.decidedAt === null
         ? null

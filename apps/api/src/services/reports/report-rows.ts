@@ -1,5 +1,6 @@
 import type { SuggestedFields } from '@pet-friends/contracts/place-fields';
 import type { Report } from '@pet-friends/contracts/reports';
+import { maskEmailAddresses } from '@pet-friends/core/email-address';
 import { toIso } from '@pet-friends/core/time';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
@@ -8,12 +9,13 @@ import { notFound } from '@/services/app-error';
 export type ReportRow = Tables['reports'];
 
 export function toReport(row: Omit<Report, 'createdAt'> & { createdAt: number }): Report {
-  const { id, targetType, targetId, reason, venueProblem, status } = row;
+  const { id, targetType, targetId, venueProblem, status } = row;
   return {
     id,
     targetType,
     targetId,
-    reason,
+    // Earlier releases stored it as it was typed.
+    reason: maskEmailAddresses(row.reason),
     venueProblem,
     status,
     createdAt: toIso(row.createdAt),
@@ -21,7 +23,14 @@ export function toReport(row: Omit<Report, 'createdAt'> & { createdAt: number })
 }
 
 export function suggestedPlaceOf({ place }: ReportRow): SuggestedFields | null {
-  return place === null ? null : (JSON.parse(place) as SuggestedFields);
+  return place === null
+    ? null
+    : maskPlace(JSON.parse(place) as SuggestedFields, maskEmailAddresses);
+}
+
+export function maskPlace(place: SuggestedFields, mask: (text: string) => string): SuggestedFields {
+  const { name, address, openingHours } = place;
+  return { ...place, name: mask(name), address: mask(address), openingHours: mask(openingHours) };
 }
 
 export function requireReport(db: Db, id: string): Promise<ReportRow> {

@@ -31,15 +31,25 @@ function anyOf(conditions: Condition[]): Condition {
   return sql`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
 }
 
-/** `outranksVote` as a query condition. */
-export function isOutranked(venue: StoredVenue): Condition {
+/** The vote contradicts a moderator's correction, and `when` holds for that correction's time. */
+export function isAgainstCorrection(
+  venue: StoredVenue,
+  when: (at: number) => Condition,
+): Condition {
   return anyOf(
     DOG_FACTS.flatMap((fact) => {
       const [value, { source, at }] = [venue.facts[fact], originOfFact(venue, fact)];
       if (!value || source !== 'moderator' || at === null) return [];
-      return sql`${votesAgainst(fact, value)} 
-        and said_at >= ${at} and said_at < ${at + CORRECTION_HOLDS_MS}`;
+      return sql`${votesAgainst(fact, value)} and ${when(at)}`;
     }),
+  );
+}
+
+/** `outranksVote` as a query condition. */
+export function isOutranked(venue: StoredVenue): Condition {
+  return isAgainstCorrection(
+    venue,
+    (at) => sql`said_at >= ${at} and said_at < ${at + CORRECTION_HOLDS_MS}`,
   );
 }
 

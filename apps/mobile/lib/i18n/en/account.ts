@@ -18,6 +18,8 @@ export const account = {
     photo: 'Photo {{number}} of {{name}}',
     size: '{{size}} size',
     energy: '{{level}} energy',
+    record: 'Votes and reports',
+    report: 'Report {{username}}',
     block: 'Block {{username}}',
   },
   usernameHint:

@@ -53,6 +53,8 @@ export const match = {
     done: '{{name}} is blocked.',
     list: 'Blocked members',
     more: 'Show more',
+    standing: 'You have blocked {{name}}',
+    hidden: 'Neither of you sees the other’s profile, dogs, posts or messages.',
     lift: 'Unblock',
     liftMember: 'Unblock {{name}}',
   },

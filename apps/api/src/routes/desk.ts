@@ -1,0 +1,26 @@
+import { deskEndpoints } from '@pet-friends/contracts/desk';
+import type { Bind } from '@/http/bind';
+import type { Context } from '@/services/context';
+import { findDuplicates } from '@/services/desk/duplicates';
+import {
+  editVenue,
+  mergeDuplicate,
+  previewHours,
+  readEditedVenue,
+} from '@/services/desk/edit-venues';
+import { readMemberRecord } from '@/services/desk/member-record';
+import { readOverview } from '@/services/desk/overview';
+import { countOpenReports } from '@/services/reports/queue';
+
+export function deskRoutes(bind: Bind, context: Context): void {
+  bind(deskEndpoints.countOpen, () => countOpenReports(context));
+  bind(deskEndpoints.overview, () => readOverview(context));
+  bind(deskEndpoints.readMember, ({ params }) => readMemberRecord(context, params.id));
+  bind(deskEndpoints.readVenue, ({ params }) => readEditedVenue(context, params.id));
+  bind(deskEndpoints.editVenue, ({ params, body }) => editVenue(context, params.id, body));
+  bind(deskEndpoints.mergeVenues, ({ params, body }) =>
+    mergeDuplicate(context, params.id, body.duplicateId),
+  );
+  bind(deskEndpoints.findDuplicates, ({ query }) => findDuplicates(context, query));
+  bind(deskEndpoints.previewHours, ({ query }) => previewHours(context, query));
+}

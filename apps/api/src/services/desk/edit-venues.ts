@@ -1,0 +1,71 @@
+import type { EditedVenue, HoursPreview } from '@pet-friends/contracts/desk';
+import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import { sql } from 'kysely';
+import { weekHoursOf } from '@/search/hours/venue-hours';
+import type { Context } from '@/services/context';
+import { moderate } from '@/services/reports/moderate';
+import { checkedHours, toPlaceFields } from '@/services/reports/place-fields';
+import { correctPlace, lockVenues } from '@/services/reports/place-verdicts';
+import { disputeMatter, isAgainstCorrection } from '@/services/venues/disputes';
+import { localeAt } from '@/services/venues/locale';
+import { mergeVenues } from '@/services/venues/merge-venues';
+import { requireVenue } from '@/services/venues/read-venues';
+import { recountVenues } from '@/services/venues/recount';
+import { dismissVotes } from '@/services/venues/votes';
+import { closeVenue } from '@/services/venues/write-venues';
+
+export async function readEditedVenue({ db }: Context, id: string): Promise<EditedVenue> {
+  const venue = await requireVenue(db, id);
+  return { id: venue.id, isClosed: venue.status === 'closed', place: toPlaceFields(venue) };
+}
+
+export async function editVenue(
+  context: Context,
+  id: string,
+  { isClosed, ...changes }: Partial<PlaceFields & { isClosed: boolean }>,
+): Promise<void> {
+  await moderate(context, null, async (moderation) => {
+    const { trx } = moderation;
+    await lockVenues(trx);
+    const { id: venueId } = await requireVenue(trx, id);
+    await correctPlace(moderation, venueId, changes);
+    if (isClosed !== undefined) await closeVenue(trx, venueId, isClosed);
+    await recountVenues(trx, [{ venueId }]);
+  });
+  await context.venueSearch.catchUp();
+}
+
+export async function mergeDuplicate(
+  context: Context,
+  id: string,
+  duplicateId: string,
+): Promise<void> {
+  await moderate(context, null, async ({ trx, now }) => {
+    await mergeVenues(trx, duplicateId, id);
+    // A correction stands over the votes before it, also over those that have only now come here.
+    const kept = await requireVenue(trx, id);
+    await dismissVotes(
+      trx,
+      kept.id,
+      isAgainstCorrection(kept, (at) => sql`said_at < ${at}`),
+      now,
+    );
+    await recountVenues(trx, [{ venueId: kept.id }]);
+    // Its votes have moved, and ask again at the place that stays if they still need to.
+    await trx
+      .deleteFrom('reports')
+      .where((eb) => eb.and({ matter: disputeMatter(duplicateId), status: 'open' }))
+      .execute();
+  });
+  await context.venueSearch.catchUp();
+}
+
+export function previewHours(
+  { now }: Context,
+  { openingHours: typed, ...position }: Pick<PlaceFields, 'openingHours' | 'lat' | 'lon'>,
+): HoursPreview {
+  const openingHours = checkedHours(typed);
+  const locale = localeAt(position);
+  const hours = weekHoursOf({ openingHours, ...position, ...locale }, now());
+  return { openingHours, timeZone: locale.timeZone, hours };
+}
