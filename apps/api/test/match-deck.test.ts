@@ -1,3 +1,4 @@
+import { billingEndpoints } from '@pet-friends/contracts/billing';
 import { dogEndpoints } from '@pet-friends/contracts/dogs';
 import { matchEndpoints } from '@pet-friends/contracts/match';
 import { memberEndpoints } from '@pet-friends/contracts/members';
@@ -138,4 +139,55 @@ test('only Premium sees who liked their dog and awaits an answer', async () => {
     query: { dogId: answered.dog.id },
   });
   expect([refused.status, refused.body.error?.code]).toEqual([403, 'premium_only']);
+});
+
+test('a deck starts past the answered dogs, and still finds every dog that joins later', async () => {
+  const server = await startTestServer();
+  const ada = await owner(server, 'ada', { tier: 'premium' });
+  const [blocked, paused, suspended, moved] = [
+    await owner(server, 'blocked'),
+    await owner(server, 'paused'),
+    await owner(server, 'suspended'),
+    await owner(server, 'moved', north(50_000)),
+  ];
+  const lapsing = { tier: 'plus', tierExpiresAt: TEST_NOW + DAY_MS } as const;
+  const [upgrader, bereaved] = [
+    await owner(server, 'a', lapsing),
+    await owner(server, 'b', lapsing),
+  ];
+  await withNewDog(server, upgrader, 'upgraded');
+  await withNewDog(server, bereaved, 'successor');
+  server.clock.now += DAY_MS;
+  const setStatus = (status: 'active' | 'suspended') =>
+    server.db.updateTable('users').set({ status }).where('id', '=', suspended.id).execute();
+  const setActive = (isMatchActive: boolean) =>
+    paused.call(dogEndpoints.update, { params: paused.dog, body: { isMatchActive } });
+  await ada.call(matchEndpoints.block, { params: blocked });
+  await setActive(false);
+  await setStatus('suspended');
+  for (const other of [upgrader, bereaved]) await swipe(ada, other, 'pass');
+
+  const joinings = {
+    paused: () => setActive(true),
+    suspended: () => setStatus('active'),
+    moved: () => moved.call(memberEndpoints.updateOwn, { body: TOWN }),
+    upgraded: () => upgrader.call(billingEndpoints.purchase, { body: { tier: 'plus' } }),
+    successor: () => bereaved.call(dogEndpoints.remove, { params: bereaved.dog }),
+    blocked: () => ada.call(matchEndpoints.unblock, { params: blocked }),
+    newcomer: () => owner(server, 'newcomer'),
+  };
+  const leftToRead = server.db
+    .selectFrom('deckMarks as mark')
+    .leftJoin('deckEntries as entry', (join) =>
+      join.onRef('entry.lat', '=', 'mark.lat').onRef('entry.arrival', '>=', 'mark.arrival'),
+    )
+    .select('entry.dogId');
+  for (const [name, join] of Object.entries(joinings)) {
+    expect(await leftToRead.execute()).toEqual([{ dogId: null }]);
+    await join();
+    const cards = await wholeDeck(ada, 50);
+    expect(cards.map((card) => card.name)).toEqual([name]);
+    const body = { fromDogId: ada.dog.id, toDogId: cards[0]!.id, kind: 'pass' } as const;
+    await ada.call(matchEndpoints.like, { body });
+  }
 });

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { chatEndpoints } from '@pet-friends/contracts/chat';
 import { dogEndpoints } from '@pet-friends/contracts/dogs';
+import { matchEndpoints } from '@pet-friends/contracts/match';
+import { memberEndpoints } from '@pet-friends/contracts/members';
 import { expect, test } from 'vitest';
 import { friendsOf, listen, makeFriends, owner, swipe, withNewDog } from './support/friends';
 import { startTestServer, type TestServer } from './support/test-server';
@@ -127,4 +129,17 @@ test('deleting a dog keeps its chat', async () => {
   const id = await makeFriends(ada, bob);
   await bob.call(dogEndpoints.remove, { params: bob.dog });
   expect(await friendsOf(ada)).toMatchObject([{ id, friendDog: null, ownDog: { name: 'ada' } }]);
+});
+
+test('across a block neither profile is found, and only the blocker learns why', async () => {
+  const server = await startTestServer();
+  const [ada, bob] = [await owner(server, 'ada'), await owner(server, 'bob')];
+  await ada.call(matchEndpoints.block, { params: bob });
+  const replies = [
+    await bob.send(memberEndpoints.readPublic, { params: ada }),
+    await ada.send(memberEndpoints.readPublic, { params: bob }),
+    await bob.send(matchEndpoints.readBlock, { params: ada }),
+    await ada.send(matchEndpoints.readBlock, { params: bob }),
+  ];
+  expect(replies.map(({ status }) => status)).toEqual([404, 404, 404, 200]);
 });

@@ -21,6 +21,7 @@ import * as sharedAddresses from './migrations/2027-01-06-19-shared-addresses';
 import * as moderation from './migrations/2027-01-06-20-moderation';
 import * as mediaSizes from './migrations/2027-01-06-21-media-sizes';
 import * as deletedWalks from './migrations/2027-01-06-22-deleted-walks';
+import * as deckMarks from './migrations/2027-01-06-23-deck-marks';
 import * as assistantSearches from './migrations/2027-01-06-24-assistant-searches';
 
 // A released migration is never edited: a change of format is a new one at the end.
@@ -47,6 +48,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '2027-01-06-20-moderation': moderation,
   '2027-01-06-21-media-sizes': mediaSizes,
   '2027-01-06-22-deleted-walks': deletedWalks,
+  '2027-01-06-23-deck-marks': deckMarks,
   '2027-01-06-24-assistant-searches': assistantSearches,
 };
 

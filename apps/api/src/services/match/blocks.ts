@@ -12,6 +12,7 @@ import { findOpenFriendshipId } from '@/services/chat/chats';
 import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
 import { readPage } from '@/services/paging';
+import { forgetMarks } from './deck-marks';
 
 type BlockRow = PublicMember & { createdAt: number };
 
@@ -87,12 +88,17 @@ export async function unblockMember(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  const { numDeletedRows } = await db
-    .deleteFrom('blocks')
-    .where('blockerId', '=', blockerId)
-    .where('blockedId', '=', blockedId)
-    .executeTakeFirst();
-  if (numDeletedRows === 0n) return;
+  const wasBlocked = await withMembersLocked(db, [blockerId, blockedId], async (trx) => {
+    const { numDeletedRows } = await trx
+      .deleteFrom('blocks')
+      .where((eb) => eb.and({ blockerId, blockedId }))
+      .executeTakeFirst();
+    if (numDeletedRows === 0n) return false;
+    await forgetMarks(trx, blockerId, blockedId);
+    await forgetMarks(trx, blockedId, blockerId);
+    return true;
+  });
+  if (!wasBlocked) return;
   live.send([blockerId, blockedId], feedServerEvents.changed, {});
   const friendshipId = await findOpenFriendshipId(db, blockerId, blockedId);
   if (friendshipId)

@@ -6,8 +6,8 @@ import type { Tables } from '@/db/schema';
 import { toPublicDog, type DogRow } from '@/services/dogs/read-dogs';
 import { notBlocked } from '@/services/not-blocked';
 
-type CandidateRow = DogRow & { username: string | null };
-export type Candidates = SelectQueryBuilder<Tables, 'users' | 'dogs', CandidateRow>;
+export type CandidateRow = DogRow & { username: string | null };
+type Candidates = SelectQueryBuilder<Tables, 'users' | 'dogs', CandidateRow>;
 
 /** `dogsInMatch` under the owner's tier of the moment, as a query condition. */
 function takesPartInMatch(now: number): RawBuilder<SqlBool> {
@@ -42,16 +42,18 @@ export function candidatesFor(db: Db, viewerId: string, now: number): Candidates
   return dogsWithOwners(db).where(isCandidateFor(viewerId, now));
 }
 
-/**
- * Those that the member's dog has not answered. A keen member has answered thousands nearby, and
- * the case makes both databases drop each of those before they look up anything else about it.
- */
-export function unansweredFor(db: Db, viewerId: string, dogId: string, now: number): Candidates {
-  return dogsWithOwners(db).where(sql<SqlBool>`case
+/** A query condition. The case has both databases drop an answered dog before they look further. */
+export function isUnanswered(viewerId: string, dogId: string, now: number): RawBuilder<SqlBool> {
+  return sql`case
     when exists (
       select 1 from likes as answer where answer.from_dog_id = ${dogId} and answer.to_dog_id = dogs.id
     ) then false
-    else ${isCandidateFor(viewerId, now)} end`);
+    else ${isCandidateFor(viewerId, now)} end`;
+}
+
+/** Those that the member's dog has not answered. */
+export function unansweredFor(db: Db, viewerId: string, dogId: string, now: number): Candidates {
+  return dogsWithOwners(db).where(isUnanswered(viewerId, dogId, now));
 }
 
 export function toCard(row: CandidateRow, withinM: number | null): MatchCard {

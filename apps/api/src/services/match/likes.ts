@@ -11,6 +11,7 @@ import type { Context, Live } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
 import { allowanceLeft, spendAllowance } from '@/services/usage/allowance';
 import { candidatesFor } from './candidates';
+import { advanceMark } from './deck-marks';
 import { requireOwnDogInMatch } from './own-dog';
 
 type LikeRow = Selectable<Tables['likes']>;
@@ -95,6 +96,7 @@ async function record(trx: Trx, swipe: Swipe): Promise<Outcome> {
     .insertInto('likes')
     .values({ fromDogId, toDogId, kind, friendshipId: match.friendship?.id, createdAt: now })
     .execute();
+  await advanceMark(trx, { memberId: caller.id, dogId: fromDogId, now }, toDogId);
   return { ...match, likesLeft };
 }
 

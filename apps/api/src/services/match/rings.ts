@@ -32,19 +32,19 @@ function inLongitudeReach({ lat, lon }: LatLon, metres: number): RawBuilder<SqlB
   const sine = Math.sin(metres / EARTH_RADIUS_M) / Math.cos(lat * RADIANS_PER_DEGREE);
   const reach = sine < 1 ? Math.asin(sine) / RADIANS_PER_DEGREE : 180;
   const wrapsAround = Math.abs(lon) + reach >= 180;
-  return wrapsAround ? sql`true` : sql`users.lon between ${lon - reach} and ${lon + reach}`;
+  return wrapsAround ? sql`true` : sql`cell.lon between ${lon - reach} and ${lon + reach}`;
 }
 
-/** A query condition: the member's stored position is in the ring. */
+/** A query condition: the centre of `cell` is in the ring. */
 export function inRing(centre: LatLon, { beyondM, withinM }: Ring): RawBuilder<SqlBool> {
   const reach = withinM / METRES_PER_DEGREE;
-  const haversine = sql`power(sin(radians(users.lat - ${centre.lat}) / 2), 2)
-    + ${Math.cos(centre.lat * RADIANS_PER_DEGREE)} * cos(radians(users.lat))
-      * power(sin(radians(users.lon - ${centre.lon}) / 2), 2)`;
+  const haversine = sql`power(sin(radians(cell.lat - ${centre.lat}) / 2), 2)
+    + ${Math.cos(centre.lat * RADIANS_PER_DEGREE)} * cos(radians(cell.lat))
+      * power(sin(radians(cell.lon - ${centre.lon}) / 2), 2)`;
   const isOutsideInner =
     beyondM === undefined ? sql`true` : sql`${haversine} > ${haversineOf(beyondM)}`;
   // Within a case, PostgreSQL cannot take these for rare and sort the whole ring.
-  return sql`users.lat between ${centre.lat - reach} and ${centre.lat + reach}
+  return sql`cell.lat between ${centre.lat - reach} and ${centre.lat + reach}
     and case when ${inLongitudeReach(centre, withinM)}
       then ${haversine} <= ${haversineOf(withinM)} and ${isOutsideInner} else false end`;
 }
