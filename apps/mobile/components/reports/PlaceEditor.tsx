@@ -54,7 +54,10 @@ export function PlaceEditor({ place: given, isNew, save, children }: PlaceEditor
           control={control}
           name="kind"
           label={t('reports.place.kind')}
-          options={VENUE_KINDS.map((value) => ({ value, label: t(`venues.kinds.${value}`) }))}
+          options={VENUE_KINDS.map((value) => ({
+            value,
+            label: t(`venues.kinds.${value}`, value),
+          }))}
         />
         {['cafe', 'restaurant'].includes(category) && (
           <TextField control={control} name="cuisine" label={t('reports.place.cuisine')} />
