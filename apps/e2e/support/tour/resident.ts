@@ -92,6 +92,11 @@ export const RESIDENT_LEGS: Record<string, Leg> = {
     queue: { path: 'moderation', shows: 'This is not his dog' },
     suspend: { steps: ['Suspend'], shows: 'Suspend only' },
     correct: { steps: ['Close', 'Correct'], shows: 'Latitude, longitude' },
+    decided: { path: 'moderation/decided', shows: 'Author suspended' },
+    overview: { path: 'moderation/overview', shows: 'Active this week' },
+    record: { path: 'moderation/members/:member', shows: 'Recent votes' },
+    'edit-place': { path: 'moderation/places/:cafe', shows: 'Open 24 hours' },
+    merge: { steps: ['Merge a duplicate into it'], shows: 'Lindenwiese' },
     suspensions: { path: 'moderation/suspensions', shows: 'troll' },
   },
 };

@@ -7,7 +7,10 @@ const place = {
   lon: 13.4,
   address: 'Lane 1',
   openingHours: '',
-  dogPolicy: 'unknown',
+  ...{ kind: 'cafe', cuisine: '', website: '', takesEmergencies: 'no' },
+  ...{ phone: '030 1; 030 2 (evenings)', emergencyPhone: '' },
+  ...{ dogPolicy: 'unknown', leash: 'unknown', waterBowl: 'unknown' },
+  ...{ sizeLimit: 'unknown', outdoorSeating: 'unknown', fenced: 'unknown' },
 } as const;
 const form = toPlaceForm(place);
 
@@ -22,4 +25,8 @@ test('only what was changed becomes a correction', () => {
 
 test.each(['', '52.5', '91, 13', '52,5, 13,4', '1.2.3, 4'])('"%s" is no position', (position) => {
   expect(placeForm.safeParse({ ...form, position }).error?.issues[0]?.path).toEqual(['position']);
+});
+
+test('an imported value that could not be typed does not hold up other changes', () => {
+  expect(placeForm.safeParse({ ...form, name: 'Cranny' }).success).toBe(true);
 });
