@@ -46,9 +46,10 @@ test('three reports hide a post, and the queue leads to a suspension', async ({ 
   await expect(spamInFeed).toBeHidden();
 
   const author = await ada.open(`posts/${spam.id}`);
+  await expectPhotoToShow(author);
+  await button(author, 'Back').click();
   await expect(author.getByRole('dialog')).toContainText('Your post was reported, and is hidden');
   await button(author, 'OK').click();
-  await expectPhotoToShow(author);
 
   await button(moderator, 'Profile').click();
   await button(moderator, 'Moderation queue, 3 open').click();

@@ -5,7 +5,6 @@ import type { Page } from '@playwright/test';
 import { publish } from '../../../api/test/support/posts';
 import { test } from '../../support/feed';
 import { button, expect, field } from '../../support/fixtures';
-import { dragMap } from '../../support/map';
 import { doubleTap } from '../../support/taps';
 
 async function sendReport(page: Page) {
@@ -56,8 +55,8 @@ test('members are reported from a profile and from the admirers, where a double 
   await button(page, 'Report ben').click();
   await sendReport(page);
 
-  await page.goto(`/app/admirers/${ada.dog.id}`);
-  await button(page, /options/i)
+  await page.goto(`/app/dogs/${ada.dog.id}/likes`);
+  await button(page, 'Options for Rex')
     .first()
     .click();
   await button(page, 'Report member').click();
@@ -90,8 +89,16 @@ test("a suggestion keeps the searched name, and never sends the member's own pos
   await expect(page.getByRole('alert')).toContainText('Place the pin first');
   expect(await queue()).toEqual([]);
 
-  await dragMap(page, 80);
-  await expect(page.getByRole('alert')).toBeHidden();
+  // The map's code is fetched apart, and a drag before it has come moves nothing.
+  await expect(async () => {
+    const map = page.getByRole('region', { name: /Move it until/ });
+    await map.hover({ position: { x: 60, y: 100 } });
+    await page.mouse.down();
+    const { x, y } = (await map.boundingBox())!;
+    await page.mouse.move(x + 200, y + 100, { steps: 5 });
+    await page.mouse.up();
+    await expect(page.getByRole('alert')).toBeHidden({ timeout: 2000 });
+  }).toPass();
   await button(page, 'Send suggestion').click();
   await expect(page.getByText('Thanks. A moderator will look at it.')).toBeVisible();
   const [{ content } = { content: null }] = await queue();

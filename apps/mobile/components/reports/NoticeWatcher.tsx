@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useNotices } from '@/hooks/reports/use-notices';
 
-/** Tells the member when something of theirs was hidden, removed or restored. */
+/** Tells what was hidden, removed or restored. It waits for a tab, so it breaks into no form or chat. */
 export function NoticeWatcher(): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'reports.notices' });
   const { notices, acknowledge } = useNotices();
