@@ -11,7 +11,7 @@ import { weekHours } from './venue-cards';
 const overview = z.object({
   members: z.number(),
   activeThisWeek: z.number().describe('Members who used the app in the last seven days'),
-  places: z.number(),
+  places: z.number().describe('Samples aside'),
   confirmedPlaces: z.number().describe('Those whose dog policy is known'),
   lastImportAt: instant.nullable(),
 });

@@ -4,10 +4,18 @@ import { readChoreClock } from './chore-clock';
 import type { Context } from './context';
 import { tidyPosts } from './feed/erasure';
 import { tidyMedia } from './media/tidy';
+import { reviewHiddenPosts } from './reports/hiding';
 import { finaliseVerdicts } from './reports/undo';
 import { lapseOldVotes } from './venues/recount-queue';
 
-export const CHORES = { tidyAccounts, tidyMedia, lapseOldVotes, finaliseVerdicts, tidyPosts };
+export const CHORES = {
+  tidyAccounts,
+  tidyMedia,
+  lapseOldVotes,
+  finaliseVerdicts,
+  reviewHiddenPosts,
+  tidyPosts,
+};
 
 /** Runs each chore once, `ranMs` after this process last did. */
 export async function runChores(context: Context, ranMs: number): Promise<void> {

@@ -56,9 +56,7 @@ test('members are reported from a profile and from the admirers, where a double 
   await sendReport(page);
 
   await page.goto(`/app/dogs/${ada.dog.id}/likes`);
-  await button(page, 'Options for Rex')
-    .first()
-    .click();
+  await button(page, 'Options for Rex').first().click();
   await button(page, 'Report member').click();
   await sendReport(page);
   expect((await ada.call(reportEndpoints.listOpen, { query: {} })).reports).toMatchObject(

@@ -20,7 +20,7 @@ export function chainOf({ label, traits, extras: { brand }, hours }: IndexedVenu
   return ((crc32(key.toLowerCase()) & ~HAS_BRAND) | (brand ? HAS_BRAND : 0)) >>> 0;
 }
 
-/** Running counts of what the index holds. */
+/** Running counts of the real venues that the index holds. */
 export class Census {
   venues = 0;
   /** Those whose dog policy is known. */
@@ -28,7 +28,8 @@ export class Census {
   /** By chain, as a signed number, which needs no box. */
   private readonly welcoming = new Map<number, number>();
 
-  add(chain: number, { dogPolicy }: Traits, count: 1 | -1): void {
+  add(chain: number, { dogPolicy, sample }: Traits, count: 1 | -1): void {
+    if (sample) return;
     this.venues += count;
     if (dogPolicy !== 'unknown') this.known += count;
     if (chain === NO_CHAIN || !isConfirmed(dogPolicy)) return;

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Trx } from '@/db/database';
+import type { Context } from '@/services/context';
 import { announceFeedChange } from '@/services/feed/announce';
 import { changePostStatus } from '@/services/feed/write-posts';
-import type { Moderation } from './moderate';
+import { moderate, type Moderation } from './moderate';
 import { tellAuthor } from './notices';
 import { readContent } from './reported-content';
 
@@ -71,4 +72,12 @@ export async function reviewPostsReportedBy(
     for (const id of await postsReportedBy(moderation.trx, reporterId)) postIds.add(id);
   }
   for (const id of postIds) await reviewPost(moderation, id);
+}
+
+/** For posts that an earlier release hid under other rules, whose reports may be out of the queue. */
+export async function reviewHiddenPosts(context: Context): Promise<void> {
+  const hidden = context.db.selectFrom('posts').select('id').where('status', '=', 'hidden');
+  for (const { id } of await hidden.execute()) {
+    await moderate(context, null, (moderation) => reviewPost(moderation, id));
+  }
 }

@@ -109,7 +109,7 @@ export const reports = {
     title: 'Overview',
     members: 'Members',
     active: 'Active this week',
-    places: 'Places',
+    places: 'Places, samples aside',
     confirmed: 'With a confirmed dog policy',
     lastImport: 'Last import',
     noImport: 'None recorded',
