@@ -3,11 +3,14 @@ import { useOutbox } from '@/lib/outbox/queue';
 import type { QueuedWrite, WriteKind } from '@/lib/outbox/write-kind';
 import { useOnline } from './use-online';
 
-/** The writes of one kind that have not been sent, oldest first, refused ones included. */
+/** The writes of one kind that have not been sent, oldest first, but for those set aside. */
 export function useQueuedWrites<Input>(kind: WriteKind<Input>): QueuedWrite<Input>[] {
   return useOutbox(
     useShallow(
-      ({ writes }) => writes.filter((write) => write.kind === kind.name) as QueuedWrite<Input>[],
+      ({ writes }) =>
+        writes.filter(
+          (write) => write.kind === kind.name && !write.isSetAside,
+        ) as QueuedWrite<Input>[],
     ),
   );
 }
@@ -17,4 +20,8 @@ export function useIsWaitingForConnection(): boolean {
   return useOutbox(({ writes }) =>
     writes.some((write) => !write.isRefused && (!isOnline || write.failure !== undefined)),
   );
+}
+
+export function useSetAsideWrites(): QueuedWrite[] {
+  return useOutbox(useShallow(({ writes }) => writes.filter((write) => write.isSetAside)));
 }

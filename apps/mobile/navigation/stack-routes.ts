@@ -6,6 +6,7 @@ import { chatRoutes, type ChatParams } from './routes/chat';
 import { feedRoutes, type FeedParams } from './routes/feed';
 import { matchRoutes, type MatchParams } from './routes/match';
 import { memberRoutes, type MemberParams } from './routes/members';
+import { outboxRoutes, type OutboxParams } from './routes/outbox';
 import { reportRoutes, type ReportParams } from './routes/reports';
 import { settingsRoutes, type SettingsParams } from './routes/settings';
 import { venueRoutes, type VenueParams } from './routes/venues';
@@ -21,6 +22,7 @@ export const STACK_ROUTES = {
   ...matchRoutes,
   ...chatRoutes,
   ...feedRoutes,
+  ...outboxRoutes,
   ...reportRoutes,
   ...walkRoutes,
   ...assistantRoutes,
@@ -40,6 +42,7 @@ export type RootParams = {
   MatchParams &
   ChatParams &
   FeedParams &
+  OutboxParams &
   ReportParams &
   WalkParams &
   AssistantParams &

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { tab } from '../locators';
 import { PASSWORD } from '../members';
+import { storeUnknownWrite } from '../outbox';
 import { submitSignIn } from '../privacy';
 import { type, type Leg } from './stop';
 
@@ -66,6 +67,10 @@ export const NEWCOMER_LEGS: Record<string, Leg> = {
     devices: { path: 'profile/devices', shows: 'This device' },
     export: { path: 'profile/export', shows: 'One ZIP file' },
     delete: { path: 'profile/delete', shows: 'Deleted for good' },
+    'set-aside': {
+      steps: [storeUnknownWrite, reload, '1 change set aside'],
+      shows: 'Another version',
+    },
     'other-tab': { steps: [visitInNewTab], shows: 'Open in another tab' },
     expired: { steps: [expireSession, reload], shows: 'You were signed out' },
   },

@@ -65,6 +65,7 @@ export const RESIDENT_LEGS: Record<string, Leg> = {
     posts: { path: 'feed', shows: 'whole coffee' },
     post: { path: 'posts/:post', shows: 'Which café was it?' },
     member: { path: 'members/:member', shows: 'Short walks' },
+    photo: { path: 'posts/:post', steps: ['Open photo 1'], shows: /^Photo 1 of/ },
     new: { path: 'new-post', shows: 'Choose a video' },
     chosen: { steps: [addPhotos, type('Caption', 'Puddle season')], shows: 'Take a photo' },
     discard: { steps: ['Back'], shows: 'Discard what you entered?' },

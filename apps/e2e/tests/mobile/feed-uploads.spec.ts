@@ -1,7 +1,9 @@
+import type { Route } from '@playwright/test';
 import { captionsSeenBy, publish } from '../../../api/test/support/posts';
 import { sampleVideo } from '../../../api/test/support/videos';
 import { photoFile, sharePost, test } from '../../support/feed';
 import { button, expect } from '../../support/fixtures';
+import { loseNextReply } from '../../support/link';
 
 const UPLOAD = { name: 'Uploading post' };
 
@@ -60,4 +62,51 @@ test('an upload shows its progress, and holds up no other write', async ({ join 
   await button(page, 'Like, 0 likes').click();
   expect((await liked).status()).toBe(200);
   await expect(page.getByRole('group', UPLOAD)).toContainText('Uploading, 50%');
+});
+
+test('a post that is discarded after it has arrived is withdrawn, behind the dialog or with its reply lost', async ({
+  join,
+}) => {
+  const [ada, ben] = [await join('ada'), await join('ben')];
+  const page = await ada.open('feed');
+  const upload = page.getByRole('group', UPLOAD);
+  async function confirmAndExpectGone() {
+    await button(page.getByRole('dialog'), 'Discard').click();
+    await expect.poll(() => captionsSeenBy(ben)).toEqual([]);
+    await expect(page.getByText('Your post has been withdrawn.')).toBeVisible();
+    await expect(page.getByText('No posts yet')).toBeVisible();
+  }
+
+  const held = new Promise<Route>((resolve) => void page.route('**/media', resolve, { times: 1 }));
+  await sharePost(page, [await photoFile()], 'Behind the dialog');
+  await button(upload, 'Discard').last().click();
+  await (await held).continue();
+  await expect(page.getByRole('article')).toContainText('Behind the dialog');
+  await confirmAndExpectGone();
+
+  await page.route(/:\d+\/posts$/, (route) => route.abort());
+  await loseNextReply(page, /:\d+\/posts$/);
+  await sharePost(page, [await photoFile()], 'Unanswered');
+  await expect.poll(() => captionsSeenBy(ben)).toEqual(['Unanswered']);
+  await expect(page).toHaveURL(/feed$/);
+  await button(upload, 'Discard').click();
+  await confirmAndExpectGone();
+});
+
+test('an upload that hangs times out, and Retry publishes it', async ({ join }) => {
+  const ada = await join('ada');
+  const page = await ada.open('feed');
+  await page.clock.install();
+  await page.routeWebSocket(/socket\.io/, () => undefined);
+  await page.reload();
+  const hanging = new Promise((resolve) => void page.route('**/media', resolve, { times: 1 }));
+  await sharePost(page, [await photoFile()], 'Stuck');
+  await hanging;
+  await page.clock.fastForward('01:01');
+
+  const upload = page.getByRole('group', UPLOAD);
+  await expect(upload).toContainText('taking too long');
+  await expect(page).toHaveURL(/feed$/);
+  await button(upload, 'Retry').click();
+  await expect(page.getByRole('article')).toContainText('Stuck');
 });

@@ -1,7 +1,8 @@
-import type { Friendship, Message } from '@pet-friends/contracts/chat';
+import type { Friendship } from '@pet-friends/contracts/chat';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ReportedThing } from '@/components/reports/ReportForm';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { confirmUnfriend } from '@/hooks/chat/chat-actions';
 import { confirmBlock } from '@/hooks/match/block-actions';
@@ -10,7 +11,7 @@ import { friendshipTitle } from '@/lib/chat/describe-chat';
 
 interface ChatMenuProps {
   friendship: Friendship;
-  onReport: (message: Message) => void;
+  onReport: (target: ReportedThing) => void;
   onClose: () => void;
 }
 
@@ -33,7 +34,12 @@ export function ChatMenu({ friendship, onReport, onClose }: ChatMenuProps): Reac
     theirLast && {
       label: t('chat.reportLatest'),
       glyph: 'flag-outline',
-      onPress: () => onReport(theirLast),
+      onPress: () => onReport({ type: 'message', id: theirLast.id }),
+    },
+    isPresent && {
+      label: t('reports.title.member'),
+      glyph: 'flag-outline',
+      onPress: () => onReport({ type: 'member', id: friend.id }),
     },
     isPresent && {
       label: t('match.block.action'),

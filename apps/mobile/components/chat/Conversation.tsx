@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReportDialog } from '@/components/reports/ReportDialog';
+import type { ReportedThing } from '@/components/reports/ReportForm';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Notice } from '@/components/ui/Notice';
@@ -21,7 +22,7 @@ export function Conversation({ friendship }: { friendship: Friendship }): ReactN
   const { bottom } = useSafeAreaInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [chosen, setChosen] = useState<Message>();
-  const [reported, setReported] = useState<Message>();
+  const [reported, setReported] = useState<ReportedThing>();
   const title = friendshipTitle(friendship);
 
   useLayoutEffect(() => {
@@ -67,15 +68,12 @@ export function Conversation({ friendship }: { friendship: Friendship }): ReactN
             {
               label: t('chat.reportMessage'),
               glyph: 'flag-outline',
-              onPress: () => setReported(chosen),
+              onPress: () => setReported({ type: 'message', id: chosen.id }),
             },
           ]}
         />
       )}
-      <ReportDialog
-        target={reported ? { type: 'message', id: reported.id } : null}
-        onClose={() => setReported(undefined)}
-      />
+      <ReportDialog target={reported ?? null} onClose={() => setReported(undefined)} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Portrait } from '@/components/ui/Portrait';
 import { Tappable } from '@/components/ui/Tappable';
+import { useUnsentMessages } from '@/hooks/chat/use-unsent-messages';
 import { dayName, friendshipTitle, isSameDay, messageText } from '@/lib/chat/describe-chat';
 import { timeText } from '@/lib/format';
 import { face, space } from '@/theme/tokens';
@@ -23,10 +24,12 @@ export function FriendshipRow({ friendship, today, onPress }: FriendshipRowProps
   const palette = usePalette();
   const { friend, friendDog, lastMessage, unread } = friendship;
   const title = friendshipTitle(friendship);
-  const body = lastMessage ? messageText(lastMessage) : t('chat.newFriendship');
-  const preview =
-    lastMessage && lastMessage.senderId !== friend.id ? t('chat.ownPreview', { body }) : body;
-  const at = new Date(lastMessage?.sentAt ?? friendship.createdAt);
+  const unsent = useUnsentMessages(friendship.id).findLast((write) => !write.isRefused);
+  const stored = lastMessage ? messageText(lastMessage) : t('chat.newFriendship');
+  const body = unsent?.input.body ?? stored;
+  const isOwn = unsent ?? (lastMessage && lastMessage.senderId !== friend.id);
+  const preview = isOwn ? t('chat.ownPreview', { body }) : body;
+  const at = new Date(unsent?.queuedAt ?? lastMessage?.sentAt ?? friendship.createdAt);
   const when = isSameDay(at, today) ? timeText(at) : dayName(at, today);
   const spoken = [title, unread > 0 && t('chat.unread', { count: unread }), preview, when];
   return (

@@ -5,16 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
-import { deleteOwnComment } from '@/hooks/feed/feed-actions';
+import { deleteComment } from '@/hooks/feed/feed-actions';
 import { useNow } from '@/hooks/use-now';
 import { describeAge } from '@/lib/feed/describe-age';
 import { space } from '@/theme/tokens';
 import { DeleteOrReportButton } from './DeleteOrReportButton';
 
-export type ShownComment = Comment | Pick<Comment, 'id' | 'body'>;
+interface CommentRowProps {
+  comment: Comment | Pick<Comment, 'id' | 'body'>;
+  isOnOwnPost: boolean;
+}
 
 /** A comment with no author is the member's own, still in the queue. */
-export function CommentRow({ comment }: { comment: ShownComment }): ReactNode {
+export function CommentRow({ comment, isOnOwnPost }: CommentRowProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const sent = 'author' in comment ? comment : undefined;
@@ -36,7 +39,8 @@ export function CommentRow({ comment }: { comment: ShownComment }): ReactNode {
         <DeleteOrReportButton
           type="comment"
           content={sent}
-          onDelete={() => deleteOwnComment(sent)}
+          onDelete={() => deleteComment(sent)}
+          mayDelete={isOnOwnPost}
         />
       )}
     </Panel>

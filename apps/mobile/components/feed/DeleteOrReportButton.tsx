@@ -11,10 +11,19 @@ interface ContentButtonProps {
   type: 'post' | 'comment';
   content: { id: string; author: PublicMember };
   onDelete: () => Promise<void>;
+  /** Offers Delete also for what another member wrote. */
+  mayDelete?: boolean;
 }
 
+const LOOK = { glyphSize: 20, tone: 'secondary' } as const;
+
 /** Delete for the member's own post or comment, and Report for anyone else's. */
-export function DeleteOrReportButton({ type, content, onDelete }: ContentButtonProps): ReactNode {
+export function DeleteOrReportButton({
+  type,
+  content,
+  onDelete,
+  mayDelete,
+}: ContentButtonProps): ReactNode {
   const { t } = useTranslation();
   const isOwn = useSession((session) => session.memberId === content.author.id);
   const [isReporting, setIsReporting] = useState(false);
@@ -27,13 +36,22 @@ export function DeleteOrReportButton({ type, content, onDelete }: ContentButtonP
 
   return (
     <>
-      <GlyphButton
-        glyph={isOwn ? 'trash-can-outline' : 'flag-outline'}
-        glyphSize={20}
-        tone="secondary"
-        label={t(isOwn ? `feed.delete.${type}` : `reports.title.${type}`)}
-        onPress={isOwn ? confirmDeletion : () => setIsReporting(true)}
-      />
+      {!isOwn && (
+        <GlyphButton
+          {...LOOK}
+          glyph="flag-outline"
+          label={t(`reports.title.${type}`)}
+          onPress={() => setIsReporting(true)}
+        />
+      )}
+      {(isOwn || mayDelete) && (
+        <GlyphButton
+          {...LOOK}
+          glyph="trash-can-outline"
+          label={t(`feed.delete.${type}`)}
+          onPress={confirmDeletion}
+        />
+      )}
       <ReportDialog
         target={isReporting ? { type, id: content.id } : null}
         onClose={() => setIsReporting(false)}

@@ -10,6 +10,7 @@ import { RemovableTile, TileGrid } from '@/components/ui/MediaTiles';
 import { ProblemText } from '@/components/ui/ProblemText';
 import { LoadingView } from '@/components/ui/StatusViews';
 import type { MediaChoice } from '@/hooks/feed/use-media-choice';
+import { RECORDING_SECONDS } from '@/lib/feed/pick-video';
 import { space } from '@/theme/tokens';
 import { VideoPlayer } from './VideoPlayer';
 
@@ -62,6 +63,11 @@ export function MediaChoiceField({ choice }: { choice: MediaChoice }): ReactNode
                 glyph={GLYPHS[type][source]}
                 tone="blue"
                 label={t(`feed.compose.add.${type}.${source}`)}
+                detail={
+                  type === 'video' && source === 'camera' && RECORDING_SECONDS < LIMITS.videoSeconds
+                    ? t('feed.compose.recording', { seconds: RECORDING_SECONDS })
+                    : undefined
+                }
                 onPress={() => choice.add(type, source)}
               />
             )),

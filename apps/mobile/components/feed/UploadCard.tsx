@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { RetryOrDiscard } from '@/components/outbox/RetryOrDiscard';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { Panel } from '@/components/ui/Panel';
@@ -11,10 +11,7 @@ import { ProblemText } from '@/components/ui/ProblemText';
 import { discardQueuedPost } from '@/hooks/feed/feed-actions';
 import { useKeptFile } from '@/hooks/feed/use-kept-file';
 import type { QueuedPost } from '@/lib/feed/send-post';
-import { retryWrite } from '@/lib/outbox/sender';
 import type { QueuedWrite } from '@/lib/outbox/write-kind';
-import { askToConfirm } from '@/stores/question-store';
-import { showFailure } from '@/stores/toast-store';
 import { useUploadProgress } from '@/stores/upload-progress-store';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
@@ -28,16 +25,6 @@ export function UploadCard({ write }: { write: QueuedWrite<QueuedPost> }): React
   const preview = useKeptFile(mediaType === 'photo' ? fileNames[0] : undefined);
   const failure = share === undefined ? write.failure : undefined;
   const idleTitle = t(failure ? 'feed.upload.failed' : 'feed.upload.waiting');
-
-  async function discard(): Promise<void> {
-    const question = {
-      title: t('feed.upload.confirmDiscard'),
-      confirmLabel: t('feed.upload.discard'),
-    };
-    if (await askToConfirm({ ...question, isDestructive: true })) {
-      await discardQueuedPost(write).catch(showFailure);
-    }
-  }
 
   return (
     <Panel padded role="group" aria-label={t('feed.upload.name')} style={styles.card}>
@@ -75,24 +62,12 @@ export function UploadCard({ write }: { write: QueuedWrite<QueuedPost> }): React
         </View>
       )}
       <ProblemText problem={failure?.message} />
-      <View style={styles.row}>
-        <ActionButton
-          isCompact
-          look="quiet"
-          tone="red"
-          label={t('feed.upload.discard')}
-          onPress={discard}
-          style={styles.grow}
-        />
-        {failure && (
-          <ActionButton
-            isCompact
-            label={t('feed.upload.retry')}
-            onPress={() => retryWrite(write.id)}
-            style={styles.grow}
-          />
-        )}
-      </View>
+      <RetryOrDiscard
+        writeId={write.id}
+        mayRetry={failure !== undefined}
+        question={t('feed.upload.confirmDiscard')}
+        discard={() => discardQueuedPost(write)}
+      />
     </Panel>
   );
 }

@@ -19,9 +19,8 @@ interface DeckViewProps {
 export function DeckView({ dogId, radiusM, onWiden }: DeckViewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { query, cards, answer } = useDeck(dogId, radiusM);
+  const { query, cards, answer, likesLeft } = useDeck(dogId, radiusM);
   const [top, next] = cards;
-  const likesLeft = query.data?.likesLeft ?? null;
 
   if (top) {
     return (

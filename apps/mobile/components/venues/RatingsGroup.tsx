@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RetryOrDiscard } from '@/components/outbox/RetryOrDiscard';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { useTips } from '@/hooks/venues/use-growing-lists';
 import { useOwnRating } from '@/hooks/venues/use-own-rating';
 import { describeFailure } from '@/lib/failure';
@@ -30,23 +30,24 @@ export function RatingsGroup({ venue, mayContribute, onReportTip }: RatingsGroup
   const own = useOwnRating(venue);
   const tips = useTips(venue);
   const [pickedStars, setPickedStars] = useState<number>();
-  const { rating, refusal } = own;
+  const { rating, refused } = own;
   const others = tips.items.filter(({ author }) => author.id !== memberId);
   // Without the server's answer, a new rating could replace a tip that the member cannot see.
   const mayRate = mayContribute && venue.ownRating !== undefined;
-  if (!rating && !mayRate && others.length === 0) return null;
+  if (!rating && !refused && !mayRate && others.length === 0) return null;
   return (
     <>
       <ListGroup
         title={t('venues.page.ratings.title')}
         footer={tips.error ? describeFailure(tips.error) : undefined}
       >
-        {refusal && (
-          <ListRow
-            glyph="alert-circle-outline"
-            tone="red"
-            label={t('venues.page.ratings.refused', { cause: refusal })}
-          />
+        {refused && (
+          <View style={styles.refused}>
+            <AppText variant="detail" tone="red">
+              {t('venues.page.ratings.refused', { cause: refused.failure?.message })}
+            </AppText>
+            <RetryOrDiscard writeId={refused.id} />
+          </View>
         )}
         {rating && (
           <TipRow
@@ -105,5 +106,6 @@ export function RatingsGroup({ venue, mayContribute, onReportTip }: RatingsGroup
 }
 
 const styles = StyleSheet.create({
+  refused: { gap: space.md, padding: space.lg },
   invite: { gap: space.xs, padding: space.lg, paddingBottom: space.sm },
 });

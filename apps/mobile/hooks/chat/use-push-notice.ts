@@ -6,7 +6,7 @@ import { isMatching, navigationRef } from '@/navigation/navigation-ref';
 const SHOWN_FOR_MS = 6 * SECOND_MS;
 
 function isAlreadyInView({ kind, friendshipId }: PushNotice): boolean {
-  if (kind === 'friendship') return isMatching();
+  if (kind === 'friendship' && isMatching()) return true;
   const route = navigationRef.getCurrentRoute();
   return route?.name === 'Chat' && (route.params as { id: string }).id === friendshipId;
 }
@@ -19,8 +19,15 @@ export function usePushNotice(push: Push): { notice: PushNotice | undefined; dis
     return push.onMessage((arrived) => isAlreadyInView(arrived) || setNotice(arrived));
   }, [push]);
   useEffect(() => {
-    const timer = notice && setTimeout(() => setNotice(undefined), SHOWN_FOR_MS);
-    return () => clearTimeout(timer);
+    if (!notice) return undefined;
+    const timer = setTimeout(() => setNotice(undefined), SHOWN_FOR_MS);
+    const stopListening = navigationRef.addListener('state', () => {
+      if (isAlreadyInView(notice)) setNotice(undefined);
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
   }, [notice]);
   return { notice, dismiss: () => setNotice(undefined) };
 }

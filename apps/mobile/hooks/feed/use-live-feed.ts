@@ -22,11 +22,17 @@ export function useLiveFeed(): void {
   const isBehind = useRef(false);
   const fallBehind = (): void => void (isBehind.current = true);
   useServerEvent(feedServerEvents.changed, fallBehind);
-  useCatchUp(fallBehind);
+  // While the socket was down, posts may have gone from any page.
+  useCatchUp(
+    () =>
+      void queryClient
+        .invalidateQueries({ queryKey: feedKeys.community }, { cancelRefetch: false })
+        .then(fallBehind),
+  );
 
   useEffect(() => {
     if (!isFocused) {
-      // Likes and comments are not announced, so coming back always looks again.
+      // Likes and comments are announced only while in view, so coming back always looks again.
       isBehind.current = true;
       return undefined;
     }

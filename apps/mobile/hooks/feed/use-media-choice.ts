@@ -4,7 +4,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { describeFailure } from '@/lib/failure';
 import { pickVideo } from '@/lib/feed/pick-video';
-import { pickPhotos, type PhotoSource } from '@/lib/media/pick-photos';
+import type { PhotoSource } from '@/lib/media/choose-images';
+import { pickPhotos } from '@/lib/media/pick-photos';
 
 export interface MediaChoice {
   mediaType: MediaType;
@@ -22,11 +23,13 @@ export function useMediaChoice(): MediaChoice {
   const [uris, setUris] = useState<string[]>([]);
   const room = LIMITS.postPhotos - uris.length;
   const picker = useMutation({
-    mutationFn: ({ type, source }: { type: MediaType; source: PhotoSource }) =>
-      type === 'photo' ? pickPhotos(source, room) : pickVideo(source),
-    onSuccess(picked, { type }) {
-      setMediaType(type);
-      setUris((earlier) => [...earlier, ...picked]);
+    async mutationFn({ type, source }: { type: MediaType; source: PhotoSource }) {
+      function take(uri: string): void {
+        setMediaType(type);
+        setUris((earlier) => [...earlier, uri]);
+      }
+      if (type === 'photo') await pickPhotos(source, room, take);
+      else for (const uri of await pickVideo(source)) take(uri);
     },
   });
   return {

@@ -9,9 +9,11 @@ import {
 import { callApi } from '@/lib/api/call-api';
 import { byCursor } from '@/lib/api/by-cursor';
 import { feedKeys, findCachedPost } from '@/lib/feed/feed-cache';
+import { fetchPost } from '@/lib/feed/feed-changes';
 import type { PostPages } from '@/lib/feed/newest-page';
 
 export const POSTS_PER_PAGE = 12;
+const COMMENTS_PER_PAGE = 30;
 
 const ENDPOINTS = { community: feedEndpoints.list, own: feedEndpoints.listOwn };
 
@@ -32,13 +34,14 @@ export function usePostList(list: keyof typeof ENDPOINTS): UseInfiniteQueryResul
 export function usePost(id: string): UseQueryResult<Post> {
   return useQuery({
     queryKey: feedKeys.post(id),
-    queryFn: ({ signal }) => callApi(feedEndpoints.read, { params: { id }, signal }),
+    queryFn: ({ signal }) => fetchPost(id, signal),
     initialData: () => findCachedPost(id),
     staleTime: 0,
     gcTime: 0,
   });
 }
 
+/** The latest comments come first, and each further page is an earlier one. */
 export function useComments(postId: string): UseInfiniteQueryResult<InfiniteData<CommentPage>> {
   return useInfiniteQuery({
     ...byCursor,
@@ -46,7 +49,7 @@ export function useComments(postId: string): UseInfiniteQueryResult<InfiniteData
     queryFn: ({ pageParam, signal }) =>
       callApi(feedEndpoints.listComments, {
         params: { id: postId },
-        query: { cursor: pageParam },
+        query: { order: 'newest', limit: COMMENTS_PER_PAGE, cursor: pageParam },
         signal,
       }),
     staleTime: 0,

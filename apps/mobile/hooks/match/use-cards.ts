@@ -36,7 +36,10 @@ function useUnanswered(fromDogId: string, fetched: MatchCard[] = []): Cards {
 }
 
 /** Answered dogs leave the server's deck, so its first page is always the one to show. */
-export function useDeck(dogId: string, radiusM: number): Cards & { query: UseQueryResult<Deck> } {
+export function useDeck(
+  dogId: string,
+  radiusM: number,
+): Cards & { query: UseQueryResult<Deck>; likesLeft: number | null } {
   const query = useQuery({
     queryKey: [...matchKeys.decks(dogId), radiusM],
     queryFn: ({ signal }) => callApi(matchEndpoints.deck, { query: { dogId }, signal }),
@@ -45,7 +48,10 @@ export function useDeck(dogId: string, radiusM: number): Cards & { query: UseQue
     staleTime: 0,
     meta: { keepOffline: true },
   });
-  return { query, ...useUnanswered(dogId, query.data?.dogs) };
+  const waiting = useQueuedWrites(likeWrite).filter(({ input }) => input.kind === 'like').length;
+  const counted = query.data?.likesLeft ?? null;
+  const likesLeft = counted === null ? null : Math.max(0, counted - waiting);
+  return { query, likesLeft, ...useUnanswered(dogId, query.data?.dogs) };
 }
 
 export function useAdmirers(dogId: string): Cards & { query: UseInfiniteQueryResult<unknown> } {

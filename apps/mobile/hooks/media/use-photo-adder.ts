@@ -10,8 +10,7 @@ export function usePhotoAdder(
 ): UseMutationResult<void, Error, number> {
   return useMutation({
     mutationKey: PHOTO_ADDER_KEY,
-    async mutationFn(limit) {
-      for (const uri of await pickPhotos('library', limit)) await onUploaded(await uploadFile(uri));
-    },
+    mutationFn: (limit) =>
+      pickPhotos('library', limit, async (uri) => onUploaded(await uploadFile(uri))),
   });
 }

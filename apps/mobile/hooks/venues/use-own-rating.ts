@@ -1,14 +1,15 @@
 import type { RatingFields } from '@pet-friends/contracts/venues';
 import { useQueuedWrites } from '@/hooks/use-queued-writes';
 import { discardWrite, queueWrite } from '@/lib/outbox/queue';
+import type { QueuedWrite } from '@/lib/outbox/write-kind';
 import { ratingWrite } from '@/lib/outbox/writes/venues';
 import type { KnownVenue } from '@/lib/venues/known-venue';
 
 export interface OwnRating {
   /** The member's last word, sent or not. */
   rating: RatingFields | null;
-  /** Why the server refused it. */
-  refusal: string | undefined;
+  /** The write that the server refused, with the cause. */
+  refused: QueuedWrite | undefined;
   /** `null` takes the rating back. */
   save: (rating: RatingFields | null) => Promise<void>;
 }
@@ -18,7 +19,7 @@ export function useOwnRating({ id, ownRating }: KnownVenue): OwnRating {
   const last = unsent.at(-1);
   return {
     rating: last ? last.input.rating : (ownRating ?? null),
-    refusal: last?.isRefused ? last.failure?.message : undefined,
+    refused: last?.isRefused ? last : undefined,
     async save(rating) {
       await queueWrite(ratingWrite, { id, rating });
       for (const write of unsent) if (write.isRefused) await discardWrite(write.id);

@@ -2,7 +2,11 @@ import type { ErrorReply } from '@pet-friends/contracts/errors';
 import { CallFailure, type FailureCode } from '@/lib/failure';
 import { expireToken } from '@/stores/session-store';
 
-const CODE_BY_STATUS: Record<number, FailureCode> = { 413: 'too_large', 429: 'rate_limited' };
+const CODE_BY_STATUS: Record<number, FailureCode> = {
+  413: 'too_large',
+  429: 'rate_limited',
+  500: 'internal',
+};
 
 /** The body of a successful reply to a call that carried `token`. Any other reply is thrown. */
 export function readReply<Output>(status: number, text: string, token: string | undefined): Output {
@@ -14,7 +18,7 @@ export function readReply<Output>(status: number, text: string, token: string | 
     throw new CallFailure(CODE_BY_STATUS[status] ?? 'unavailable');
   }
   if (status < 300) return body;
-  const { code = 'unavailable', message, fields } = body.error ?? {};
+  const { code = CODE_BY_STATUS[status] ?? 'unavailable', message, fields } = body.error ?? {};
   if (code === 'unauthenticated' && token) expireToken(token);
   throw new CallFailure(code, message, fields);
 }

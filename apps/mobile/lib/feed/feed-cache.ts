@@ -8,13 +8,15 @@ const LISTS = ['posts', 'list'];
 export const feedKeys = {
   community: [...LISTS, 'community'],
   own: [...LISTS, 'own'],
+  openPosts: ['posts', 'one'],
+  allComments: ['posts', 'comments'],
   post: (id: string) => ['posts', 'one', id],
   comments: (postId: string) => ['posts', 'comments', postId],
 };
 
-function changeLists(change: (posts: Post[], pageIndex: number) => Post[]): void {
+function changeLists(change: (posts: Post[], pageIndex: number) => Post[], queryKey = LISTS): void {
   queryClient.setQueriesData<PostPages>(
-    { queryKey: LISTS },
+    { queryKey },
     (list) =>
       list && {
         ...list,
@@ -23,11 +25,14 @@ function changeLists(change: (posts: Post[], pageIndex: number) => Post[]): void
   );
 }
 
-export function findCachedPost(id: string): Post | undefined {
+export function cachedPosts(): Post[] {
   return queryClient
     .getQueriesData<PostPages>({ queryKey: LISTS })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.posts) ?? [])
-    .find((post) => post.id === id);
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.posts) ?? []);
+}
+
+export function findCachedPost(id: string): Post | undefined {
+  return cachedPosts().find((post) => post.id === id);
 }
 
 export function changeCachedPost(id: string, change: (post: Post) => Post): void {
@@ -35,8 +40,12 @@ export function changeCachedPost(id: string, change: (post: Post) => Post): void
   queryClient.setQueryData<Post>(feedKeys.post(id), (post) => post && change(post));
 }
 
+export function dropCachedPosts(isGone: (post: Post) => boolean, lists = LISTS): void {
+  changeLists((posts) => posts.filter((post) => !isGone(post)), lists);
+}
+
 export function dropCachedPost(id: string): void {
-  changeLists((posts) => posts.filter((post) => post.id !== id));
+  dropCachedPosts((post) => post.id === id);
 }
 
 export function addCachedPost(post: Post): void {
@@ -45,26 +54,20 @@ export function addCachedPost(post: Post): void {
   changeLists((posts, pageIndex) => (pageIndex === 0 ? [post, ...posts] : posts));
 }
 
-/** Where later pages are still to be loaded, the comment arrives with the last of them. */
+/** The post's count is left to the server: this comment may be in it already. */
 export function addCachedComment(comment: Comment): void {
-  const { id, postId } = comment;
   queryClient.setQueryData<InfiniteData<CommentPage>>(
-    feedKeys.comments(postId),
+    feedKeys.comments(comment.postId),
     (list) =>
       list && {
         ...list,
-        pages: list.pages.map(({ comments, nextCursor }) => ({
+        pages: list.pages.map((page, index) => ({
+          ...page,
           comments: [
-            ...comments.filter((other) => other.id !== id),
-            ...(nextCursor ? [] : [comment]),
+            ...(index === 0 ? [comment] : []),
+            ...page.comments.filter(({ id }) => id !== comment.id),
           ],
-          nextCursor,
         })),
       },
-  );
-  changeCachedPost(postId, (post) =>
-    post.latestComment?.id === id
-      ? post
-      : { ...post, commentCount: post.commentCount + 1, latestComment: comment },
   );
 }

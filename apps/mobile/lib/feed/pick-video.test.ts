@@ -1,4 +1,6 @@
+import { LIMITS } from '@pet-friends/core/limits';
 import { launchCameraAsync, launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { pickVideo } from './pick-video';
 
 jest.mock('expo-image-picker', () => ({
@@ -16,4 +18,12 @@ test.each([
   launch.mockResolvedValue({ canceled: false, assets: [video] });
   expect(await pickVideo(source)).toEqual([video.uri]);
   expect(launch.mock.lastCall![0]!.videoExportPreset).toBe(VideoExportPreset.H264_1280x720);
+});
+
+test("Android's camera stops before a clip at 20 Mbit/s passes the size limit", async () => {
+  jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: true, assets: null });
+  await pickVideo('camera');
+  const seconds = jest.mocked(launchCameraAsync).mock.lastCall![0]!.videoMaxDuration!;
+  if (Platform.OS === 'android') expect((seconds * 20e6) / 8).toBeLessThan(LIMITS.videoBytes);
+  else expect(seconds).toBe(60);
 });

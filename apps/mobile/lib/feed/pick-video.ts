@@ -4,7 +4,14 @@ import { launchCameraAsync, launchImageLibraryAsync, VideoExportPreset } from 'e
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { CallFailure } from '@/lib/failure';
-import { requireCamera, type PhotoSource } from '@/lib/media/pick-photos';
+import type { PhotoSource } from '@/lib/media/choose-images';
+import { requireCamera } from '@/lib/media/pick-photos';
+
+/**
+ * Android's camera can be given a length, but no size or quality. At 20 Mbit/s, a high rate for
+ * Full HD, 40 s just fit the size limit.
+ */
+export const RECORDING_SECONDS = Platform.OS === 'android' ? 40 : LIMITS.videoSeconds;
 
 /** The address on the device of one video within the limits; none if the member backed out. */
 export async function pickVideo(source: PhotoSource): Promise<string[]> {
@@ -12,7 +19,7 @@ export async function pickVideo(source: PhotoSource): Promise<string[]> {
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const { assets } = await launch({
     mediaTypes: 'videos',
-    videoMaxDuration: LIMITS.videoSeconds,
+    videoMaxDuration: RECORDING_SECONDS,
     // An iPhone records HEVC, which many devices cannot play, and in 4K a minute is past the size limit.
     videoExportPreset: VideoExportPreset.H264_1280x720,
   });

@@ -10,6 +10,7 @@ import { feed } from './en/feed';
 import { map } from './en/map';
 import { match } from './en/match';
 import { members } from './en/members';
+import { outbox } from './en/outbox';
 import { reports } from './en/reports';
 import { settings } from './en/settings';
 import { venues } from './en/venues';
@@ -28,6 +29,7 @@ export const english = {
   map,
   match,
   members,
+  outbox,
   reports,
   settings,
   venues,

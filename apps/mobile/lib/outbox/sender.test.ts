@@ -52,3 +52,25 @@ test('a refused write is dropped with its cause, and a stuck upload holds nothin
   await eventually(() => expect(useToast.getState().toast?.message).toBe('You are suspended.'));
   expect(useOutbox.getState().writes.map(({ kind }) => kind)).toEqual(['upload']);
 });
+
+test('a write that always gets 500, or is of an unknown kind, is set aside for those behind it', async () => {
+  const tries: string[] = [];
+  const note: WriteKind<string> = {
+    name: 'note',
+    async send(text) {
+      tries.push(text);
+      if (text === 'faulty') throw new CallFailure('internal');
+    },
+  };
+  await queueWrite({ ...note, name: 'from a later release' }, 'unknown');
+  for (const text of ['faulty', 'good']) await queueWrite(note, text);
+  stop = startSending([note]);
+  await eventually(() => {
+    sendNow();
+    expect(useOutbox.getState().writes).toMatchObject([
+      { input: 'unknown', isSetAside: true },
+      { input: 'faulty', isSetAside: true },
+    ]);
+  });
+  expect(tries).toEqual([...Array(5).fill('faulty'), 'good']);
+});

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@pet-friends/core/time';
+import { t } from 'i18next';
 import { CallFailure, describeFailure, failedWith, isWorthRetrying } from '@/lib/failure';
 import { showToast } from '@/stores/toast-store';
 import { amendWrite, discardWrite, useOutbox } from './queue';
@@ -6,6 +7,9 @@ import type { Lane, QueuedWrite, WriteKind } from './write-kind';
 
 const LANES: Lane[] = ['main', 'uploads'];
 const LONGEST_WAIT_MS = 30 * SECOND_MS;
+
+/** A server that is up, and fails on one write so often in a row, will not take it later either. */
+const MOST_SERVER_FAULTS = 5;
 
 const sleepers = new Set<() => void>();
 
@@ -15,7 +19,7 @@ export function sendNow(): void {
 }
 
 export async function retryWrite(id: string): Promise<void> {
-  await amendWrite(id, { isRefused: false, failure: undefined });
+  await amendWrite(id, { isRefused: false, isSetAside: false, failure: undefined });
   sendNow();
 }
 
@@ -35,12 +39,34 @@ function backOff(failures: number, signal: AbortSignal): Promise<void> {
   });
 }
 
+function failureOf(error: unknown): NonNullable<QueuedWrite['failure']> {
+  const code = error instanceof CallFailure ? error.code : 'unknown';
+  return { code, message: describeFailure(error) };
+}
+
+/** Takes a write out of the line, so that those behind it can go. */
+async function giveUp(write: QueuedWrite, kind: WriteKind<unknown>, error: unknown): Promise<void> {
+  const failure = failureOf(error);
+  if (kind.keepIfRefused) await amendWrite(write.id, { failure, isRefused: true });
+  else if (['internal', 'unknown'].includes(failure.code))
+    return amendWrite(write.id, { failure, isRefused: true, isSetAside: true });
+  else await discardWrite(write.id);
+  return kind.onRefused ? kind.onRefused(error, write.input) : showToast(failure.message);
+}
+
+/** For a write that another release of the app has stored. */
+function setAsideUnknown({ id }: QueuedWrite): Promise<void> {
+  const failure = { code: 'unknown', message: t('outbox.unknownKind') } as const;
+  return amendWrite(id, { failure, isRefused: true, isSetAside: true });
+}
+
 /** Tries one write until it is sent, refused or called off. */
 async function deliver(
   write: QueuedWrite,
   kind: WriteKind<unknown>,
   signal: AbortSignal,
 ): Promise<void> {
+  let serverFaults = 0;
   let { input } = write;
   const saveInput = (changed: unknown): Promise<void> =>
     amendWrite(write.id, { input: (input = changed) });
@@ -50,19 +76,17 @@ async function deliver(
       return await discardWrite(write.id);
     } catch (error) {
       if (signal.aborted) return;
-      const failure = {
-        code: error instanceof CallFailure ? error.code : 'unknown',
-        message: describeFailure(error),
-      } as const;
-      if (isWorthRetrying(error) || failedWith(error, 'unauthenticated')) {
-        // The wait is entered first, so that a `sendNow` during the storing is not missed.
-        await Promise.allSettled([backOff(failures, signal), amendWrite(write.id, { failure })]);
-        continue;
-      }
-      await (kind.keepIfRefused
-        ? amendWrite(write.id, { failure, isRefused: true })
-        : discardWrite(write.id));
-      return kind.onRefused ? kind.onRefused(error, input) : showToast(failure.message);
+      serverFaults = failedWith(error, 'internal') ? serverFaults + 1 : 0;
+      const mayPass = isWorthRetrying(error) || failedWith(error, 'unauthenticated');
+      if (!mayPass || serverFaults >= MOST_SERVER_FAULTS)
+        return giveUp({ ...write, input }, kind, error);
+      // An upload that hung has had its try, and its Retry button must be there to be seen.
+      const hasHung = write.lane === 'uploads' && failedWith(error, 'timeout');
+      // The wait is entered first, so that a `sendNow` during the storing is not missed.
+      await Promise.allSettled([
+        backOff(hasHung ? Infinity : failures, signal),
+        amendWrite(write.id, { failure: failureOf(error) }),
+      ]);
     }
   }
 }
@@ -76,18 +100,20 @@ export function startSending(kinds: WriteKind[]): () => void {
   function advance(lane: Lane): void {
     const line = useOutbox
       .getState()
-      .writes.filter((write) => write.lane === lane && !write.isRefused);
+      .writes.filter(
+        (write) => (LANES.includes(write.lane) ? write.lane : 'main') === lane && !write.isRefused,
+      );
     const current = underWay.get(lane);
     if (current) {
       if (isStopped || !line.some(({ id }) => id === current.id)) current.stop.abort();
       return;
     }
     const [next] = line;
-    const kind = next && kindsByName.get(next.kind);
-    if (isStopped || !next || !kind) return;
+    if (isStopped || !next) return;
+    const kind = kindsByName.get(next.kind);
     const stop = new AbortController();
     underWay.set(lane, { id: next.id, stop });
-    void deliver(next, kind, stop.signal)
+    void (kind ? deliver(next, kind, stop.signal) : setAsideUnknown(next))
       // The device's storage failed; the write is still queued.
       .catch(() => backOff(Infinity, stop.signal))
       .then(() => {

@@ -17,8 +17,10 @@ export interface WriteKind<Input = never> {
   lane?: Lane;
   /** Sends the write and puts the result in the query cache; only then does it leave the queue. */
   send(input: Input, sending: Sending<Input>): Promise<unknown>;
-  /** Keeps a refused write, out of the line, so that what was typed stays at hand. */
+  /** Keeps a refused write out of the line, for its own screen to offer Retry and Discard. */
   keepIfRefused?: boolean;
+  /** What the member typed, to be shown if the write is set aside. */
+  textOf?(input: Input): string;
   /** Replaces the usual toast that gives the cause. */
   onRefused?(error: unknown, input: Input): void;
 }
@@ -32,5 +34,8 @@ export interface QueuedWrite<Input = unknown> {
   input: Input;
   /** Why the last attempt failed. */
   failure?: { code: FailureCode | 'unknown'; message: string };
+  /** Out of the line, until the member retries or discards it. */
   isRefused?: boolean;
+  /** Out of the line too, but with no screen of its own: it is listed under "Set aside". */
+  isSetAside?: boolean;
 }

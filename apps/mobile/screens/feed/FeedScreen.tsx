@@ -10,8 +10,9 @@ import { PagedList } from '@/components/ui/PagedList';
 import { EmptyView } from '@/components/ui/StatusViews';
 import { useLiveFeed } from '@/hooks/feed/use-live-feed';
 import { usePostList } from '@/hooks/feed/use-posts';
+import { useWatchedPosts } from '@/hooks/feed/use-watched-posts';
 import { useQueuedWrites } from '@/hooks/use-queued-writes';
-import { postWrite } from '@/lib/outbox/writes/feed';
+import { postWrite, withdrawalWrite } from '@/lib/outbox/writes/feed';
 import { space } from '@/theme/tokens';
 
 const IN_VIEW = { itemVisiblePercentThreshold: 60 };
@@ -31,6 +32,9 @@ export function FeedScreen(): ReactNode {
         setIdsInView(viewableItems.map(({ key }) => key)),
   );
   useLiveFeed();
+  useWatchedPosts(idsInView);
+  const withdrawn = useQueuedWrites(withdrawalWrite).map(({ input }) => input.id);
+  const posts = query.data?.pages.flatMap((page) => page.posts) ?? [];
 
   const label = t('feed.compose.title');
   useLayoutEffect(() => {
@@ -49,7 +53,7 @@ export function FeedScreen(): ReactNode {
   return (
     <PagedList
       query={query}
-      items={query.data?.pages.flatMap((page) => page.posts) ?? []}
+      items={posts.filter(({ id }) => !withdrawn.includes(id))}
       renderItem={({ item }) => (
         <PostCard
           post={item}

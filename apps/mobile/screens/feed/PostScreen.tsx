@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type FlatList, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { CommentComposer } from '@/components/feed/CommentComposer';
-import { CommentRow, type ShownComment } from '@/components/feed/CommentRow';
+import { CommentList } from '@/components/feed/CommentList';
 import { PostCard } from '@/components/feed/PostCard';
-import { AppText } from '@/components/ui/AppText';
 import { GroupLabel } from '@/components/ui/ListGroup';
-import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
 import { EmptyView } from '@/components/ui/StatusViews';
-import { useComments, usePost } from '@/hooks/feed/use-posts';
-import { useQueuedWrites } from '@/hooks/use-queued-writes';
+import { usePost } from '@/hooks/feed/use-posts';
+import { useWatchedPosts } from '@/hooks/feed/use-watched-posts';
 import { failedWith } from '@/lib/failure';
-import { commentWrite } from '@/lib/outbox/writes/feed';
 import type { WithParams } from '@/navigation/route';
 import { space } from '@/theme/tokens';
 
@@ -22,50 +19,40 @@ export function PostScreen({ route: { params } }: WithParams<{ id: string }>): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const input = useRef<TextInput>(null);
-  const list = useRef<FlatList<ShownComment>>(null);
+  const page = useRef<ScrollView>(null);
   const hasJustWritten = useRef(false);
-  const postQuery = usePost(params.id);
-  const comments = useComments(params.id);
-  const sent = comments.data?.pages.flatMap((page) => page.comments) ?? [];
-  const queued = useQueuedWrites(commentWrite)
-    .map((write) => write.input)
-    .filter(({ id, postId }) => postId === params.id && !sent.some((other) => other.id === id));
+  const query = usePost(params.id);
+  useWatchedPosts([params.id]);
 
-  function showOwnComment(_width: number, height: number): void {
-    if (hasJustWritten.current) list.current?.scrollToOffset({ offset: height });
+  function showOwnComment(): void {
+    if (hasJustWritten.current) page.current?.scrollToEnd();
     hasJustWritten.current = false;
   }
 
-  if (failedWith(postQuery.error, 'not_found', 'invalid')) {
+  if (failedWith(query.error, 'not_found', 'invalid')) {
     return <EmptyView glyph="image-off-outline" message={t('feed.gone')} />;
   }
   return (
-    <QueryView query={postQuery}>
+    <QueryView query={query}>
       {(post) => (
         <>
-          <PagedList<ShownComment>
-            ref={list}
+          <ScrollView
+            ref={page}
+            keyboardShouldPersistTaps="handled"
             onContentSizeChange={showOwnComment}
-            query={comments}
-            items={[...sent, ...queued]}
-            renderItem={({ item }) => <CommentRow comment={item} />}
-            ListHeaderComponent={
-              <View style={styles.head}>
-                <PostCard
-                  post={{ ...post, latestComment: null }}
-                  isInView
-                  onComment={() => input.current?.focus()}
-                  onDeleted={navigation.goBack}
-                />
-                <GroupLabel>{t('feed.comments.title')}</GroupLabel>
-              </View>
-            }
-            empty={
-              <AppText variant="detail" tone="secondary" centred>
-                {t('feed.comments.none')}
-              </AppText>
-            }
-          />
+            contentContainerStyle={styles.page}
+          >
+            <PostCard
+              post={{ ...post, latestComment: null }}
+              isInView
+              onComment={() => input.current?.focus()}
+              onDeleted={navigation.goBack}
+            />
+            <View style={styles.comments}>
+              <GroupLabel>{t('feed.comments.title')}</GroupLabel>
+              <CommentList post={post} />
+            </View>
+          </ScrollView>
           <CommentComposer
             postId={post.id}
             inputRef={input}
@@ -77,4 +64,7 @@ export function PostScreen({ route: { params } }: WithParams<{ id: string }>): R
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: space.xl } });
+const styles = StyleSheet.create({
+  page: { gap: space.xl, padding: space.lg },
+  comments: { gap: space.md },
+});

@@ -28,6 +28,7 @@ export const chat = {
   unfriend: {
     action: 'Unfriend',
     title: 'Unfriend {{name}}?',
-    message: 'This chat will be hidden for both of you. This cannot be undone.',
+    message:
+      'This is final: the chat is hidden for both of you, and these dogs cannot match again.',
   },
 };

@@ -21,7 +21,8 @@ export const common = {
   },
   photos: {
     cameraRefused: 'Allow the camera in your phone’s settings, or choose from your library.',
-    unreadable: 'This photo cannot be read. Choose a JPEG or PNG.',
+    unreadable: 'Could not be read, and left out: {{names}}. Choose JPEG or PNG photos.',
+    unnamed: 'photo {{number}}',
     tooMany_one: 'There is room for one photo. Choose again.',
     tooMany_other: 'There is room for {{count}} photos. Choose again.',
   },

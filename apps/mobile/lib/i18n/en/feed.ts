@@ -2,6 +2,7 @@ export const feed = {
   post: 'Post',
   byline: '{{username}} · {{age}}',
   photo: 'Photo {{number}} of {{total}}',
+  openPhoto: 'Open photo {{number}}',
   nextPhoto: 'Next photo',
   like_one: 'Like, {{count}} like',
   like_other: 'Like, {{count}} likes',
@@ -26,12 +27,15 @@ export const feed = {
   video: {
     name: 'Video',
     play: 'Play video',
+    unplayable:
+      'This video will not play. It may be in a format that this device or browser lacks, such as HEVC, or the connection may have dropped.',
     tooLong: 'This video is over {{seconds}} seconds. Trim it or choose another.',
     tooLarge: 'This video is over {{megabytes}} MB. Trim it or choose another.',
   },
   compose: {
     title: 'New post',
     limits: 'Up to {{photos}} photos, or one video of up to {{seconds}} seconds.',
+    recording: 'Up to {{seconds}} seconds, so that the file fits',
     add: {
       photo: { library: 'Choose photos', camera: 'Take a photo' },
       video: { library: 'Choose a video', camera: 'Record a video' },
@@ -51,8 +55,7 @@ export const feed = {
     refused: 'Your post was not published. It waits at the top of the Feed.',
     fileLost: 'This file is no longer on your device.',
     mayLeave: 'You can go back. The upload carries on.',
-    retry: 'Retry',
-    discard: 'Discard',
+    withdrawn: 'Your post has been withdrawn.',
     confirmDiscard: 'Discard this post?',
   },
   comments: {
@@ -60,6 +63,7 @@ export const feed = {
     count_one: '{{count}} comment',
     count_other: '{{count}} comments',
     none: 'No comments yet. Write the first one.',
+    earlier: 'Show earlier comments',
     add: 'Add a comment',
     send: 'Send comment',
     you: 'You',

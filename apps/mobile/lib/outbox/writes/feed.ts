@@ -3,7 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { callApi } from '@/lib/api/call-api';
 import { describeFailure, failedWith } from '@/lib/failure';
-import { addCachedComment, changeCachedPost } from '@/lib/feed/feed-cache';
+import { addCachedComment, changeCachedPost, dropCachedPost } from '@/lib/feed/feed-cache';
+import { renewPost } from '@/lib/feed/feed-changes';
 import { dropAllKeptFiles } from '@/lib/feed/post-files';
 import { sendPost, type QueuedPost } from '@/lib/feed/send-post';
 import type { WriteKind } from '@/lib/outbox/write-kind';
@@ -19,6 +20,15 @@ export const postWrite: WriteKind<QueuedPost> = {
   onRefused: () => showToast(t('feed.upload.refused')),
 };
 
+export const withdrawalWrite: WriteKind<{ id: string }> = {
+  name: 'post-withdrawal',
+  async send(params, { signal }) {
+    await callApi(feedEndpoints.withdraw, { params, signal });
+    dropCachedPost(params.id);
+    showToast(t('feed.upload.withdrawn'));
+  },
+};
+
 export const postLikeWrite: WriteKind<{ postId: string; liked: boolean }> = {
   name: 'post-like',
   async send({ postId, liked }, { signal }) {
@@ -30,10 +40,12 @@ export const postLikeWrite: WriteKind<{ postId: string; liked: boolean }> = {
 
 export const commentWrite: WriteKind<{ id: string; postId: string; body: string }> = {
   name: 'comment',
+  textOf: ({ body }) => body,
   async send({ postId, ...body }, { signal }) {
     addCachedComment(
       await callApi(feedEndpoints.comment, { params: { id: postId }, body, signal }),
     );
+    void renewPost(postId);
   },
   onRefused(error, { postId, body }) {
     // A post that is gone has no comment field, so there the text can only be copied.
@@ -45,6 +57,6 @@ export const commentWrite: WriteKind<{ id: string; postId: string; body: string 
   },
 };
 
-export const feedWrites: WriteKind[] = [postWrite, postLikeWrite, commentWrite];
+export const feedWrites: WriteKind[] = [postWrite, withdrawalWrite, postLikeWrite, commentWrite];
 
 onForgetMember(dropAllKeptFiles);

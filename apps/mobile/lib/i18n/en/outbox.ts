@@ -1,0 +1,20 @@
+export const outbox = {
+  title: 'Set aside',
+  badge_one: '{{count}} change set aside',
+  badge_other: '{{count}} changes set aside',
+  none: 'Nothing is set aside.',
+  retry: 'Retry',
+  discard: 'Discard',
+  confirmDiscard: 'Discard this change?',
+  unknownKind: 'Another version of the app made this change, and this one cannot send it.',
+  kinds: {
+    like: 'An answer in Match',
+    comment: 'A comment',
+    'post-like': 'A like on a post',
+    'post-withdrawal': 'Taking back a post',
+    'venue-saving': 'A change to your saved places',
+    'venue-voice': 'A vote on a place',
+    'walk-deletion': 'Deleting a walk',
+  },
+  otherKind: 'A change',
+};
