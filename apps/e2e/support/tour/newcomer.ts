@@ -68,7 +68,8 @@ export const NEWCOMER_LEGS: Record<string, Leg> = {
     export: { path: 'profile/export', shows: 'One ZIP file' },
     delete: { path: 'profile/delete', shows: 'Deleted for good' },
     'set-aside': {
-      steps: [storeUnknownWrite, reload, '1 change set aside'],
+      path: 'set-aside',
+      steps: [storeUnknownWrite, reload],
       shows: 'Another version',
     },
     'other-tab': { steps: [visitInNewTab], shows: 'Open in another tab' },
