@@ -67,7 +67,9 @@ export function WelcomePicture(): ReactNode {
           </View>
         ))}
       </View>
-      <Image source={icon} alt="" style={styles.tile} />
+      <View aria-hidden style={styles.tile}>
+        <Image source={icon} alt="" style={StyleSheet.absoluteFill} />
+      </View>
     </View>
   );
 }
@@ -91,5 +93,6 @@ const styles = StyleSheet.create({
     width: 64,
     height: 64,
     borderRadius: corner.card,
+    overflow: 'hidden',
   },
 });
