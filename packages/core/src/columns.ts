@@ -15,15 +15,20 @@ export class Distinct<Value> {
   readonly values: Value[] = [];
   /** Of the values, as JSON. */
   characters = 0;
-  private readonly numbers = new Map<string, number>();
+  private readonly byJson = new Map<string, number>();
+  /** Most values are the very same as an earlier one, and need not be spelled out again. */
+  private readonly byIdentity = new Map<Value, number>();
 
   numberOf(value: Value): number {
+    let number = this.byIdentity.get(value);
+    if (number !== undefined) return number;
     const json = JSON.stringify(value);
-    let number = this.numbers.get(json);
+    number = this.byJson.get(json);
     if (number === undefined) {
-      this.numbers.set(json, (number = this.values.push(value)));
+      this.byJson.set(json, (number = this.values.push(value)));
       this.characters += json.length + 1;
     }
+    this.byIdentity.set(value, number);
     return number;
   }
 }

@@ -1,5 +1,5 @@
-import { toIso } from './time';
-import { dayOfDate, instantAt, localTimeAt } from './zoned-time';
+import { DAY_MS, toIso } from './time';
+import { DAY_MINUTES, dayOfDate, instantAt, localTimeAt } from './zoned-time';
 
 export const OPEN_STATES = ['open', 'closed', 'unknown'] as const;
 export type OpenState = (typeof OPEN_STATES)[number];
@@ -38,6 +38,11 @@ export interface Timetable {
   spansOn(day: number): readonly Span[];
 }
 
+interface Timed {
+  hours: WeekHours | null;
+  timeZone: string;
+}
+
 export interface OpenStatus {
   state: OpenState;
   /** The next change, or null when none is known. */
@@ -50,79 +55,97 @@ export interface OpenStatus {
 
 export const HOURS_UNKNOWN: OpenStatus = { state: 'unknown', until: null };
 
-interface Period {
-  start: number;
-  end: number;
-  note: Span['note'];
-  comment: Span['comment'];
-}
+/** A span whose ends are instants. */
+type Period = Span;
 
 function periodsOn(timetable: Omit<Timetable, 'lastDay'>, day: number): Period[] {
   return timetable.spansOn(day).map(({ from, to, note, comment }) => ({
-    start: instantAt({ day, minute: from }, timetable.timeZone),
-    end: instantAt({ day, minute: to }, timetable.timeZone),
+    from: instantAt({ day, minute: from }, timetable.timeZone),
+    to: instantAt({ day, minute: to }, timetable.timeZone),
     note,
     comment,
   }));
-}
-
-function stateAmong(periods: Period[], at: number): OpenState {
-  let state: OpenState = 'closed';
-  for (const { start, end, note } of periods) {
-    if (at < start || at >= end) continue;
-    if (note !== 'unknown') return 'open';
-    state = 'unknown';
-  }
-  return state;
 }
 
 function periodsAround(timetable: Omit<Timetable, 'lastDay'>, today: number): Period[] {
   return periodsOn(timetable, today - 1).concat(periodsOn(timetable, today));
 }
 
+function stateAmong(
+  spans: readonly Span[],
+  at: number,
+  otherwise: OpenState = 'closed',
+): OpenState {
+  let state = otherwise;
+  for (const { from, to, note } of spans) {
+    if (at < from || at >= to || state === 'open') continue;
+    state = note === 'unknown' ? 'unknown' : 'open';
+  }
+  return state;
+}
+
+// A filter asks about thousands of venues at one instant, most of them on one clock.
+let asked = { at: NaN, timeZone: '', day: 0, minute: 0, clocksChange: false };
+
 /** The state alone, which takes two days' spans where the next change can take a year's. */
 export function stateAt(timetable: Omit<Timetable, 'lastDay'>, at: number): OpenState {
-  return stateAmong(periodsAround(timetable, localTimeAt(at, timetable.timeZone).day), at);
+  const { timeZone } = timetable;
+  if (asked.at !== at || asked.timeZone !== timeZone) {
+    const { day, minute } = localTimeAt(at, timeZone);
+    const start = (of: number): number => instantAt({ day: of, minute: 0 }, timeZone);
+    asked = { at, timeZone, day, minute, clocksChange: start(day + 1) - start(day) !== DAY_MS };
+  }
+  const { day, minute, clocksChange } = asked;
+  if (clocksChange) return stateAmong(periodsAround(timetable, day), at);
+  const fromYesterday = stateAmong(timetable.spansOn(day - 1), minute + DAY_MINUTES);
+  return stateAmong(timetable.spansOn(day), minute, fromYesterday);
 }
 
 /** The one judge of open and closed, behind filter, card and detail, on server and phone. */
 export function judgeHours(timetable: Timetable, at: number): OpenStatus {
   const { timeZone, lastDay } = timetable;
   const today = localTimeAt(at, timeZone).day;
-  if (today > lastDay) return HOURS_UNKNOWN;
   const around = periodsAround(timetable, today);
   const state = stateAmong(around, at);
-  const { comment } = around.find((one) => one.comment && one.start <= at && at < one.end) ?? {};
+  const { comment } = around.find((one) => one.comment && one.from <= at && at < one.to) ?? {};
   const status = { state, until: null, ...(comment && { comment }) };
   for (let day = today; day <= lastDay; day += 1) {
     const periods = day === today ? around : periodsAround(timetable, day);
     const dayStart = instantAt({ day, minute: 0 }, timeZone);
     const dayEnd = instantAt({ day: day + 1, minute: 0 }, timeZone);
     let change = dayEnd;
-    for (const { start, end } of periods) {
-      for (const edge of [start, end]) {
+    for (const { from, to } of periods) {
+      for (const edge of [from, to]) {
         const isAhead = edge > at && edge >= dayStart && edge < change;
         if (isAhead && stateAmong(periods, edge) !== state) change = edge;
       }
     }
     if (change < dayEnd) {
-      const isLate = periods.some(({ end, note }) => end === change && note === 'late');
+      const isLate = periods.some(({ to, note }) => to === change && note === 'late');
       return { ...status, until: toIso(change), ...(isLate && { late: true }) };
     }
   }
   return status;
 }
 
-/** Outside the days that the hours cover, the state is unknown. */
-export function openStatusAt(
-  { hours, timeZone }: { hours: WeekHours | null; timeZone: string },
-  at: number,
-): OpenStatus {
-  if (!hours) return HOURS_UNKNOWN;
+function timetableOf({ hours, timeZone }: Timed, at: number): Timetable | undefined {
+  if (!hours) return undefined;
   const firstDay = dayOfDate(hours.firstDate);
-  if (localTimeAt(at, timeZone).day <= firstDay) return HOURS_UNKNOWN;
   const lastDay = firstDay + hours.days.length - 1;
-  return judgeHours({ timeZone, lastDay, spansOn: (day) => hours.days[day - firstDay] ?? [] }, at);
+  const today = localTimeAt(at, timeZone).day;
+  if (today <= firstDay || today > lastDay) return undefined;
+  return { timeZone, lastDay, spansOn: (day) => hours.days[day - firstDay] ?? [] };
+}
+
+/** Outside the days that the hours cover, the state is unknown. */
+export function openStatusAt(venue: Timed, at: number): OpenStatus {
+  const timetable = timetableOf(venue, at);
+  return timetable ? judgeHours(timetable, at) : HOURS_UNKNOWN;
+}
+
+export function openStateAt(venue: Timed, at: number): OpenState {
+  const timetable = timetableOf(venue, at);
+  return timetable ? stateAt(timetable, at) : 'unknown';
 }
 
 /** Up to seven days at the venue, starting with the one that holds `at`. */

@@ -1,7 +1,7 @@
 import type { Criteria, VenueFinder } from './criteria';
 import type { LatLon } from './distance';
 import { inSeason, type Seasonal } from './in-season';
-import { openStatusAt, type OpenStatus, type WeekHours } from './hours';
+import { openStateAt, openStatusAt, type OpenStatus, type WeekHours } from './hours';
 import { vocabularyOf, type KindWords } from './kind-words';
 import { metresTo, type Outlined } from './outline';
 import { parseSearch } from './parse-search';
@@ -45,7 +45,7 @@ export function finderOf<Venue extends SearchableVenue>(
         const flags = (matches?.[row] ?? FOUND) & criteria.needs(inSeason(venue, at));
         const mm = flags === 0 ? Infinity : millimetresTo(venue, from);
         if (mm > radius * 1000) return [];
-        const passes = !hoursPass || hoursPass(openStatusAt(venue, at).state, venue, flags);
+        const passes = !hoursPass || hoursPass(openStateAt(venue, at), venue, flags);
         return passes ? { venue, id: venue.id, mm } : [];
       })
       .sort((a, b) => a.mm - b.mm || a.id.length - b.id.length || (a.id < b.id ? -1 : 1))

@@ -22,7 +22,8 @@ interface Row {
   street: string;
   /** The rest of the address, which neighbours share. */
   town: string;
-  week: Omit<WeekHours, 'days'> | null;
+  /** Without its days. */
+  week: WeekHours | null;
   /** Into `PackedVenues.days`, from 1. */
   dayNumbers: number[];
 }
@@ -36,16 +37,16 @@ export class AreaPacker<Venue extends Packable> {
     return this.columns.characters + this.days.characters;
   }
 
-  add({ hours, address, ...rest }: Venue): void {
-    const { days = [], ...week } = hours ?? {};
+  add(venue: Venue): void {
+    const { hours, address } = venue;
     const cut = Math.max(0, address.indexOf(','));
     const row: Row = {
       street: address.slice(0, cut),
       town: address.slice(cut),
-      week: hours && (week as Row['week']),
-      dayNumbers: days.map((spans) => this.days.numberOf(spans)),
+      week: hours && { ...hours, days: [] },
+      dayNumbers: (hours?.days ?? []).map((spans) => this.days.numberOf(spans)),
     };
-    this.columns.add(Object.assign(rest, row) as Record<string, unknown>);
+    this.columns.add(Object.assign({}, venue, row, { hours: undefined, address: undefined }));
   }
 
   finish(): PackedVenues<Venue> {

@@ -1,6 +1,7 @@
 import type { LatLon } from '@pet-friends/core/distance';
 import type { HoursComment, Span } from '@pet-friends/core/hours';
 import { DAY_MINUTES } from '@pet-friends/core/zoned-time';
+import { LRUCache } from 'lru-cache';
 import { dayTestFor, isWeekly, NAMES_HOLIDAYS, type DayTest } from './library';
 import { readRules, type Moment, type Rule, type TimeRange } from './rules';
 import { sunMinute } from './sun';
@@ -14,8 +15,8 @@ export interface ScheduleSource extends LatLon {
 
 export interface Schedule {
   spansOn(day: number): Span[];
-  /** Whether every week is the same. */
-  isWeekly: boolean;
+  /** The spans of days 0 to 6, if every week is the same. */
+  week?: Span[][];
   holidaysMayDiffer: boolean;
   comments: HoursComment[];
 }
@@ -85,6 +86,12 @@ function applyRules(rules: Rule[], day: number, source: ScheduleSource): Span[] 
   return tidy(spans);
 }
 
+// Thousands of schedules have a few hundred distinct days. Shared, those stay in the CPU's cache.
+const knownDays = new LRUCache<string, Span[]>({
+  max: 5000,
+  memoMethod: (json) => JSON.parse(json) as Span[],
+});
+
 /** A venue's hours for any day, or undefined where they are missing or cannot be read. */
 export function readSchedule(source: ScheduleSource): Schedule | undefined {
   const rules = readRules(source.openingHours ?? '');
@@ -117,12 +124,13 @@ export function readSchedule(source: ScheduleSource): Schedule | undefined {
     if (spans) return spans;
     const applying = tested.filter((_, at) => bits & (1 << at)).map(({ rule }) => rule);
     if (known.size === MOST_KNOWN_DAYS) known.clear();
-    known.set(key, (spans = applyRules(applying, day, source)));
+    known.set(key, (spans = knownDays.memo(JSON.stringify(applyRules(applying, day, source)))));
     return spans;
   }
+  const repeats = !followsSun && rules.every(({ selector }) => isWeekly(selector));
   return {
     spansOn,
-    isWeekly: !followsSun && rules.every(({ selector }) => isWeekly(selector)),
+    week: repeats ? Array.from({ length: 7 }, (_, day) => spansOn(day)) : undefined,
     holidaysMayDiffer,
     comments: rules.flatMap(({ comment }) => comment ?? []),
   };

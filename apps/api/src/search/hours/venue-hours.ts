@@ -5,9 +5,10 @@ import {
   stateAt,
   type OpenState,
   type OpenStatus,
+  type Span,
   type WeekHours,
 } from '@pet-friends/core/hours';
-import { dateOfDay, localTimeAt } from '@pet-friends/core/zoned-time';
+import { dateOfDay, DAY_MINUTES, localTimeAt } from '@pet-friends/core/zoned-time';
 import { LRUCache } from 'lru-cache';
 import { holidayAreaOf } from './holiday-regions';
 import { readSchedule, type Schedule, type ScheduleSource } from './schedule';
@@ -17,6 +18,7 @@ export const YEAR_DAYS = 366;
 const WEEK_HOURS_DAYS = 10;
 const SAME_EVERYWHERE = /^(?:[\d :,;/+-]|Mo|Tu|We|Th|Fr|Sa|Su|off)*$/;
 const FOLLOWS_SUN = /sun(?!day|\b)|dawn|dusk|sonnen/i;
+const UNKNOWN_DAY: Span[] = [{ from: 0, to: DAY_MINUTES, note: 'unknown' }];
 const MOST_SHOWN_CHARACTERS = 255;
 
 /** More than the largest city has, so that a search never pushes out what it needs next. */
@@ -35,11 +37,15 @@ export interface HoursSource extends LatLon {
 export class VenueHours {
   /** Hours with one key have the same spans on their own clocks. */
   readonly key: string;
+  readonly timeZone: string;
   private readonly source: ScheduleSource;
+  /** Once known. Most hours are a plain week, which is small enough to keep. */
+  private week: Span[][] | undefined = undefined;
 
   constructor(venue: HoursSource) {
     const { openingHours, timeZone } = venue;
     const source = (this.source = { openingHours, timeZone, holidayArea: '', lat: 0, lon: 0 });
+    this.timeZone = timeZone;
     this.key = openingHours ?? '';
     if (!openingHours || SAME_EVERYWHERE.test(openingHours)) return;
     source.holidayArea = holidayAreaOf(venue.country, venue.region);
@@ -51,10 +57,6 @@ export class VenueHours {
     this.key += ` ${timeZone} ${source.lat} ${source.lon}`;
   }
 
-  get timeZone(): string {
-    return this.source.timeZone;
-  }
-
   /** False for hours that are missing or cannot be read. */
   schedule(): Schedule | false {
     let schedule = schedules.get(this.key);
@@ -64,11 +66,16 @@ export class VenueHours {
     return schedule;
   }
 
-  stateAt(at: number): OpenState {
+  spansOn(day: number): Span[] {
+    if (this.week) return this.week[day % 7] as Span[];
     const schedule = this.schedule();
-    return schedule
-      ? stateAt({ timeZone: this.timeZone, spansOn: schedule.spansOn }, at)
-      : 'unknown';
+    if (!schedule) return UNKNOWN_DAY;
+    this.week = schedule.week;
+    return schedule.spansOn(day);
+  }
+
+  stateAt(at: number): OpenState {
+    return stateAt(this, at);
   }
 
   /** The state at an instant, and the next change within a year. */
@@ -76,7 +83,7 @@ export class VenueHours {
     const schedule = this.schedule();
     if (!schedule) return HOURS_UNKNOWN;
     const { timeZone } = this;
-    const daysAhead = schedule.isWeekly ? WEEK_HOURS_DAYS : YEAR_DAYS;
+    const daysAhead = schedule.week ? WEEK_HOURS_DAYS : YEAR_DAYS;
     const lastDay = localTimeAt(at, timeZone).day + daysAhead;
     return judgeHours({ timeZone, lastDay, spansOn: schedule.spansOn }, at);
   }
