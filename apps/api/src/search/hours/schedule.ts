@@ -92,6 +92,11 @@ const knownDays = new LRUCache<string, Span[]>({
   memoMethod: (json) => JSON.parse(json) as Span[],
 });
 
+/** Apart from `readSchedule`, so that it holds on to none of the rules. */
+function everyWeek(week: Span[][]): Schedule['spansOn'] {
+  return (day) => week[day % 7] as Span[];
+}
+
 /** A venue's hours for any day, or undefined where they are missing or cannot be read. */
 export function readSchedule(source: ScheduleSource): Schedule | undefined {
   const rules = readRules(source.openingHours ?? '');
@@ -128,9 +133,10 @@ export function readSchedule(source: ScheduleSource): Schedule | undefined {
     return spans;
   }
   const repeats = !followsSun && rules.every(({ selector }) => isWeekly(selector));
+  const week = repeats ? Array.from({ length: 7 }, (_, day) => spansOn(day)) : undefined;
   return {
-    spansOn,
-    week: repeats ? Array.from({ length: 7 }, (_, day) => spansOn(day)) : undefined,
+    spansOn: week ? everyWeek(week) : spansOn,
+    week,
     holidaysMayDiffer,
     comments: rules.flatMap(({ comment }) => comment ?? []),
   };

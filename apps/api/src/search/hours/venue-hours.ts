@@ -22,7 +22,7 @@ const UNKNOWN_DAY: Span[] = [{ from: 0, to: DAY_MINUTES, note: 'unknown' }];
 const MOST_SHOWN_CHARACTERS = 255;
 
 /** More than the largest city has, so that a search never pushes out what it needs next. */
-export const MOST_SCHEDULES = 20_000;
+export const MOST_SCHEDULES = 10_000;
 const schedules = new LRUCache<string, Schedule | false>({ max: MOST_SCHEDULES });
 
 export interface HoursSource extends LatLon {

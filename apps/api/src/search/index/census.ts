@@ -27,19 +27,23 @@ export class Census {
   known = 0;
   /** By chain, as a signed number, which needs no box. */
   private readonly welcoming = new Map<number, number>();
+  /** The few of those that make a hint. Every list looks here, and a small map is the quicker. */
+  private readonly hints = new Map<number, number>();
 
   add(chain: number, { dogPolicy, sample }: Traits, count: 1 | -1): void {
     if (sample) return;
     this.venues += count;
     if (dogPolicy !== 'unknown') this.known += count;
     if (chain === NO_CHAIN || !isConfirmed(dogPolicy)) return;
-    this.welcoming.set(chain | 0, (this.welcoming.get(chain | 0) ?? 0) + count);
+    const branches = (this.welcoming.get(chain | 0) ?? 0) + count;
+    this.welcoming.set(chain | 0, branches);
+    if (branches >= (chain & HAS_BRAND ? 1 : LEAST_WITHOUT_BRAND))
+      this.hints.set(chain | 0, branches);
+    else if (count < 0) this.hints.delete(chain | 0);
   }
 
   /** How many other branches welcome dogs, where that is worth saying. */
   hintFor(chain: number, { dogPolicy }: Traits): number | undefined {
-    if (dogPolicy !== 'unknown') return undefined;
-    const count = this.welcoming.get(chain | 0) ?? 0;
-    return count >= (chain & HAS_BRAND ? 1 : LEAST_WITHOUT_BRAND) ? count : undefined;
+    return dogPolicy === 'unknown' ? this.hints.get(chain | 0) : undefined;
   }
 }

@@ -47,11 +47,12 @@ const verdicts = new LRUCache<string, Buffer>({
   memoMethod: (json) => Buffer.from(json),
 });
 
-/** Opening hours in one time zone and country. Times are in whole minutes, as every change is. */
+/** Opening hours in one time zone, and so in one country. Times are in whole minutes, as every change is. */
 export class SharedHours {
   private state: OpenState = 'unknown';
   private stateMinute = 0;
   private json = NO_VERDICT;
+  private jsonState: OpenState = 'unknown';
   private jsonSince = 0;
   private jsonUntil = 0;
 
@@ -63,6 +64,7 @@ export class SharedHours {
   /** A filter may ask this of every venue in a city, so it never looks for the next change. */
   stateAt(instant: number): OpenState {
     const minute = Math.floor(instant / MINUTE_MS);
+    if (minute >= this.jsonSince && minute < this.jsonUntil) return this.jsonState;
     if (minute !== this.stateMinute) {
       this.state = this.hours.stateAt(instant);
       this.stateMinute = minute;
@@ -76,6 +78,7 @@ export class SharedHours {
     if (minute >= this.jsonSince && minute < this.jsonUntil) return this.json;
     const { hours } = this;
     const open = allowStatus.parse(hours.statusAt(instant));
+    this.jsonState = open.state;
     this.json = verdicts.memo(`,${JSON.stringify({ timeZone: hours.timeZone, open }).slice(1)}`);
     const schedule = hours.schedule();
     // With no change in sight, one may still come into sight tomorrow.
