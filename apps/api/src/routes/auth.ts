@@ -2,11 +2,11 @@ import { authEndpoints } from '@pet-friends/contracts/auth';
 import type { Bind } from '@/http/bind';
 import { listDevices, signOutDevice, signOutOtherDevices } from '@/services/auth/devices';
 import { recoverAccount } from '@/services/auth/recover';
-import { signIn } from '@/services/auth/sign-in';
+import { signInOrJoin } from '@/services/auth/sign-in';
 import type { Context } from '@/services/context';
 
 export function authRoutes(bind: Bind, context: Context): void {
-  bind(authEndpoints.signIn, (call) => signIn(context, call.body, call));
+  bind(authEndpoints.signIn, (call) => signInOrJoin(context, call.body, call));
   bind(authEndpoints.recover, (call) => recoverAccount(context, call.body, call));
   bind(authEndpoints.signOut, ({ caller }) => signOutDevice(context, caller, caller.sessionId));
   bind(authEndpoints.listDevices, async ({ caller }) => ({

@@ -20,7 +20,7 @@ export interface Origin {
 }
 
 /** Until the whole pair matches, each step is the same for a registered and an unknown address. */
-export function signIn(
+export function signInOrJoin(
   context: Context,
   { email, password, create }: SignInFields,
   origin: Origin,

@@ -22,9 +22,15 @@ function zip(files: AsyncIterable<ExportedFile>): Readable {
   output.once('close', () => closing.abort());
   archive.on('error', (error: Error) => output.destroy(error));
 
+  // yazl holds on to all that it is given until the end, so it is given only a way to fetch each file.
+  const waiting: Readable[] = [];
+  const handOver = (take: (error: null, content: Readable) => void): void =>
+    take(null, waiting.shift() as Readable);
+
   async function fill(): Promise<void> {
     for await (const { name, content, compress } of files) {
-      archive.addReadStream(content, name, { compress });
+      waiting.push(content);
+      archive.addReadStreamLazy(name, { compress }, handOver);
       await finished(addAbortSignal(closing.signal, content));
     }
     archive.end();
