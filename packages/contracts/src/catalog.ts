@@ -12,6 +12,7 @@ import { mediaEndpoints } from './media';
 import { memberEndpoints } from './members';
 import { noticeEndpoints, noticeServerEvents } from './notices';
 import { reportEndpoints } from './reports';
+import { sharedVenueEndpoints } from './shared-venues';
 import { systemEndpoints } from './system';
 import { venueSearchEndpoints } from './venue-search';
 import { venueEndpoints } from './venues';
@@ -30,6 +31,7 @@ export const ALL_ENDPOINTS: Endpoint[] = [
   cityEndpoints,
   venueSearchEndpoints,
   venueEndpoints,
+  sharedVenueEndpoints,
   matchEndpoints,
   chatEndpoints,
   feedEndpoints,

@@ -72,7 +72,7 @@ export type VenuePhoto = z.output<typeof venuePhoto>;
 
 const ownRating = z.object({ stars: z.number(), tip: z.string(), ratedAt: instant });
 
-const fullVenue = venueProfile.extend({
+export const fullVenue = venueProfile.extend({
   open: openStatus,
   saved: z.boolean(),
   ownRating: ownRating.nullable(),

@@ -58,7 +58,7 @@ export async function buildApp(
   serveAppLinks(app, settings);
   await app.register(serveWebApp, {
     folder: webFolder,
-    mapTileUrl: settings.mapTileUrl,
+    context,
     gate: createGate(context, PUBLIC_READ),
   });
   await app.register(async (api) => {

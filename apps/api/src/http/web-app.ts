@@ -1,6 +1,8 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { Context } from '@/services/context';
 import type { Gate } from './gate';
+import { venuePage } from './link-preview';
 
 const HIDDEN = { schema: { hide: true } };
 const NAMED_BY_CONTENT = { maxAge: '1y', immutable: true };
@@ -10,8 +12,9 @@ const TOP_FILES = ['index.html', 'favicon.ico', 'manifest.webmanifest', 'service
 /** Serves the browser build. Its pages live under /app, clear of the API's routes. */
 export async function serveWebApp(
   app: FastifyInstance,
-  { folder, mapTileUrl, gate }: { folder: string; mapTileUrl?: string; gate: Gate },
+  { folder, context, gate }: { folder: string; context: Context; gate: Gate },
 ): Promise<void> {
+  const { mapTileUrl } = context.settings;
   const tileOrigins = mapTileUrl ? [mapTileUrl.replace('{s}', '*').split('/', 3).join('/')] : [];
   await app.register(helmet, {
     // Operators may serve over plain HTTP on a local network; a TLS proxy sets these itself.
@@ -32,6 +35,12 @@ export async function serveWebApp(
   const sendPage = (_request: unknown, reply: FastifyReply): FastifyReply =>
     reply.sendFile('index.html', folder);
   for (const url of ['/', '/app', '/app/*']) app.get(url, HIDDEN, sendPage);
+  app.get<{ Params: { id: string } }>('/app/places/:id', HIDDEN, async (request, reply) => {
+    // Whatever is amiss, such as an unknown id, the app itself will say.
+    const page = await venuePage(context, folder, request.params.id).catch(() => undefined);
+    if (!page) return sendPage(request, reply);
+    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(page);
+  });
   for (const name of TOP_FILES)
     app.get(`/${name}`, HIDDEN, (_request, reply) => reply.sendFile(name, folder));
   for (const [prefix, caching] of Object.entries(FOLDERS)) {

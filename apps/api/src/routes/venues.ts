@@ -1,15 +1,19 @@
+import { sharedVenueEndpoints } from '@pet-friends/contracts/shared-venues';
 import { venueEndpoints as endpoints } from '@pet-friends/contracts/venues';
 import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
 import { addPhoto, listPhotos, removeOwnPhoto } from '@/services/venues/photos';
 import { listTips, rateVenue, withdrawRating } from '@/services/venues/ratings';
-import { readFullVenue } from '@/services/venues/read-page';
+import { readFullVenue, readSharedVenue } from '@/services/venues/read-page';
 import { listSavedVenues, saveVenue, unsaveVenue } from '@/services/venues/saved';
 import { castVote, withdrawVote } from '@/services/venues/votes';
 
 export function venueRoutes(bind: Bind, context: Context): void {
   bind(endpoints.read, ({ caller, params, query }) =>
     readFullVenue(context, caller.id, params.id, query.at),
+  );
+  bind(sharedVenueEndpoints.read, ({ params, query }) =>
+    readSharedVenue(context, params.id, query.at),
   );
 
   bind(endpoints.setFact, ({ caller, params, body }) =>

@@ -31,6 +31,7 @@ test('the server has no route that the contracts do not declare', () => {
     '/',
     '/app',
     '/app/*',
+    '/app/places/:',
     '/_expo/*',
     '/assets/*',
     '/icons/*',

@@ -15,13 +15,29 @@ function recordOf(venue: StoredVenue, fact: DogFact): FactAccount['recorded'] {
   return { value, source, at: toIsoOrNull(at) };
 }
 
+export function toProfileWithoutVotes(
+  { venueSearch }: Context,
+  venue: StoredVenue,
+  at: number,
+): Omit<VenueProfile, 'facts'> {
+  return {
+    ...toKeptVenue(venueSearch.index, venue, at),
+    website: venue.website,
+    status: venue.status,
+    source: venue.source,
+    fetchedAt: toIso(venue.fetchedAt),
+    hoursByModerator: venue.correctedFields.includes('openingHours') || undefined,
+  };
+}
+
 /** Reads what members say of some venues, and returns what turns each into its profile. */
 export async function prepareProfiles(
-  { db, venueSearch }: Context,
+  context: Context,
   viewerId: string,
   venueIds: string[],
   at: number,
 ): Promise<(venue: StoredVenue) => VenueProfile> {
+  const { db } = context;
   const tallies = await tallyVotes(votesInForce(db, venueIds));
   const ownVoices = await votesInForce(db, venueIds)
     .select(['venueId', 'fact', 'value'])
@@ -43,13 +59,5 @@ export async function prepareProfiles(
     }));
   }
 
-  return (venue) => ({
-    ...toKeptVenue(venueSearch.index, venue, at),
-    website: venue.website,
-    status: venue.status,
-    source: venue.source,
-    fetchedAt: toIso(venue.fetchedAt),
-    hoursByModerator: venue.correctedFields.includes('openingHours') || undefined,
-    facts: accountsOf(venue),
-  });
+  return (venue) => ({ ...toProfileWithoutVotes(context, venue, at), facts: accountsOf(venue) });
 }

@@ -1,15 +1,34 @@
+import type { SharedVenue } from '@pet-friends/contracts/shared-venues';
 import type { FullVenue } from '@pet-friends/contracts/venues';
+import { inSeason } from '@pet-friends/core/in-season';
 import { openStatusOf } from '@/search/hours/venue-hours';
 import { askedInstant } from '@/services/venue-search/queries';
 import type { Context } from '@/services/context';
 import { requireVenue } from '@/services/venues/read-venues';
 import { readPhotoPage } from './photos';
-import { prepareProfiles } from './profiles';
+import { prepareProfiles, toProfileWithoutVotes } from './profiles';
 import { readOwnRating, readTipPage } from './ratings';
 import { isSaved } from './saved';
+import type { StoredVenue } from './stored-venue';
 
 const FIRST_TIPS = { limit: 5 };
 const FIRST_PHOTOS = { limit: 20 };
+
+function openUnlessClosedDown(venue: StoredVenue, at: number): FullVenue['open'] {
+  return venue.status === 'closed' ? { state: 'closed', until: null } : openStatusOf(venue, at);
+}
+
+/** For anyone with the link. It reads none of the tables that hold members' tips and photos. */
+export async function readSharedVenue(
+  context: Context,
+  id: string,
+  askedAt?: string,
+): Promise<SharedVenue> {
+  const at = askedInstant(askedAt, context.now());
+  const venue = await requireVenue(context.db, id);
+  const profile = inSeason(toProfileWithoutVotes(context, venue, at), at);
+  return { ...profile, open: openUnlessClosedDown(venue, at) };
+}
 
 export async function readFullVenue(
   context: Context,
@@ -30,7 +49,7 @@ export async function readFullVenue(
   ]);
   return {
     ...toProfile(venue),
-    open: venue.status === 'closed' ? { state: 'closed', until: null } : openStatusOf(venue, at),
+    open: openUnlessClosedDown(venue, at),
     saved,
     ownRating,
     tips: tipPage.tips,

@@ -1,3 +1,4 @@
+import { sharedVenueEndpoints } from '@pet-friends/contracts/shared-venues';
 import { venueEndpoints as endpoints } from '@pet-friends/contracts/venues';
 import { importPlaces } from '../../support/venues';
 import { exercise, type FeatureSweep } from '../exercise';
@@ -24,6 +25,7 @@ export const sweep: FeatureSweep = async ({ server, owner, friend }) => {
   // Whatever is taken back is aimed at the spare place, so that the owner's rows stay.
   return [
     exercise(endpoints.read, () => ({ params, query: {} })),
+    exercise(sharedVenueEndpoints.read, () => ({ params, query: {} })),
     exercise(endpoints.listTips, () => ({ params, query: {} })),
     exercise(endpoints.listPhotos, () => ({ params, query: {} })),
     exercise(endpoints.listSaved, () => ({ query: {} })),
