@@ -26,6 +26,7 @@ test.each([
 test.each([
   '24/7',
   'off',
+  'Mar 15-Nov 02: 10:00-18:00; PH +1 day off',
   'Mo-Fr 09:00-05:00',
   'Mo-Sa 10:00-20:00, Su off',
   'Apr-Sep: Mo-Su sunrise-sunset; Dec 24-26 off; Sa[1] 10:00-12:00 "market"',

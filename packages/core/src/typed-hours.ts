@@ -34,8 +34,8 @@ const EXCEPTION = new RegExp(`except((?:[ ,]*${DAYS})+)`, 'g');
 
 const NOTATION = new RegExp(
   [
-    '"[^"]*"|24/7|\\d\\d:\\d\\d|\\[[-\\d,]+\\]|\\b20\\d\\d\\b|week [\\d/,-]+',
-    '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)( \\d\\d?(-\\d\\d?)?(?![\\d:]))?',
+    '"[^"]*"|24/7|\\d\\d:\\d\\d|\\[[-\\d,]+\\]|\\b20\\d\\d\\b|week [\\d/,-]+|\\d days?',
+    '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)( \\d\\d?(-\\d\\d?)?(?!:?\\d))?',
     `${DAY}|SH|easter|dawn|dusk|sunrise|sunset|open|off|closed|unknown|[\\s;,:|()+-]`,
   ].join('|'),
   'g',

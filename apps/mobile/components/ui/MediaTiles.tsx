@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { holdTaps } from '@/stores/tap-store';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { GlyphButton } from './GlyphButton';
@@ -39,7 +40,10 @@ export function RemovableTile({
         glyphSize={16}
         tone="text"
         label={removeLabel}
-        onPress={onRemove}
+        onPress={() => {
+          holdTaps();
+          onRemove();
+        }}
         style={styles.remove}
       />
     </View>
