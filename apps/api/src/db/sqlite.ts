@@ -56,6 +56,9 @@ export function dialectOn(driver: Driver): Dialect {
 
 export function sqliteDialect(file: string): Dialect {
   const sqlite = new Sqlite(file, { timeout: 10_000 });
+  // It lets unused room go back to the disk in small steps, and can be chosen only for a new file.
+  if (sqlite.pragma('page_count', { simple: true }) === 0)
+    sqlite.pragma('auto_vacuum = incremental');
   for (const pragma of PRAGMAS) sqlite.pragma(pragma);
   return dialectOn(new DirectSqliteDriver(sqlite));
 }

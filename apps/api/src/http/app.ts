@@ -3,7 +3,6 @@ import fastifyStatic from '@fastify/static';
 import { DEFAULT_MAX_BODY_BYTES } from '@pet-friends/contracts/declare';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Metrics } from '@/metrics';
 import { FEATURE_ROUTES } from '@/routes/features';
 import { notFound } from '@/services/app-error';
@@ -15,6 +14,7 @@ import { createGate, PUBLIC_READ } from './gate';
 import { API_HEADERS } from './headers';
 import { serveOpenApi } from './openapi';
 import { createSerializer } from './replies';
+import { createValidator } from './validator';
 import { serveWebApp } from './web-app';
 
 /** Time for the largest video on a slow connection. */
@@ -39,7 +39,7 @@ export async function buildApp(
     // A call that arrives on an open connection during a shutdown is the last on it, and is served.
     return503OnClosing: false,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(createValidator);
   app.setSerializerCompiler(createSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, notFound('address')));

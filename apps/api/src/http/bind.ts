@@ -65,7 +65,8 @@ export function createBinder(app: FastifyInstance, context: Context): Bind {
           signal,
           client: request.ip,
           userAgent: request.headers['user-agent'],
-          token: bearerToken(request.headers.authorization),
+          token:
+            endpoint.access === 'public' ? bearerToken(request.headers.authorization) : undefined,
         } as unknown as Call<E>);
         if (answer instanceof PreparedJson)
           return reply.type('application/json; charset=utf-8').send(answer.body);

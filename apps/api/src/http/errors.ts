@@ -3,19 +3,12 @@ import { ERROR_STATUS } from '@pet-friends/contracts/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
 import { AppError, notFound } from '@/services/app-error';
-import { invalidInput, toAppError, toErrorReply } from '@/services/error-reply';
+import { toAppError, toErrorReply } from '@/services/error-reply';
 import { API_HEADERS } from './headers';
 
 /** Fastify's own messages can quote the request, so they are replaced by ours. */
 function refusalByFastify(error: FastifyError): AppError | undefined {
-  if (error.validation) {
-    return invalidInput(
-      error.validation.map(({ instancePath, message = '' }) => ({
-        field: instancePath.split('/')[1] ?? '',
-        message,
-      })),
-    );
-  }
+  if (error instanceof AppError) return error;
   const status = error.statusCode ?? 500;
   if (status === 404) return notFound('address');
   if (status === 413)

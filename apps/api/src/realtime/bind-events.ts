@@ -77,10 +77,7 @@ export function createEventBinder(io: Server, context: Context, metrics?: Metric
         await limitRate?.(sender.id);
         const caller = await admit(context, sender.sessionId, event.access);
         const { data, error } = event.input.safeParse(payload);
-        if (error)
-          throw invalidInput(
-            error.issues.map(({ path, message }) => ({ field: String(path[0] ?? ''), message })),
-          );
+        if (error) throw invalidInput(error);
         return event.output.parse(await handle({ caller, input: data as z.output<E['input']> }));
       });
     },

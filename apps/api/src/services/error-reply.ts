@@ -1,13 +1,15 @@
 import type { ErrorReply, FieldProblems } from '@pet-friends/contracts/errors';
 import type { Logger } from 'pino';
+import type { ZodError } from 'zod';
 import { namesDeletedMember } from '@/db/deleted-members';
 import { DatabaseUnavailable } from '@/db/unavailable';
 import { isDiskFull } from '@/disk-space';
 import { AppError, notFound, storageFull, unavailable } from './app-error';
 
-export function invalidInput(problems: { field: string; message: string }[]): AppError {
+export function invalidInput({ issues }: ZodError): AppError {
   const fields: FieldProblems = {};
-  for (const { field, message } of problems.slice(0, 20)) fields[field || 'body'] ??= message;
+  for (const { path, message } of issues.slice(0, 20))
+    fields[String(path[0] ?? 'body')] ??= message;
   const summary = Object.entries(fields).map(([field, message]) => `${field}: ${message}`);
   return new AppError('invalid', summary.join(' '), { fields });
 }

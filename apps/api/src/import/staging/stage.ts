@@ -110,7 +110,7 @@ export async function stageImport(
     await discardReplaced(lease).catch(ignore);
   } catch (error) {
     await discardUnfinished(lease).catch(ignore);
-    if (isDiskFull(error)) await shrinkDatabase(db, disk).catch(ignore);
+    if (isDiskFull(error)) await shrinkDatabase(db, lease, disk).catch(ignore);
     throw error;
   } finally {
     await lease.end().catch(ignore);

@@ -1,7 +1,7 @@
 import { stat, writeFile } from 'node:fs/promises';
 import { PHOTO_SIZES } from '@pet-friends/contracts/media';
 import { LIMITS } from '@pet-friends/core/limits';
-import type { OutputInfo } from 'sharp';
+import sharp, { type OutputInfo } from 'sharp';
 import { AppError } from '@/services/app-error';
 import type { CleanedMedia } from './cleaned-media';
 import { FairQueue, type Requester } from './fair-queue';
@@ -10,15 +10,14 @@ import { SMALLER_SIZES } from './paths';
 const MAX_MEGAPIXELS = 70;
 // sharp shares Node's four worker threads with file reads and password hashing.
 export const photoQueue = new FairQueue(2);
+// Its cache would keep uploads open after they are deleted.
+sharp.cache(false);
 
 /** An upright JPEG that fits the edge. sharp writes no metadata unless it is asked to. */
 async function render(
   source: string | Buffer,
   edge: number,
 ): Promise<{ data: Buffer; info: OutputInfo }> {
-  const { default: sharp } = await import('sharp');
-  // Its cache would keep uploads open after they are deleted.
-  sharp.cache(false);
   try {
     // Some phones write whole photos at which the decoder warns. One that is cut off is an error.
     return await sharp(source, { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 })
