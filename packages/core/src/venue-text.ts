@@ -69,6 +69,11 @@ function narrow(list: Wordlist, reading: Reading, at: number): boolean {
   const { text, kinds } = reading.terms[at] as Term;
   const { count } = list;
   if (!list.mark(text, reading.isForgiving === true, termFlags) && kinds.length === 0) return false;
+  if (at === 0 && kinds.length === 0 && !reading.isName) {
+    // The usual case needs no pass over the rows.
+    [readingFlags, termFlags] = [termFlags, readingFlags.fill(0)];
+    return true;
+  }
   const needed = reading.isName ? IN_NAME : FOUND;
   let left = 0;
   for (let row = 0; row < count; row += 1) {
@@ -101,6 +106,7 @@ export function matchText(list: Wordlist, readings: Reading[]): Uint8Array | und
   let isMet = false;
   for (const reading of readings) {
     if (!meetsAll(list, reading)) continue;
+    if (readings.length === 1 && !reading.shift) return readingFlags;
     if (!isMet) matchFlags.fill(0, 0, count);
     const shift = reading.shift ?? 0;
     for (let row = 0; row < count; row += 1) {

@@ -69,7 +69,9 @@ export class Holdings implements Pools {
   async prepare(signal: AbortSignal): Promise<void> {
     if (this.isPreparing) return;
     this.isPreparing = true;
-    while (this.preparedHours < Math.min(this.hours.lastId, MOST_SCHEDULES) && !signal.aborted) {
+    // More hours than stay read would only push each other out.
+    const hoursCount = this.hours.lastId <= MOST_SCHEDULES ? this.hours.lastId : 0;
+    while (this.preparedHours < hoursCount && !signal.aborted) {
       this.hours.get(++this.preparedHours).hours.schedule();
       await this.breakIfDue();
     }
