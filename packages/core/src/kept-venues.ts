@@ -2,12 +2,11 @@ import type { Criteria, VenueFinder } from './criteria';
 import type { LatLon } from './distance';
 import { inSeason, type Seasonal } from './in-season';
 import { openStateAt, openStatusAt, type OpenStatus, type WeekHours } from './hours';
-import { vocabularyOf, type KindWords } from './kind-words';
+import type { KindWords } from './kind-words';
 import { metresTo, type Outlined } from './outline';
 import { parseSearch } from './parse-search';
-import { attempt, understand, type Understood, type UnderstoodSearch } from './run-search';
-import { byExactName } from './search-criteria';
-import { MAX_RADIUS_M, type VenueQuery, type VenueTraits } from './venue-filters';
+import { attempt, locateByVenues, understand, type Understood } from './run-search';
+import type { VenueQuery, VenueTraits } from './venue-filters';
 import { FOUND, matchText, wordlistOf, type VenueText } from './venue-text';
 
 /** All that is needed to search for a venue without the server. */
@@ -55,25 +54,6 @@ export function finderOf<Venue extends SearchableVenue>(
   return { nearest };
 }
 
-/** Offline, the only locations that are known are parks. */
-function understandKept(
-  finder: VenueFinder<SearchableVenue>,
-  query: VenueQuery,
-  kindWords?: KindWords,
-): UnderstoodSearch {
-  const parsed = parseSearch(query.q ?? '', kindWords);
-  const [park] = parsed.location ? parksCalled(finder, query, parsed.location) : [];
-  const location = park && { name: park.name, lat: park.lat, lon: park.lon };
-  return understand(finder, query, { parsed, kindWords, location });
-}
-
-function parksCalled<Hit>(finder: VenueFinder<Hit>, query: VenueQuery, text: string): Hit[] {
-  const { lat, lon, at } = query;
-  const parks = { lat, lon, at, radius: MAX_RADIUS_M, category: ['park' as const] };
-  const named = byExactName({ query: parks, text, vocabulary: vocabularyOf() });
-  return named ? finder.nearest(named, 1) : [];
-}
-
 export interface KeptAnswer<Venue> {
   venues: Sighted<Venue>[];
   closeMatches: boolean;
@@ -88,7 +68,9 @@ export function searchKept<Venue extends SearchableVenue>(
   kindWords?: KindWords,
 ): KeptAnswer<Venue> {
   const finder = finderOf(kept);
-  const search = understandKept(finder, query, kindWords);
+  const parsed = parseSearch(query.q ?? '', kindWords);
+  const location = locateByVenues(finder, query, parsed);
+  const search = understand(finder, query, { parsed, kindWords, location });
   let venues: Sighted<Venue>[] = [];
   const { closeMatches, furtherOff } = attempt(finder, search, (criteria) => {
     venues = finder.nearest(criteria, Infinity);

@@ -5,6 +5,7 @@ import type { ParsedSearch, SearchPart } from './parse-search';
 import {
   asTyped,
   byExactName,
+  byWholeWords,
   withSlipsForgiven,
   withSpacesPutBack,
   type Search,
@@ -30,6 +31,22 @@ export interface ReadText {
   parsed: ParsedSearch;
   kindWords?: KindWords;
   location?: Understood['location'];
+}
+
+/** Where no map knows a location: the nearest park of that name, or else a venue at that address. */
+export function locateByVenues(
+  finder: VenueFinder<LatLon>,
+  { lat, lon, at }: VenueQuery,
+  { location: text = '', isLocationInDoubt }: ParsedSearch,
+): Understood['location'] {
+  const query = { lat, lon, at, radius: FURTHER_OFF_M };
+  const search = { query, text, vocabulary: vocabularyOf() };
+  const park = byExactName({ ...search, query: { ...query, category: ['park'] } });
+  for (const criteria of [park, !isLocationInDoubt && byWholeWords(search)]) {
+    const [venue] = criteria ? finder.nearest(criteria, 1) : [];
+    if (venue) return { name: text, lat: venue.lat, lon: venue.lon };
+  }
+  return undefined;
 }
 
 /** Takes the text for what it means, unless a venue within reach is really called that. */

@@ -117,3 +117,9 @@ export function byExactName(search: Search): Criteria | undefined {
   const literal = search.meant && search.text ? named(search.query.q ?? '', LITERAL) : [];
   return unlessEmpty(search, [...named(search.text, 0), ...literal]);
 }
+
+/** Venues that have every word of a text, whole, in their names or addresses. */
+export function byWholeWords(search: Search): Criteria | undefined {
+  const readings = readingsOf(search.text).map((terms) => plain(terms.map(wholeWord), {}));
+  return unlessEmpty(search, readings);
+}

@@ -82,8 +82,12 @@ test('"near" moves the search to a location, or is text where there is none such
   expect(await member.call(venueSearchEndpoints.count, { query: { ...HERE, q } })).toEqual({
     total: 1,
   });
-  expect(await names({ q: 'cafe near quillgasse' })).toEqual(['Home Cup']);
-  expect((await search({ q: 'cafe near quillgasse' })).understood).toHaveLength(1);
+  expect(await search({ q: 'cafe near Quillgasse' })).toMatchObject({
+    venues: [{ name: 'Home Cup', distanceM: 0 }, { name: 'Other Cup' }],
+    understood: [{}, { location: { name: 'Quillgasse' } }],
+  });
+  expect(await names({ q: 'cafe near quillg' })).toEqual(['Home Cup']);
+  expect((await search({ q: 'cafe near quillg' })).understood).toHaveLength(1);
 });
 
 test("words for kinds work in the country's languages and in the member's own", async () => {

@@ -1,8 +1,15 @@
 import type { VenueSearchInput } from '@pet-friends/contracts/venue-search';
+import type { Criteria } from '@pet-friends/core/criteria';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
+import { foldedForms } from '@pet-friends/core/fold-text';
 import { keysOf } from '@pet-friends/core/kind-words';
 import { parseSearch, type ParsedSearch } from '@pet-friends/core/parse-search';
-import { understand, type ReadText, type UnderstoodSearch } from '@pet-friends/core/run-search';
+import {
+  locateByVenues,
+  understand,
+  type ReadText,
+  type UnderstoodSearch,
+} from '@pet-friends/core/run-search';
 import { DAY_MS } from '@pet-friends/core/time';
 import { MAX_RADIUS_M, type VenueQuery } from '@pet-friends/core/venue-filters';
 import { YEAR_DAYS } from '@/search/hours/venue-hours';
@@ -47,17 +54,21 @@ export function toQuery(input: VenueSearchInput, now: number): Query {
 }
 
 async function locate(
-  context: Context,
-  { lat, lon }: LatLon,
-  { location: q = '', isLocationInDoubt }: ParsedSearch,
+  { venueSearch: { index } }: Context,
+  query: Query,
+  parsed: ParsedSearch,
 ): Promise<ReadText['location']> {
-  const [found] = citiesNamed(keysOf(q)[0] ?? '', 1);
-  if (!found) return undefined;
-  const isExact = keysOf(found.name).some((key) => keysOf(q).includes(key));
-  // Half a name fits some town somewhere in the world.
-  const isNear = metresBetween({ lat, lon }, found) <= MAX_RADIUS_M;
-  const isMeant = isExact || (isNear && !isLocationInDoubt);
-  return isMeant ? { name: found.name, lat: found.lat, lon: found.lon } : undefined;
+  const { location: q = '', isLocationInDoubt } = parsed;
+  const [found] = citiesNamed(foldedForms(q)[0] ?? '', 1);
+  if (found) {
+    const isExact = keysOf(found.name).some((key) => keysOf(q).includes(key));
+    // Half a name fits some town somewhere in the world.
+    const isLikely = !isLocationInDoubt && metresBetween(query, found) <= MAX_RADIUS_M;
+    if (isExact || isLikely) return { name: found.name, lat: found.lat, lon: found.lon };
+  }
+  const nearest = (criteria: Criteria, limit: number): LatLon[] =>
+    index.listed(index.nearest(criteria, limit), query.at);
+  return locateByVenues({ nearest }, query, parsed);
 }
 
 /** Parses a query's text in the languages that apply, and looks up the location that it names. */
