@@ -1,41 +1,93 @@
-import type { City } from '@pet-friends/contracts/cities';
-import { DEFAULT_RADIUS_M, type VenueFilters } from '@pet-friends/core/venue-filters';
+import type { LatLon } from '@pet-friends/core/distance';
+import { DEFAULT_RADIUS_M, MAX_RADIUS_M, type VenueFilters } from '@pet-friends/core/venue-filters';
 import type { LocalTime } from '@pet-friends/core/zoned-time';
+import { create } from 'zustand';
+import { onForgetMember } from '@/lib/storage/forget-member';
 import { createMemberStore } from '@/lib/storage/kept-store';
+import { upgradeSearchChoices } from '@/lib/venues/migrations';
 
 const RECENT_KEPT = 6;
 
 export type SearchFilters = VenueFilters & { radius: number };
+export type ChosenPlace = LatLon & { name: string; timeZone?: string };
 
 interface VenueSearchChoices {
   filters: SearchFilters;
   /** Where to look, in place of where the member is. */
-  city: City | null;
+  place: ChosenPlace | null;
   /** A day and time at the place, in place of now. */
   when: LocalTime | null;
+  /** Planning set the open filter, so the filter ends with the plan. */
+  isOpenPlanned: boolean;
   recent: string[];
 }
 
 export const NO_FILTERS: SearchFilters = { radius: DEFAULT_RADIUS_M };
 
-export const useVenueSearchChoices = createMemberStore<VenueSearchChoices>('venue-search', {
-  filters: NO_FILTERS,
-  city: null,
-  when: null,
-  recent: [],
-});
+/** The one search that Discover and Map show. */
+export const useVenueSearchChoices = createMemberStore<VenueSearchChoices>(
+  'venue-search',
+  { filters: NO_FILTERS, place: null, when: null, isOpenPlanned: false, recent: [] },
+  [upgradeSearchChoices],
+);
 
-export function changeFilters(changes: Partial<SearchFilters>): void {
-  useVenueSearchChoices.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
+/** Its text, which is not stored. `settled` follows `typed` after a pause. */
+export const useSearchText = create(() => ({ typed: '', settled: '', isFieldInUse: false }));
+onForgetMember(() => setSearchText(''));
+
+const TYPING_PAUSE_MS = 60;
+let pause: ReturnType<typeof setTimeout> | undefined;
+
+export function setSearchText(text: string): void {
+  clearTimeout(pause);
+  useSearchText.setState({ typed: text, settled: text.trim() });
 }
 
-export function rememberSearch(typed: string): void {
-  const text = typed.trim();
-  if (text === '') return;
-  useVenueSearchChoices.setState(({ recent }) => ({
-    recent: [text, ...recent.filter((old) => old.toLowerCase() !== text.toLowerCase())].slice(
-      0,
-      RECENT_KEPT,
-    ),
+export function typeSearchText(typed: string): void {
+  clearTimeout(pause);
+  useSearchText.setState({ typed });
+  pause = setTimeout(() => setSearchText(typed), TYPING_PAUSE_MS);
+}
+
+export function changeFilters(changes: Partial<SearchFilters>): void {
+  useVenueSearchChoices.setState(({ filters, isOpenPlanned }) => ({
+    filters: { ...filters, ...changes },
+    isOpenPlanned: isOpenPlanned && changes.openNow !== false,
   }));
+}
+
+export function clearSearch(): void {
+  setSearchText('');
+  useVenueSearchChoices.setState({ filters: NO_FILTERS, isOpenPlanned: false });
+}
+
+/** `null` is where the member is. */
+export function lookAround(place: ChosenPlace | null, radius?: number): void {
+  useVenueSearchChoices.setState(({ filters }) => ({
+    place: place && { name: place.name, lat: place.lat, lon: place.lon, timeZone: place.timeZone },
+    filters: radius ? { ...filters, radius: Math.min(MAX_RADIUS_M, Math.ceil(radius)) } : filters,
+  }));
+}
+
+export function planFor(when: LocalTime): void {
+  useVenueSearchChoices.setState(({ filters, isOpenPlanned }) => ({
+    when,
+    filters: { ...filters, openNow: true },
+    isOpenPlanned: isOpenPlanned || !filters.openNow,
+  }));
+}
+
+export function endPlan(): void {
+  if (useVenueSearchChoices.getState().isOpenPlanned)
+    changeFilters({ openNow: false, unknownHours: false });
+  useVenueSearchChoices.setState({ when: null });
+}
+
+export function rememberSearch(): void {
+  const text = useSearchText.getState().typed.trim();
+  if (text === '') return;
+  useVenueSearchChoices.setState(({ recent }) => {
+    const others = recent.filter((old) => old.toLowerCase() !== text.toLowerCase());
+    return { recent: [text, ...others].slice(0, RECENT_KEPT) };
+  });
 }

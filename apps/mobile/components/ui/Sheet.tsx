@@ -17,8 +17,9 @@ import { RevealingScrollView } from './RevealingScrollView';
 export function Sheet({
   title,
   onClose,
+  footer,
   children,
-}: PropsWithChildren<{ title: string; onClose: () => void }>): ReactNode {
+}: PropsWithChildren<{ title: string; onClose: () => void; footer?: ReactNode }>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const isScreenOnTop = useIsFocused();
@@ -61,7 +62,8 @@ export function Sheet({
             </View>
             <RevealingScrollView contentContainerStyle={styles.content}>
               <SheetGuard value={setHasUnsavedInput}>{children}</SheetGuard>
-            </RevealingScrollView>
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </Modal>
       </Activity>
@@ -85,5 +87,6 @@ const styles = StyleSheet.create({
     padding: space.sm,
   },
   title: { flex: 1, paddingVertical: space.sm },
+  footer: { padding: space.lg, paddingTop: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
 });

@@ -1,17 +1,15 @@
 import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { distanceText } from '@/lib/format';
-import { describeOpen } from '@/lib/venues/wording';
-import { corner, space } from '@/theme/tokens';
-import { VenueArtwork } from './VenueArtwork';
+import { describeOpenOf, describePlace } from '@/lib/venues/wording';
+import { space } from '@/theme/tokens';
 import { VenueLabels } from './VenueLabels';
+import { VenueMark } from './VenueMark';
 
 interface VenueCardProps extends PropsWithChildren {
   venue: ListedVenue;
@@ -23,15 +21,9 @@ interface VenueCardProps extends PropsWithChildren {
 }
 
 export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [appearedAt] = useState(Date.now);
-  const side = useIsNarrow() ? 52 : 84;
-  const open = describeOpen(venue.open, venue.timeZone, at ?? appearedAt);
-  const rating =
-    venue.rating === null
-      ? t('venues.notRated')
-      : `★ ${venue.rating.toFixed(1)} (${venue.ratingCount})`;
+  const open = describeOpenOf(venue, venue.open, at ?? appearedAt);
 
   function openPage(): void {
     onOpen?.();
@@ -41,18 +33,24 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
   return (
     <Panel>
       <Tappable testID="venue-card" onPress={openPage} style={styles.row}>
-        <VenueArtwork venue={venue} style={[styles.artwork, { width: side, height: side }]} />
+        <VenueMark venue={venue} side={40} />
         <View style={styles.text}>
-          <AppText variant="headline" numberOfLines={2}>
-            {venue.name}
+          <View style={styles.title}>
+            <AppText variant="headline" numberOfLines={2} style={styles.name}>
+              {venue.name}
+            </AppText>
+            <AppText variant="footnote" tone="secondary" style={styles.distance}>
+              {distanceText(venue.distanceM)}
+            </AppText>
+          </View>
+          <AppText variant="footnote" tone="secondary" numberOfLines={2}>
+            {describePlace(venue)}
           </AppText>
-          <AppText variant="footnote" tone="secondary">
-            {[t(`venues.categories.${venue.category}`), distanceText(venue.distanceM), rating].join(
-              ' · ',
-            )}
-          </AppText>
-          <AppText variant="footnote" tone={open.tone}>
-            {open.text}
+          <AppText variant="footnote" tone="secondary" numberOfLines={3}>
+            <AppText variant="footnote" tone={open.tone}>
+              {open.text}
+            </AppText>
+            {venue.rating !== null && ` · ★\u00a0${venue.rating.toFixed(1)}\u00a0(${venue.ratingCount})`}
           </AppText>
           <VenueLabels venue={venue} />
         </View>
@@ -63,7 +61,9 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  artwork: { borderRadius: corner.control },
-  text: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', gap: space.md, padding: space.md },
+  text: { flex: 1, gap: 1 },
+  title: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  name: { flex: 1 },
+  distance: { fontVariant: ['tabular-nums'] },
 });

@@ -1,23 +1,25 @@
 import type { ListedVenue } from '@pet-friends/contracts/venue-search';
-import { sight } from '@pet-friends/core/kept-venues';
-import { SECOND_MS } from '@pet-friends/core/time';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { useNow } from '@/hooks/use-now';
-import { useKeptAreas, useKeptVets } from '@/stores/venue-area-store';
-import { useOrigin } from './use-origin';
-import { VENUE_LIST_KEY } from './use-venue-list';
+import { useQueuedWrites } from '@/hooks/use-queued-writes';
+import { savingWrite, voiceWrite } from '@/lib/outbox/writes/venues';
+import { findOnDevice } from '@/lib/venues/device-venues';
+import type { KnownVenue } from '@/lib/venues/known-venue';
+import { SEARCHES_KEY } from '@/lib/venues/queries';
+import { withUnsentVotes } from '@/lib/venues/unsent-votes';
+import { useVenueStore } from '@/stores/venue-store';
 
 /** What the device already knows of a venue, for its page to show at once, and offline. */
-export function useKnownVenue(id: string): ListedVenue | undefined {
+export function useKnownVenue(id: string): KnownVenue | undefined {
   const queryClient = useQueryClient();
-  const now = useNow(30 * SECOND_MS);
-  const { position } = useOrigin();
-  const { areas } = useKeptAreas();
-  const { vets } = useKeptVets();
-  const kept = [...areas.flatMap((area) => area.places), ...vets].find((place) => place.id === id);
-  if (kept) return sight(kept, position ?? kept, now);
-  return queryClient
-    .getQueriesData<InfiniteData<{ venues: ListedVenue[] }>>({ queryKey: VENUE_LIST_KEY })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.venues) ?? [])
-    .find((venue) => venue.id === id);
+  const store = useVenueStore();
+  const votes = useQueuedWrites(voiceWrite);
+  const savings = useQueuedWrites(savingWrite);
+  const known =
+    findOnDevice(store, id) ??
+    savings.find(({ input }) => input.venue.id === id)?.input.venue ??
+    queryClient
+      .getQueriesData<Partial<InfiniteData<{ venues: ListedVenue[] }>>>({ queryKey: SEARCHES_KEY })
+      .flatMap(([, list]) => list?.pages?.flatMap((page) => page.venues) ?? [])
+      .find((venue) => venue.id === id);
+  return known && withUnsentVotes(known, votes);
 }

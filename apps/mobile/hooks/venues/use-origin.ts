@@ -1,11 +1,32 @@
-import { useWhereabouts, type Whereabouts } from '@/hooks/members/use-whereabouts';
+import type { LatLon } from '@pet-friends/core/distance';
+import { useWhereabouts } from '@/hooks/members/use-whereabouts';
+import { deviceTimeZone } from '@/lib/device/time-zone';
+import { nearestArea, venuesOf } from '@/lib/venues/device-venues';
 import { useVenueSearchChoices } from '@/stores/venue-search-store';
+import { useVenueStore } from '@/stores/venue-store';
 
-/** Where Discover measures from: the city chosen there, or else where the member is. */
-export function useOrigin(): Whereabouts {
-  const here = useWhereabouts();
-  const city = useVenueSearchChoices((choices) => choices.city);
-  return city
-    ? { ...here, city, position: { lat: city.lat, lon: city.lon }, isLocating: false }
-    : here;
+export interface Origin {
+  position: LatLon | null;
+  /** The chosen place or the member's city; `null` for the device's position. */
+  name: string | null;
+  isChosen: boolean;
+  isLocating: boolean;
+  isOutdated: boolean;
+  timeZone: string;
+}
+
+/** Where searches measure from: the chosen place, or else where the member is. */
+export function useOrigin(): Origin {
+  const { position, city, isLocating, isOutdated } = useWhereabouts();
+  const place = useVenueSearchChoices((choices) => choices.place);
+  // A street or a spot on the map has the clock of the venues around it.
+  const zoneNearby = useVenueStore(({ areas }) => {
+    const area = place && !place.timeZone && nearestArea(areas, place);
+    return area ? venuesOf(area)[0]?.timeZone : undefined;
+  });
+  const timeZone = (place ?? city)?.timeZone ?? zoneNearby ?? deviceTimeZone();
+  if (!place)
+    return { position, name: city?.name ?? null, isChosen: false, isLocating, isOutdated, timeZone };
+  const { name, lat, lon } = place;
+  return { position: { lat, lon }, name, isChosen: true, isLocating: false, isOutdated: false, timeZone };
 }

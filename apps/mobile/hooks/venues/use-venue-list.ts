@@ -1,73 +1,77 @@
-import { venueSearchEndpoints, type ListedVenue } from '@pet-friends/contracts/venue-search';
+import type { OutputOf } from '@pet-friends/contracts/declare';
+import { venueSearchEndpoints as endpoints, type EmergencyVet } from '@pet-friends/contracts/venue-search';
+import { rankEmergencyVets } from '@pet-friends/core/emergency';
 import { searchKept } from '@pet-friends/core/kept-venues';
-import type { LatLon } from '@pet-friends/core/distance';
-import { MINUTE_MS } from '@pet-friends/core/time';
+import { shelfOfKept } from '@pet-friends/core/shelf';
 import type { VenueQuery } from '@pet-friends/core/venue-filters';
-import { useIsFocused } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import { useDebounced } from '@/hooks/use-debounced';
-import { useOnline } from '@/hooks/use-online';
-import { byCursor } from '@/lib/api/by-cursor';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { callApi } from '@/lib/api/call-api';
-import { nearestArea, useKeptAreas, type KeptArea } from '@/stores/venue-area-store';
-import { useOutingTime } from './use-outing-time';
-import { useVenueFilters } from './use-venue-filters';
+import type { DeviceVenues } from '@/lib/venues/device-venues';
+import { SEARCHES_KEY } from '@/lib/venues/queries';
+import { useOrigin } from './use-origin';
+import { useOutingDog } from './use-outing';
+import { useOutingTime, useSearchQuery, type AskedSearch } from './use-search-query';
+import { useVenueSearch, type VenueSearch } from './use-venue-search';
 
-export const VENUE_LIST_KEY = ['venues', 'list'];
+type ListAnswer = Omit<OutputOf<typeof endpoints.search>, 'nextCursor'>;
+export type VenueList = VenueSearch<ListAnswer>;
 
-/** How long the last search's results may stand while the next are on their way. */
-const PATIENCE_MS = 400;
+const lastAnswers = new WeakMap<DeviceVenues, { key: string; answer: ListAnswer }>();
 
-export interface VenueList {
-  search: VenueQuery;
-  plannedAt: string | undefined;
-  query: UseInfiniteQueryResult<unknown>;
-  venues: ListedVenue[];
-  closeMatches: boolean;
-  /** The server has yet to answer this search, so an empty list means nothing. */
-  isAwaited: boolean;
-  /** Set where the server cannot answer, and these places did instead. */
-  offlineArea?: KeptArea;
+/** The controls and the list ask the same thing, which is worked out once. */
+function listKept(kept: DeviceVenues, query: VenueQuery): ListAnswer {
+  const key = JSON.stringify(query);
+  const last = lastAnswers.get(kept);
+  const answer = last?.key === key ? last.answer : searchKept(kept.venues, query, kept.kindWords);
+  lastAnswers.set(kept, { key, answer });
+  return answer;
 }
 
-/** The server's answer or, until it comes and where it cannot, the answer from the kept places. */
-export function useVenueList(position: LatLon, q: string): VenueList {
-  const { at, plannedAt } = useOutingTime();
-  const asked = { ...useVenueFilters(), ...position, q, at: plannedAt };
-  const search = { ...asked, at };
-  const query = useInfiniteQuery({
-    // Each search has its own key, so a slow old reply cannot replace a newer one.
-    queryKey: [...VENUE_LIST_KEY, asked],
-    queryFn: ({ pageParam, signal }) =>
-      callApi(venueSearchEndpoints.search, { query: { ...asked, cursor: pageParam }, signal }),
-    ...byCursor,
-    placeholderData: keepPreviousData,
-    // Places open and close while the list is on the screen.
-    refetchInterval: useIsFocused() && MINUTE_MS,
-    gcTime: MINUTE_MS,
+/** The shared search's venues, nearest first. */
+export function useVenueList(): VenueList {
+  return useVenueSearch<AskedSearch, ListAnswer>({
+    name: 'list',
+    asked: useSearchQuery().asked,
+    ask: (asked, signal, cursor) => callApi(endpoints.search, { query: { ...asked, cursor }, signal }),
+    askKept: listKept,
   });
-  const area = nearestArea(useKeptAreas().areas, position);
-  const isCutOff = !useOnline() || (query.isError && !query.isFetchNextPageError);
-  const replacing = query.isPlaceholderData && JSON.stringify(asked);
-  const isOverdue = useDebounced(replacing, PATIENCE_MS) === replacing && replacing !== false;
-  const answer = isOverdue ? undefined : query.data;
-  const list = { search, plannedAt, query, isAwaited: !answer && !query.isError };
+}
 
-  if (area && (isCutOff || !answer)) {
-    return {
-      ...list,
-      ...searchKept(area.places, search),
-      offlineArea: isCutOff ? area : undefined,
-    };
-  }
-  const pages = answer?.pages ?? [];
-  return {
-    ...list,
-    venues: pages.flatMap((page) => page.venues),
-    closeMatches: pages[0]?.closeMatches ?? false,
-  };
+/** How many venues match in all. Only a list with further pages has to ask. */
+export function useMatchCount({ venues, answer, kept, isAwaited, query }: VenueList): number | undefined {
+  const { asked } = useSearchQuery();
+  const { hasNextPage, isPlaceholderData, isEnabled } = query;
+  const isCutShort = !kept && (hasNextPage || (isPlaceholderData && Boolean(answer)));
+  const { data } = useQuery({
+    queryKey: [...SEARCHES_KEY, 'count', asked],
+    queryFn: asked ? ({ signal }) => callApi(endpoints.count, { query: asked, signal }) : skipToken,
+    enabled: isEnabled && isCutShort,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  if (!answer || (isAwaited && venues.length === 0)) return undefined;
+  return isCutShort ? data?.total : venues.length;
+}
+
+/** The nearest dog parks, parks and confirmed venues that admit the member's dog. */
+export function useShelf(): VenueSearch {
+  const { position } = useOrigin();
+  const { plannedAt } = useOutingTime();
+  const dogSize = useOutingDog()?.size;
+  return useVenueSearch({
+    name: 'shelf',
+    asked: position && { ...position, dogSize, at: plannedAt },
+    ask: (query, signal) => callApi(endpoints.shelf, { query, signal }),
+    askKept: ({ venues }, query) => ({ venues: shelfOfKept(venues, query) }),
+  });
+}
+
+/** Always for now, whatever time is planned. */
+export function useEmergencyVets(): VenueSearch<{ venues: EmergencyVet[] }> {
+  return useVenueSearch({
+    name: 'emergency',
+    asked: useOrigin().position,
+    ask: (query, signal) => callApi(endpoints.emergency, { query, signal }),
+    askKept: ({ venues }, { at, ...from }) => ({ venues: rankEmergencyVets(venues, from, at) }),
+  });
 }

@@ -2,10 +2,14 @@ import { create } from 'zustand';
 import { newId } from '@/lib/new-id';
 import { deviceStorage } from '@/lib/storage/device-storage';
 import { onForgetMember } from '@/lib/storage/forget-member';
+import { latestVersion, upgrade, type Migration } from '@/lib/storage/versions';
+import { upgradeQueuedSaving } from '@/lib/venues/migrations';
 import type { QueuedWrite, WriteKind } from './write-kind';
 
 // Each write has a key of its own, so that storing one can never damage another.
 const KEY_PREFIX = 'outbox:';
+/** Each takes one stored write, of any kind, to the next version. */
+const MIGRATIONS: Migration[] = [upgradeQueuedSaving];
 
 /** Oldest first. It shows only what the device has stored. */
 export const useOutbox = create<{ writes: QueuedWrite[] }>(() => ({ writes: [] }));
@@ -21,17 +25,22 @@ function change(apply: (writes: QueuedWrite[]) => Promise<QueuedWrite[]>): Promi
 }
 
 async function store(write: QueuedWrite): Promise<QueuedWrite> {
-  await deviceStorage.setItem(KEY_PREFIX + write.id, JSON.stringify(write));
+  const version = latestVersion(MIGRATIONS);
+  await deviceStorage.setItem(KEY_PREFIX + write.id, JSON.stringify({ ...write, version }));
   return write;
+}
+
+function restore(json: string): Promise<QueuedWrite> {
+  const { version = 1, ...write } = JSON.parse(json) as QueuedWrite & { version?: number };
+  return upgrade(write, version, MIGRATIONS) as Promise<QueuedWrite>;
 }
 
 export function loadOutbox(): Promise<void> {
   return change(async () => {
     const keys = (await deviceStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
     const stored = await deviceStorage.multiGet(keys);
-    return stored
-      .flatMap(([, json]) => (json ? (JSON.parse(json) as QueuedWrite) : []))
-      .sort((a, b) => a.queuedAt - b.queuedAt);
+    const writes = await Promise.all(stored.flatMap(([, json]) => (json ? restore(json) : [])));
+    return writes.sort((a, b) => a.queuedAt - b.queuedAt);
   });
 }
 

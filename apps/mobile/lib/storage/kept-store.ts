@@ -1,5 +1,5 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistStorage } from 'zustand/middleware';
 import { deviceStorage } from './device-storage';
 import { DEVICE_KEY_PREFIX, onForgetMember } from './forget-member';
 import { latestVersion, upgrade, type Migration } from './versions';
@@ -15,13 +15,14 @@ function createKeptStore<State extends object>(
   name: string,
   initial: State,
   migrations: Migration[],
+  storage = createJSONStorage<State>(() => deviceStorage),
 ): KeptStore<State> {
   const store = create<State>()(
     persist(() => initial, {
       name,
       version: latestVersion(migrations),
       migrate: async (stored, version) => (await upgrade(stored, version, migrations)) as State,
-      storage: createJSONStorage(() => deviceStorage),
+      storage,
       skipHydration: true,
     }),
   );
@@ -35,8 +36,9 @@ export function createMemberStore<State extends object>(
   name: string,
   initial: State,
   migrations: Migration[] = [],
+  storage?: PersistStorage<State>,
 ): KeptStore<State> {
-  const store = createKeptStore(name, initial, migrations);
+  const store = createKeptStore(name, initial, migrations, storage);
   onForgetMember(() => store.setState(initial, true));
   return store;
 }

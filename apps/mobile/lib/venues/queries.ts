@@ -1,20 +1,37 @@
-import { venueEndpoints, type VenueProfile } from '@pet-friends/contracts/venues';
+import { venueEndpoints, type FullVenue, type VenueProfile } from '@pet-friends/contracts/venues';
 import { LIMITS } from '@pet-friends/core/limits';
 import { HOUR_MS } from '@pet-friends/core/time';
 import { queryOptions } from '@tanstack/react-query';
 import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/api/query-client';
 import { refresh } from '@/lib/api/refresh';
-import { useSavedStore } from '@/stores/saved-places-store';
+import { keepVenues, useVenueStore } from '@/stores/venue-store';
+import { findOnDevice } from './device-venues';
+
+/** Every search's query starts with this key. */
+export const SEARCHES_KEY = ['venues'];
 
 /** Every query about one venue starts with this key. */
 export function venueKey(id: string): string[] {
-  return ['venue-details', id];
+  return ['venue', id];
 }
 
-/** Fills the saved store, and has the count as its own data. */
-export const savedPlacesQuery = queryOptions({
-  queryKey: ['saved-places'],
+/** Reads a venue in full and keeps it, so that what its page says also holds offline. */
+export async function fetchVenue(
+  id: string,
+  at: string | undefined,
+  signal: AbortSignal,
+): Promise<FullVenue> {
+  const venue = await callApi(venueEndpoints.read, { params: { id }, query: { at }, signal });
+  // The hours of a planned week would say nothing about today.
+  const known = at ? findOnDevice(useVenueStore.getState(), id) : undefined;
+  if (!signal.aborted) keepVenues([{ ...venue, hours: known?.hours ?? venue.hours }]);
+  return venue;
+}
+
+/** Fills the store's saved list, and has the count as its own data. */
+export const savedVenuesQuery = queryOptions({
+  queryKey: ['saved-venues'],
   staleTime: HOUR_MS,
   async queryFn({ signal }) {
     const venues: VenueProfile[] = [];
@@ -25,19 +42,18 @@ export const savedPlacesQuery = queryOptions({
       venues.push(...page.venues);
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
-    await useSavedStore.loaded;
-    if (!signal.aborted) useSavedStore.setState({ venues });
+    await useVenueStore.loaded;
+    if (!signal.aborted) keepVenues(venues, { saved: venues.map(({ id }) => id) });
     return venues.length;
   },
 });
 
-export function refreshSavedPlaces(): Promise<void> {
-  return refresh(savedPlacesQuery.queryKey);
+export function refreshSavedVenues(): Promise<void> {
+  return refresh(savedVenuesQuery.queryKey);
 }
 
-/** After a member's word on a venue: its page first, then wherever else it shows. */
+/** After a member's say on a venue: its page first, then wherever else it shows. */
 export async function refreshVenue(id: string): Promise<void> {
   await refresh(venueKey(id));
-  void queryClient.invalidateQueries({ queryKey: ['venues'] });
-  if (useSavedStore.getState().venues.some((venue) => venue.id === id)) void refreshSavedPlaces();
+  void queryClient.invalidateQueries({ queryKey: SEARCHES_KEY });
 }

@@ -1,8 +1,9 @@
+import type { VenueSummary } from '@pet-friends/contracts/venue-cards';
 import type { OpenStatus } from '@pet-friends/core/hours';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { localTimeAt } from '@pet-friends/core/zoned-time';
 import { t } from 'i18next';
-import { clockText, dayText } from '@/lib/format';
+import { areaText, clockText, dayText } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
 
 const OPEN_TONES = { open: 'green', closed: 'red', unknown: 'secondary' } as const;
@@ -35,6 +36,29 @@ export function describeOpen(
   return {
     tone: OPEN_TONES[state],
     next,
-    text: [t(`venues.open.${state}`), next].filter(Boolean).join(' · '),
+    text: joined(t(`venues.open.${state}`), next, !isOutdated && open.comment),
   };
+}
+
+/** The same, where a park that posts no hours is told from a venue whose hours are unknown. */
+export function describeOpenOf(venue: VenueSummary, open: OpenStatus, at: number): { tone: Tone; text: string } {
+  return venue.noPostedHours
+    ? { tone: 'secondary', text: t('venues.open.notPosted') }
+    : describeOpen(open, venue.timeZone, at);
+}
+
+export function joined(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function kindText({ kind }: Pick<VenueSummary, 'kind'>): string {
+  return t(`venues.kinds.${kind}`);
+}
+
+/** "Dog park · 2.4 ha · near Torstraße". A list is of one town, so the street is enough. */
+export function describePlace(venue: VenueSummary): string {
+  const { areaM2, address, near } = venue;
+  const firstPart = (text: string): string => text.split(',', 1).join().trim();
+  const street = address ? firstPart(address) : near && t('venues.near', { street: firstPart(near) });
+  return joined(kindText(venue), areaM2 ? areaText(areaM2) : null, street);
 }

@@ -1,11 +1,10 @@
 import { venueEndpoints as endpoints, type RatingFields } from '@pet-friends/contracts/venues';
-import type { FactValue } from '@pet-friends/core/votes';
-import type { DogFact } from '@pet-friends/core/venue-kinds';
 import { callApi } from '@/lib/api/call-api';
 import type { WriteKind } from '@/lib/outbox/write-kind';
 import type { KnownVenue } from '@/lib/venues/known-venue';
-import { refreshSavedPlaces, refreshVenue } from '@/lib/venues/queries';
-import { useSavedStore } from '@/stores/saved-places-store';
+import { fetchVenue, refreshSavedVenues, refreshVenue } from '@/lib/venues/queries';
+import type { Vote } from '@/lib/venues/unsent-votes';
+import { keepVenues, useVenueStore } from '@/stores/venue-store';
 
 /** It carries the venue, so that one saved offline can be read at once. */
 interface Saving {
@@ -13,29 +12,31 @@ interface Saving {
   isSaved: boolean;
 }
 
-export function withSaving(saved: KnownVenue[], { venue, isSaved }: Saving): KnownVenue[] {
-  const others = saved.filter(({ id }) => id !== venue.id);
-  return isSaved ? [venue, ...others] : others;
+export function withSaving(ids: string[], { venue, isSaved }: Saving): string[] {
+  const others = ids.filter((id) => id !== venue.id);
+  return isSaved ? [venue.id, ...others] : others;
 }
 
 export const savingWrite: WriteKind<Saving> = {
   name: 'venue-saving',
   async send(saving, { signal }) {
-    const params = { id: saving.venue.id };
-    await callApi(saving.isSaved ? endpoints.save : endpoints.unsave, { params, signal });
-    await useSavedStore.loaded;
+    const { id } = saving.venue;
+    await callApi(saving.isSaved ? endpoints.save : endpoints.unsave, { params: { id }, signal });
+    await useVenueStore.loaded;
     if (signal.aborted) return;
-    void refreshSavedPlaces();
-    useSavedStore.setState(({ venues }) => ({ venues: withSaving(venues, saving) }));
+    void refreshSavedVenues();
+    const { venues, lists } = useVenueStore.getState();
+    keepVenues(venues[id] ? [] : [saving.venue], { saved: withSaving(lists.saved, saving) });
   },
 };
 
-export const voiceWrite: WriteKind<{ id: string; fact: DogFact; value: FactValue | null }> = {
+export const voiceWrite: WriteKind<Vote> = {
   name: 'venue-voice',
   async send({ value, ...params }, { signal }) {
     if (value) await callApi(endpoints.setFact, { params, body: { value }, signal });
     else await callApi(endpoints.withdrawFact, { params, signal });
-    await refreshVenue(params.id);
+    // The vote leaves the outbox only once the device holds its result.
+    await Promise.all([fetchVenue(params.id, undefined, signal), refreshVenue(params.id)]);
   },
 };
 

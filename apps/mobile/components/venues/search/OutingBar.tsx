@@ -6,41 +6,43 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useOrigin } from '@/hooks/venues/use-origin';
-import { useOutingTime } from '@/hooks/venues/use-outing-time';
+import { useOutingTime } from '@/hooks/venues/use-search-query';
 import { clockText, dayText } from '@/lib/format';
 import { space } from '@/theme/tokens';
 import { WhenChoice } from './WhenChoice';
 import { WhereSheet } from './WhereSheet';
 
-/** Where and when the list is for, and the way to an emergency vet. */
-export function OutingBar(): ReactNode {
+const LONGEST_NAME = 15;
+
+/** Where and when the search is for, and the way to an emergency vet. It wraps, and never squeezes. */
+export function OutingBar({ typedPlace }: { typedPlace: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { city, position, isOutdated } = useOrigin();
-  const { when } = useOutingTime();
+  const origin = useOrigin();
+  const { when, localNow } = useOutingTime();
   const [asking, setAsking] = useState<'where' | 'when' | null>(null);
   const close = (): void => setAsking(null);
-  const here = isOutdated ? 'map.lastKnown' : 'venues.where.here';
-  const where = city
-    ? t('venues.where.city', { city: city.name })
-    : t(position ? here : 'venues.where.choose');
-  const hasRoom = !useIsNarrow();
+  const name = typedPlace ?? origin.name;
+  const here = origin.isOutdated ? 'venues.where.lastKnown' : 'venues.where.here';
+  const where = name ? t('venues.where.named', { name }) : t(origin.position ? here : 'venues.where.choose');
+  const shortName = name && name.length > LONGEST_NAME ? `${name.slice(0, LONGEST_NAME - 1).trim()}…` : name;
+  const day = when && dayText(when.day, when.day - localNow.day > 6);
+  // Glyphs give way to words.
+  const hasRoom = !useIsNarrow() && !(when && name);
   const button = { look: 'plain', isCompact: true, style: styles.button } as const;
   return (
     <View style={styles.bar}>
       <ActionButton
         {...button}
         glyph={hasRoom ? 'map-marker-outline' : undefined}
-        label={where}
-        style={[styles.button, styles.where]}
+        label={shortName ?? where}
+        spokenLabel={where}
         onPress={() => setAsking('where')}
       />
       <ActionButton
         {...button}
         glyph={hasRoom ? 'clock-outline' : undefined}
-        label={
-          when ? `${dayText(when.day, true)}, ${clockText(when.minute)}` : t('venues.when.now')
-        }
+        label={when ? `${day} ${clockText(when.minute)}` : t('venues.when.now')}
         onPress={() => setAsking('when')}
       />
       <ActionButton
@@ -48,6 +50,7 @@ export function OutingBar(): ReactNode {
         tone="red"
         glyph={hasRoom ? 'medical-bag' : undefined}
         label={t('venues.emergency.title')}
+        style={[styles.button, styles.last]}
         onPress={() => navigation.navigate('Emergency')}
       />
       {asking === 'where' && <WhereSheet onClose={close} />}
@@ -61,7 +64,7 @@ export function OutingBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.md },
-  button: { gap: space.xs, paddingHorizontal: space.xs },
-  where: { flexShrink: 1 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 10 },
+  button: { maxWidth: '100%', gap: 3, paddingHorizontal: 6 },
+  last: { marginLeft: 'auto', paddingHorizontal: space.xs },
 });
