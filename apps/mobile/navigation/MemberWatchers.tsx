@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { SocialWatcher } from '@/components/chat/SocialWatcher';
 import { NoticeWatcher } from '@/components/reports/NoticeWatcher';
+import { VisitQuestion } from '@/components/confirming/VisitQuestion';
 import { SavedPlacesWatcher } from '@/components/venues/SavedPlacesWatcher';
 import { VenueWatcher } from '@/components/venues/VenueWatcher';
 import { WalkWatcher } from '@/components/walks/WalkWatcher';
@@ -8,6 +9,7 @@ import { useDueCode } from '@/hooks/account/use-unsaved-code';
 import { useBlockUpdates } from '@/hooks/match/use-blocks';
 import { useLikeLimitOffer } from '@/hooks/match/use-like-limit-offer';
 import { usePresence } from '@/hooks/members/use-presence';
+import { useReturnToLink } from '@/hooks/sharing/use-return-to-link';
 import { useServerLink } from '@/hooks/use-server-link';
 import { ScreenPreloader } from './ScreenPreloader';
 
@@ -18,6 +20,7 @@ export function MemberWatchers(): ReactNode {
   useDueCode();
   useLikeLimitOffer();
   useBlockUpdates();
+  useReturnToLink();
   return (
     <>
       <VenueWatcher />
@@ -25,6 +28,7 @@ export function MemberWatchers(): ReactNode {
       <SocialWatcher />
       <WalkWatcher />
       <NoticeWatcher />
+      <VisitQuestion />
       <ScreenPreloader />
     </>
   );

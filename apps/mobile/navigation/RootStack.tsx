@@ -5,6 +5,7 @@ import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { lazyScreen } from './lazy-screen';
 import type { StackRoute } from './route';
 import { signedOutRoutes } from './routes/account';
+import { sharedVenueRoute } from './routes/venues';
 import { ScreenFrame } from './ScreenFrame';
 import { STACK_ROUTES, type RootParams } from './stack-routes';
 import { StackHeader } from './StackHeader';
@@ -18,7 +19,7 @@ const Stack = createNativeStackNavigator<RootParams>();
 const STAGES: Record<Stage, { home: ComponentType; routes: Record<string, StackRoute<never>> }> = {
   SignIn: {
     home: lazyScreen(async () => (await import('@/screens/auth/SignInScreen')).SignInScreen),
-    routes: signedOutRoutes,
+    routes: { ...signedOutRoutes, Venue: sharedVenueRoute },
   },
   Onboarding: {
     home: lazyScreen(
@@ -50,9 +51,12 @@ export function RootStack({ stage }: { stage: Stage }): ReactNode {
       }
     >
       <Stack.Screen name={stage} component={home} options={{ headerShown: false }} />
-      {Object.entries(routes).map(([name, { screen, title, hasOwnHeader }]) => (
+      {Object.entries(routes).map(([name, { screen, title, hasOwnHeader, isOnePerId }]) => (
         <Stack.Screen
           key={name}
+          // A venue's public page and its member's page share a name, but never a place in the stack.
+          navigationKey={stage}
+          getId={isOnePerId ? ({ params }) => (params as { id: string }).id : undefined}
           name={name as keyof RootParams}
           component={screen as ComponentType}
           options={{ title: t(title), headerShown: !hasOwnHeader }}

@@ -13,6 +13,8 @@ export interface StackRoute<Params> {
   screen: FunctionComponent<WithParams<Params>>;
   /** For a screen that draws its own way back, such as one with a hero picture. */
   hasOwnHeader?: boolean;
+  /** For a screen that leads to others of its kind, each of which Back should return to. */
+  isOnePerId?: boolean;
 }
 
 export type StackRoutes<ParamList> = { [Name in keyof ParamList]: StackRoute<ParamList[Name]> };

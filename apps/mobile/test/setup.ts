@@ -18,3 +18,4 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('crypto').randomBytes }));
 jest.mock('@/lib/server-address', () => ({ SERVER_URL: 'http://server.test' }));
+jest.mock('react-native-maps', () => jest.requireActual('./native-map'));

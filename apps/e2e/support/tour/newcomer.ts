@@ -16,6 +16,7 @@ const reload = (page: Page) => page.reload();
 
 /** From a new install to the first dog. */
 export const JOINING: Leg = {
+  shared: { path: 'places/v_1', shows: 'Sign in or join' },
   'sign-in': { path: 'sign-in', shows: 'New here?' },
   problems: { steps: [(page) => submitSignIn(page, 'ada', 'short')], shows: /^Use at least/ },
   recover: { path: 'recover', shows: 'You were given the code' },
@@ -39,7 +40,7 @@ export const NEWCOMER_LEGS: Record<string, Leg> = {
     discover: { path: 'discover', shows: 'Sample' },
     sample: {
       steps: [(page) => page.getByTestId('venue-card').first().click()],
-      shows: 'Been here?',
+      shows: 'This is a sample',
     },
     emergency: { path: 'emergency', shows: 'We know of no vet' },
     match: { path: 'match', shows: 'No more dogs nearby' },

@@ -26,6 +26,8 @@ export const RESIDENT_LEGS: Record<string, Leg> = {
     emergency: { path: 'emergency', shows: 'Nachtklinik' },
     map: { path: 'map', shows: '© OpenStreetMap' },
     pin: { steps: [tapPin], shows: 'Lindenwiese' },
+    key: { steps: ['Map key'], shows: 'Off-leash area' },
+    run: { path: 'places-you-know', steps: [/^Inside: Kleine Pause/], shows: '1 place answered' },
   },
   venue: {
     page: { path: 'places/:cafe', shows: 'Shady tables' },
@@ -33,7 +35,9 @@ export const RESIDENT_LEGS: Record<string, Leg> = {
     fact: { steps: ['Close', /^Dogs outside only/], shows: 'Are dogs allowed?' },
     rating: { steps: ['Close', tapStar], shows: 'Rate this place' },
     report: { steps: ['Close', 'Report wrong info'], shows: 'Wrong hours' },
+    share: { steps: ['Close', 'Share'], shows: 'Send to a friend' },
     'long-name': { path: 'places/:garden', shows: 'Been here?' },
+    unknowns: { steps: [/^Add what you know/], shows: 'Water bowl not known' },
     saved: { path: 'saved-places', shows: 'Café Wasserturm' },
   },
   match: {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { VenueLinkCard } from '@/components/sharing/VenueLinkCard';
 import { AppText } from '@/components/ui/AppText';
+import { findVenueLink } from '@/lib/venues/links';
 import { corner, pressedLook, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
@@ -13,7 +15,7 @@ interface BubbleProps {
   onPress?: () => void;
 }
 
-export function Bubble({ text, isOwn, note, look, onPress }: BubbleProps): ReactNode {
+function TextBubble({ text, isOwn, note, look, onPress }: BubbleProps): ReactNode {
   const palette = usePalette();
   const isFilled = isOwn && !look;
   const frame = [
@@ -45,6 +47,17 @@ export function Bubble({ text, isOwn, note, look, onPress }: BubbleProps): React
     >
       {content}
     </Pressable>
+  );
+}
+
+/** A link to a venue leaves the text, and becomes a card beneath it. */
+export function Bubble(props: BubbleProps): ReactNode {
+  const link = findVenueLink(props.text);
+  return (
+    <>
+      <TextBubble {...props} text={link?.rest || props.text} />
+      {link && <VenueLinkCard link={link} isOwn={props.isOwn} />}
+    </>
   );
 }
 

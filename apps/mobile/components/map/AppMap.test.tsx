@@ -14,22 +14,6 @@ jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('@/hooks/map/use-amenities', () => ({
   useAmenities: (view: unknown) => (view ? [{ kind: 'water', lat: 48.2005, lon: 16.3705 }] : []),
 }));
-jest.mock('react-native-maps', () => {
-  const { Component } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-  class NativeMap extends Component {
-    animateToRegion() {}
-    render() {
-      return this.props.children;
-    }
-  }
-  return {
-    __esModule: true,
-    default: NativeMap,
-    Marker: (props: object) => <View {...props} />,
-    Polyline: View,
-  };
-});
 
 beforeEach(() => void (Constants.expoConfig!.extra = { hasMapsKey: true }));
 afterEach(() => jest.restoreAllMocks());

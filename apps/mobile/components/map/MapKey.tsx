@@ -9,7 +9,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { CATEGORY_GLYPHS } from '@/components/venues/category-glyphs';
+import { KIND_GLYPHS } from '@/components/venues/category-glyphs';
 import { useMapChoices } from '@/stores/map-store';
 import { mapColours } from '@/theme/map-colours';
 import { space } from '@/theme/tokens';
@@ -95,12 +95,12 @@ export function MapKey({ onClose }: { onClose: () => void }): ReactNode {
               <PinDisc
                 side={SIDE}
                 colour={palette.category[category]}
-                glyph={CATEGORY_GLYPHS[category]}
+                glyph={KIND_GLYPHS[category]}
               />
             </Entry>
           ))}
           <Entry label={t('map.key.cluster')}>
-            <ClusterDisc side={SIDE} count={5} />
+            <ClusterDisc side={SIDE} count={5} colour={palette.category.other} />
           </Entry>
         </View>
       </ListGroup>

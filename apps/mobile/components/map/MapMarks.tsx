@@ -44,15 +44,19 @@ export function PinDisc({ side, colour, glyph }: DiscProps): ReactNode {
   );
 }
 
-export function ClusterDisc({ side, count }: { side: number; count: number }): ReactNode {
-  const { card, blue } = usePalette();
+export function ClusterDisc({
+  side,
+  colour,
+  count,
+}: Omit<DiscProps, 'glyph'> & { count: number }): ReactNode {
+  const { card } = usePalette();
   return (
     <View
       style={[
         styles.centred,
         styles.disc,
         square(side),
-        { backgroundColor: card, borderColor: blue },
+        { backgroundColor: card, borderColor: colour },
       ]}
     >
       <AppText variant="caption" strong allowFontScaling={false}>

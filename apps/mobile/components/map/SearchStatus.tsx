@@ -1,53 +1,63 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
-import { Panel } from '@/components/ui/Panel';
+import { Notice } from '@/components/ui/Notice';
+import { SearchTrouble } from '@/components/venues/search/SearchTrouble';
 import type { MapSearch } from '@/hooks/map/use-map-search';
 import { describeFailure } from '@/lib/failure';
-import { corner, floatingShadow, space } from '@/theme/tokens';
+import { corner, floatingShadow, size, space } from '@/theme/tokens';
 
-function Bubble({ message, children }: { message: string; children?: ReactNode }): ReactNode {
+interface SearchStatusProps {
+  search: MapSearch;
+  /** Set once the member has moved the map. */
+  onSearchHere: (() => void) | undefined;
+}
+
+/** Floats over the map: "Search this area" after a move, and anything amiss with the search. */
+export function SearchStatus({ search, onSearchHere }: SearchStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const { found } = search;
   return (
-    <Panel role="status" style={[styles.bubble, floatingShadow]}>
-      <AppText variant="footnote" centred>
-        {message}
-      </AppText>
-      {children}
-    </Panel>
+    <View style={styles.status}>
+      {onSearchHere && (
+        <ActionButton
+          isCompact
+          glyph="magnify"
+          label={t('map.searchHere')}
+          onPress={onSearchHere}
+          style={styles.button}
+        />
+      )}
+      <SearchTrouble found={found} />
+      {found.error !== null && !found.answer && (
+        <Notice
+          glyph="alert-circle-outline"
+          message={describeFailure(found.error)}
+          action={{ label: t('common.retry'), onPress: found.query.refetch }}
+        />
+      )}
+      {search.isEmpty && !onSearchHere && (
+        <Notice glyph="map-search-outline" message={t('map.nothingHere')} />
+      )}
+    </View>
   );
 }
 
-/** Floats over the map: "Search this area" after a move, or else how the last search went. */
-export function SearchStatus({ search }: { search: MapSearch }): ReactNode {
-  const { t } = useTranslation();
-  const { searchHere, isSearching, error, retry, venues, isCutShort } = search;
-  if (searchHere) {
-    return (
-      <ActionButton
-        isCompact
-        glyph="magnify"
-        label={t('map.searchHere')}
-        onPress={searchHere}
-        style={[styles.button, floatingShadow]}
-      />
-    );
-  }
-  if (isSearching) return <Bubble message={t('map.searching')} />;
-  if (error) {
-    return (
-      <Bubble message={describeFailure(error)}>
-        <ActionButton look="plain" isCompact label={t('common.retry')} onPress={retry} />
-      </Bubble>
-    );
-  }
-  if (search.isFromDevice) return <Bubble message={t('map.offline')} />;
-  if (venues.length === 0) return <Bubble message={t('map.nothingHere')} />;
-  return isCutShort && <Bubble message={t('map.crowded', { count: venues.length })} />;
-}
-
 const styles = StyleSheet.create({
-  button: { borderRadius: corner.round },
-  bubble: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  // It keeps clear of the map's buttons.
+  status: {
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
+    right: size.target + 2 * space.md,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  button: {
+    alignSelf: 'center',
+    marginLeft: size.target + space.md,
+    borderRadius: corner.round,
+    ...floatingShadow,
+  },
 });

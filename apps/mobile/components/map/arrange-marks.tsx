@@ -19,7 +19,7 @@ import {
   square,
 } from './MapMarks';
 
-const LAYER = { amenity: 1, name: 2, spot: 3, pin: 4, chosen: 5 };
+const LAYER = { amenity: 1, name: 2, pin: 3, spot: 4, chosen: 5 };
 const SIDE = { amenity: 20, pin: 28, chosen: size.target, spot: 30 };
 const NAME = { widest: 96, letterWidth: 6.6 };
 /** Venues closer together than this are not worth zooming in on. */
@@ -35,6 +35,7 @@ interface Scene extends AppMapProps {
 type Crowded = MapCluster & { pin?: MapPin };
 
 const at = ({ lat, lon }: LatLon): LatLon => ({ lat, lon });
+const countOf = (items: Crowded[]): number => items.reduce((sum, { count }) => sum + count, 0);
 
 function pinMark(pin: MapPin, { chosenId, onPick }: Scene): Mark {
   const look = pin.id === chosenId ? 'chosen' : 'pin';
@@ -49,9 +50,15 @@ function pinMark(pin: MapPin, { chosenId, onPick }: Scene): Mark {
   };
 }
 
-function clusterMark(group: Group<Crowded>, { view, colours, moveTo, onPick }: Scene): Mark {
+/** It has the colour that most of its venues have. */
+function clusterMark(group: Group<Crowded>, { view, moveTo, onPick }: Scene): Mark {
   const position = at(group[0]);
-  const count = group.reduce((sum, item) => sum + item.count, 0);
+  const count = countOf(group);
+  const share = (one: Crowded): number =>
+    countOf(group.filter(({ colour }) => colour === one.colour));
+  const { colour } = group.reduce((most, one) =>
+    one.colour !== most.colour && share(one) > share(most) ? one : most,
+  );
   const side = 26 + 4 * String(count).length;
 
   function open(): void {
@@ -64,13 +71,13 @@ function clusterMark(group: Group<Crowded>, { view, colours, moveTo, onPick }: S
   }
 
   return {
-    key: `cluster ${position.lat} ${position.lon} ${count} ${colours.ground}`,
+    key: `cluster ${position.lat} ${position.lon} ${count} ${colour}`,
     ...position,
     ...square(side),
     layer: LAYER.pin,
     label: t('map.cluster', { count }),
     onPress: open,
-    view: <ClusterDisc side={side} count={count} />,
+    view: <ClusterDisc side={side} count={count} colour={colour} />,
   };
 }
 
@@ -127,7 +134,7 @@ export function arrangeMarks(scene: Scene): Mark[] {
   const chosen = pins.filter(({ id }) => id === chosenId);
   const others = pins
     .filter(({ id }) => id !== chosenId)
-    .map((pin): Crowded => ({ ...at(pin), count: 1, extent: [pin], pin }));
+    .map((pin): Crowded => ({ ...at(pin), count: 1, colour: pin.colour, extent: [pin], pin }));
   const groups = groupCrowded<Crowded>(view, [...clusters, ...others]);
   const isLone = (group: Group<Crowded>): boolean => group.length === 1 && group[0].count === 1;
   const lone = [...chosen, ...groups.filter(isLone).flatMap(([item]) => item.pin ?? [])];

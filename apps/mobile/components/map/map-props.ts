@@ -17,6 +17,7 @@ export interface MapPin extends LatLon {
 /** Several venues that are known only by their number. */
 export interface MapCluster extends LatLon {
   count: number;
+  colour: string;
   /** Points that they all lie between. */
   extent: LatLon[];
 }

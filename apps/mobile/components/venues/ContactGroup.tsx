@@ -5,20 +5,25 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import type { KnownVenue } from '@/lib/venues/known-venue';
 import { websiteHost } from '@/lib/venues/links';
-import { callVenue, openDirections } from '@/lib/venues/contact';
+import { callVenue } from '@/lib/venues/contact';
 import { showFailure } from '@/stores/toast-store';
 
-export function ContactGroup({ venue }: { venue: KnownVenue }): ReactNode {
+export function ContactGroup({
+  venue,
+  onDirections,
+}: {
+  venue: KnownVenue;
+  onDirections: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { address, phone, website } = venue;
   const host = websiteHost(website);
+  if (!address && !phone && !host) return null;
   return (
     <ListGroup title={t('venues.page.contact.title')}>
-      <ListRow
-        glyph="map-marker-outline"
-        label={address || t('venues.page.contact.noAddress')}
-        onPress={() => openDirections(venue)}
-      />
+      {address ? (
+        <ListRow glyph="map-marker-outline" label={address} onPress={onDirections} />
+      ) : null}
       {phone ? (
         <ListRow glyph="phone-outline" label={phone} onPress={() => callVenue(phone)} />
       ) : null}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeFact } from '@/lib/venues/describe-fact';
+import { describeFact, isBlank } from '@/lib/venues/describe-fact';
 import type { Tone } from '@/theme/tokens';
 
 const GLYPHS: Record<DogFact, GlyphName> = {
@@ -34,7 +34,6 @@ export function FactRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { statement, sources, dispute } = describeFact(account);
-  const isBlank = !account.value && !account.own;
   const invitation = (
     <AppText variant="detail" tone="blue" strong>
       {t('venues.page.facts.add')}
@@ -48,7 +47,7 @@ export function FactRow({
       tone={account.value ? undefined : 'secondary'}
       detail={sources.join('\n')}
       caution={dispute}
-      trailing={onPress && isBlank ? invitation : undefined}
+      trailing={onPress && isBlank(account) ? invitation : undefined}
       onPress={onPress}
     />
   );

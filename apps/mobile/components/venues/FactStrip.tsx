@@ -1,4 +1,4 @@
-import { metresBetween } from '@pet-friends/core/distance';
+import { metresTo } from '@pet-friends/core/outline';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +33,7 @@ interface FactStripProps {
 export function FactStrip({ venue, now, plannedAt }: FactStripProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { position, city } = useOrigin();
+  const { position, name } = useOrigin();
 
   function rating(): Column {
     const caption = t('venues.page.strip.ratings', { count: venue.ratingCount });
@@ -44,10 +44,11 @@ export function FactStrip({ venue, now, plannedAt }: FactStripProps): ReactNode 
   function distance(): Column {
     if (!position)
       return { value: '–', tone: 'secondary', caption: t('venues.page.strip.noPosition') };
-    const metres = metresBetween(position, venue);
+    const metres = metresTo(venue, position);
+    if (metres === 0 && !name) return { value: t('venues.page.strip.here'), caption: '' };
     const minutes = Math.max(1, Math.round(metres / STRAIGHT_METRES_PER_MINUTE));
     const walk = minutes <= LONGEST_WALK_MINUTES && t('venues.page.strip.walk', { minutes });
-    const from = city && t('venues.page.strip.from', { city: city.name });
+    const from = name && t('venues.page.strip.from', { name });
     return {
       value: distanceText(metres),
       caption: [walk, from].filter(Boolean).join(' ') || t('venues.page.strip.away'),
@@ -55,6 +56,8 @@ export function FactStrip({ venue, now, plannedAt }: FactStripProps): ReactNode 
   }
 
   function hours(): Column {
+    if (venue.noPostedHours)
+      return { value: '–', tone: 'secondary', caption: t('venues.open.notPosted') };
     const at = plannedAt ?? now;
     const open = openStatusOfKnown(venue, at);
     const { tone, next } = describeOpen(open, venue.timeZone, at);

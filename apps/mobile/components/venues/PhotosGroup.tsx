@@ -31,10 +31,7 @@ export function PhotosGroup({
   const hasPhotos = photos.items.length > 0;
   if (!hasPhotos && !mayContribute) return null;
   return (
-    <ListGroup
-      title={t('venues.page.photos.title')}
-      footer={hasPhotos ? undefined : t('venues.page.photos.none')}
-    >
+    <ListGroup title={hasPhotos ? t('venues.page.photos.title') : undefined}>
       {hasPhotos && (
         <FlatList
           horizontal

@@ -5,11 +5,11 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
-import { useSavedPlaces } from '@/hooks/venues/use-saved-places';
+import { useSavedVenues } from '@/hooks/venues/use-saved-venues';
 import { setSaved } from '@/hooks/venues/venue-actions';
 import type { KnownVenue } from '@/lib/venues/known-venue';
 import { websiteHost } from '@/lib/venues/links';
-import { callVenue, openDirections } from '@/lib/venues/contact';
+import { callVenue } from '@/lib/venues/contact';
 import { showFailure } from '@/stores/toast-store';
 import { cardShadow, corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
@@ -38,10 +38,16 @@ function ActionTile({ glyph, label, isMain, onPress }: ActionTileProps): ReactNo
   );
 }
 
-export function VenueActions({ venue }: { venue: KnownVenue }): ReactNode {
+export function VenueActions({
+  venue,
+  onDirections,
+}: {
+  venue: KnownVenue;
+  onDirections: () => unknown;
+}): ReactNode {
   const { t } = useTranslation();
   const { phone, website } = venue;
-  const isSaved = useSavedPlaces().some(({ id }) => id === venue.id);
+  const isSaved = useSavedVenues().some(({ id }) => id === venue.id);
 
   function toggleSaved(): Promise<void> {
     void selectionAsync().catch(() => undefined);
@@ -54,7 +60,7 @@ export function VenueActions({ venue }: { venue: KnownVenue }): ReactNode {
         isMain
         glyph="directions"
         label={t('venues.page.actions.directions')}
-        onPress={() => openDirections(venue)}
+        onPress={onDirections}
       />
       {phone ? (
         <ActionTile

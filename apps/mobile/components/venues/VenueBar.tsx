@@ -8,22 +8,24 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { WaitingBadge } from '@/components/ui/WaitingBadge';
 import { useGoToDiscover } from '@/hooks/use-go-to-discover';
 import { useIsWaitingForConnection } from '@/hooks/use-queued-writes';
-import type { KnownVenue } from '@/lib/venues/known-venue';
-import { venueLink } from '@/lib/venues/links';
-import { shareLink } from '@/lib/venues/share-link';
-import { showFailure } from '@/stores/toast-store';
-import { cardShadow, corner, space } from '@/theme/tokens';
+import { floatingShadow, corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
+interface VenueBarProps {
+  title?: string;
+  isSolid?: boolean;
+  onShare?: () => void;
+}
+
 /** Back and Share. They float over the gallery, and become a header once it has scrolled away. */
-export function VenueBar({ venue, isSolid }: { venue?: KnownVenue; isSolid?: boolean }): ReactNode {
+export function VenueBar({ title, isSolid, onShare }: VenueBarProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goToDiscover = useGoToDiscover();
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   const isWaiting = useIsWaitingForConnection();
-  const floating = !isSolid && [cardShadow, { backgroundColor: palette.card }];
+  const floating = !isSolid && [floatingShadow, { backgroundColor: palette.card }];
   const solid = isSolid && {
     backgroundColor: palette.background,
     boxShadow: `0 0.5px 0 ${palette.hairline}`,
@@ -40,14 +42,14 @@ export function VenueBar({ venue, isSolid }: { venue?: KnownVenue; isSolid?: boo
         />
         {isSolid && (
           <AppText aria-hidden variant="headline" centred numberOfLines={1} style={styles.title}>
-            {venue?.name}
+            {title}
           </AppText>
         )}
-        {venue && (
+        {onShare && (
           <GlyphButton
             glyph="export-variant"
             label={t('venues.page.actions.share')}
-            onPress={() => shareLink(venue.name, venueLink(venue.id)).catch(showFailure)}
+            onPress={onShare}
             style={floating}
           />
         )}

@@ -5,12 +5,12 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Photo } from '@/components/ui/Photo';
 import { Tappable } from '@/components/ui/Tappable';
-import { VenueArtwork } from '@/components/venues/VenueArtwork';
 import type { KnownVenue } from '@/lib/venues/known-venue';
 import { corner, size, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
+import { VenueHeroMap } from './VenueHeroMap';
 
-export const GALLERY_HEIGHT = 300;
+const GALLERY_HEIGHT = 300;
 
 interface VenueGalleryProps {
   venue: KnownVenue;
@@ -20,7 +20,7 @@ interface VenueGalleryProps {
   onEndReached: () => void;
 }
 
-/** The page's hero: members' photos to swipe through or, with none, the category's artwork. */
+/** The page's hero: members' photos to swipe through or, with none, the venue's own map. */
 export function VenueGallery({
   venue,
   keys,
@@ -32,40 +32,37 @@ export function VenueGallery({
   const palette = usePalette();
   const width = Math.min(useWindowDimensions().width, size.column);
   const [shown, setShown] = useState(0);
+  if (keys.length === 0) return <VenueHeroMap venue={venue} />;
   return (
     <View style={styles.gallery}>
-      {keys.length === 0 ? (
-        <VenueArtwork venue={venue} style={StyleSheet.absoluteFill} />
-      ) : (
-        <FlatList
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          data={keys}
-          keyExtractor={(key, index) => `${index}-${key}`}
-          initialNumToRender={1}
-          windowSize={3}
-          getItemLayout={(_keys, index) => ({ index, length: width, offset: index * width })}
-          onScroll={({ nativeEvent }) =>
-            setShown(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
-          }
-          onEndReached={onEndReached}
-          renderItem={({ item, index }) => (
-            <Tappable
-              aria-label={t('venues.page.photos.open', { number: index + 1 })}
-              onPress={() => onOpen(index)}
-            >
-              <Photo
-                mediaKey={item}
-                size="card"
-                alt=""
-                transition={150}
-                style={{ width, height: GALLERY_HEIGHT }}
-              />
-            </Tappable>
-          )}
-        />
-      )}
+      <FlatList
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={keys}
+        keyExtractor={(key, index) => `${index}-${key}`}
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_keys, index) => ({ index, length: width, offset: index * width })}
+        onScroll={({ nativeEvent }) =>
+          setShown(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
+        }
+        onEndReached={onEndReached}
+        renderItem={({ item, index }) => (
+          <Tappable
+            aria-label={t('venues.page.photos.open', { number: index + 1 })}
+            onPress={() => onOpen(index)}
+          >
+            <Photo
+              mediaKey={item}
+              size="card"
+              alt=""
+              transition={150}
+              style={{ width, height: GALLERY_HEIGHT }}
+            />
+          </Tappable>
+        )}
+      />
       <LinearGradient
         colors={[`${palette.background}00`, palette.background]}
         style={styles.fade}

@@ -2,10 +2,17 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { amendWrite, useOutbox } from '@/lib/outbox/queue';
 import { forgetMember } from '@/lib/storage/forget-member';
 import type { KnownVenue } from '@/lib/venues/known-venue';
+import { useToast } from '@/stores/toast-store';
 import { renderPart, sampleVenue } from '@/test/venue-page';
 import { VenuePage } from './VenuePage';
 
 // Nothing sends the queue here, so the page is seen as it is without a connection.
+
+jest.mock('@/hooks/venues/use-venue-surroundings', () => ({
+  useNearbyVenues: () => [],
+  useVenueAmenities: ({ category }: KnownVenue) =>
+    category === 'park' ? [{ kind: 'water', count: 2 }] : [],
+}));
 
 const show = (venue: KnownVenue, plannedAt?: number) =>
   renderPart(<VenuePage venue={venue} plannedAt={plannedAt} />);
@@ -16,12 +23,50 @@ const queued = () => useOutbox.getState().writes.map(({ input }) => input);
 
 afterEach(() => act(forgetMember));
 
-test('two taps fill in a fact, which shows before it is sent', async () => {
+test('one tap confirms the policy, which shows before it is sent, and Undo takes it back', async () => {
   show(sampleVenue());
-  await press('Dog policy not confirmed');
-  await press('Dogs allowed inside', 'radio');
+  await press('Inside: Corner Cup');
   await screen.findByRole('button', { name: /^Dogs allowed inside, Reported by 1 member/ });
-  expect(queued()).toEqual([{ id: 'v_1', fact: 'policy', value: 'inside' }]);
+  await act(async () => useToast.getState().toast?.action?.onPress());
+  await screen.findByRole('button', { name: 'Inside: Corner Cup' });
+  expect(queued()).toMatchObject([{ id: 'v_1', fact: 'policy', value: 'inside' }, { value: null }]);
+});
+
+test('all that is unknown is one invitation, which unfolds', async () => {
+  show(sampleVenue({ address: '' }));
+  expect(screen.queryByText(/ not known$|^Opening hours$/)).toBeNull();
+  await press(/^Add what you know, .*water bowl.*opening hours, address$/);
+  await press('Water bowl not known');
+  await press('Water bowl', 'radio');
+  await screen.findByRole('button', { name: /^Water bowl, Reported by 1 member/ });
+});
+
+test('hours show their remarks, and say when a moderator corrected them', async () => {
+  const days = Array.from({ length: 9 }, () => [{ from: 540, to: 720, comment: 'by appointment' }]);
+  const comments = [{ when: 'PH', text: 'ring the bell' }];
+  const hours = { firstDate: '2001-01-05', days, comments, holidaysMayDiffer: false };
+  show(
+    sampleVenue({ hours, hoursByModerator: true, source: 'file' }),
+    Date.parse('2001-01-05T10:00Z'),
+  );
+  expect(await screen.findAllByText('09:00–12:00 “by appointment”')).toHaveLength(7);
+  expect(screen.getByText('ring the bell')).toBeOnTheScreen();
+  expect(screen.getByText(/Hours corrected by a moderator/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['2001-07-10', true],
+  ['2001-01-10', false],
+])("on %s, a beach's summer ban is listed, and applies: %s", async (date, applies) => {
+  const dogSeasons = [{ from: '05-01', to: '09-30', policy: 'no' as const }];
+  show(
+    sampleVenue({ category: 'park', kind: 'beach', dogPolicy: 'outside', dogSeasons }),
+    Date.parse(date),
+  );
+  expect(await screen.findByText('1 May to 30 September')).toBeOnTheScreen();
+  expect(screen.queryByText('Applies on this day') !== null).toBe(applies);
+  expect(screen.queryByText('Dogs outside only') === null).toBe(applies);
+  expect(screen.getByText('Drinking water')).toBeOnTheScreen();
 });
 
 test('a refused rating says why, and keeps its tip at hand', async () => {
@@ -69,7 +114,7 @@ test('a closed-down place is marked, and asks for no ratings or facts', async ()
   show(sampleVenue({ status: 'closed' }));
   expect(await screen.findByText('This place has closed down.')).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();
-  expect(screen.queryByRole('button', { name: /not confirmed|Add photos/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Inside|^Add/ })).toBeNull();
 });
 
 test('a sample says so, and does not credit OpenStreetMap', async () => {

@@ -5,25 +5,33 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EditPlaceButton } from '@/components/reports/EditPlaceButton';
+import { ConfirmPanel } from '@/components/confirming/ConfirmPanel';
 import { ReportDialog } from '@/components/reports/ReportDialog';
+import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useOwnProfile } from '@/hooks/members/use-own-profile';
 import { useNow } from '@/hooks/use-now';
+import { useDirections } from '@/hooks/venues/use-directions';
+import { useDogFacts } from '@/hooks/venues/use-dog-facts';
 import { useVenuePhotos } from '@/hooks/venues/use-growing-lists';
 import { isGone, type KnownVenue } from '@/lib/venues/known-venue';
 import { size, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
+import { AmenitiesGroup } from './AmenitiesGroup';
 import { ContactGroup } from './ContactGroup';
 import { DataCredit } from './DataCredit';
 import { DogFactsGroup } from './DogFactsGroup';
 import { FactStrip } from './FactStrip';
+import { NearbyGroup } from './NearbyGroup';
 import { PhotosGroup } from './PhotosGroup';
 import { PhotoSheet } from './PhotoSheet';
 import { RatingsGroup } from './RatingsGroup';
+import { SeasonsGroup } from './SeasonsGroup';
 import { VenueActions } from './VenueActions';
 import { VenueBar } from './VenueBar';
-import { GALLERY_HEIGHT, VenueGallery } from './VenueGallery';
+import { VenueGallery } from './VenueGallery';
+import { HERO_HEIGHT } from './VenueHeroMap';
 import { VenueHeading } from './VenueHeading';
 import { WeekHoursGroup } from './WeekHoursGroup';
 
@@ -36,7 +44,7 @@ interface VenuePageProps extends PropsWithChildren {
 /** Shows whatever is known of a venue, and grows as more arrives. Children go under the actions. */
 export function VenuePage({ venue, plannedAt, children }: VenuePageProps): ReactNode {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { background } = usePalette();
   const now = useNow(15 * SECOND_MS);
   const photos = useVenuePhotos(venue);
@@ -44,11 +52,17 @@ export function VenuePage({ venue, plannedAt, children }: VenuePageProps): React
   const [isPastGallery, setIsPastGallery] = useState(false);
   const [shownPhoto, setShownPhoto] = useState<number>();
   const [reported, setReported] = useState<{ type: ReportTarget; id: string } | null>(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const accounts = useDogFacts(venue);
+  const policy = accounts.find(({ fact }) => fact === 'policy');
+  const showDirections = useDirections(venue);
+  const at = plannedAt ?? now;
+  const reportVenue = (): void => setReported({ type: 'venue', id: venue.id });
   const mayContribute = !isGone(venue) && !isSuspended;
-  const galleryEnd = GALLERY_HEIGHT - top - size.target;
+  const galleryEnd = HERO_HEIGHT - size.target;
   return (
     <>
-      <VenueBar venue={venue} isSolid={isPastGallery} />
+      <VenueBar title={venue.name} isSolid={isPastGallery} onShare={() => setIsSharing(true)} />
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsPastGallery(nativeEvent.contentOffset.y > galleryEnd)}
@@ -63,14 +77,23 @@ export function VenuePage({ venue, plannedAt, children }: VenuePageProps): React
         />
         <View style={[styles.body, { backgroundColor: background }]}>
           <View style={styles.summary}>
-            <VenueHeading venue={venue} />
+            <VenueHeading venue={venue} at={at} />
             <FactStrip venue={venue} now={now} plannedAt={plannedAt} />
-            <VenueActions venue={venue} />
+            <VenueActions venue={venue} onDirections={showDirections} />
             {children}
+            {mayContribute && policy && <ConfirmPanel venue={venue} policy={policy} />}
           </View>
-          <DogFactsGroup venue={venue} mayContribute={mayContribute && venue.facts !== undefined} />
-          <WeekHoursGroup venue={venue} at={plannedAt ?? now} now={now} />
-          <ContactGroup venue={venue} />
+          <SeasonsGroup venue={venue} at={at} />
+          <DogFactsGroup
+            venue={venue}
+            accounts={accounts}
+            mayContribute={mayContribute && venue.facts !== undefined}
+            onReport={reportVenue}
+          />
+          <AmenitiesGroup venue={venue} />
+          <WeekHoursGroup venue={venue} at={at} now={now} />
+          <ContactGroup venue={venue} onDirections={showDirections} />
+          <NearbyGroup venue={venue} now={now} plannedAt={plannedAt} />
           <RatingsGroup
             venue={venue}
             mayContribute={mayContribute}
@@ -88,7 +111,7 @@ export function VenuePage({ venue, plannedAt, children }: VenuePageProps): React
             <ListRow
               glyph="flag-outline"
               label={t('venues.page.actions.reportWrongInfo')}
-              onPress={() => setReported({ type: 'venue', id: venue.id })}
+              onPress={reportVenue}
             />
           </ListGroup>
           <EditPlaceButton id={venue.id} />
@@ -104,12 +127,15 @@ export function VenuePage({ venue, plannedAt, children }: VenuePageProps): React
           onReport={(id) => setReported({ type: 'venue_photo', id })}
         />
       )}
+      {isSharing && (
+        <ShareSheet venue={venue} plannedAt={plannedAt} onClose={() => setIsSharing(false)} />
+      )}
       <ReportDialog target={reported} onClose={() => setReported(null)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.xl, paddingHorizontal: space.lg },
+  body: { gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.lg },
   summary: { gap: space.md },
 });

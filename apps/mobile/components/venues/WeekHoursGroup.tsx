@@ -25,24 +25,25 @@ export function WeekHoursGroup({
 }): ReactNode {
   const { t } = useTranslation();
   const { hours, timeZone } = venue;
-  if (hours === undefined || venue.status === 'closed') return null;
-  const week = hours ? weekFrom(hours, timeZone, at) : [];
+  if (!hours || venue.status === 'closed') return null;
+  const week = weekFrom(hours, timeZone, at);
+  // Those of a span stand beside it.
+  const told = week.flatMap(({ spans }) => spans.map(({ comment }) => comment));
+  const comments = (hours.comments ?? []).filter(({ text }) => !told.includes(text));
   const today = localTimeAt(now, timeZone).day;
   const marked = localTimeAt(at, timeZone).day;
   const isElsewhere = localTimeAt(at, timeZone).minute !== localTimeAt(at, deviceTimeZone()).minute;
   const notes = [
-    hours?.holidaysMayDiffer && t('venues.page.hours.holidays'),
-    hours && isElsewhere && t('venues.page.hours.localTime'),
+    venue.hoursByModerator && t('venues.page.hours.byModerator'),
+    hours.holidaysMayDiffer && t('venues.page.hours.holidays'),
+    isElsewhere && t('venues.page.hours.localTime'),
   ];
   return (
     <ListGroup title={t('venues.page.hours.title')} footer={notes.filter(Boolean).join(' ')}>
-      {week.length === 0 ? (
-        <ListRow
-          glyph="clock-outline"
-          tone="secondary"
-          label={t(hours ? 'venues.page.hours.expired' : 'venues.page.hours.unknown')}
-        />
-      ) : (
+      {week.length === 0 && hours.days.length > 0 && (
+        <ListRow glyph="clock-outline" tone="secondary" label={t('venues.page.hours.expired')} />
+      )}
+      {week.length > 0 && (
         <View role="list" style={styles.week}>
           {week.map(({ day, spans }) => (
             <View key={day} role="listitem" accessible style={styles.day}>
@@ -71,6 +72,9 @@ export function WeekHoursGroup({
           ))}
         </View>
       )}
+      {comments.map(({ when, text }) => (
+        <ListRow key={`${when} ${text}`} glyph="information-outline" label={text} detail={when} />
+      ))}
     </ListGroup>
   );
 }

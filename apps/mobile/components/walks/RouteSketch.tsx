@@ -1,9 +1,10 @@
+import { wrapDegrees } from '@pet-friends/core/outline';
 import type { WalkedRoute } from '@pet-friends/core/walk-measure';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { Glyph } from '@/components/ui/Glyph';
-import { eastwardScale, middleOf, wrapLongitude } from '@/lib/map/geometry';
+import { eastwardScale, middleOf } from '@/lib/map/geometry';
 import { corner } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
@@ -14,7 +15,7 @@ function project(route: WalkedRoute, side: number): string[] {
   const middle = middleOf(route.flat().map(([lat, lon]) => ({ lat, lon })));
   const lines = route.map((line) =>
     line.map(([lat, lon]) => [
-      wrapLongitude(lon - middle.lon) * eastwardScale(middle.lat),
+      wrapDegrees(lon - middle.lon) * eastwardScale(middle.lat),
       middle.lat - lat,
     ]),
   );

@@ -1,57 +1,72 @@
-import type { ListedVenue } from '@pet-friends/contracts/venue-search';
-import { metresBetween, type LatLon } from '@pet-friends/core/distance';
-import { MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
-import { useState } from 'react';
-import { useVenueFilters } from '@/hooks/venues/use-venue-filters';
+import {
+  venueSearchEndpoints as endpoints,
+  type ListedVenue,
+} from '@pet-friends/contracts/venue-search';
+import type { LatLon } from '@pet-friends/core/distance';
+import { searchKept } from '@pet-friends/core/kept-venues';
+import type { MapView } from '@pet-friends/core/pin-grid';
+import { mapOfKept, type VenueMap } from '@pet-friends/core/venue-map';
+import type { AskedSearch } from '@/hooks/venues/use-search-query';
+import { useVenueSearch, type VenueSearch } from '@/hooks/venues/use-venue-search';
+import { callApi } from '@/lib/api/call-api';
+import { boxInView, type Viewport } from '@/lib/map/camera';
+import { MARGIN, PIN_GAP } from '@/lib/map/crowding';
 import { areaAbout, type MapArea } from '@/lib/map/geometry';
-import { useMapVenues, type MapVenues } from './use-map-venues';
 
-const LEAST_RADIUS_M = 300;
+/** The map opens on so many of the nearest matches: a few streets in town, all of them elsewhere. */
+const FIRST_IN_VIEW = 24;
+const LEAST_RADIUS_M = 220;
+const MOST_COLUMNS = 24;
 
-interface Wandering {
-  /** The distance filter at the time. Choosing another brings the map home. */
-  radius: number;
-  inView: MapArea;
-  searched: MapArea | undefined;
+export interface MapSearch extends Pick<VenueMap<ListedVenue>, 'venues' | 'clusters' | 'outlines'> {
+  /** What to show first. */
+  area: MapArea;
+  /** The location that the search text names. */
+  namedLocation: (LatLon & { name: string }) | undefined;
+  /** The search matches nothing, in view or out of it. */
+  isEmpty: boolean;
+  found: VenueSearch;
 }
 
-export interface MapSearch extends MapVenues {
-  /** Centred on home, and just wide enough for the places found there. */
-  homeArea: MapArea;
-  steering: { hasMoved: boolean; onMove: (inView: MapArea | null) => void };
-  /** Set while the map shows an area that has not been searched. */
-  searchHere: (() => void) | undefined;
+function toMapView(view: Viewport): MapView {
+  const width = view.width + 2 * MARGIN;
+  const box = boxInView({ ...view, width, height: view.height + 2 * MARGIN });
+  return { ...box, columns: Math.min(MOST_COLUMNS, Math.round(width / PIN_GAP)) };
 }
 
-/** Searches around home with Discover's filters, and then wherever the member asks. */
-export function useMapSearch(home: LatLon): MapSearch {
-  const { radius } = useVenueFilters();
-  const [latest, setLatest] = useState<Wandering>();
-  if (latest && latest.radius !== radius) setLatest(undefined);
-  const { inView, searched } = latest ?? {};
+/** The search that Discover shows, for what a map has in view. */
+export function useMapSearch(asked: AskedSearch, view: Viewport | undefined): MapSearch {
+  const nearest = useVenueSearch({
+    name: 'map-nearest',
+    asked: { ...asked, limit: FIRST_IN_VIEW },
+    ask: (query, signal) => callApi(endpoints.search, { query, signal }),
+    askKept: ({ venues, kindWords }, query) => ({
+      ...searchKept(venues, query, kindWords),
+      nextCursor: null,
+    }),
+  });
+  const found = useVenueSearch({
+    name: 'map',
+    asked: view ? { ...asked, ...toMapView(view) } : null,
+    ask: (query, signal) => callApi(endpoints.map, { query, signal }),
+    askKept: ({ venues, kindWords }, query) => mapOfKept(venues, query, query, kindWords),
+  });
 
-  const found = useMapVenues(
-    searched?.centre ?? home,
-    searched ? Math.min(MAX_RADIUS_M, Math.ceil(searched.radiusM)) : radius,
-  );
-  // A card's distance is from the member, not from the middle of the map.
-  const venues = found.venues.map((venue): ListedVenue => ({
-    ...venue,
-    distanceM: Math.round(metresBetween(home, venue)),
-  }));
-  const nearby = venues.filter(({ distanceM }) => distanceM <= radius);
-
+  const { understood = [], furtherOff = [] } = nearest.answer ?? {};
+  const namedLocation = understood.find(({ location }) => location)?.location;
+  const { lat, lon } = namedLocation ?? asked;
+  const first = [...nearest.venues.slice(0, FIRST_IN_VIEW), ...furtherOff];
   return {
-    ...found,
-    venues,
-    homeArea: areaAbout(home, nearby, nearby.length > 0 ? LEAST_RADIUS_M : radius),
-    steering: {
-      hasMoved: inView !== undefined,
-      onMove: (area) => setLatest(area ? { radius, inView: area, searched } : undefined),
-    },
-    searchHere:
-      inView && inView !== searched
-        ? () => setLatest({ radius, inView, searched: inView })
-        : undefined,
+    venues: [...found.venues, ...furtherOff],
+    clusters: found.answer?.clusters ?? [],
+    outlines: found.answer?.outlines ?? [],
+    area: areaAbout(
+      { lat, lon },
+      first,
+      first.length > 0 || nearest.isAwaited ? LEAST_RADIUS_M : asked.radius,
+    ),
+    namedLocation,
+    isEmpty: nearest.answer !== undefined && !nearest.isAwaited && first.length === 0,
+    found,
   };
 }

@@ -34,11 +34,14 @@ function sketchFacts({ dogPolicy, dogFacts }: KnownVenue): FactAccount[] {
 /** The facts to show, with this member's unsent answers counted in. */
 export function useDogFacts(venue: KnownVenue): FactAccount[] {
   const unsent = useQueuedWrites(voiceWrite).filter(({ input }) => input.id === venue.id);
-  if (!venue.facts) return sketchFacts(venue);
-  return venue.facts
+  return (venue.facts ?? sketchFacts(venue))
     .map((account) => {
       const last = unsent.filter(({ input }) => input.fact === account.fact).at(-1);
-      return last ? withOwnVoice(account, last.input.value, last.queuedAt) : account;
+      if (!last) return account;
+      // A sketch has the unsent votes counted in already.
+      return venue.facts
+        ? withOwnVoice(account, last.input.value, last.queuedAt)
+        : { ...account, own: last.input.value };
     })
     .filter(
       ({ fact, value, tallies }) =>

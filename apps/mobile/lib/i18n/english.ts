@@ -5,6 +5,7 @@ import { billing } from './en/billing';
 import { chat } from './en/chat';
 import { cities } from './en/cities';
 import { common } from './en/common';
+import { confirming } from './en/confirming';
 import { dogs } from './en/dogs';
 import { feed } from './en/feed';
 import { map } from './en/map';
@@ -13,6 +14,7 @@ import { members } from './en/members';
 import { outbox } from './en/outbox';
 import { reports } from './en/reports';
 import { settings } from './en/settings';
+import { sharing } from './en/sharing';
 import { venues } from './en/venues';
 import { walks } from './en/walks';
 
@@ -24,6 +26,7 @@ export const english = {
   chat,
   cities,
   common,
+  confirming,
   dogs,
   feed,
   map,
@@ -32,6 +35,7 @@ export const english = {
   outbox,
   reports,
   settings,
+  sharing,
   venues,
   walks,
 };

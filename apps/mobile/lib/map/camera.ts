@@ -1,6 +1,8 @@
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, type LatLon } from '@pet-friends/core/distance';
 import type { Bounds } from '@pet-friends/core/map-tiles';
-import { eastwardScale, wrapLongitude, type MapArea } from './geometry';
+import { wrapDegrees } from '@pet-friends/core/outline';
+import type { Box } from '@pet-friends/core/pin-grid';
+import { eastwardScale, type MapArea } from './geometry';
 
 // Web Mercator, north up, as every map here draws it.
 
@@ -27,13 +29,6 @@ export interface Point {
   y: number;
 }
 
-export interface Box {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
-
 const worldWidth = (zoom: number): number => WORLD_POINTS * 2 ** zoom;
 /** In widths of the world, from the equator. */
 const northing = (lat: number): number =>
@@ -41,7 +36,7 @@ const northing = (lat: number): number =>
 
 export function toScreen({ centre, zoom, width, height }: Viewport, { lat, lon }: LatLon): Point {
   return {
-    x: width / 2 + (wrapLongitude(lon - centre.lon) / 360) * worldWidth(zoom),
+    x: width / 2 + (wrapDegrees(lon - centre.lon) / 360) * worldWidth(zoom),
     y: height / 2 + (northing(centre.lat) - northing(lat)) * worldWidth(zoom),
   };
 }
@@ -50,7 +45,7 @@ export function toGround({ centre, zoom, width, height }: Viewport, { x, y }: Po
   const north = northing(centre.lat) - (y - height / 2) / worldWidth(zoom);
   return {
     lat: Math.atan(Math.sinh(2 * Math.PI * north)) / RADIANS_PER_DEGREE,
-    lon: wrapLongitude(centre.lon + ((x - width / 2) / worldWidth(zoom)) * 360),
+    lon: wrapDegrees(centre.lon + ((x - width / 2) / worldWidth(zoom)) * 360),
   };
 }
 

@@ -6,7 +6,7 @@ import { toScreen, type Point, type Viewport } from './camera';
 /** Places closer than this would hide each other's pins. */
 export const PIN_GAP = 36;
 /** A cluster takes in more, so that a dense quarter is a few numbers and not a carpet of them. */
-const CLUSTER_REACH = 68;
+const CLUSTER_REACH = 54;
 /** Marks just out of view are kept, so that they slide in with the ground. */
 export const MARGIN = 60;
 

@@ -1,4 +1,5 @@
 import { metresBetween, RADIANS_PER_DEGREE, type LatLon } from '@pet-friends/core/distance';
+import { wrapDegrees } from '@pet-friends/core/outline';
 
 /** A circle on the ground. */
 export interface MapArea {
@@ -9,11 +10,6 @@ export interface MapArea {
 /** A degree of longitude at this latitude, as a share of one at the equator. */
 export function eastwardScale(lat: number): number {
   return Math.max(0.01, Math.cos(lat * RADIANS_PER_DEGREE));
-}
-
-/** Brings a longitude back from the copies of the world that a map shows side by side. */
-export function wrapLongitude(lon: number): number {
-  return lon - 360 * Math.round(lon / 360);
 }
 
 /** The circle about `centre` that holds all the points, with a margin. */
@@ -28,6 +24,6 @@ export function middleOf(points: LatLon[]): LatLon {
   const middle = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2;
   return {
     lat: middle(points.map(({ lat }) => lat)),
-    lon: wrapLongitude(origin + middle(points.map(({ lon }) => wrapLongitude(lon - origin)))),
+    lon: wrapDegrees(origin + middle(points.map(({ lon }) => wrapDegrees(lon - origin)))),
   };
 }

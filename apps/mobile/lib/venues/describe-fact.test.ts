@@ -21,7 +21,7 @@ function word(
 test('one voice on an unknown is shown as one member’s report', () => {
   expect(word('inside', null, { inside: 1 })).toEqual({
     statement: 'Dogs allowed inside',
-    sources: ['Reported by 1 member · Dec\u00a01,\u00a02026'],
+    sources: ['Reported by 1 member · 1\u00a0Dec\u00a02026'],
     dispute: undefined,
   });
 });
@@ -29,8 +29,8 @@ test('one voice on an unknown is shown as one member’s report', () => {
 test('imported data names its source, its backers and its critics', () => {
   expect(word('outside', 'outside', { outside: 2, no: 1 })).toMatchObject({
     sources: [
-      'OpenStreetMap · Dec\u00a01,\u00a02026',
-      'Confirmed by 2 members · Dec\u00a01,\u00a02026',
+      'OpenStreetMap · 1\u00a0Dec\u00a02026',
+      'Confirmed by 2 members · 1\u00a0Dec\u00a02026',
     ],
     dispute: 'Disputed: 1 member says “No dogs”',
   });

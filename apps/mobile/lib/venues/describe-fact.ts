@@ -1,7 +1,9 @@
 import type { FactAccount } from '@pet-friends/contracts/venues';
 import { addsNothingTo, type FactValue } from '@pet-friends/core/votes';
 import type { DogFact } from '@pet-friends/core/venue-kinds';
+import { lastsAllYear, type DogSeason } from '@pet-friends/core/dog-seasons';
 import { t, type ParseKeys } from 'i18next';
+import { dateText } from '@/lib/format';
 
 export interface FactWording {
   statement: string;
@@ -13,6 +15,24 @@ export interface FactWording {
 
 export function claimOf(fact: DogFact, value: FactValue): string {
   return t(`venues.page.facts.values.${fact}.${value}` as ParseKeys);
+}
+
+/** Nobody has said anything of it. */
+export function isBlank({ value, tallies, own }: FactAccount): boolean {
+  return !value && !own && tallies.length === 0;
+}
+
+export function describeSeason(season: DogSeason): { label: string; detail: string } {
+  const { from, to, policy, leash, times } = season;
+  // In a leap year, so that 29 February is a day.
+  const day = (monthAndDay: string): string =>
+    dateText(`2000-${monthAndDay}`, { day: 'numeric', month: 'long', timeZone: 'UTC' });
+  const dates =
+    !lastsAllYear(season) && t('venues.page.seasons.dates', { from: day(from), to: day(to) });
+  return {
+    label: leash && policy !== 'no' ? claimOf('leash', leash) : claimOf('policy', policy),
+    detail: [dates, times].filter(Boolean).join(', '),
+  };
 }
 
 export function dated(text: string, at: string | null): string {

@@ -1,10 +1,9 @@
 import type { Span } from '@pet-friends/core/hours';
-import { DAY_MS } from '@pet-friends/core/time';
 import { DAY_MINUTES, localTimeAt } from '@pet-friends/core/zoned-time';
 import { t } from 'i18next';
-import { clockText } from '@/lib/format';
+import { clockText, dayText } from '@/lib/format';
 
-function describeSpan({ from, to, note }: Span): string {
+function describeTimes({ from, to, note }: Span): string {
   if (from === 0 && to >= DAY_MINUTES && (to === DAY_MINUTES || note)) {
     return t(note === 'unknown' ? 'venues.page.hours.askFirst' : 'venues.page.hours.allDay');
   }
@@ -16,11 +15,14 @@ function describeSpan({ from, to, note }: Span): string {
 
 /** A day's hours, a line for each span. */
 export function describeDay(spans: Span[]): string {
-  return spans.map(describeSpan).join('\n') || t('venues.page.hours.closed');
+  const lines = spans.map((span) =>
+    [describeTimes(span), span.comment && `“${span.comment}”`].filter(Boolean).join(' '),
+  );
+  return lines.join('\n') || t('venues.page.hours.closed');
 }
 
 /** The moment of a planned outing, on the venue's clock. */
 export function describePlan(at: number, timeZone: string): string {
   const { day, minute } = localTimeAt(at, timeZone);
-  return t('venues.page.planned', { date: new Date(day * DAY_MS), time: clockText(minute) });
+  return t('venues.page.plan', { day: dayText(day, true), time: clockText(minute) });
 }

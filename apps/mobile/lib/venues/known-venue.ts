@@ -1,12 +1,24 @@
 import type { VenueSummary } from '@pet-friends/contracts/venue-cards';
 import type { FullVenue } from '@pet-friends/contracts/venues';
 import { HOURS_UNKNOWN, openStatusAt, type OpenStatus } from '@pet-friends/core/hours';
+import { dateOfDay, localTimeAt } from '@pet-friends/core/zoned-time';
 
 /** As much of a venue as the phone knows: a card's worth, a cached or saved place, or all of it. */
 export type KnownVenue = VenueSummary & Partial<FullVenue>;
 
 export function isGone({ status }: KnownVenue): boolean {
   return status === 'closed' || status === 'retired';
+}
+
+/** As `2027-07-10`. */
+export function dateAtVenue({ timeZone }: KnownVenue, at: number): string {
+  return dateOfDay(localTimeAt(at, timeZone).day);
+}
+
+/** What its listing lacks. Parks seldom have either. */
+export function unknownDetails({ category, hours, address }: KnownVenue): ('hours' | 'address')[] {
+  if (category === 'park') return [];
+  return [...(hours === null ? ['hours' as const] : []), ...(address ? [] : ['address' as const])];
 }
 
 /** Worked out afresh from the hours, since a stored answer goes stale. */

@@ -1,5 +1,6 @@
 import { lazyScreen } from '@/navigation/lazy-screen';
-import type { StackRoutes } from '@/navigation/route';
+import type { StackRoute, StackRoutes } from '@/navigation/route';
+import type * as VenuePages from '@/screens/venues/venue-pages';
 import { EmergencyScreen } from '@/screens/venues/EmergencyScreen';
 
 export type VenueParams = {
@@ -8,14 +9,18 @@ export type VenueParams = {
   Emergency: undefined;
   SuggestPlace: { name?: string } | undefined;
   SavedPlaces: undefined;
+  PlacesYouKnow: undefined;
 };
+
+const venuePages = (): Promise<typeof VenuePages> => import('@/screens/venues/venue-pages');
 
 export const venueRoutes: StackRoutes<VenueParams> = {
   Venue: {
     path: 'places/:id',
     title: 'venues.page.title',
     hasOwnHeader: true,
-    screen: lazyScreen(async () => (await import('@/screens/venues/VenueScreen')).VenueScreen),
+    isOnePerId: true,
+    screen: lazyScreen(async () => (await venuePages()).VenueScreen),
   },
   // Not lazy: it must open without a connection.
   Emergency: { path: 'emergency', title: 'venues.emergency.title', screen: EmergencyScreen },
@@ -26,6 +31,13 @@ export const venueRoutes: StackRoutes<VenueParams> = {
       async () => (await import('@/screens/venues/SuggestPlaceScreen')).SuggestPlaceScreen,
     ),
   },
+  PlacesYouKnow: {
+    path: 'places-you-know',
+    title: 'confirming.run.title',
+    screen: lazyScreen(
+      async () => (await venuePages()).PlacesYouKnowScreen,
+    ),
+  },
   SavedPlaces: {
     path: 'saved-places',
     title: 'venues.page.saved.title',
@@ -33,4 +45,12 @@ export const venueRoutes: StackRoutes<VenueParams> = {
       async () => (await import('@/screens/venues/SavedPlacesScreen')).SavedPlacesScreen,
     ),
   },
+};
+
+/** In place of `Venue`, for someone who is signed out. */
+export const sharedVenueRoute: StackRoute<VenueParams['Venue']> = {
+  ...venueRoutes.Venue,
+  screen: lazyScreen(
+    async () => (await venuePages()).SharedVenueScreen,
+  ),
 };

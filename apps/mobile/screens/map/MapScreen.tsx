@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { PlacesMap } from '@/components/map/PlacesMap';
+import { StyleSheet } from 'react-native';
+import { SearchMap } from '@/components/map/SearchMap';
 import { Notice } from '@/components/ui/Notice';
 import { EmptyView, LoadingView } from '@/components/ui/StatusViews';
-import { FilterChips } from '@/components/venues/FilterChips';
+import { SearchControls } from '@/components/venues/search/SearchControls';
 import { useFreshPosition } from '@/hooks/members/use-fresh-position';
-import { useWhereabouts } from '@/hooks/members/use-whereabouts';
+import { useOrigin } from '@/hooks/venues/use-origin';
+import { useSearchQuery } from '@/hooks/venues/use-search-query';
 import { canDrawMap } from '@/lib/map/can-draw-map';
 import { locate, useDevicePosition } from '@/stores/position-store';
 import { showToast } from '@/stores/toast-store';
@@ -17,7 +18,8 @@ export function MapScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   useFreshPosition();
-  const { position, city, isLocating, isOutdated } = useWhereabouts();
+  const { name, isChosen, isLocating, isOutdated } = useOrigin();
+  const { asked } = useSearchQuery();
 
   async function enableLocation(): Promise<void> {
     if (await locate('insist')) return;
@@ -40,39 +42,24 @@ export function MapScreen(): ReactNode {
       />
     );
   }
-  if (!position) {
-    return isLocating ? (
-      <LoadingView />
-    ) : (
-      <EmptyView glyph="crosshairs-off" message={t('map.nowhere')} action={enable} />
-    );
-  }
-  const lastKnown = isOutdated
-    ? { label: t('map.lastKnown'), notice: t('map.showingLastKnown') }
-    : undefined;
-  const standIn = city
-    ? {
-        label: t('map.cityCentre', { city: city.name }),
-        notice: t('map.showingCity', { city: city.name }),
-      }
-    : lastKnown;
+  const nowhere = isLocating ? (
+    <LoadingView />
+  ) : (
+    <EmptyView glyph="crosshairs-off" message={t('map.nowhere')} action={enable} />
+  );
+  const standIn = name
+    ? t('map.showingCity', { city: name })
+    : isOutdated && t('map.showingLastKnown');
   return (
-    <View style={styles.screen}>
-      <FilterChips />
-      {standIn && !isLocating && (
-        <Notice
-          glyph="crosshairs-off"
-          message={standIn.notice}
-          action={enable}
-          style={styles.banner}
-        />
+    <SearchControls showsCount>
+      {standIn && !isChosen && !isLocating && (
+        <Notice glyph="crosshairs-off" message={standIn} action={enable} style={styles.banner} />
       )}
-      <PlacesMap home={position} standIn={standIn?.label} />
-    </View>
+      {asked ? <SearchMap asked={asked} /> : nowhere}
+    </SearchControls>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, gap: space.sm },
-  banner: { marginHorizontal: space.lg },
+  banner: { marginHorizontal: space.lg, marginBottom: space.sm },
 });

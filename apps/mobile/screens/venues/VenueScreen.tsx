@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@pet-friends/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,11 @@ import { EmptyView, FailureView, LoadingView } from '@/components/ui/StatusViews
 import { VenueBar } from '@/components/venues/VenueBar';
 import { VenuePage } from '@/components/venues/VenuePage';
 import { useGoToDiscover } from '@/hooks/use-go-to-discover';
+import { useNow } from '@/hooks/use-now';
 import { useVenuePage } from '@/hooks/venues/use-venue-page';
 import { describeFailure, failedWith, isUnreachable } from '@/lib/failure';
 import { describePlan } from '@/lib/venues/describe-hours';
+import { plannedInstant } from '@/lib/venues/links';
 import type { WithParams } from '@/navigation/route';
 import type { VenueParams } from '@/navigation/routes/venues';
 
@@ -17,7 +20,7 @@ export function VenueScreen({ route }: WithParams<VenueParams['Venue']>): ReactN
   const navigation = useNavigation();
   const goToDiscover = useGoToDiscover();
   const { id, at } = route.params;
-  const plannedAt = Date.parse(at ?? '') || undefined;
+  const plannedAt = plannedInstant(at, useNow(MINUTE_MS));
   const { venue, query } = useVenuePage(id, plannedAt);
   const { error, refetch } = query;
   const name = venue?.name;
@@ -31,7 +34,7 @@ export function VenueScreen({ route }: WithParams<VenueParams['Venue']>): ReactN
         {plannedAt !== undefined && (
           <Notice
             glyph="calendar-clock-outline"
-            message={describePlan(plannedAt, venue.timeZone)}
+            message={t('venues.page.shownFor', { plan: describePlan(plannedAt, venue.timeZone) })}
             action={{
               label: t('venues.page.showNow'),
               onPress: () => navigation.setParams({ at: undefined } as never),

@@ -1,9 +1,9 @@
 import './libre-map.css';
+import { wrapDegrees } from '@pet-friends/core/outline';
 import type { Feature } from 'geojson';
 import { Map as LibreMap, type GeoJSONSource } from 'maplibre-gl';
 import type { Mark } from '@/components/map/canvas-props';
 import { toScreen, ZOOM, type Camera, type Viewport } from '@/lib/map/camera';
-import { wrapLongitude } from '@/lib/map/geometry';
 import { MAP_FACES } from '@/lib/map/style/names';
 import { PINS_SOURCE, streetStyle, type Tiles } from '@/lib/map/style/street-style';
 import type { MapColours } from '@/theme/map-colours';
@@ -44,7 +44,7 @@ export function openMap(
 
 export function cameraOf(map: LibreMap): Camera {
   const { lat, lng } = map.getCenter();
-  return { centre: { lat, lon: wrapLongitude(lng) }, zoom: map.getZoom() };
+  return { centre: { lat, lon: wrapDegrees(lng) }, zoom: map.getZoom() };
 }
 
 /** A far move is a jump, so that no tiles are fetched along the way. */

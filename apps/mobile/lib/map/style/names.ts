@@ -33,13 +33,13 @@ const NAMINGS: Naming[] = [
   [
     'street',
     'street',
-    { ...drawn('roads', ['street', 'pedestrian']), minzoom: 14 },
+    { ...drawn('roads', ['street', 'pedestrian']), minzoom: 13.4 },
     { ...ALONG_THE_WAY, 'text-size': byZoom({ 14: 10, 18: 13 }) },
   ],
   [
     'road',
     'street',
-    { ...drawn('roads', ['motorway', 'primary', 'secondary']), minzoom: 13 },
+    { ...drawn('roads', ['motorway', 'primary', 'secondary']), minzoom: 12.5 },
     { ...ALONG_THE_WAY, 'text-size': byZoom({ 13: 10, 18: 14 }) },
   ],
   ['river', 'water', { ...drawn('waterways'), minzoom: 12 }, { ...ALONG_THE_WAY, 'text-size': 12 }],

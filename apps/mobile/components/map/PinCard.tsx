@@ -4,8 +4,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { VenueCard } from '@/components/venues/VenueCard';
+import { useSearchQuery } from '@/hooks/venues/use-search-query';
 import { corner, floatingShadow, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
@@ -21,14 +23,19 @@ function Grabber(): ReactNode {
   return <View aria-hidden style={[styles.grabber, { backgroundColor: hairline }]} />;
 }
 
-/** The chosen pin's place, at the foot of the map. Dragging it down puts it away. */
-export function PlaceCard({
-  venue,
-  onClose,
-}: {
-  venue: ListedVenue;
+const GRABBER_HEIGHT = 20;
+
+interface PinCardProps {
+  /** Several where they share a spot. */
+  venues: ListedVenue[];
+  onHeight: (points: number) => void;
   onClose: () => void;
-}): ReactNode {
+}
+
+/** The chosen pin's venue, at the foot of the map. Dragging it down puts it away. */
+export function PinCard({ venues, onHeight, onClose }: PinCardProps): ReactNode {
+  const { at, plannedAt } = useSearchQuery();
+  const { height } = useWindowDimensions();
   return (
     <BottomSheet
       enablePanDownToClose
@@ -40,8 +47,17 @@ export function PlaceCard({
       backgroundComponent={Background}
       handleComponent={Grabber}
     >
-      <BottomSheetView style={styles.content}>
-        <VenueCard venue={venue} />
+      <BottomSheetView
+        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + GRABBER_HEIGHT)}
+      >
+        <ScrollView
+          scrollEnabled={venues.length > 1}
+          style={{ maxHeight: venues.length > 1 ? height / 3.5 : undefined }}
+        >
+          {venues.map((venue) => (
+            <VenueCard key={venue.id} venue={venue} at={at} plannedAt={plannedAt} />
+          ))}
+        </ScrollView>
       </BottomSheetView>
     </BottomSheet>
   );
@@ -57,8 +73,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 36,
     height: 4,
-    margin: space.md,
+    margin: space.sm,
     borderRadius: corner.round,
   },
-  content: { paddingBottom: space.sm },
 });
