@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { SocialWatcher } from '@/components/chat/SocialWatcher';
 import { NoticeWatcher } from '@/components/reports/NoticeWatcher';
 import { VisitQuestion } from '@/components/confirming/VisitQuestion';
-import { SavedPlacesWatcher } from '@/components/venues/SavedPlacesWatcher';
 import { VenueWatcher } from '@/components/venues/VenueWatcher';
 import { WalkWatcher } from '@/components/walks/WalkWatcher';
 import { useDueCode } from '@/hooks/account/use-unsaved-code';
@@ -24,7 +23,6 @@ export function MemberWatchers(): ReactNode {
   return (
     <>
       <VenueWatcher />
-      <SavedPlacesWatcher />
       <SocialWatcher />
       <WalkWatcher />
       <NoticeWatcher />

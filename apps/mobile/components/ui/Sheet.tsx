@@ -62,7 +62,7 @@ export function Sheet({
             </View>
             <RevealingScrollView contentContainerStyle={styles.content}>
               <SheetGuard value={setHasUnsavedInput}>{children}</SheetGuard>
-            </ScrollView>
+            </RevealingScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </Modal>

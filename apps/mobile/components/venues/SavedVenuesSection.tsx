@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useNow } from '@/hooks/use-now';
-import { useSavedPlaces, useSavedPlacesSync } from '@/hooks/venues/use-saved-places';
+import { useSavedVenues, useSavedVenuesSync } from '@/hooks/venues/use-saved-venues';
 import { describeFailure } from '@/lib/failure';
-import { SavedPlaceRow } from './SavedPlaceRow';
+import { SavedVenueRow } from './SavedVenueRow';
 
 const SHOWN = 5;
 
@@ -15,8 +15,8 @@ export function SavedPlacesSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
-  const venues = useSavedPlaces();
-  const { error, isPending, refetch } = useSavedPlacesSync('always');
+  const venues = useSavedVenues();
+  const { error, isPending, refetch } = useSavedVenuesSync('always');
 
   function emptyRow(): ReactNode {
     if (error)
@@ -43,7 +43,7 @@ export function SavedPlacesSection(): ReactNode {
     <ListGroup title={t('venues.page.saved.title')}>
       {venues.length === 0 && emptyRow()}
       {venues.slice(0, SHOWN).map((venue) => (
-        <SavedPlaceRow key={venue.id} venue={venue} now={now} />
+        <SavedVenueRow key={venue.id} venue={venue} now={now} />
       ))}
       {venues.length > SHOWN && (
         <ListRow

@@ -1,4 +1,4 @@
-import type { Dog } from '@pet-friends/contracts/dogs';
+import type { OwnDog as Dog } from '@pet-friends/contracts/dogs';
 import { DOG_SIZES } from '@pet-friends/core/venue-filters';
 import { useOwnProfile } from '@/hooks/members/use-own-profile';
 import type { Outing } from '@/lib/venues/filter-choices';

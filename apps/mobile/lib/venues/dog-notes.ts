@@ -1,4 +1,4 @@
-import type { Dog } from '@pet-friends/contracts/dogs';
+import type { OwnDog as Dog } from '@pet-friends/contracts/dogs';
 import type { VenueSummary } from '@pet-friends/contracts/venue-cards';
 import { fitsDog, isConfirmed } from '@pet-friends/core/venue-filters';
 import type { DogPolicy } from '@pet-friends/core/venue-kinds';

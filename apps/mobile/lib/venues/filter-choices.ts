@@ -1,4 +1,4 @@
-import type { Dog } from '@pet-friends/contracts/dogs';
+import type { OwnDog as Dog } from '@pet-friends/contracts/dogs';
 import type { Understood } from '@pet-friends/core/run-search';
 import { DOG_SIZES, type DogSize, type VenueFilters } from '@pet-friends/core/venue-filters';
 import {

@@ -1,7 +1,7 @@
 import { lazyScreen } from '@/navigation/lazy-screen';
 import type { StackRoute, StackRoutes } from '@/navigation/route';
 import type * as VenuePages from '@/screens/venues/venue-pages';
-import { EmergencyScreen } from '@/screens/venues/EmergencyScreen';
+import { EmergencyList as EmergencyScreen } from '@/components/venues/search/EmergencyList';
 
 export type VenueParams = {
   /** `at` is the ISO instant of a planned outing. */
@@ -42,7 +42,7 @@ export const venueRoutes: StackRoutes<VenueParams> = {
     path: 'saved-places',
     title: 'venues.page.saved.title',
     screen: lazyScreen(
-      async () => (await import('@/screens/venues/SavedPlacesScreen')).SavedPlacesScreen,
+      async () => (await import('@/screens/venues/SavedVenuesScreen')).SavedPlacesScreen,
     ),
   },
 };

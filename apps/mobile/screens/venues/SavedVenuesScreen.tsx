@@ -6,21 +6,21 @@ import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { SpacedList } from '@/components/ui/SpacedList';
 import { EmptyView } from '@/components/ui/StatusViews';
-import { SavedPlaceRow } from '@/components/venues/SavedPlaceRow';
+import { SavedVenueRow } from '@/components/venues/SavedVenueRow';
 import { useNow } from '@/hooks/use-now';
-import { useSavedPlaces, useSavedPlacesSync } from '@/hooks/venues/use-saved-places';
+import { useSavedVenues, useSavedVenuesSync } from '@/hooks/venues/use-saved-venues';
 import { space } from '@/theme/tokens';
 
 export function SavedPlacesScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
-  const sync = useSavedPlacesSync();
+  const sync = useSavedVenuesSync();
   return (
     <SpacedList
-      data={useSavedPlaces()}
+      data={useSavedVenues()}
       renderItem={({ item }) => (
         <Panel>
-          <SavedPlaceRow venue={item} now={now} />
+          <SavedVenueRow venue={item} now={now} />
         </Panel>
       )}
       ListEmptyComponent={
