@@ -167,7 +167,7 @@ test('the overview counts members and places, and the queue its reports', async 
     .set({ lastUsedAt: server.clock.now - 8 * DAY_MS })
     .where('userId', '=', ben.id)
     .execute();
-  expect(await mia.call(desk.countOpen)).toEqual({ total: 1 });
+  expect(await mia.call(reportEndpoints.countOpen)).toEqual({ total: 1 });
   expect(await mia.call(desk.overview)).toEqual({
     members: 5,
     activeThisWeek: 4,

@@ -47,13 +47,6 @@ const venueParams = z.object({ id: z.string().regex(/^\w{1,20}$/, 'This is not a
 const position = { lat: queryNumber(latitude), lon: queryNumber(longitude) };
 
 export const deskEndpoints = {
-  countOpen: {
-    method: 'GET',
-    path: '/moderation/open-reports',
-    summary: 'The number of reports in the queue',
-    access: 'moderator',
-    output: z.object({ total: z.number() }),
-  },
   overview: {
     method: 'GET',
     path: '/moderation/overview',

@@ -155,6 +155,13 @@ export const reportEndpoints = {
     query: queueQuery,
     output: z.object({ reports: z.array(queuedReport), nextCursor }),
   },
+  countOpen: {
+    method: 'GET',
+    path: '/reports/count',
+    summary: 'The number of reports in the queue',
+    access: 'moderator',
+    output: z.object({ total: z.number() }),
+  },
   decide: {
     method: 'POST',
     path: '/reports/:id/verdict',

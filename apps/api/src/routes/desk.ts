@@ -10,10 +10,8 @@ import {
 } from '@/services/desk/edit-venues';
 import { readMemberRecord } from '@/services/desk/member-record';
 import { readOverview } from '@/services/desk/overview';
-import { countOpenReports } from '@/services/reports/queue';
 
 export function deskRoutes(bind: Bind, context: Context): void {
-  bind(deskEndpoints.countOpen, () => countOpenReports(context));
   bind(deskEndpoints.overview, () => readOverview(context));
   bind(deskEndpoints.readMember, ({ params }) => readMemberRecord(context, params.id));
   bind(deskEndpoints.readVenue, ({ params }) => readEditedVenue(context, params.id));

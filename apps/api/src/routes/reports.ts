@@ -4,7 +4,7 @@ import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
 import { fileReport, suggestPlace } from '@/services/reports/file-report';
 import { acknowledgeNotice, listNotices } from '@/services/reports/notices';
-import { listReports } from '@/services/reports/queue';
+import { countOpenReports, listReports } from '@/services/reports/queue';
 import { liftSuspension, listSuspended, suspendMember } from '@/services/reports/suspensions';
 import { undoVerdict } from '@/services/reports/undo';
 import { decideReport } from '@/services/reports/verdicts';
@@ -13,6 +13,7 @@ export function reportRoutes(bind: Bind, context: Context): void {
   bind(reportEndpoints.create, ({ caller, body }) => fileReport(context, caller.id, body));
   bind(reportEndpoints.suggestPlace, ({ caller, body }) => suggestPlace(context, caller.id, body));
   bind(reportEndpoints.listOpen, ({ query }) => listReports(context, query));
+  bind(reportEndpoints.countOpen, () => countOpenReports(context));
   bind(reportEndpoints.decide, ({ caller, params, body }) =>
     decideReport(context, caller.id, params.id, body),
   );

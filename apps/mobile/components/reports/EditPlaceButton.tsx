@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { useIsModerator } from '@/hooks/reports/use-is-moderator';
+import { useIsModerator } from '@/hooks/reports/use-moderator';
 
 export function EditPlaceButton({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsModerator } from '@/hooks/reports/use-is-moderator';
-import { useOpenReportCount } from '@/hooks/reports/use-moderation';
+import { useIsModerator, useOpenReportCount } from '@/hooks/reports/use-moderator';
 
 function DeskRows(): ReactNode {
   const { t } = useTranslation();

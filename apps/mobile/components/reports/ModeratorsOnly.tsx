@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/ui/StatusViews';
-import { useIsModerator } from '@/hooks/reports/use-is-moderator';
+import { useIsModerator } from '@/hooks/reports/use-moderator';
 
 /** For a member who follows a link to a moderators' screen. The server refuses them as well. */
 export function ModeratorsOnly({ children }: PropsWithChildren): ReactNode {

@@ -12,9 +12,7 @@ import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/api/query-client';
 import { groupByMatter, type Matter } from '@/lib/reports/matters';
 import { holdTaps } from '@/stores/tap-store';
-
-// Nothing here is kept on the device: the queue holds private messages.
-export const MODERATION = ['moderation'];
+import { MODERATION } from './use-moderator';
 
 export function useMatters(status: QueueQuery['status']): UseInfiniteQueryResult<Matter[]> {
   return useInfiniteQuery({
@@ -36,14 +34,6 @@ export function useSuspendedMembers(): UseInfiniteQueryResult<PublicMember[]> {
     select: ({ pages }) => pages.flatMap((page) => page.members),
     staleTime: 0,
   });
-}
-
-export function useOpenReportCount(): number | undefined {
-  return useQuery({
-    queryKey: [...MODERATION, 'count'],
-    queryFn: ({ signal }) => callApi(deskEndpoints.countOpen, { signal }),
-    staleTime: 0,
-  }).data?.total;
 }
 
 export function useOverview(): UseQueryResult<Overview> {

@@ -10,7 +10,8 @@ import type { LatLon } from '@pet-friends/core/distance';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounced } from '@/hooks/use-debounced';
 import { callApi } from '@/lib/api/call-api';
-import { MODERATION, refreshAfter } from './use-moderation';
+import { MODERATION } from './use-moderator';
+import { refreshAfter } from './use-moderation';
 
 const TYPING_PAUSE_MS = 250;
 const NEIGHBOURS = { radius: 1000, limit: 8 };

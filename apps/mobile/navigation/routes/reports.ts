@@ -1,5 +1,6 @@
 import { lazyScreen } from '@/navigation/lazy-screen';
 import type { StackRoutes } from '@/navigation/route';
+import type * as Desk from '@/screens/reports/desk';
 
 export type ReportParams = {
   ModerationQueue: undefined;
@@ -10,47 +11,37 @@ export type ReportParams = {
   EditPlace: { id: string };
 };
 
+const loadDesk = (): Promise<typeof Desk> => import('@/screens/reports/desk');
+
 export const reportRoutes: StackRoutes<ReportParams> = {
   ModerationQueue: {
     path: 'moderation',
     title: 'reports.queue.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/reports/QueueScreens')).ModerationQueueScreen,
-    ),
+    screen: lazyScreen(async () => (await loadDesk()).ModerationQueueScreen),
   },
   DecidedReports: {
     path: 'moderation/decided',
     title: 'reports.decided.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/reports/QueueScreens')).DecidedReportsScreen,
-    ),
+    screen: lazyScreen(async () => (await loadDesk()).DecidedReportsScreen),
   },
   Overview: {
     path: 'moderation/overview',
     title: 'reports.overview.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/reports/OverviewScreen')).OverviewScreen,
-    ),
+    screen: lazyScreen(async () => (await loadDesk()).OverviewScreen),
   },
   MemberRecord: {
     path: 'moderation/members/:id',
     title: 'reports.record.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/reports/MemberRecordScreen')).MemberRecordScreen,
-    ),
+    screen: lazyScreen(async () => (await loadDesk()).MemberRecordScreen),
   },
   EditPlace: {
     path: 'moderation/places/:id',
     title: 'reports.place.edit',
-    screen: lazyScreen(
-      async () => (await import('@/screens/reports/EditPlaceScreen')).EditPlaceScreen,
-    ),
+    screen: lazyScreen(async () => (await loadDesk()).EditPlaceScreen),
   },
   Suspensions: {
     path: 'moderation/suspensions',
     title: 'reports.suspended.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/reports/SuspensionsScreen')).SuspensionsScreen,
-    ),
+    screen: lazyScreen(async () => (await loadDesk()).SuspensionsScreen),
   },
 };

@@ -13,7 +13,7 @@ import { ScrollPage } from '@/components/ui/ScrollPage';
 import { EmptyView } from '@/components/ui/StatusViews';
 import { usePublicProfile } from '@/hooks/account/use-public-profile';
 import { confirmBlock } from '@/hooks/match/block-actions';
-import { useIsModerator } from '@/hooks/reports/use-is-moderator';
+import { useIsModerator } from '@/hooks/reports/use-moderator';
 import { failedWith } from '@/lib/failure';
 import type { WithParams } from '@/navigation/route';
 import { useSession } from '@/stores/session-store';

@@ -41,6 +41,7 @@ export const sweep: FeatureSweep = async ({ owner, friend, stranger, moderator, 
     exercise(reportEndpoints.create, () => aboutDog(stranger)),
     exercise(reportEndpoints.suggestPlace, () => suggestion),
     exercise(reportEndpoints.listOpen),
+    exercise(reportEndpoints.countOpen),
     // A new member each time, since a verdict can remove the dog.
     exercise(reportEndpoints.decide, async () => suspension(await join())),
     exercise(reportEndpoints.listOpen, () => ({ query: { status: 'decided' as const } })),
