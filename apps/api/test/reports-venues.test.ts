@@ -53,7 +53,7 @@ test("a verdict on one of a venue's problems leaves its others open", async () =
 
 test('a suggested place is added once, with the changes of the moderator', async () => {
   const { ben, decide, search } = await startWithCafe();
-  const filed = await ben.call(reportEndpoints.suggestPlace, {
+  const filed = await ben.call(reportEndpoints.suggestVenue, {
     body: { name: 'vet dr wolf', category: 'vet', lat: TOWN.lat + 0.001, lon: TOWN.lon },
   });
   const add = () => decide(filed, { action: 'add_venue', changes: { name: 'Dr Wolf' } });
@@ -87,19 +87,19 @@ test.each([
 
 test('a suggestion is checked for duplicates, and adding it can be undone', async () => {
   const { ben, mia, id, decide, search } = await startWithCafe();
-  const place = {
+  const suggested = {
     name: 'Café Nook',
     category: 'cafe',
     lat: TOWN.lat + 0.001,
     lon: TOWN.lon,
   } as const;
   const duplicatesOf = async (changes: object) =>
-    (await mia.call(desk.findDuplicates, { query: { ...place, ...changes } })).duplicates;
+    (await mia.call(desk.findDuplicates, { query: { ...suggested, ...changes } })).duplicates;
   expect(await duplicatesOf({})).toEqual([{ id, name: 'Nook', distanceM: 111 }]);
   expect(await duplicatesOf({ name: 'Café Roma' })).toEqual([]);
   expect(await duplicatesOf({ name: 'Café Roma', ...TOWN })).toHaveLength(1);
 
-  const filed = await ben.call(reportEndpoints.suggestPlace, { body: place });
+  const filed = await ben.call(reportEndpoints.suggestVenue, { body: suggested });
   const params = await decide(filed, { action: 'add_venue', changes: { kind: 'pub' } });
   expect((await search())[1]).toMatchObject({ kind: 'pub', category: 'restaurant' });
   await mia.call(reportEndpoints.undo, { params });
@@ -116,7 +116,7 @@ test('a moderator edits every field of a place, closes it and reopens it', async
     ...{ waterBowl: 'yes', sizeLimit: 'any', outdoorSeating: 'no', fenced: 'no' },
   } as const;
   await mia.call(desk.editVenue, { params, body: { ...edited, openingHours: 'Mo-Fr 9-5' } });
-  expect((await mia.call(desk.readVenue, { params })).place).toEqual({
+  expect((await mia.call(desk.readVenue, { params })).fields).toEqual({
     ...edited,
     category: 'vet',
     openingHours: 'Mo-Fr 09:00-17:00',
@@ -171,8 +171,8 @@ test('the overview counts members and places, and the queue its reports', async 
   expect(await mia.call(desk.overview)).toEqual({
     members: 5,
     activeThisWeek: 4,
-    places: 2,
-    confirmedPlaces: 1,
+    venues: 2,
+    confirmedVenues: 1,
     lastImportAt,
   });
 });

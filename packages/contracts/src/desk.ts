@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Endpoint } from './declare';
 import { done, idParams, instant, latitude, longitude, queryNumber } from './fields';
 import { publicMember } from './members';
-import { placeAsItStands, placeFields } from './place-fields';
+import { standingFields, editableFields } from './venue-edits';
 import { castVote, report } from './reports';
 import { weekHours } from './venue-cards';
 
@@ -11,8 +11,8 @@ import { weekHours } from './venue-cards';
 const overview = z.object({
   members: z.number(),
   activeThisWeek: z.number().describe('Members who used the app in the last seven days'),
-  places: z.number().describe('Samples aside'),
-  confirmedPlaces: z.number().describe('Those whose dog policy is known'),
+  venues: z.number().describe('Samples aside'),
+  confirmedVenues: z.number().describe('Those whose dog policy is known'),
   lastImportAt: instant.nullable(),
 });
 export type Overview = z.output<typeof overview>;
@@ -26,7 +26,7 @@ const memberRecord = z.object({
 });
 export type MemberRecord = z.output<typeof memberRecord>;
 
-const editedVenue = z.object({ id: z.string(), isClosed: z.boolean(), place: placeAsItStands });
+const editedVenue = z.object({ id: z.string(), isClosed: z.boolean(), fields: standingFields });
 export type EditedVenue = z.output<typeof editedVenue>;
 
 const duplicate = z.object({
@@ -77,7 +77,7 @@ export const deskEndpoints = {
     summary: 'Correct fields of a place, close it down or reopen it; no import undoes this',
     access: 'moderator',
     params: venueParams,
-    body: placeFields.extend({ isClosed: z.boolean() }).partial(),
+    body: editableFields.extend({ isClosed: z.boolean() }).partial(),
     output: done,
   },
   mergeVenues: {
@@ -94,7 +94,7 @@ export const deskEndpoints = {
     path: '/moderation/duplicates',
     summary: 'Places that a new one is likely to repeat',
     access: 'moderator',
-    query: placeFields.pick({ name: true, category: true }).extend(position),
+    query: editableFields.pick({ name: true, category: true }).extend(position),
     output: z.object({ duplicates: z.array(duplicate) }),
   },
   previewHours: {
@@ -102,7 +102,7 @@ export const deskEndpoints = {
     path: '/moderation/hours',
     summary: 'The coming week as typed hours would give it; nothing is saved',
     access: 'moderator',
-    query: placeFields.pick({ openingHours: true }).extend(position),
+    query: editableFields.pick({ openingHours: true }).extend(position),
     output: hoursPreview,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -15,7 +15,7 @@ import {
 } from './fields';
 import { MEDIA_TYPES } from './media';
 import { publicMember } from './members';
-import { placeAsItStands, placeFields, suggestedFields, suggestedPlace } from './place-fields';
+import { standingFields, editableFields, suggestedFields, storedSuggestion } from './venue-edits';
 
 export const REPORT_TARGETS = [
   'post',
@@ -62,7 +62,7 @@ export const report = z.object({
 export type Report = z.output<typeof report>;
 
 const reportedContent = z.object({
-  /** The name of the dog or the place that the content is about, if any. */
+  /** The name of the dog or the venue that the content is about, if any. */
   subject: z.string().nullable(),
   text: z.string(),
   mediaKeys: z.array(z.string()),
@@ -70,7 +70,7 @@ const reportedContent = z.object({
   /** Whether reports have taken it out of the feed. */
   hidden: z.boolean(),
   /** A reported venue as it stands, or a suggested one. */
-  place: placeAsItStands.nullable(),
+  place: standingFields.nullable(),
   /** Where it is to be found. */
   postId: z.string().nullable(),
   venueId: z.string().nullable(),
@@ -81,9 +81,9 @@ const verdict = z.discriminatedUnion('action', [
   z.object({ action: z.literal('dismiss') }),
   z.object({ action: z.literal('remove') }),
   z.object({ action: z.literal('suspend'), removeContent: z.boolean().default(true) }),
-  z.object({ action: z.literal('correct_venue'), changes: placeFields.partial() }),
+  z.object({ action: z.literal('correct_venue'), changes: editableFields.partial() }),
   z.object({ action: z.literal('close_venue') }),
-  z.object({ action: z.literal('add_venue'), changes: placeFields.partial().default({}) }),
+  z.object({ action: z.literal('add_venue'), changes: editableFields.partial().default({}) }),
 ]);
 export type Verdict = z.output<typeof verdict>;
 
@@ -100,7 +100,7 @@ const queuedReport = report.extend({
   matter: z.string(),
   /** `null` once the account is deleted. */
   reporter: publicMember.nullable(),
-  /** Whose content it is. A place has no author. */
+  /** Whose content it is. A venue has no author. */
   author: publicMember.nullable(),
   authorSuspended: z.boolean(),
   /** As it was when it was reported. */
@@ -124,7 +124,7 @@ const queueQuery = pageQuery.extend({ status: z.enum(['open', 'decided']).defaul
 export type QueueQuery = z.output<typeof queueQuery>;
 
 export const reportRecords = z.object({
-  reports: z.array(report.extend({ place: suggestedPlace.nullable() })),
+  reports: z.array(report.extend({ place: storedSuggestion.nullable() })),
 });
 
 export const reportEndpoints = {
@@ -138,7 +138,7 @@ export const reportEndpoints = {
     ratePerMinute: 30,
     output: report,
   },
-  suggestPlace: {
+  suggestVenue: {
     method: 'POST',
     path: '/reports/places',
     summary: 'Suggest a missing place, which a moderator can then add',

@@ -2,7 +2,7 @@ import { noticeEndpoints } from '@pet-friends/contracts/notices';
 import { reportEndpoints } from '@pet-friends/contracts/reports';
 import type { Bind } from '@/http/bind';
 import type { Context } from '@/services/context';
-import { fileReport, suggestPlace } from '@/services/reports/file-report';
+import { fileReport, suggestVenue } from '@/services/reports/file-report';
 import { acknowledgeNotice, listNotices } from '@/services/reports/notices';
 import { countOpenReports, listReports } from '@/services/reports/queue';
 import { liftSuspension, listSuspended, suspendMember } from '@/services/reports/suspensions';
@@ -11,7 +11,7 @@ import { decideReport } from '@/services/reports/verdicts';
 
 export function reportRoutes(bind: Bind, context: Context): void {
   bind(reportEndpoints.create, ({ caller, body }) => fileReport(context, caller.id, body));
-  bind(reportEndpoints.suggestPlace, ({ caller, body }) => suggestPlace(context, caller.id, body));
+  bind(reportEndpoints.suggestVenue, ({ caller, body }) => suggestVenue(context, caller.id, body));
   bind(reportEndpoints.listOpen, ({ query }) => listReports(context, query));
   bind(reportEndpoints.countOpen, () => countOpenReports(context));
   bind(reportEndpoints.decide, ({ caller, params, body }) =>

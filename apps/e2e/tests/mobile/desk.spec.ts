@@ -14,7 +14,7 @@ test('a suggestion is added with its week in view, and being beaten to one is sa
   const [ben, mia] = [await join('ben'), await join('mia', { moderator: true })];
   await importPlaces(server, ben);
   const suggest = (name: string, lat: number, lon: number) =>
-    ben.call(reportEndpoints.suggestPlace, { body: { name, category: 'vet', lat, lon } });
+    ben.call(reportEndpoints.suggestVenue, { body: { name, category: 'vet', lat, lon } });
   await suggest('dr wolf', 47.07, 15.44);
   const params = await suggest('Dr. Sommer', 52.5298, 13.4129);
   await expect((await ben.open('moderation')).getByText('Only moderators')).toBeVisible();

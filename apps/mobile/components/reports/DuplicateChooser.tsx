@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
-import { useNeighbours } from '@/hooks/reports/use-place-editing';
+import { useNeighbours } from '@/hooks/reports/use-venue-editing';
 import { distanceText } from '@/lib/format';
 
 interface DuplicateChooserProps {
@@ -14,7 +14,7 @@ interface DuplicateChooserProps {
   onChoose: (duplicate: ListedVenue) => void;
 }
 
-/** The places around one, nearest first. */
+/** The venues around one, nearest first. */
 export function DuplicateChooser({ venue, onChoose }: DuplicateChooserProps): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'reports.merge' });
   const [text, setText] = useState('');

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { useLikelyDuplicates } from '@/hooks/reports/use-place-editing';
+import { useLikelyDuplicates } from '@/hooks/reports/use-venue-editing';
 import { navigationRef } from '@/navigation/navigation-ref';
 
 export function DuplicateWarning({
-  place,
+  venue,
 }: {
-  place: Parameters<typeof useLikelyDuplicates>[0];
+  venue: Parameters<typeof useLikelyDuplicates>[0];
 }): ReactNode {
-  const { t } = useTranslation(undefined, { keyPrefix: 'reports.place' });
-  const { data: duplicates, error, refetch } = useLikelyDuplicates(place);
+  const { t } = useTranslation(undefined, { keyPrefix: 'reports.venue' });
+  const { data: duplicates, error, refetch } = useLikelyDuplicates(venue);
   if (error) {
     return (
       <Notice

@@ -46,7 +46,7 @@ function SubjectLinks({ matter: { content, contentNow, author } }: { matter: Mat
       {venueId ? (
         <ListRow
           tone="blue"
-          label={t('openPlace')}
+          label={t('openVenue')}
           onPress={() => navigation.navigate('Venue', { id: venueId })}
         />
       ) : null}
@@ -90,7 +90,7 @@ export function MatterCard({ matter, isInView }: { matter: Matter; isInView: boo
         <ReportedView key={index} content={version} />
       ))}
       {content?.place && isAboutPosition && (
-        <PositionMap place={content.place} isInView={isInView} />
+        <PositionMap venue={content.place} isInView={isInView} />
       )}
       <SubjectLinks matter={matter} />
       <Divider />

@@ -1,4 +1,4 @@
-import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import type { EditableFields } from '@pet-friends/contracts/venue-edits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,10 +10,10 @@ const VIEW_RADIUS_M = 150;
 
 /** A browser has room for only a few maps at a time, so those out of view are not drawn. */
 export function PositionMap({
-  place: { name, lat, lon },
+  venue: { name, lat, lon },
   isInView,
 }: {
-  place: PlaceFields;
+  venue: EditableFields;
   isInView: boolean;
 }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function PositionMap({
       {isInView && (
         <AppMap
           isStill
-          label={t('reports.place.map', { name })}
+          label={t('reports.venue.map', { name })}
           area={{ centre: { lat, lon }, radiusM: VIEW_RADIUS_M }}
         />
       )}

@@ -1,4 +1,4 @@
-import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import type { EditableFields } from '@pet-friends/contracts/venue-edits';
 import type { ReportedContent } from '@pet-friends/contracts/reports';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
@@ -8,16 +8,16 @@ import { AppText } from '@/components/ui/AppText';
 import { useMediaPass } from '@/hooks/media/use-media-pass';
 import { space } from '@/theme/tokens';
 
-function describePlace({ category, dogPolicy, address, openingHours }: PlaceFields): string {
-  const kind = `${t(`venues.categories.${category}`)} · ${t(`reports.place.policies.${dogPolicy}`)}`;
+function summaryOf({ category, dogPolicy, address, openingHours }: EditableFields): string {
+  const kind = `${t(`venues.categories.${category}`)} · ${t(`venues.policies.${dogPolicy}`)}`;
   return [kind, address, openingHours].filter(Boolean).join('\n');
 }
 
 /** The words and files of something that was reported. */
 export function ReportedView({ content }: { content: ReportedContent }): ReactNode {
-  const { subject, mediaKeys, place } = content;
+  const { subject, mediaKeys, place: venue } = content;
   useMediaPass(mediaKeys.length > 0 && mediaKeys);
-  const text = place ? describePlace(place) : content.text;
+  const text = venue ? summaryOf(venue) : content.text;
   return (
     <>
       <View style={styles.words}>

@@ -9,12 +9,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { decideMatter } from '@/hooks/reports/use-moderation';
 import { failedWith } from '@/lib/failure';
 import type { Matter } from '@/lib/reports/matters';
-import { asVoted } from '@/lib/reports/place-form';
+import { asVoted } from '@/lib/reports/venue-form';
 import { claimOf } from '@/lib/venues/describe-fact';
 import { askToConfirm } from '@/stores/question-store';
 import { showFailure, showToast } from '@/stores/toast-store';
 import { space } from '@/theme/tokens';
-import { PlaceEditor } from './PlaceEditor';
+import { VenueEditor } from './VenueEditor';
 
 type Action = Verdict['action'];
 
@@ -53,14 +53,14 @@ export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
   }
 
   // The card goes when another moderator has come first, and takes the form and its error along.
-  async function savePlace(verdict: Verdict): Promise<void> {
+  async function saveVenue(verdict: Verdict): Promise<void> {
     await decideMatter(matter, verdict).catch((error: unknown) => {
       if (!failedWith(error, 'conflict', 'not_found')) throw error;
       showToast(t('reports.queue.beaten'));
     });
   }
 
-  const place = matter.content?.place;
+  const venue = matter.content?.place;
   const [vote] = matter.votes;
   return (
     <View style={styles.row}>
@@ -97,12 +97,12 @@ export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
           onClose={close}
         />
       )}
-      {place && (open === 'correct_venue' || open === 'add_venue') && (
-        <Sheet title={t(`reports.place.${open}`)} onClose={close}>
-          <PlaceEditor
-            place={place}
+      {venue && (open === 'correct_venue' || open === 'add_venue') && (
+        <Sheet title={t(`reports.venue.${open}`)} onClose={close}>
+          <VenueEditor
+            venue={venue}
             isNew={open === 'add_venue'}
-            save={(changes) => savePlace({ action: open, changes })}
+            save={(changes) => saveVenue({ action: open, changes })}
           />
         </Sheet>
       )}

@@ -26,7 +26,7 @@ export function WeekPreview({ preview, error }: WeekPreviewProps): ReactNode {
     );
   }
   return (
-    <View role="list" aria-label={t('reports.place.week')} style={styles.week}>
+    <View role="list" aria-label={t('reports.venue.week')} style={styles.week}>
       {weekFrom(preview.hours, preview.timeZone, now).map(({ day, spans }) => (
         <View key={day} role="listitem" accessible style={styles.day}>
           <AppText variant="detail" tone="secondary">

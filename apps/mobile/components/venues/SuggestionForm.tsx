@@ -1,4 +1,4 @@
-import { suggestedFields } from '@pet-friends/contracts/place-fields';
+import { suggestedFields } from '@pet-friends/contracts/venue-edits';
 import { suggestionFields } from '@pet-friends/contracts/reports';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { LIMITS } from '@pet-friends/core/limits';
@@ -14,7 +14,7 @@ import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { suggestPlace } from '@/hooks/venues/venue-actions';
+import { suggestVenue } from '@/hooks/venues/venue-actions';
 import { canDrawMap } from '@/lib/map/can-draw-map';
 import { newId } from '@/lib/new-id';
 import { claimOf } from '@/lib/venues/describe-fact';
@@ -51,7 +51,7 @@ export function SuggestionForm({ name, near, onSent }: SuggestionFormProps): Rea
   const [wasPinMissing, setWasPinMissing] = useState(false);
   const form = useCheckedForm(typedFields, { ...BLANK, name }, async (fields) => {
     if (!pin) return setWasPinMissing(true);
-    await suggestPlace({ ...fields, id, lat: pin.lat, lon: pin.lon, openingHours: '' });
+    await suggestVenue({ ...fields, id, lat: pin.lat, lon: pin.lon, openingHours: '' });
     onSent();
   });
   useDiscardGuard(form.isDirty && !form.isSubmitting);

@@ -4,7 +4,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EditPlaceButton } from '@/components/reports/EditPlaceButton';
+import { EditVenueButton } from '@/components/reports/EditVenueButton';
 import { ConfirmPanel } from '@/components/confirming/ConfirmPanel';
 import { ReportDialog } from '@/components/reports/ReportDialog';
 import { ShareSheet } from '@/components/sharing/ShareSheet';
@@ -114,7 +114,7 @@ export function VenuePage({ venue, plannedAt, children }: VenuePageProps): React
               onPress={reportVenue}
             />
           </ListGroup>
-          <EditPlaceButton id={venue.id} />
+          <EditVenueButton id={venue.id} />
           <DataCredit venue={venue} />
         </View>
       </ScrollView>

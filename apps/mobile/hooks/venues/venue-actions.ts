@@ -18,8 +18,8 @@ export async function deleteVenuePhoto(venueId: string, id: string): Promise<voi
   await refreshVenue(venueId);
 }
 
-export async function suggestPlace(body: SuggestionFields): Promise<void> {
-  await callApi(reportEndpoints.suggestPlace, { body });
+export async function suggestVenue(body: SuggestionFields): Promise<void> {
+  await callApi(reportEndpoints.suggestVenue, { body });
 }
 
 export function setSaved(known: KnownVenue, isSaved: boolean): Promise<void> {

@@ -8,7 +8,7 @@ export type ReportParams = {
   Suspensions: undefined;
   Overview: undefined;
   MemberRecord: { id: string };
-  EditPlace: { id: string };
+  EditVenue: { id: string };
 };
 
 const loadDesk = (): Promise<typeof Desk> => import('@/screens/reports/desk');
@@ -34,10 +34,10 @@ export const reportRoutes: StackRoutes<ReportParams> = {
     title: 'reports.record.title',
     screen: lazyScreen(async () => (await loadDesk()).MemberRecordScreen),
   },
-  EditPlace: {
+  EditVenue: {
     path: 'moderation/places/:id',
-    title: 'reports.place.edit',
-    screen: lazyScreen(async () => (await loadDesk()).EditPlaceScreen),
+    title: 'reports.venue.edit',
+    screen: lazyScreen(async () => (await loadDesk()).EditVenueScreen),
   },
   Suspensions: {
     path: 'moderation/suspensions',

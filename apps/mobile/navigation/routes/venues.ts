@@ -28,15 +28,13 @@ export const venueRoutes: StackRoutes<VenueParams> = {
     path: 'suggest-place',
     title: 'venues.page.suggest.title',
     screen: lazyScreen(
-      async () => (await import('@/screens/venues/SuggestPlaceScreen')).SuggestPlaceScreen,
+      async () => (await import('@/screens/venues/SuggestVenueScreen')).SuggestVenueScreen,
     ),
   },
   PlacesYouKnow: {
     path: 'places-you-know',
     title: 'confirming.run.title',
-    screen: lazyScreen(
-      async () => (await venuePages()).PlacesYouKnowScreen,
-    ),
+    screen: lazyScreen(async () => (await venuePages()).PlacesYouKnowScreen),
   },
   SavedPlaces: {
     path: 'saved-places',
@@ -50,7 +48,5 @@ export const venueRoutes: StackRoutes<VenueParams> = {
 /** In place of `Venue`, for someone who is signed out. */
 export const sharedVenueRoute: StackRoute<VenueParams['Venue']> = {
   ...venueRoutes.Venue,
-  screen: lazyScreen(
-    async () => (await venuePages()).SharedVenueScreen,
-  ),
+  screen: lazyScreen(async () => (await venuePages()).SharedVenueScreen),
 };

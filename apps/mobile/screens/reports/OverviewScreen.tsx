@@ -12,17 +12,17 @@ function Figures(): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'reports.overview' });
   return (
     <QueryView query={useOverview()}>
-      {({ members, activeThisWeek, places, confirmedPlaces, lastImportAt }) => (
+      {({ members, activeThisWeek, venues, confirmedVenues, lastImportAt }) => (
         <ScrollPage>
           <ListGroup>
             <ListRow label={t('members')} value={members.toLocaleString(LOCALE)} />
             <ListRow label={t('active')} value={activeThisWeek.toLocaleString(LOCALE)} />
           </ListGroup>
           <ListGroup>
-            <ListRow label={t('places')} value={places.toLocaleString(LOCALE)} />
+            <ListRow label={t('venues')} value={venues.toLocaleString(LOCALE)} />
             <ListRow
               label={t('confirmed')}
-              value={(confirmedPlaces / (places || 1)).toLocaleString(LOCALE, { style: 'percent' })}
+              value={(confirmedVenues / (venues || 1)).toLocaleString(LOCALE, { style: 'percent' })}
             />
             <ListRow
               label={t('lastImport')}

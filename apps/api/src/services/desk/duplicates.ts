@@ -1,5 +1,5 @@
 import type { Duplicate } from '@pet-friends/contracts/desk';
-import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import type { EditableFields } from '@pet-friends/contracts/venue-edits';
 import { venuesWhere } from '@pet-friends/core/criteria';
 import { findableWords } from '@pet-friends/core/search-words';
 import type { Context } from '@/services/context';
@@ -18,7 +18,7 @@ function isWithin(name: string, other: string): boolean {
 /** Venues of much the same name nearby, or of the same category on the same spot; nearest first. */
 export function findDuplicates(
   { venueSearch: { index }, now }: Context,
-  { name, category, ...from }: Pick<PlaceFields, 'name' | 'category' | 'lat' | 'lon'>,
+  { name, category, ...from }: Pick<EditableFields, 'name' | 'category' | 'lat' | 'lon'>,
 ): { duplicates: Duplicate[] } {
   const at = now();
   const hits = index.nearest(venuesWhere({ from, radius: SAME_NAME_M, at }), NEIGHBOURS);

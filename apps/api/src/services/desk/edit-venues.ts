@@ -1,11 +1,11 @@
 import type { EditedVenue, HoursPreview } from '@pet-friends/contracts/desk';
-import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import type { EditableFields } from '@pet-friends/contracts/venue-edits';
 import { sql } from 'kysely';
 import { weekHoursOf } from '@/search/hours/venue-hours';
 import type { Context } from '@/services/context';
 import { moderate } from '@/services/reports/moderate';
-import { checkedHours, toPlaceFields } from '@/services/reports/place-fields';
-import { correctPlace, lockVenues } from '@/services/reports/place-verdicts';
+import { checkedHours, toEditableFields } from '@/services/reports/editable-fields';
+import { applyChanges, lockVenues } from '@/services/reports/venue-verdicts';
 import { disputeMatter, isAgainstCorrection } from '@/services/venues/disputes';
 import { localeAt } from '@/services/venues/locale';
 import { mergeVenues } from '@/services/venues/merge-venues';
@@ -16,19 +16,19 @@ import { closeVenue } from '@/services/venues/write-venues';
 
 export async function readEditedVenue({ db }: Context, id: string): Promise<EditedVenue> {
   const venue = await requireVenue(db, id);
-  return { id: venue.id, isClosed: venue.status === 'closed', place: toPlaceFields(venue) };
+  return { id: venue.id, isClosed: venue.status === 'closed', fields: toEditableFields(venue) };
 }
 
 export async function editVenue(
   context: Context,
   id: string,
-  { isClosed, ...changes }: Partial<PlaceFields & { isClosed: boolean }>,
+  { isClosed, ...changes }: Partial<EditableFields & { isClosed: boolean }>,
 ): Promise<void> {
   await moderate(context, null, async (moderation) => {
     const { trx } = moderation;
     await lockVenues(trx);
     const { id: venueId } = await requireVenue(trx, id);
-    await correctPlace(moderation, venueId, changes);
+    await applyChanges(moderation, venueId, changes);
     if (isClosed !== undefined) await closeVenue(trx, venueId, isClosed);
     await recountVenues(trx, [{ venueId }]);
   });
@@ -51,7 +51,7 @@ export async function mergeDuplicate(
       now,
     );
     await recountVenues(trx, [{ venueId: kept.id }]);
-    // Its votes have moved, and ask again at the place that stays if they still need to.
+    // Its votes have moved, and ask again at the venue that stays if they still need to.
     await trx
       .deleteFrom('reports')
       .where((eb) => eb.and({ matter: disputeMatter(duplicateId), status: 'open' }))
@@ -62,7 +62,7 @@ export async function mergeDuplicate(
 
 export function previewHours(
   { now }: Context,
-  { openingHours: typed, ...position }: Pick<PlaceFields, 'openingHours' | 'lat' | 'lon'>,
+  { openingHours: typed, ...position }: Pick<EditableFields, 'openingHours' | 'lat' | 'lon'>,
 ): HoursPreview {
   const openingHours = checkedHours(typed);
   const locale = localeAt(position);

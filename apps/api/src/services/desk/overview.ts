@@ -24,8 +24,8 @@ export async function readOverview({ db, now, venueSearch }: Context): Promise<O
   return {
     members: all.total,
     activeThisWeek: active.total,
-    places,
-    confirmedPlaces: confirmed,
+    venues: places,
+    confirmedVenues: confirmed,
     lastImportAt: toIsoOrNull(lastImport?.importedAt ?? null),
   };
 }

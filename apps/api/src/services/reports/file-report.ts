@@ -8,7 +8,7 @@ import { addressMaskFor } from '@/services/members/own-address';
 import { evidenceOf, isSameContent, keepFiles } from './evidence';
 import { reviewPost } from './hiding';
 import { moderate } from './moderate';
-import { maskPlace, toReport, type ReportRow } from './report-rows';
+import { maskSuggestion, toReport, type ReportRow } from './report-rows';
 import { readContent, type FoundContent } from './reported-content';
 
 type NewReport = Pick<
@@ -36,10 +36,10 @@ export async function fileReport(
   });
 }
 
-export async function suggestPlace(
+export async function suggestVenue(
   context: Context,
   reporterId: string,
-  { id = randomUUID(), note, ...place }: SuggestionFields,
+  { id = randomUUID(), note, ...fields }: SuggestionFields,
 ): Promise<Report> {
   const mask = await addressMaskFor(context.db, reporterId);
   return store(context, {
@@ -50,7 +50,7 @@ export async function suggestPlace(
     matter: `suggested_place:${id}`,
     reason: mask(note),
     venueProblem: null,
-    place: JSON.stringify(maskPlace(place, mask)),
+    place: JSON.stringify(maskSuggestion(fields, mask)),
   });
 }
 

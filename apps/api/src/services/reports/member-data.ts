@@ -6,7 +6,7 @@ import type { MemberData } from '@/services/account/member-data';
 import { postsReportedBy, reviewPost, reviewPostsReportedBy } from './hiding';
 import { REPORTS_LOCK } from './moderate';
 import { toNotice } from './notices';
-import { suggestedPlaceOf, toReport } from './report-rows';
+import { suggestionOf, toReport } from './report-rows';
 
 export const reportData: MemberData<z.output<typeof reportRecords>> = {
   tables: ['reports'],
@@ -18,7 +18,7 @@ export const reportData: MemberData<z.output<typeof reportRecords>> = {
       .where('reporterId', '=', memberId)
       .orderBy('createdAt')
       .execute();
-    return { reports: rows.map((row) => ({ ...toReport(row), place: suggestedPlaceOf(row) })) };
+    return { reports: rows.map((row) => ({ ...toReport(row), place: suggestionOf(row) })) };
   },
   async erase(trx, memberId, now) {
     await lockNames(trx, REPORTS_LOCK);

@@ -11,8 +11,8 @@ import { disputeMatter, isDisputing } from '@/services/venues/disputes';
 import { readVenues } from '@/services/venues/read-venues';
 import { votesInForce } from '@/services/venues/tallies';
 import { evidenceOf, isSameContent } from './evidence';
-import { fromSuggestion } from './place-fields';
-import { suggestedPlaceOf, toReport, type ReportRow } from './report-rows';
+import { fromSuggestion } from './editable-fields';
+import { suggestionOf, toReport, type ReportRow } from './report-rows';
 import { NO_CONTENT, readContent, type FoundContent } from './reported-content';
 
 const VOTES_SHOWN = 10;
@@ -47,7 +47,7 @@ function contentOf(
   row: ReportRow,
   present: FoundContent | undefined,
 ): Pick<QueuedReport, 'content' | 'contentNow'> {
-  const suggested = suggestedPlaceOf(row);
+  const suggested = suggestionOf(row);
   if (suggested) {
     const place = fromSuggestion(suggested);
     return { content: { ...NO_CONTENT, subject: place.name, place }, contentNow: 'same' };

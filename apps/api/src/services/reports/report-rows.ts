@@ -1,4 +1,4 @@
-import type { SuggestedFields } from '@pet-friends/contracts/place-fields';
+import type { SuggestedFields } from '@pet-friends/contracts/venue-edits';
 import type { Report } from '@pet-friends/contracts/reports';
 import { maskEmailAddresses } from '@pet-friends/core/email-address';
 import { toIso } from '@pet-friends/core/time';
@@ -22,15 +22,18 @@ export function toReport(row: Omit<Report, 'createdAt'> & { createdAt: number })
   };
 }
 
-export function suggestedPlaceOf({ place }: ReportRow): SuggestedFields | null {
+export function suggestionOf({ place }: ReportRow): SuggestedFields | null {
   return place === null
     ? null
-    : maskPlace(JSON.parse(place) as SuggestedFields, maskEmailAddresses);
+    : maskSuggestion(JSON.parse(place) as SuggestedFields, maskEmailAddresses);
 }
 
-export function maskPlace(place: SuggestedFields, mask: (text: string) => string): SuggestedFields {
-  const { name, address, openingHours } = place;
-  return { ...place, name: mask(name), address: mask(address), openingHours: mask(openingHours) };
+export function maskSuggestion(
+  fields: SuggestedFields,
+  mask: (text: string) => string,
+): SuggestedFields {
+  const { name, address, openingHours } = fields;
+  return { ...fields, name: mask(name), address: mask(address), openingHours: mask(openingHours) };
 }
 
 export function requireReport(db: Db, id: string): Promise<ReportRow> {

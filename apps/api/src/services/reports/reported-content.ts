@@ -2,7 +2,7 @@ import type { Report, ReportedContent } from '@pet-friends/contracts/reports';
 import type { Db } from '@/db/database';
 import { isStanding } from '@/services/feed/visibility';
 import { readVenues } from '@/services/venues/read-venues';
-import { toPlaceFields } from './place-fields';
+import { toEditableFields } from './editable-fields';
 
 export type FoundContent = ReportedContent & { id: string; authorId: string | null };
 
@@ -105,7 +105,7 @@ const READERS: Record<Report['targetType'], Reader> = {
       authorId: null,
       venueId: venue.id,
       subject: venue.name,
-      place: toPlaceFields(venue),
+      place: toEditableFields(venue),
     }));
   },
   // A suggestion is stored in its report.

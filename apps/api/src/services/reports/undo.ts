@@ -7,7 +7,7 @@ import { purgeDeletedMedia } from '@/services/media/purge';
 import { releaseFiles } from './evidence';
 import { reviewPostsReportedBy } from './hiding';
 import { moderate } from './moderate';
-import { lockVenues, undoOnPlace } from './place-verdicts';
+import { lockVenues, undoOnVenue } from './venue-verdicts';
 import { restoreContent } from './removals';
 import { requireReport } from './report-rows';
 import { setSuspended } from './suspensions';
@@ -42,7 +42,7 @@ export async function undoVerdict(context: Context, id: string): Promise<void> {
     const undo = JSON.parse(report.undo) as Undo;
     if (undo.removed) await restoreContent(moderation, undo.removed);
     if (undo.suspendedId) await setSuspended(moderation, undo.suspendedId, false);
-    await undoOnPlace(moderation, report, undo);
+    await undoOnVenue(moderation, report, undo);
     await reviewPostsReportedBy(
       moderation,
       reopened.map((row) => row.reporterId),

@@ -3,13 +3,13 @@ import { AppError, fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { reviewPost, reviewPostsReportedBy } from './hiding';
 import { moderate, type Moderation } from './moderate';
-import { decideOnPlace, lockVenues, type PlaceUndo } from './place-verdicts';
+import { decideOnVenue, lockVenues, type VenueUndo } from './venue-verdicts';
 import { isRemovable, removeContent, type Removed } from './removals';
 import { requireReport, toReport, type ReportRow } from './report-rows';
 import { refuseOwnSuspension, setSuspended } from './suspensions';
 
 /** What a verdict changed. It is stored with its reports. */
-export interface Undo extends PlaceUndo {
+export interface Undo extends VenueUndo {
   removed?: Removed;
   suspendedId?: string;
 }
@@ -57,10 +57,10 @@ export async function decideReport(
   if (action === 'suspend') refuseOwnSuspension(moderatorId, authorId);
 
   const status = action === 'dismiss' ? 'dismissed' : 'actioned';
-  const isOnPlace = report.targetType === 'venue' || report.targetType === 'suggested_place';
+  const isOnVenue = report.targetType === 'venue' || report.targetType === 'suggested_place';
   await moderate(context, authorId, async (moderation) => {
     const { trx, now } = moderation;
-    if (isOnPlace) await lockVenues(trx);
+    if (isOnVenue) await lockVenues(trx);
     const closed = await trx
       .updateTable('reports')
       .set({ status, verdict: action, moderatorId, decidedAt: now })
@@ -70,7 +70,7 @@ export async function decideReport(
     if (!closed.some((row) => row.id === id)) {
       throw new AppError('conflict', 'A moderator has already decided this report.');
     }
-    const undo = await (isOnPlace ? decideOnPlace : decideOnContent)(moderation, report, verdict);
+    const undo = await (isOnVenue ? decideOnVenue : decideOnContent)(moderation, report, verdict);
     await trx
       .updateTable('reports')
       .set({ undo: JSON.stringify(undo) })

@@ -19,7 +19,7 @@ export const sweep: FeatureSweep = async ({ owner, friend, stranger, moderator, 
   });
   await stranger.call(reportEndpoints.create, aboutDog(owner));
   await owner.call(reportEndpoints.create, aboutDog(friend));
-  await owner.call(reportEndpoints.suggestPlace, suggestion);
+  await owner.call(reportEndpoints.suggestVenue, suggestion);
 
   const offender = await join();
   const suspension = async (member: Person) => ({
@@ -39,7 +39,7 @@ export const sweep: FeatureSweep = async ({ owner, friend, stranger, moderator, 
 
   return [
     exercise(reportEndpoints.create, () => aboutDog(stranger)),
-    exercise(reportEndpoints.suggestPlace, () => suggestion),
+    exercise(reportEndpoints.suggestVenue, () => suggestion),
     exercise(reportEndpoints.listOpen),
     exercise(reportEndpoints.countOpen),
     // A new member each time, since a verdict can remove the dog.

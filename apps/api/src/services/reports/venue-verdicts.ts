@@ -1,4 +1,4 @@
-import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import type { EditableFields } from '@pet-friends/contracts/venue-edits';
 import type { Verdict } from '@pet-friends/contracts/reports';
 import { DOG_FACTS } from '@pet-friends/core/votes';
 import type { Trx } from '@/db/database';
@@ -9,10 +9,10 @@ import { recountVenues } from '@/services/venues/recount';
 import { dismissVotes, restoreVotes } from '@/services/venues/votes';
 import { addVenue, closeVenue, nextRevision } from '@/services/venues/write-venues';
 import type { Moderation } from './moderate';
-import { fromSuggestion, toCorrection } from './place-fields';
-import { suggestedPlaceOf, type ReportRow } from './report-rows';
+import { fromSuggestion, toCorrection } from './editable-fields';
+import { suggestionOf, type ReportRow } from './report-rows';
 
-export interface PlaceUndo {
+export interface VenueUndo {
   correction?: CorrectionUndo;
   closedId?: string;
   addedId?: string;
@@ -24,11 +24,11 @@ export async function lockVenues(trx: Trx): Promise<void> {
 }
 
 /** What members said before the moderator looked must not overturn the moderator. Then recount. */
-export async function correctPlace(
+export async function applyChanges(
   { trx, now }: Moderation,
   venueId: string,
-  changes: Partial<PlaceFields>,
-): Promise<PlaceUndo> {
+  changes: Partial<EditableFields>,
+): Promise<VenueUndo> {
   const correction = toCorrection(changes);
   for (const fact of DOG_FACTS) {
     const value = correction.facts?.[fact];
@@ -37,33 +37,33 @@ export async function correctPlace(
   return { correction: await correctVenue(trx, venueId, correction, now) };
 }
 
-async function addPlace({ trx, now }: Moderation, place: PlaceFields): Promise<PlaceUndo> {
-  const { name, category, lat, lon } = place;
-  const { facts = {}, ...details } = toCorrection(place);
+async function addSuggested({ trx, now }: Moderation, fields: EditableFields): Promise<VenueUndo> {
+  const { name, category, lat, lon } = fields;
+  const { facts = {}, ...details } = toCorrection(fields);
   const known = Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null));
   const id = await addVenue(trx, { ...details, name, category, lat, lon, facts: known }, now);
   return { addedId: id };
 }
 
-export async function decideOnPlace(
+export async function decideOnVenue(
   moderation: Moderation,
   report: ReportRow,
   verdict: Verdict,
-): Promise<PlaceUndo> {
+): Promise<VenueUndo> {
   const { trx, now } = moderation;
-  const suggested = suggestedPlaceOf(report);
+  const suggested = suggestionOf(report);
   if (suggested) {
     if (verdict.action !== 'add_venue') return {};
     const { category = suggested.category } = verdict.changes;
-    return addPlace(moderation, {
+    return addSuggested(moderation, {
       ...fromSuggestion({ ...suggested, category }),
       ...verdict.changes,
     });
   }
   const { id: venueId, status } = await requireVenue(trx, report.targetId);
-  let undo: PlaceUndo = {};
+  let undo: VenueUndo = {};
   if (verdict.action === 'correct_venue') {
-    undo = await correctPlace(moderation, venueId, verdict.changes);
+    undo = await applyChanges(moderation, venueId, verdict.changes);
   } else if (verdict.action === 'close_venue' && status !== 'closed') {
     await closeVenue(trx, venueId);
     undo = { closedId: venueId };
@@ -76,12 +76,12 @@ export async function decideOnPlace(
   return undo;
 }
 
-export async function undoOnPlace(
+export async function undoOnVenue(
   { trx }: Moderation,
   { targetType, targetId, decidedAt }: ReportRow,
-  { correction, closedId, addedId }: PlaceUndo,
+  { correction, closedId, addedId }: VenueUndo,
 ): Promise<void> {
-  // Members may have saved or rated an added place meanwhile, so it is closed and not erased.
+  // Members may have saved or rated an added venue meanwhile, so it is closed and not erased.
   if (addedId) await closeVenue(trx, addedId);
   if (closedId) await closeVenue(trx, closedId, false);
   if (targetType !== 'venue' || decidedAt === null) return;

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { editVenue, mergeDuplicate } from '@/hooks/reports/use-place-editing';
+import { editVenue, mergeDuplicate } from '@/hooks/reports/use-venue-editing';
 import { askToConfirm } from '@/stores/question-store';
 import { showFailure, showToast } from '@/stores/toast-store';
 import { DuplicateChooser } from './DuplicateChooser';
 
-/** Closes a place down, reopens it, or merges a duplicate into it. */
-export function PlaceStandingGroup({ venue }: { venue: EditedVenue }): ReactNode {
+/** Closes a venue down, reopens it, or merges a duplicate into it. */
+export function VenueStandingGroup({ venue }: { venue: EditedVenue }): ReactNode {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
-  const { id, isClosed, place } = venue;
+  const { id, isClosed, fields } = venue;
 
   async function toggleClosed(): Promise<void> {
     const question = {
@@ -24,12 +24,12 @@ export function PlaceStandingGroup({ venue }: { venue: EditedVenue }): ReactNode
     };
     if (!isClosed && !(await askToConfirm(question))) return;
     await editVenue(id, { isClosed: !isClosed });
-    showToast(t(isClosed ? 'reports.place.reopened' : 'reports.place.closed'));
+    showToast(t(isClosed ? 'reports.venue.reopened' : 'reports.venue.closed'));
   }
 
   async function merge(duplicate: ListedVenue): Promise<void> {
     setIsChoosing(false);
-    const names = { duplicate: duplicate.name, kept: place.name };
+    const names = { duplicate: duplicate.name, kept: fields.name };
     const isConfirmed = await askToConfirm({
       title: t('reports.merge.question', names),
       message: t('reports.merge.effect', names),
@@ -55,7 +55,7 @@ export function PlaceStandingGroup({ venue }: { venue: EditedVenue }): ReactNode
         <ListRow
           glyph={isClosed ? 'refresh' : 'cancel'}
           tone={isClosed ? 'blue' : 'red'}
-          label={t(isClosed ? 'reports.place.reopen' : 'reports.actions.close_venue')}
+          label={t(isClosed ? 'reports.venue.reopen' : 'reports.actions.close_venue')}
           onPress={() => toggleClosed().catch(showFailure)}
         />
       </ListGroup>

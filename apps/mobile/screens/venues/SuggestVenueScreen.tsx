@@ -9,7 +9,7 @@ import type { WithParams } from '@/navigation/route';
 import type { VenueParams } from '@/navigation/routes/venues';
 import { showToast } from '@/stores/toast-store';
 
-export function SuggestPlaceScreen({ route }: WithParams<VenueParams['SuggestPlace']>): ReactNode {
+export function SuggestVenueScreen({ route }: WithParams<VenueParams['SuggestPlace']>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { position } = useOrigin();

@@ -1,13 +1,13 @@
-import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import type { EditableFields } from '@pet-friends/contracts/venue-edits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ModeratorsOnly } from '@/components/reports/ModeratorsOnly';
-import { PlaceEditor } from '@/components/reports/PlaceEditor';
-import { PlaceStandingGroup } from '@/components/reports/PlaceStandingGroup';
+import { VenueEditor } from '@/components/reports/VenueEditor';
+import { VenueStandingGroup } from '@/components/reports/VenueStandingGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollPage } from '@/components/ui/ScrollPage';
-import { editVenue, useEditedVenue } from '@/hooks/reports/use-place-editing';
+import { editVenue, useEditedVenue } from '@/hooks/reports/use-venue-editing';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { WithParams } from '@/navigation/route';
 import { showToast } from '@/stores/toast-store';
@@ -22,9 +22,9 @@ function Editing({ id }: { id: string }): ReactNode {
   const navigation = useNavigation();
   const query = useEditedVenue(id);
 
-  async function save(changes: Partial<PlaceFields>): Promise<void> {
+  async function save(changes: Partial<EditableFields>): Promise<void> {
     await editVenue(id, changes);
-    showToast(t('reports.place.saved'));
+    showToast(t('reports.venue.saved'));
     navigation.goBack();
   }
 
@@ -32,17 +32,17 @@ function Editing({ id }: { id: string }): ReactNode {
     <QueryView query={query}>
       {(venue) => (
         <ScrollPage>
-          <PlaceEditor place={venue.place} save={save}>
+          <VenueEditor venue={venue.fields} save={save}>
             {(hasUnsavedInput) => <DiscardGuard hasUnsavedInput={hasUnsavedInput} />}
-          </PlaceEditor>
-          <PlaceStandingGroup venue={venue} />
+          </VenueEditor>
+          <VenueStandingGroup venue={venue} />
         </ScrollPage>
       )}
     </QueryView>
   );
 }
 
-export function EditPlaceScreen({ route }: WithParams<{ id: string }>): ReactNode {
+export function EditVenueScreen({ route }: WithParams<{ id: string }>): ReactNode {
   return (
     <ModeratorsOnly>
       <Editing id={route.params.id} />

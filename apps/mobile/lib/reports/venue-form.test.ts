@@ -1,6 +1,6 @@
-import { placeChanges, placeForm, toPlaceForm } from './place-form';
+import { venueChanges, venueForm, toVenueForm } from './venue-form';
 
-const place = {
+const venue = {
   name: 'Nook',
   category: 'cafe',
   lat: 52.5,
@@ -12,11 +12,11 @@ const place = {
   ...{ dogPolicy: 'unknown', leash: 'unknown', waterBowl: 'unknown' },
   ...{ sizeLimit: 'unknown', outdoorSeating: 'unknown', fenced: 'unknown' },
 } as const;
-const form = toPlaceForm(place);
+const form = toVenueForm(venue);
 
 test('only what was changed becomes a correction', () => {
-  expect(placeChanges(place, form)).toEqual({});
-  expect(placeChanges(place, { ...form, address: '', position: '52.5,-0.12' })).toEqual({
+  expect(venueChanges(venue, form)).toEqual({});
+  expect(venueChanges(venue, { ...form, address: '', position: '52.5,-0.12' })).toEqual({
     address: '',
     lat: 52.5,
     lon: -0.12,
@@ -24,9 +24,9 @@ test('only what was changed becomes a correction', () => {
 });
 
 test.each(['', '52.5', '91, 13', '52,5, 13,4', '1.2.3, 4'])('"%s" is no position', (position) => {
-  expect(placeForm.safeParse({ ...form, position }).error?.issues[0]?.path).toEqual(['position']);
+  expect(venueForm.safeParse({ ...form, position }).error?.issues[0]?.path).toEqual(['position']);
 });
 
 test('an imported value that could not be typed does not hold up other changes', () => {
-  expect(placeForm.safeParse({ ...form, name: 'Cranny' }).success).toBe(true);
+  expect(venueForm.safeParse({ ...form, name: 'Cranny' }).success).toBe(true);
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useIsModerator } from '@/hooks/reports/use-moderator';
 
-export function EditPlaceButton({ id }: { id: string }): ReactNode {
+export function EditVenueButton({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useIsModerator()) return null;
@@ -12,8 +12,8 @@ export function EditPlaceButton({ id }: { id: string }): ReactNode {
     <ActionButton
       look="quiet"
       glyph="pencil-outline"
-      label={t('reports.place.edit')}
-      onPress={() => navigation.navigate('EditPlace', { id })}
+      label={t('reports.venue.edit')}
+      onPress={() => navigation.navigate('EditVenue', { id })}
     />
   );
 }

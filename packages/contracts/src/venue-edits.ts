@@ -10,7 +10,7 @@ import { latitude, longitude, requiredText, typedText } from './fields';
 const phone = typedText(40).regex(/^(\+?[\d ()/.-]{3,})?$/, 'Write a number like +49 30 123456.');
 const webAddress = z.url({ protocol: /^https?$/ });
 
-/** What a member can suggest about a place. */
+/** What a member can suggest about a venue. */
 export const suggestedFields = z.object({
   name: requiredText(120),
   category: z.enum(VENUE_CATEGORIES),
@@ -23,7 +23,7 @@ export const suggestedFields = z.object({
 export type SuggestedFields = z.output<typeof suggestedFields>;
 
 /** What a moderator can correct. Empty text is unknown, and `kind` decides `category`. */
-export const placeFields = suggestedFields.extend({
+export const editableFields = suggestedFields.extend({
   kind: z.enum(VENUE_KINDS),
   cuisine: typedText(120),
   phone,
@@ -39,10 +39,10 @@ export const placeFields = suggestedFields.extend({
   outdoorSeating: z.enum([...DOG_FACT_VALUES.outdoorSeating, 'unknown']),
   fenced: z.enum([...DOG_FACT_VALUES.fenced, 'unknown']),
 });
-export type PlaceFields = z.output<typeof placeFields>;
+export type EditableFields = z.output<typeof editableFields>;
 
 /** The same in a reply, where imported text need not keep to the limits on typed text. */
-export const placeAsItStands = placeFields.extend({
+export const standingFields = editableFields.extend({
   name: z.string(),
   address: z.string(),
   openingHours: z.string(),
@@ -52,7 +52,7 @@ export const placeAsItStands = placeFields.extend({
   website: z.string(),
 });
 
-export const suggestedPlace = placeAsItStands.pick({
+export const storedSuggestion = standingFields.pick({
   name: true,
   category: true,
   lat: true,

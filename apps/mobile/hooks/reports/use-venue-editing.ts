@@ -4,7 +4,7 @@ import {
   type EditedVenue,
   type HoursPreview,
 } from '@pet-friends/contracts/desk';
-import type { PlaceFields } from '@pet-friends/contracts/place-fields';
+import type { EditableFields } from '@pet-friends/contracts/venue-edits';
 import { venueSearchEndpoints, type ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { LatLon } from '@pet-friends/core/distance';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -27,7 +27,7 @@ export function useEditedVenue(id: string): UseQueryResult<EditedVenue> {
 
 export function editVenue(
   id: string,
-  body: Partial<PlaceFields & { isClosed: boolean }>,
+  body: Partial<EditableFields & { isClosed: boolean }>,
 ): Promise<void> {
   return refreshAfter(callApi(deskEndpoints.editVenue, { params: { id }, body }));
 }
@@ -57,9 +57,9 @@ export function useHoursPreview(
 }
 
 export function useLikelyDuplicates(
-  place: Pick<PlaceFields, 'name' | 'category' | 'lat' | 'lon'>,
+  venue: Pick<EditableFields, 'name' | 'category' | 'lat' | 'lon'>,
 ): UseQueryResult<Duplicate[]> {
-  const query = { ...place, name: useDebounced(place.name.trim(), TYPING_PAUSE_MS) };
+  const query = { ...venue, name: useDebounced(venue.name.trim(), TYPING_PAUSE_MS) };
   return useQuery({
     queryKey: [...MODERATION, 'duplicates', query],
     queryFn: ({ signal }) => callApi(deskEndpoints.findDuplicates, { query, signal }),
@@ -71,7 +71,7 @@ export function useLikelyDuplicates(
 }
 
 export function useNeighbours(
-  { id, place: { lat, lon } }: EditedVenue,
+  { id, fields: { lat, lon } }: EditedVenue,
   text: string,
 ): UseQueryResult<ListedVenue[]> {
   const query = { ...NEIGHBOURS, lat, lon, q: useDebounced(text, TYPING_PAUSE_MS) };

@@ -1,4 +1,4 @@
-import type { PlaceFields, SuggestedFields } from '@pet-friends/contracts/place-fields';
+import type { EditableFields, SuggestedFields } from '@pet-friends/contracts/venue-edits';
 import { readTypedHours } from '@pet-friends/core/typed-hours';
 import type { DogFacts } from '@pet-friends/core/venue-kinds';
 import { readRules } from '@/search/hours/rules';
@@ -9,7 +9,7 @@ import type { VenueCorrection } from '@/services/venues/correct-venue';
 
 // Between a venue and the flat fields that a moderator edits, in which nothing is null.
 
-type FactFields = Pick<PlaceFields, 'dogPolicy' | Exclude<keyof DogFacts, 'policy'>>;
+type FactFields = Pick<EditableFields, 'dogPolicy' | Exclude<keyof DogFacts, 'policy'>>;
 
 const NOT_SUGGESTED = {
   cuisine: '',
@@ -31,7 +31,7 @@ function toFactFields(facts: DogFacts): FactFields {
 }
 
 /** The facts are those that members see, with their votes counted in. */
-export function toPlaceFields(venue: StoredVenue): PlaceFields {
+export function toEditableFields(venue: StoredVenue): EditableFields {
   const { name, category, kind, lat, lon, address } = venue;
   return {
     name,
@@ -50,7 +50,7 @@ export function toPlaceFields(venue: StoredVenue): PlaceFields {
   };
 }
 
-export function fromSuggestion(suggested: SuggestedFields): PlaceFields {
+export function fromSuggestion(suggested: SuggestedFields): EditableFields {
   return { ...toFactFields({}), ...NOT_SUGGESTED, kind: suggested.category, ...suggested };
 }
 
@@ -72,7 +72,7 @@ function textOrNull(text: string | undefined): string | null | undefined {
 }
 
 /** What is not among the changes stays undefined. */
-export function toCorrection(changes: Partial<PlaceFields>): VenueCorrection {
+export function toCorrection(changes: Partial<EditableFields>): VenueCorrection {
   const { name, address, lat, lon, openingHours } = changes;
   if ((lat === undefined) !== (lon === undefined)) {
     throw fieldError('changes', 'Give lat and lon together.');
