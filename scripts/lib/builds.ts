@@ -6,6 +6,7 @@ import { EXPO_ENV, step } from './steps';
 
 const CITY_LIST = 'apps/api/dist/cities.sqlite';
 const KIND_WORDS = 'apps/api/dist/kind-words.json';
+const SAMPLE_MAP = 'apps/api/dist/sample-map';
 const INSTALLER = 'scripts/make-installable.ts';
 
 function buildCityList(): void {
@@ -26,10 +27,30 @@ function buildKindWords(): void {
   );
 }
 
+function buildSampleMap(): void {
+  const inputs = ['import/map', 'import/samples', 'city-map'].map((part) => `apps/api/src/${part}`);
+  const builder = 'apps/api/src/import/map/sample/write-sample-map.ts';
+  buildIfChanged(
+    SAMPLE_MAP,
+    [
+      ...inputs,
+      'packages/core/src/search-words.ts',
+      'packages/core/src/fold-text.ts',
+      'packages/core/src/map-tiles.ts',
+    ],
+    () =>
+      step('Drawing the sample map', `tsx ${builder} ${SAMPLE_MAP}`, {
+        env: { TSX_TSCONFIG_PATH: 'apps/api/tsconfig.json' },
+        isSetUp: true,
+      }),
+  );
+}
+
 /** The tests need them too. */
 export function buildLists(): void {
   buildCityList();
   buildKindWords();
+  buildSampleMap();
 }
 
 export function buildServer(): void {

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
+import { openCityMap } from '@/city-map/city-map';
 import type { ServedDatabase } from '@/db/served-database';
 import { buildApp } from '@/http/app';
 import { prepareDrain } from '@/http/drain';
@@ -45,7 +46,8 @@ export async function assembleServer(parts: ServerParts): Promise<AssembledServe
   await knownSessions.reload();
   const live = createLive(io, knownSessions, { hasPeers: pool !== undefined });
   const venueSearch = await openVenueSearch({ db, log });
-  const context: Context = { db, settings, log, now, live, knownSessions, venueSearch };
+  const cityMap = await openCityMap(db, settings.dataDir, log);
+  const context: Context = { db, settings, log, now, live, knownSessions, venueSearch, cityMap };
 
   const metrics =
     settings.metricsPort === undefined
@@ -68,7 +70,7 @@ export async function assembleServer(parts: ServerParts): Promise<AssembledServe
     firstChores: chores.first,
     async close() {
       await Promise.all([drainCalls(), events.drain().then(sockets.hangUp)]);
-      await Promise.all([venueSearch.close(), chores.stop()]);
+      await Promise.all([venueSearch.close(), cityMap.close(), chores.stop()]);
       await Promise.all([sockets.close(), metrics?.app.close()]);
       await parts.database.close();
     },

@@ -4,6 +4,7 @@ import { authEndpoints } from './auth';
 import { billingEndpoints } from './billing';
 import { chatEndpoints, chatClientEvents, chatServerEvents } from './chat';
 import { cityEndpoints } from './cities';
+import { cityMapEndpoints } from './city-map';
 import { deskEndpoints } from './desk';
 import { dogEndpoints } from './dogs';
 import { feedClientEvents, feedEndpoints, feedServerEvents } from './feed';
@@ -29,6 +30,7 @@ export const ALL_ENDPOINTS: Endpoint[] = [
   dogEndpoints,
   mediaEndpoints,
   cityEndpoints,
+  cityMapEndpoints,
   venueSearchEndpoints,
   venueEndpoints,
   sharedVenueEndpoints,

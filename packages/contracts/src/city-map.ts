@@ -90,6 +90,7 @@ export const cityMapEndpoints = {
       sample: withSample,
     }),
     output: 'file',
+    fileType: 'application/vnd.mapbox-vector-tile',
   },
   locations: {
     method: 'GET',

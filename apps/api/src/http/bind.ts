@@ -9,6 +9,7 @@ import type { FastifyInstance } from 'fastify';
 import { bearerToken, type Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { createGate } from './gate';
+import { GzippedReply } from './gzipped-reply';
 import { routeSchema } from './openapi';
 import { PreparedJson, StreamedFile, type FileReply } from './replies';
 import { receiveUpload, whenAbandoned } from './upload';
@@ -30,7 +31,7 @@ type Call<E extends Endpoint> = CheckedInput<E> &
   };
 
 type Answer<E extends Endpoint> = E['output'] extends 'file'
-  ? FileReply | StreamedFile
+  ? FileReply | StreamedFile | GzippedReply
   : OutputOf<E> extends Record<string, never>
     ? void
     : OutputOf<E> | (E['access'] extends 'signedIn' ? PreparedJson : never);
@@ -76,6 +77,7 @@ export function createBinder(app: FastifyInstance, context: Context): Bind {
             .header('content-disposition', `attachment; filename="${answer.name}"`)
             .send(answer.content);
         }
+        if (answer instanceof GzippedReply) return answer.sendTo(reply);
         if (endpoint.output !== 'file') return answer ?? {};
         const { name, folder, isRestricted } = answer as FileReply;
         return reply

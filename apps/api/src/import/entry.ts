@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 import type { LatLon } from '@pet-friends/core/distance';
+import type { ShapeBatch } from './readers/osm-shapes';
 import { textOf, type Tags } from './tags';
 
 /** The coordinates of a GeoJSON MultiPolygon: each part's outer ring, then its holes. */
@@ -23,7 +24,8 @@ export interface Source {
   name: string;
   /** The list that it updates, if that is not named after the file. */
   sourceName?: string;
-  entries: AsyncIterable<Entry> | Iterable<Entry>;
+  /** An OpenStreetMap file also hands all of its elements to `onShapes`, for the map. */
+  read(onShapes: (batch: ShapeBatch) => void): AsyncIterable<Entry> | Iterable<Entry>;
   /** The end of a refusal, which tells how to supply a field that no row had. */
   advise?(field: string): string;
 }

@@ -22,7 +22,7 @@ export type Reading =
   | { details: VenueDetails; outline?: Outline; warnings: Problem<Warning>[] }
   | { skipped: Problem<SkipReason> };
 
-function positionOf({ position, tags }: Entry): LatLon | undefined {
+export function positionOf({ position, tags }: Entry): LatLon | undefined {
   const { lat = NaN, lon = NaN } = position ?? {
     lat: numberOf(tags, 'lat'),
     lon: numberOf(tags, 'lon'),

@@ -3,12 +3,14 @@ import type { Entry, Source } from './entry';
 import type { Intake } from './intake';
 import { kindOfTags } from './kinds';
 import { FILE_ORIGIN, isOsmId, osmIdOf, type Identity } from './listings';
+import type { MapIntake } from './map/map-import';
 import { readEntry, type Problem } from './read-entry';
 import { SKIP_REASONS, tally, type ImportReport, type SkipReason } from './report';
 import { excerptOf, textOf } from './tags';
 
 interface Destination {
   intake: Intake;
+  map?: MapIntake;
   report: ImportReport;
   /** Put before the rows that the report names, to tell several files apart. */
   prefix: string;
@@ -36,11 +38,15 @@ const FIELD_AT_FAULT: Partial<Record<SkipReason, string>> = {
 
 /** Reads one file into the intake. It throws on a file that holds faulty rows and no good one. */
 export async function readSource(source: Source, destination: Destination): Promise<void> {
-  const { intake, report, prefix, onEntry } = destination;
-  let hasVenues = false;
+  const { intake, map, report, prefix, onEntry } = destination;
+  let hasGoodRow = false;
   let firstFault: { text: string; field: string } | undefined;
 
-  for await (const entry of source.entries) {
+  for await (const entry of source.read((batch) => map?.addShapes(batch))) {
+    if (map?.takeAmenity(entry)) {
+      hasGoodRow = true;
+      continue;
+    }
     const identity = identityOf(entry);
     const reading = readEntry(entry);
     if ('skipped' in reading) {
@@ -62,10 +68,10 @@ export async function readSource(source: Source, destination: Destination): Prom
     if (!intake.add({ ...identity, details }, outline)) {
       tally(report.skipped, 'repeated', prefix + entry.where);
     }
-    hasVenues = true;
+    hasGoodRow = true;
     onEntry(details);
   }
-  if (hasVenues || !firstFault) return;
+  if (hasGoodRow || !firstFault) return map?.finish();
   const advice = source.advise?.(firstFault.field) ?? '';
   throw new Error(`it holds no usable place: ${firstFault.text}${advice}`);
 }

@@ -4,6 +4,7 @@ import { causeOf } from '@/system-error';
 import { sourceNameOf, type Source } from './entry';
 import { Intake } from './intake';
 import { learnKnownVenues, type KnownVenues } from './known-venues';
+import { beginMapImport, type MapImport } from './map/map-import';
 import { nextVersion, type NearOf } from './next-version';
 import { readSource } from './read-source';
 import { emptyReport, type ImportReport } from './report';
@@ -19,7 +20,7 @@ export interface ImportOptions {
   progress?: Progress;
   /** Works out the report, and changes nothing. */
   dryRun?: boolean;
-  /** The disk to stop short of filling. */
+  /** Where the map is kept, and the disk to stop short of filling. Without it, no map is made. */
   disk?: DataDisk;
 }
 
@@ -31,6 +32,7 @@ interface Run {
   known: KnownVenues;
   intake: Intake;
   stage: Stage;
+  map?: MapImport;
 }
 
 /** The error that an operator sees when an import has failed on one of its files. */
@@ -48,6 +50,7 @@ async function readSources(run: Run, sources: Source[]): Promise<void> {
     progress(step);
     await readSource(source, {
       intake,
+      map: run.map?.begin(name),
       report,
       prefix: sources.length > 1 ? `${name} ` : '',
       onEntry(position) {
@@ -98,23 +101,26 @@ export async function runImport(
 ): Promise<ImportReport> {
   const scratch = openScratch();
   const report = emptyReport();
+  const map = disk && beginMapImport(disk.dataDir, { dryRun });
 
   async function work(stage: Stage): Promise<void> {
     const known = await learnKnownVenues(db, scratch, sources.map(sourceNameOf), (count) =>
       progress('Reading the known places', count),
     );
-    const run = { db, now, progress, report, known, intake: new Intake(scratch, known), stage };
+    const intake = new Intake(scratch, known);
+    const run = { db, now, progress, report, known, intake, stage, map };
     await readSources(run, sources);
-    await stageChanges(run, () => null);
+    await stageChanges(run, (position) => map?.nearOf(position) ?? null);
   }
 
   try {
     const onWait = (): void => progress('Waiting for another import to end');
-    await (dryRun ? work(DRY_STAGE) : stageImport(db, work, { onWait, disk }));
+    await (dryRun ? work(DRY_STAGE) : stageImport(db, work, { onWait, onLive: map?.goLive, disk }));
     return report;
   } catch (error) {
     throw isDiskFull(error) ? refusalOf('', error) : error;
   } finally {
     scratch.close();
+    map?.close();
   }
 }

@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { billingRoutes } from './billing';
 import { chatRoutes } from './chat';
 import { cityRoutes } from './cities';
+import { cityMapRoutes } from './city-map';
 import { deskRoutes } from './desk';
 import { dogRoutes } from './dogs';
 import { feedRoutes } from './feed';
@@ -24,6 +25,7 @@ export const FEATURE_ROUTES = [
   dogRoutes,
   mediaRoutes,
   cityRoutes,
+  cityMapRoutes,
   venueSearchRoutes,
   venueRoutes,
   matchRoutes,

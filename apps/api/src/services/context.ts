@@ -1,5 +1,6 @@
 import type { OutputOf, ServerEvent } from '@pet-friends/contracts/declare';
 import type { Logger } from 'pino';
+import type { CityMap } from '@/city-map/city-map';
 import type { Db } from '@/db/database';
 import type { VenueSearch } from '@/services/venue-search/follow-venues';
 import type { Settings } from '@/settings';
@@ -26,4 +27,5 @@ export interface Context {
   live: Live;
   knownSessions: KnownSessions;
   venueSearch: VenueSearch;
+  cityMap: CityMap;
 }

@@ -1,4 +1,4 @@
-import type { OsmElement } from '@/import/readers/osm';
+import type { OsmElement } from '@/import/readers/osm-element';
 import { toOverpass, toPbf, toXml } from './osm-files';
 import { csv } from './support';
 

@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib';
-import type { OsmElement } from '@/import/readers/osm';
+import type { OsmElement } from '@/import/readers/osm-element';
 
 // The same elements as each of OpenStreetMap's formats.
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import type { OsmElement } from '@/import/readers/osm';
+import type { OsmElement } from '@/import/readers/osm-element';
 import { toOverpass, toPbf, toXml } from './osm-files';
 import { startImporter } from './support';
 
@@ -39,8 +39,8 @@ describe.each([
     const report = await importFiles({ download: write(ELEMENTS) });
     expect(await venues()).toMatchObject([
       { name: 'Fox & Ülm', category: 'restaurant', lat: 48.2, lon: -1.7, source: 'osm' },
-      { name: 'Cut Park', lat: 48.11, lon: -1.61, timeZone: 'Europe/Paris', country: 'FR' },
       { name: 'Dog park', lat: 48.13, lon: -1.64, kind: 'dog_park', facts: { fenced: 'yes' } },
+      { name: 'Cut Park', lat: 48.11, lon: -1.61, timeZone: 'Europe/Paris', country: 'FR' },
     ]);
     expect(report.skipped).toEqual({ position: { count: 1, examples: ['way/22'] } });
   });

@@ -39,7 +39,7 @@ export function createImporter(db: Db, folder: string) {
       await writeFile(join(folder, name), content);
       sources.push(openSource(join(folder, name), new Columns(options)));
     }
-    return runImport(db, sources, { now: now++ });
+    return runImport(db, sources, { now: now++, disk: { dataDir: folder } });
   }
 
   const venues = () => activeVenues(db);

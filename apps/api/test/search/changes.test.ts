@@ -47,6 +47,6 @@ test('a renamed, moved or closed venue is found only as it now is', async () => 
 test('an import by another program shows without anyone being told', async () => {
   const { server, names } = await startSearching();
   const entries = [{ where: 'row 2', position: north(100), tags: cafe('Newcomer') }];
-  await runImport(server.db, [{ name: 'new.csv', entries }], { now: server.clock.now });
+  await runImport(server.db, [{ name: 'new.csv', read: () => entries }], { now: server.clock.now });
   await expect.poll(names, { timeout: 30_000 }).toEqual(['Newcomer']);
 });

@@ -83,7 +83,9 @@ test('a long park, or one in two parts, is measured to its nearest edge and draw
     position: { lat: [51.205, 51.301][index], lon: [9.022, 9.0515][index] },
     outline,
   }));
-  await runImport(server.db, [{ name: 'parks.osm', entries }], { now: server.clock.now });
+  await runImport(server.db, [{ name: 'parks.osm', read: () => entries }], {
+    now: server.clock.now,
+  });
   await server.context.venueSearch.catchUp();
 
   const around = async (lat, lon) => (await search({ lat, lon, radius: 1000 })).venues;

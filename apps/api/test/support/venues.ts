@@ -29,7 +29,9 @@ export async function importPlaces(server: Server, places: TestPlace[]): Promise
     const id = tags.id ?? `node/${++lastNodeId}`;
     return { where: id, position, tags: { ...tags, id } };
   });
-  await runImport(server.db, [{ name: 'test.osm', entries }], { now: server.clock.now });
+  await runImport(server.db, [{ name: 'test.osm', read: () => entries }], {
+    now: server.clock.now,
+  });
   await server.context.venueSearch.catchUp();
 
   const ids = new Map<string, string>();

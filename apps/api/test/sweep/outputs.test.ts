@@ -26,6 +26,8 @@ const ALLOWED: Record<string, RegExp> = {
   'PUT /walks/:id': OWN_ROUTE,
   'GET /walks': OWN_ROUTE,
   'GET /walks/:id': OWN_ROUTE,
+  'GET /locations': /^position locations\.(lat|lon)$/,
+  'GET /amenities': /^position amenities\.(lat|lon)$/,
   'GET /venues/area': /^position centre\./,
   'data.json': new RegExp(`^(private email|position .*|${OWN_PROFILE})$`),
 };

@@ -6,6 +6,7 @@ import { readGeoJson } from './geojson';
 import { readJsonSequence, readJsonValues, RECORD_SEPARATOR } from './json';
 import { readOsm } from './osm';
 import { scanPbf } from './osm-pbf';
+import type { ShapeBatch } from './osm-shapes';
 import { scanXml } from './osm-xml';
 import { scanOverpass } from './overpass';
 
@@ -15,7 +16,7 @@ const JSON_SIGN = /"(elements|features)"\s*:\s*\[|"type"\s*:\s*"Feature"/;
 export async function readHead(path: string): Promise<string> {
   const found = await stat(path).catch(() => undefined);
   if (!found) throw new Error('there is no such file');
-  // OpenStreetMap files are read more than once, which a pipe does not allow.
+  // A file's start is read twice, which a pipe does not allow.
   if (!found.isFile()) throw new Error('it is not a plain file');
   const file = await open(path);
   const read = file.read({ buffer: Buffer.alloc(HEAD_BYTES) });
@@ -28,22 +29,26 @@ export function isPbf(head: string): boolean {
 }
 
 /** Downloads get all kinds of names, so the content decides the format. */
-async function* readEntries(path: string, columns: Columns): AsyncGenerator<Entry> {
+async function* readEntries(
+  path: string,
+  columns: Columns,
+  onShapes: (batch: ShapeBatch) => void,
+): AsyncGenerator<Entry> {
   const head = await readHead(path);
   if (head === '') throw new Error('it is empty');
-  if (isPbf(head)) return yield* readOsm(() => scanPbf(path));
+  if (isPbf(head)) return yield* readOsm(scanPbf(path), onShapes);
   if (head.slice(0, 20).includes('\0')) {
     throw new Error(
       'it is neither PBF nor UTF-8 text (unpack an archive, save a spreadsheet as CSV, or try --encoding utf-16le)',
     );
   }
-  if (head.startsWith('<')) return yield* readOsm(() => scanXml(path));
+  if (head.startsWith('<')) return yield* readOsm(scanXml(path), onShapes);
   if (head.startsWith(RECORD_SEPARATOR)) return yield* readGeoJson(readJsonSequence(path), columns);
   if (!/^(\{|\[\s*[{\]])/.test(head)) return yield* readCsv(path, columns);
   // Whichever comes first tells a collection from a sequence of features.
   const sign = head.startsWith('{') && JSON_SIGN.exec(head);
   if (!sign) throw new Error('it is neither Overpass JSON nor GeoJSON features');
-  if (sign[1] === 'elements') return yield* readOsm(() => scanOverpass(path));
+  if (sign[1] === 'elements') return yield* readOsm(scanOverpass(path), onShapes);
   const features = sign[1] ? readJsonValues(path, /^features\.\d+$/) : readJsonSequence(path);
   yield* readGeoJson(features, columns);
 }
@@ -51,7 +56,7 @@ async function* readEntries(path: string, columns: Columns): AsyncGenerator<Entr
 export function openSource(path: string, columns = new Columns()): Source {
   return {
     name: path,
-    entries: columns.apply(readEntries(path, columns)),
+    read: (onShapes) => columns.apply(readEntries(path, columns, onShapes)),
     advise: (field) => columns.advise(field),
   };
 }

@@ -77,11 +77,18 @@ function goLive(lease: ImportLease, changes: number, sources: LastImport[]): Pro
   });
 }
 
+interface StageOptions {
+  onWait?: () => void;
+  /** Called once the venues are live, before another import can begin. */
+  onLive?: () => void;
+  disk?: DataDisk;
+}
+
 /** Runs an import. All that it stages goes live at once when `work` ends, or never if it throws. */
 export async function stageImport(
   db: Db,
   work: (stage: Stage) => Promise<void>,
-  { onWait = () => undefined, disk }: { onWait?: () => void; disk?: DataDisk } = {},
+  { onWait = () => undefined, onLive, disk }: StageOptions = {},
 ): Promise<void> {
   const needRoom = (venues: number): void => disk && requireRoom(disk, venues * VENUE_BYTES);
   const lease = await acquireImportLease(db, onWait);
@@ -107,6 +114,7 @@ export async function stageImport(
       credit: (source) => sources.push(source),
     });
     await goLive(lease, changes, sources);
+    onLive?.();
     await discardReplaced(lease).catch(ignore);
   } catch (error) {
     await discardUnfinished(lease).catch(ignore);

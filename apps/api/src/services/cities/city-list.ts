@@ -18,6 +18,8 @@ const LAST_CHARACTER = '\u{10ffff}';
 export interface NamedCity extends City {
   /** Such as `US.IL`. */
   regionCode: string;
+  /** By population, the largest first. */
+  rank: number;
 }
 
 export type Town = Pick<NamedCity, 'lat' | 'lon' | 'timeZone' | 'country' | 'regionCode'>;
@@ -31,7 +33,7 @@ const byLatitude = list.prepare<[number, number], LatLon & { rank: number }>(
   'select rank, lat, lon from cities where lat between ? and ? order by rank',
 );
 const byRank = list.prepare<[number], NamedCity>(
-  `select ${CITY}, regionCode from cities where rank = ?`,
+  `select ${CITY}, regionCode, rank from cities where rank = ?`,
 );
 const ranksByName = list
   .prepare<[number, string, string, number], number>(

@@ -1,4 +1,3 @@
-import type { City } from '@pet-friends/contracts/cities';
 import { foldedForms } from '@pet-friends/core/fold-text';
 import { citiesNamed, type NamedCity } from './city-list';
 
@@ -20,7 +19,7 @@ function liesIn({ region, regionCode, country }: NamedCity, typed: string[]): bo
 }
 
 /** Takes a name, whole or begun, and perhaps its region or country: "Springfield, IL". */
-export function searchCities(query: string, limit: number): { cities: City[] } {
+export function searchCities(query: string, limit: number): { cities: NamedCity[] } {
   const [text] = foldedForms(query);
   if (!text) return { cities: [] };
   const named = citiesNamed(text, limit);

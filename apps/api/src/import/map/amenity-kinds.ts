@@ -1,0 +1,30 @@
+import type { AmenityKind } from '@pet-friends/contracts/city-map';
+import { wordOf, wordsOf, type Tags } from '../tags';
+
+const KINDS_BY_WORD = new Map<string | undefined, AmenityKind>([
+  ['drinking_water', 'water'],
+  ['drinking_fountain', 'water'],
+  ['excrement_bags', 'bags'],
+  ['waste_basket', 'bin'],
+  ['dog_waste_bin', 'bin'],
+  ['dog_toilet', 'dog_toilet'],
+]);
+/** Where `drinking_water=yes` is not an offer to a business's guests. */
+const SPOUTS = /^(fountain|water_point|watering_place|toilets|water_tap|water_well|spring)$/;
+const TAKES_DOG_WASTE = /^(trash|dog_excrement|excrement|mixed|general)$/;
+
+/** One element can be several: a bin often has a bag dispenser. */
+export function amenityKindsOf(tags: Tags): AmenityKind[] {
+  const thing = tags.amenity ?? tags.man_made ?? tags.natural ?? wordOf(tags, 'category');
+  if (!thing && !tags.vending) return [];
+  const kinds = new Set([KINDS_BY_WORD.get(thing)]);
+  if (tags.drinking_water === 'yes' && SPOUTS.test(thing ?? '')) kinds.add('water');
+  if (tags.drinking_water === 'no') kinds.delete('water');
+  if (tags.waste && !wordsOf(tags, 'waste').some((waste) => TAKES_DOG_WASTE.test(waste))) {
+    kinds.delete('bin');
+  }
+  if (tags.vending?.includes('excrement_bags') || tags.excrement_bags === 'yes') kinds.add('bags');
+  if (kinds.has('bags') && tags.bin === 'yes') kinds.add('bin');
+  const isShut = tags.access === 'private' || tags.access === 'no' || tags.disused === 'yes';
+  return isShut ? [] : [...kinds].filter((kind) => kind !== undefined);
+}

@@ -1,0 +1,97 @@
+import { setImmediate } from 'node:timers/promises';
+import type { LocationKind } from '@pet-friends/contracts/city-map';
+import { foldedForms } from '@pet-friends/core/fold-text';
+import { findableWords } from '@pet-friends/core/search-words';
+import type Sqlite from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
+import { boundsOf, firstOf, middleOf, toLatLon, type Point } from '@/city-map/geometry';
+import { CONTEXT_MARK, WHOLE_NAME_MARK, writeLocationIndex } from '@/city-map/location-index';
+import type { MapFile } from '@/city-map/map-file';
+import { readRegions } from '@/city-map/regions';
+import { citiesAround } from '@/services/cities/city-list';
+import { gapBetween } from '../readers/osm-rings';
+import { readNamedThings, type Mention } from './mentions';
+
+/** "Alexanderplatz station" finds the station, and not the square. */
+const KIND_WORDS: Partial<Record<LocationKind, string>> = {
+  station: 'station',
+  square: 'square',
+  park: 'park',
+};
+const LISTED_TOWN_WITHIN_M = 6000;
+const TOWN_SQUARES_PER_DEGREE = 25;
+const ROWS_BETWEEN_PAUSES = 2000;
+
+function remembered<Value extends object | string>(
+  workOut: (key: string) => Value,
+): (key: string) => Value {
+  const cache = new LRUCache<string, Value>({ max: 20_000, memoMethod: (key) => workOut(key) });
+  return (key) => cache.memo(key);
+}
+
+/** A point on the thing itself: the middle of a bent street's bounds may be far from it. */
+function positionOf(leading: Mention[], middle: Point): Point {
+  return leading
+    .map(({ points }) => firstOf(points))
+    .reduce((best, point) => (gapBetween(point, middle) < gapBetween(best, middle) ? point : best));
+}
+
+/** Makes one location of each named thing, and the index that finds them. */
+export async function writeLocations(file: MapFile, names: Sqlite.Database): Promise<void> {
+  const insert = file.prepare('insert into locations values (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  const regionsAt = readRegions(file);
+  const nameWordsOf = remembered((name) => [
+    ...findableWords(name),
+    ...name.split(';').flatMap((one) => foldedForms(one).map((form) => WHOLE_NAME_MARK + form)),
+  ]);
+  const contextWordsOf = remembered((text) =>
+    findableWords(text).map((word) => CONTEXT_MARK + word),
+  );
+  // A small extract may not reach its town's centre.
+  const listedTownIn = remembered((square) => {
+    const point = square.split(',').map((step) => Number(step) / TOWN_SQUARES_PER_DEGREE) as Point;
+    return citiesAround(toLatLon(point), LISTED_TOWN_WITHIN_M)[0]?.name ?? '';
+  });
+
+  function contextOf({ name, kind }: Mention, at: Point): string {
+    const { district, town } = regionsAt(at);
+    const square = at.map((degrees) => Math.round(degrees * TOWN_SQUARES_PER_DEGREE));
+    const parts = new Set([
+      kind === 'city' || kind === 'district' ? '' : district,
+      town ?? listedTownIn(String(square)),
+    ]);
+    return [...parts].filter((part) => part && part !== name).join(', ');
+  }
+
+  const postingsByWord = new Map<string, number[]>();
+  const facts: number[] = [];
+  let count = 0;
+  function post(words: string[]): void {
+    for (const word of words) {
+      const postings = postingsByWord.get(word);
+      if (!postings) postingsByWord.set(word, [count]);
+      else if (postings.at(-1) !== count) postings.push(count);
+    }
+  }
+
+  for (const mentions of readNamedThings(names)) {
+    const main = mentions.reduce((best, one) => (one.weight > best.weight ? one : best));
+    const bounds = boundsOf(mentions.map(({ points }) => points));
+    const leading = mentions.filter(({ weight }) => weight > main.weight - 0.5);
+    const at = positionOf(leading, middleOf(bounds));
+    const context = contextOf(main, at);
+    insert.run(count, main.name, main.kind, context, ...at, ...bounds);
+    facts.push(...at, main.weight);
+    for (const name of new Set(mentions.flatMap((one) => [one.name, ...(one.otherNames ?? [])]))) {
+      post(nameWordsOf(name));
+    }
+    const postcodes = mentions.map(({ postcode }) => postcode);
+    for (const text of new Set([context, KIND_WORDS[main.kind], ...postcodes])) {
+      if (text) post(contextWordsOf(text));
+    }
+    // The lease's heartbeat needs the event loop.
+    if (++count % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+  }
+  writeLocationIndex(file, postingsByWord, facts);
+  file.exec('create index addresses_by_street on addresses (street, number, lon, lat)');
+}
