@@ -50,7 +50,7 @@ export function plainForm(text: string | undefined): string {
 
 function tagOf(field: string, value: string | undefined): string {
   if (!VAGUE_FIELDS.includes(field)) return field;
-  return field === 'area' || /\d/.test(value ?? '') ? 'area_m2' : 'dog:size';
+  return field === 'area' || /\p{Nd}/u.test(value ?? '') ? 'area_m2' : 'dog:size';
 }
 
 function listOf(texts: Iterable<string>): string {

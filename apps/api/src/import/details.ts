@@ -3,8 +3,8 @@ import { CATEGORY_OF_KIND, type VenueKind } from '@pet-friends/core/venue-kinds'
 import { localeAt } from '@/services/venues/locale';
 import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readFacts } from './facts';
-import { statedAreaOf } from './outlines';
 import { readSeasons } from './seasons';
+import { statedAreaOf } from './stated-area';
 import { numberOf, textOf, wordOf, wordsOf, type Tags } from './tags';
 
 const OTHER_NAME_KEY =

@@ -2,7 +2,6 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@pet-friends/core/distanc
 import { wrapDegrees, type LonLat, type Outline } from '@pet-friends/core/outline';
 import simplify from 'simplify-js';
 import type { Polygons } from './entry';
-import { numberOf, textOf, type Tags } from './tags';
 
 const FINEST_M = 2;
 /** Outlines are held by search and sent to phones, so a large one gets coarser until it fits. */
@@ -59,34 +58,4 @@ export function measurePolygons(
     const fits = outline.flat().length <= MAX_POINTS || metres > METRES_PER_DEGREE;
     if (fits) return { outline, areaM2: Math.round(areaM2) };
   }
-}
-
-const ACRE_M2 = 4046.856;
-const UNITS: [unit: RegExp, squareMetres: number][] = [
-  [/^(m2|sq\.? ?m|qm)$/, 1],
-  [/^(ha|hectares?)$/, 10_000],
-  [/^(ac|acres?)$/, ACRE_M2],
-  [/^(ft2|sq\.? ?ft)$/, 0.092903],
-  [/^km2$/, 1e6],
-];
-const UNIT_OF_KEY = { area_m2: 1, area_ha: 10_000, area_acres: ACRE_M2 };
-export const AREA_KEYS = Object.keys(UNIT_OF_KEY);
-/** Outside these, the number is likelier in some other unit. */
-const PLAUSIBLE_M2 = [20, 1e10] as const;
-
-/** The size that a column states: a number in the column's unit, or with one of its own. */
-export function statedAreaOf(tags: Tags): number | undefined {
-  for (const [key, columnUnit] of Object.entries(UNIT_OF_KEY)) {
-    const text = textOf(tags, key)?.normalize('NFKC').toLowerCase();
-    const [, digits, name] = /^([\d., ]{0,30}\d) ?([a-z].{0,10})?$/.exec(text ?? '') ?? [];
-    const unit = name ? UNITS.find(([pattern]) => pattern.test(name))?.[1] : columnUnit;
-    if (!digits || !unit) continue;
-    // No park measures 1.200 m², but one may measure 1.200 ha.
-    const groups = unit > 1 ? / /g : /[., ](?=\d{3}(?!\d))/g;
-    const isGrouped = /^\d{1,3}[., ]/.test(digits);
-    const plain = isGrouped ? digits.replace(groups, '') : digits;
-    const areaM2 = Math.round((numberOf({ plain }, 'plain') ?? NaN) * unit);
-    if (areaM2 >= PLAUSIBLE_M2[0] && areaM2 <= PLAUSIBLE_M2[1]) return areaM2;
-  }
-  return undefined;
 }

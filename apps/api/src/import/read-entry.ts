@@ -4,9 +4,10 @@ import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readDetails } from './details';
 import type { Entry } from './entry';
 import { formerKindOfTags, kindOfCategory, kindOfTags } from './kinds';
-import { AREA_KEYS, measurePolygons } from './outlines';
+import { measurePolygons } from './outlines';
 import { isOnEarth } from './readers/geometry';
 import type { SkipReason, Warning } from './report';
+import { AREA_KEYS, statedAreaOf } from './stated-area';
 import { numberOf, textOf, wordOf, type Tags } from './tags';
 
 const MAX_NAME_LENGTH = 255;
@@ -45,20 +46,21 @@ function isTooLong(details: VenueDetails): boolean {
 }
 
 /** The tags that deserve a warning when they hold something and none of it was understood. */
-const CHECKS: [Warning, keys: string[], isRead: (details: VenueDetails) => unknown][] = [
-  ['rating', ['rating'], ({ rating }) => rating],
-  ['dog', ['dog'], ({ facts }) => facts.policy],
-  ['season', ['dog:conditional'], ({ dogSeasons }) => dogSeasons.length],
-  ['fact', ['fenced'], ({ facts }) => facts.fenced],
-  ['fact', ['leash', 'off_leash'], ({ facts }) => facts.leash],
-  ['fact', ['dog:size'], ({ facts }) => facts.sizeLimit],
-  ['area', AREA_KEYS, ({ areaM2, category }) => areaM2 ?? category !== 'park'],
-];
+const CHECKS: [Warning, keys: string[], isRead: (details: VenueDetails, tags: Tags) => unknown][] =
+  [
+    ['rating', ['rating'], ({ rating }) => rating],
+    ['dog', ['dog'], ({ facts }) => facts.policy],
+    ['season', ['dog:conditional'], ({ dogSeasons }) => dogSeasons.length],
+    ['fact', ['fenced'], ({ facts }) => facts.fenced],
+    ['fact', ['leash', 'off_leash'], ({ facts }) => facts.leash],
+    ['fact', ['dog:size'], ({ facts }) => facts.sizeLimit],
+    ['area', AREA_KEYS, (_details, tags) => statedAreaOf(tags)],
+  ];
 
 function warningsOn(tags: Tags, details: VenueDetails): Problem<Warning>[] {
   return CHECKS.flatMap(([cause, keys, isRead]) => {
     const value = textOf(tags, ...keys);
-    return !value || isRead(details) || /^unknown$/i.test(value) ? [] : { cause, value };
+    return !value || isRead(details, tags) || /^unknown$/i.test(value) ? [] : { cause, value };
   });
 }
 

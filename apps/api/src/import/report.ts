@@ -16,7 +16,7 @@ export const WARNINGS = {
   dog: 'a dog value that is not known',
   season: 'a dog:conditional rule that cannot be read',
   fact: 'a fenced, leash or dog size value that is not known',
-  area: 'a size that is not a park’s area',
+  area: 'a size that is no area, or could be read in two ways',
 } as const;
 export type Warning = keyof typeof WARNINGS;
 

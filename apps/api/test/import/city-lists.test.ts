@@ -50,16 +50,29 @@ test('an option settles which of two like columns is read', async () => {
 
 test('a size is an area, in any unit and spelling, or else the largest dog', async () => {
   const { importFiles, venues } = await startImporter();
-  const sizes = ['1200', '1,200', '1.200,4', '1 200 m²', '0,12 ha', '12,917 sq ft', 'Small', '0.3'];
+  const areas = [
+    '1200',
+    '1,200',
+    '1.200,4',
+    '1 200 m²',
+    '0,12 ha',
+    '12,917 sq ft',
+    '1.200e3',
+    '１２００',
+  ];
+  const sizes = [...areas, 'Small', '0.3', '1,200 acres'];
   const rows = sizes.map((size, at) => `${at};10;${size}`);
   const options = { column: ['size=Size'], set: ['category=dog_park'] };
   const { warnings } = await importFiles({ file: csv('lat;lon;Size', ...rows) }, options);
   expect((await venues()).map(({ areaM2, facts }) => areaM2 ?? facts.sizeLimit)).toEqual([
-    ...Array(6).fill(1200),
+    ...areas.map(() => 1200),
     'small',
     undefined,
+    undefined,
   ]);
-  expect(warnings).toEqual({ area: { count: 1, examples: ['row 9 ("0.3")'] } });
+  expect(warnings).toEqual({
+    area: { count: 2, examples: ['row 11 ("0.3")', 'row 12 ("1,200 acres")'] },
+  });
 });
 
 test('a value that is not understood is named, and broken WKT skips its row', async () => {
