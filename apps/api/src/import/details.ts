@@ -1,19 +1,29 @@
 import type { LatLon } from '@pet-friends/core/distance';
+import { readTypedHours } from '@pet-friends/core/typed-hours';
 import { CATEGORY_OF_KIND, type VenueKind } from '@pet-friends/core/venue-kinds';
 import { localeAt } from '@/services/venues/locale';
 import type { VenueDetails } from '@/services/venues/stored-venue';
-import { readFacts } from './facts';
+import { readFacts, saysYes } from './facts';
 import { readSeasons } from './seasons';
 import { statedAreaOf } from './stated-area';
-import { numberOf, textOf, wordOf, wordsOf, type Tags } from './tags';
+import { digitsOf, numberOf, textOf, wordsOf, type Tags } from './tags';
 
 const OTHER_NAME_KEY =
   /^(name:[a-z]{2,3}([-_][A-Za-z]+)*|(alt|short|old|official|int|loc)_name(:[a-z]{2,3})?)$/;
 const MAX_OTHER_NAMES = 30;
 
 const FOR_DOGS = ['yes', 'designated', 'unleashed', 'off_leash'];
-const PHONE_KEYS = ['phone', 'contact:phone', 'mobile', 'phone:mobile', 'contact:mobile'];
-const EMERGENCY_PHONE_KEYS = ['emergency:phone', 'phone:emergency', 'emergency_phone'];
+export const PHONE_KEYS = ['phone', 'contact:phone', 'mobile', 'phone:mobile', 'contact:mobile'];
+export const EMERGENCY_PHONE_KEYS = ['emergency:phone', 'phone:emergency', 'emergency_phone'];
+export const WEBSITE_KEYS = ['website', 'contact:website', 'url'];
+const EMERGENCY_KEYS = ['emergency', 'veterinary:emergency'];
+/** A spreadsheet turns a long number into 4.93056E+11, and its last digits are lost. */
+const ROUNDED_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
+
+const DAY_NAME_OR_BARE_HOUR =
+  /\b(mon|tue|wed|thu|fri|sat|sun(day)?\b)|(?<![\d:.])\d\d? ?([-–]|to) ?\d/i;
+/** As in `12-13 off`, which only the notation can say. */
+const CLOSED_RANGE = /\d ?(off\b|closed ?(;|$))/i;
 
 /** Countries that write the house number before the street. */
 const NUMBER_FIRST = new Set('US CA GB IE FR LU AU NZ ZA IN SG MY PH TH VN IL'.split(' '));
@@ -59,7 +69,7 @@ function isUrl(address: string): boolean {
 }
 
 function websiteOf(tags: Tags): string | null {
-  const given = textOf(tags, 'website', 'contact:website', 'url')?.split(/; ?(?=http|www)/)[0];
+  const given = textOf(tags, ...WEBSITE_KEYS)?.split(/; ?(?=http|www)/)[0];
   if (!given) return null;
   const address = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?#]|$)/u.test(given) ? `https://${given}` : given;
   return /^https?:\/\/\S+$/i.test(address) && isUrl(address) ? address : null;
@@ -67,10 +77,20 @@ function websiteOf(tags: Tags): string | null {
 
 function phoneOf(tags: Tags, keys: string[]): string | null {
   for (const key of keys) {
-    const first = textOf(tags, key)?.split(/[;,]/)[0];
-    if (first && /(\d\D*){3}/.test(first)) return first.trim();
+    const given = digitsOf(tags, key);
+    if (!given || ROUNDED_NUMBER.test(given)) continue;
+    const [first = ''] = given.split(/[;,]/);
+    if (/(\d\D*){3}/.test(first)) return first.trim();
   }
   return null;
+}
+
+/** Taken as OpenStreetMap's notation, "Mon-Fri 9-5" would be open until five in the morning. */
+function hoursOf(tags: Tags): string | null {
+  const given = textOf(tags, 'opening_hours');
+  if (!given) return null;
+  const isPlain = DAY_NAME_OR_BARE_HOUR.test(given) && !CLOSED_RANGE.test(given);
+  return (isPlain ? readTypedHours(given) : undefined) ?? given;
 }
 
 function ratingOf(tags: Tags): number | null {
@@ -90,7 +110,6 @@ export function readDetails(
   const category = CATEGORY_OF_KIND[kind];
   const isPark = category === 'park';
   const emergencyPhone = phoneOf(tags, EMERGENCY_PHONE_KEYS);
-  const takesEmergencies = [wordOf(tags, 'emergency'), wordOf(tags, 'veterinary:emergency')];
   return {
     name,
     otherNames: otherNamesOf(tags, name),
@@ -107,10 +126,10 @@ export function readDetails(
     emergencyPhone,
     website: websiteOf(tags),
     cuisine: textOf(tags, 'cuisine') ?? null,
-    openingHours: textOf(tags, 'opening_hours') ?? null,
+    openingHours: hoursOf(tags),
     ...readFacts(tags, kind),
     dogSeasons: readSeasons(tags),
     rating: ratingOf(tags),
-    emergency: kind === 'vet' && takesEmergencies.includes('yes'),
+    emergency: kind === 'vet' && EMERGENCY_KEYS.some((key) => saysYes(tags, key)),
   };
 }

@@ -1,7 +1,7 @@
 import type { DogSeason } from '@pet-friends/core/dog-seasons';
 import type { DogFact, DogFacts, VenueKind } from '@pet-friends/core/venue-kinds';
 import type { VenueDetails } from '@/services/venues/stored-venue';
-import { textOf, wordsOf, type Tags } from './tags';
+import { textOf, wordOf, wordsOf, type Tags } from './tags';
 
 /** Of several values in one tag, as in `leashed;outside`, the one listed first here decides. */
 type Reading<Fact extends DogFact> = [key: string, values: Record<string, DogFacts[Fact]>];
@@ -65,8 +65,15 @@ const READINGS: { [Fact in DogFact]: Reading<Fact>[] } = {
 };
 const FACT_READINGS = Object.entries(READINGS) as [DogFact, Reading<DogFact>[]][];
 
-function checkDateOf(tags: Tags, key: string): number | undefined {
-  const date = textOf(tags, `check_date:${key}`, 'check_date', 'survey:date');
+export const CHECK_DATE_KEYS = ['check_date', 'survey:date'];
+
+export function saysYes(tags: Tags, key: string): boolean {
+  return YES_OR_NO[wordOf(tags, key) ?? ''] === 'yes';
+}
+
+/** Only with the year first: 03/04/2026 is March in one country and April in the next. */
+export function dateOf(tags: Tags, ...keys: string[]): number | undefined {
+  const date = textOf(tags, ...keys)?.replaceAll('/', '-');
   const at = date && /^\d{4}(-\d\d){0,2}$/.test(date) ? Date.parse(date) : NaN;
   return Number.isNaN(at) ? undefined : at;
 }
@@ -84,7 +91,7 @@ export function readFacts(
       const word = Object.keys(values).find((known) => given.includes(known));
       if (!word) continue;
       facts[fact] = values[word];
-      const checkedAt = checkDateOf(tags, key);
+      const checkedAt = dateOf(tags, `check_date:${key}`, ...CHECK_DATE_KEYS);
       if (checkedAt !== undefined) factsCheckedAt[fact] = checkedAt;
       break;
     }

@@ -181,3 +181,52 @@ test.each([
 ])('dog:conditional=%s', (rule, seasons) => {
   expect(cafe({ 'dog:conditional': rule })).toHaveProperty('dogSeasons', seasons);
 });
+
+test.each([
+  ['Mon-Fri 9-5, Sat 10-2', 'Mo-Fr 09:00-17:00; Sa 10:00-14:00'],
+  ['Monday to Friday 8:30-5:30', 'Mo-Fr 08:30-17:30'],
+  ['Fr 18-2', 'Fr 18:00-02:00'],
+])('the plain hours "%s" are %s', (opening_hours, expected) => {
+  expect(cafe({ opening_hours })).toHaveProperty('openingHours', expected);
+});
+
+test.each([
+  'Mo-Su 10:00-2:00',
+  'Mo-Fr 8-18; 12-13 off',
+  'Dec 24-26 10:00-12:00',
+  'Mondays, if dry',
+])('the hours "%s" are kept as written', (opening_hours) => {
+  expect(cafe({ opening_hours })).toHaveProperty('openingHours', opening_hours);
+});
+
+test.each([
+  [{ emergency: 'TRUE' }, { emergency: true }],
+  [{ emergency: 'Y' }, { emergency: true }],
+  [{ emergency: 'N' }, { emergency: false }],
+  [{ phone: '5550100.0' }, { phone: '5550100' }],
+  [{ dog: 'ｎｏ', check_date: '2026/03/04' }, { factsCheckedAt: { policy: Date.UTC(2026, 2, 4) } }],
+])("a spreadsheet's %j is understood", (tags, details) => {
+  expect(read({ category: 'vet', ...tags })).toMatchObject(details);
+});
+
+test.each([
+  ['phone', '4.93056E+11', 'contact'],
+  ['emergency_phone', 'ask', 'contact'],
+  ['website', 'owner@example.org', 'contact'],
+  ['check_date', '03/04/2026', 'date'],
+  ['water_bowl', 'ja', 'fact'],
+])('%s=%s is left out with a warning', (key, value, cause) => {
+  const reading = readEntry({
+    where: 'here',
+    tags: { category: 'vet', [key]: value },
+    position: BONN,
+  });
+  expect(reading).toMatchObject({ warnings: [{ cause, value }] });
+  expect(reading).toHaveProperty('details', read({ category: 'vet' }));
+});
+
+test('0, 0 is no position, though the equator and Greenwich are', () => {
+  expect(cafe({}, { lat: 0, lon: 0 })).toBe('position');
+  expect(cafe({}, { lat: 0, lon: 32 })).toHaveProperty('lat', 0);
+  expect(cafe({}, { lat: 51.5, lon: 0 })).toHaveProperty('lon', 0);
+});

@@ -1,8 +1,9 @@
 import type { LatLon } from '@pet-friends/core/distance';
 import type { Outline } from '@pet-friends/core/outline';
 import type { VenueDetails } from '@/services/venues/stored-venue';
-import { readDetails } from './details';
+import { EMERGENCY_PHONE_KEYS, PHONE_KEYS, readDetails, WEBSITE_KEYS } from './details';
 import type { Entry } from './entry';
+import { CHECK_DATE_KEYS, dateOf } from './facts';
 import { formerKindOfTags, kindOfCategory, kindOfTags } from './kinds';
 import { measurePolygons } from './outlines';
 import { isOnEarth } from './readers/geometry';
@@ -28,7 +29,8 @@ export function positionOf({ position, tags }: Entry): LatLon | undefined {
     lat: numberOf(tags, 'lat'),
     lon: numberOf(tags, 'lon'),
   };
-  if (!isOnEarth({ lat, lon })) return undefined;
+  // Geocoders and exports write 0, 0 for a position that they lack.
+  if (!isOnEarth({ lat, lon }) || (lat === 0 && lon === 0)) return undefined;
   // OpenStreetMap's precision, about a centimetre, so that every format gives the same number.
   return { lat: Math.round(lat * 1e7) / 1e7, lon: Math.round(lon * 1e7) / 1e7 };
 }
@@ -45,17 +47,24 @@ function isTooLong(details: VenueDetails): boolean {
   );
 }
 
+type Check = [Warning, keys: string[], isRead: (details: VenueDetails, tags: Tags) => unknown];
+
 /** The tags that deserve a warning when they hold something and none of it was understood. */
-const CHECKS: [Warning, keys: string[], isRead: (details: VenueDetails, tags: Tags) => unknown][] =
-  [
-    ['rating', ['rating'], ({ rating }) => rating],
-    ['dog', ['dog'], ({ facts }) => facts.policy],
-    ['season', ['dog:conditional'], ({ dogSeasons }) => dogSeasons.length],
-    ['fact', ['fenced'], ({ facts }) => facts.fenced],
-    ['fact', ['leash', 'off_leash'], ({ facts }) => facts.leash],
-    ['fact', ['dog:size'], ({ facts }) => facts.sizeLimit],
-    ['area', AREA_KEYS, (_details, tags) => statedAreaOf(tags)],
-  ];
+const CHECKS: Check[] = [
+  ['rating', ['rating'], ({ rating }) => rating],
+  ['dog', ['dog'], ({ facts }) => facts.policy],
+  ['season', ['dog:conditional'], ({ dogSeasons }) => dogSeasons.length],
+  ['fact', ['fenced'], ({ facts }) => facts.fenced],
+  ['fact', ['leash', 'off_leash'], ({ facts }) => facts.leash],
+  ['fact', ['dog:size'], ({ facts }) => facts.sizeLimit],
+  ['fact', ['water_bowl'], ({ facts }) => facts.waterBowl],
+  ['fact', ['outdoor_seating'], ({ facts }) => facts.outdoorSeating],
+  ['contact', PHONE_KEYS, ({ phone }) => phone],
+  ['contact', EMERGENCY_PHONE_KEYS, ({ emergencyPhone }) => emergencyPhone],
+  ['contact', WEBSITE_KEYS, ({ website }) => website],
+  ['date', CHECK_DATE_KEYS, (_details, tags) => dateOf(tags, ...CHECK_DATE_KEYS)],
+  ['area', AREA_KEYS, (_details, tags) => statedAreaOf(tags)],
+];
 
 function warningsOn(tags: Tags, details: VenueDetails): Problem<Warning>[] {
   return CHECKS.flatMap(([cause, keys, isRead]) => {

@@ -15,7 +15,9 @@ export const WARNINGS = {
   rating: 'a rating that is not a number from 1 to 5',
   dog: 'a dog value that is not known',
   season: 'a dog:conditional rule that cannot be read',
-  fact: 'a fenced, leash or dog size value that is not known',
+  fact: 'a value for a fence, leash, dog size, water bowl or seating that is not known',
+  contact: 'a phone number or website that cannot be used',
+  date: 'a check date that is not written as 2026-03-14',
   area: 'a size that is no area, or could be read in two ways',
 } as const;
 export type Warning = keyof typeof WARNINGS;

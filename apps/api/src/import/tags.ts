@@ -27,7 +27,8 @@ export function textOf(tags: Tags, ...keys: string[]): string | undefined {
 /** The same for a value from a fixed list, however it was typed: "Pet Shop" is `pet_shop`. */
 export function wordOf(tags: Tags, ...keys: string[]): string | undefined {
   return textOf(tags, ...keys)
-    ?.toLowerCase()
+    ?.normalize('NFKC')
+    .toLowerCase()
     .replace(/[ -]/g, '_');
 }
 
@@ -40,6 +41,11 @@ export function wordsOf(tags: Tags, key: string): string[] {
 export function numberOf(tags: Tags, key: string): number | undefined {
   const text = textOf(tags, key)?.normalize('NFKC').replace(',', '.').replace('−', '-');
   return text && /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : undefined;
+}
+
+/** An id or a phone number. A program that takes one for a quantity writes 12 as 12.0. */
+export function digitsOf(tags: Tags, key: string): string | undefined {
+  return textOf(tags, key)?.replace(/^(\d+)\.0+$/, '$1');
 }
 
 /** The start of a value, fit for one line of a message. */

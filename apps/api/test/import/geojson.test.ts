@@ -41,6 +41,7 @@ test("properties are OpenStreetMap tags or the CSV's columns", async () => {
 
 test.each([
   [{ id: 'node/7' }, {}],
+  [{ id: 'n7' }, {}],
   [{ id: 0 }, { '@id': 'node/7' }],
   [{}, { osm_type: 'node', osm_id: 7 }],
 ])('an OpenStreetMap id is recognised in %j %j', async (outer, inner) => {
@@ -57,4 +58,36 @@ test('a file in projected coordinates is refused', async () => {
   await expect(importFiles({ 'a.geojson': collection(feature) })).rejects.toThrow(
     'feature 1 ("6894000 1491000") has no valid position',
   );
+});
+
+test("osmium's line and area of one way are one park, which holds the node inside it", async () => {
+  const { importFiles, venues } = await startImporter();
+  const ring = [
+    [10, 50],
+    [10.02, 50],
+    [10.02, 50.02],
+    [10, 50],
+  ];
+  const properties = { leisure: 'park', name: 'Alder Park' };
+  const line = { id: 'w7', properties, geometry: { type: 'LineString', coordinates: ring } };
+  const area = { id: 'a14', properties, geometry: { type: 'Polygon', coordinates: [ring] } };
+  await importFiles({
+    a: collection({ id: 'n3', properties, geometry: point(10.018, 50.002) }, line, area),
+  });
+  expect(await venues()).toMatchObject([{ source: 'osm', outline: [expect.any(Array)] }]);
+});
+
+test("osmium's id of an area is that of its way, and a list's own short ids are not", async () => {
+  const { importFiles, venues } = await startImporter();
+  const park = (id: string, name: string, lat: number, tags: object = { leisure: 'park' }) =>
+    collection({ id, properties: { ...tags, name }, geometry: point(10, lat) });
+  await importFiles({ a: park('way/7', 'Before', 50) });
+  await importFiles({
+    b: park('a14', 'After', 51),
+    c: park('w7', 'Other', 52, { category: 'park' }),
+  });
+  expect(await venues()).toMatchObject([
+    { name: 'After', source: 'osm' },
+    { name: 'Other', source: 'file' },
+  ]);
 });

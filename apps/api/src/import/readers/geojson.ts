@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { plainForm, type Columns } from '../columns';
 import type { Entry } from '../entry';
+import { isVenue } from '../kinds';
 import { isOsmId } from '../listings';
 import { keyOfHeading, type Tags } from '../tags';
 import { geometry, readGeometry } from './geometry';
@@ -25,13 +26,24 @@ function nestedTags(given: Feature['properties']): object | undefined {
   return Object.fromEntries(pairs.map(([, key, text]) => [key, text?.replace(/\\(.)/g, '$1')]));
 }
 
+/** osmium writes `n7`, `w7` or `r7`. An area has twice its way's id, or one more for a relation. */
+function osmIdOfShortForm(id: string | undefined): string | undefined {
+  const [, letter, digits] = /^([nwra])(\d{1,15})$/.exec(id ?? '') ?? [];
+  if (!letter) return undefined;
+  const number = Number(digits);
+  if (letter === 'a') return `${number % 2 ? 'relation' : 'way'}/${Math.floor(number / 2)}`;
+  return `${['node', 'way', 'relation'].find((type) => type.startsWith(letter))}/${number}`;
+}
+
 function tagsOf(id: Feature['id'], values: [string, string][]): Tags {
   const tags: Tags = Object.fromEntries(
     values.map(([key, text]) => [key.includes(':') ? key : keyOfHeading(key), text]),
   );
   const ids = [tags.id, id?.toString(), tags['@id']];
   const typed = [`${tags['@type']}/${tags['@id']}`, `${tags.osm_type}/${tags.osm_id}`];
-  const osmId = [...ids, ...typed].find((text) => text && isOsmId(text));
+  // A city's own list may have a row "a1" too.
+  const spelledOut = isVenue(tags) ? ids.map(osmIdOfShortForm) : [];
+  const osmId = [...ids, ...typed, ...spelledOut].find((text) => text && isOsmId(text));
   return { ...tags, id: osmId ?? ids.find(Boolean) };
 }
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { LatLon } from '@pet-friends/core/distance';
 import { wktToGeoJSON } from 'betterknown';
 import { z } from 'zod';
@@ -34,6 +35,12 @@ export function isOnEarth({ lat, lon }: LatLon): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
 
+/** Converters write an area's boundary as a line that ends where it starts. */
+function isRing(line: unknown): boolean {
+  const points = pointsIn(line);
+  return points.length > 3 && isDeepStrictEqual(points[0], points.at(-1));
+}
+
 /** Where a GeoJSON geometry is, and the areas among its parts. */
 export function readGeometry(
   given: z.output<typeof geometry> | null | undefined,
@@ -45,6 +52,7 @@ export function readGeometry(
   const outline = parts
     .flatMap(({ type, coordinates }) => {
       if (type === 'MultiPolygon') return listIn(coordinates);
+      if (type === 'LineString' && isRing(coordinates)) return [[coordinates]];
       return type === 'Polygon' ? [coordinates] : [];
     })
     .map((rings) => listIn(rings).map((ring) => pointsIn(ring).map(({ lon, lat }) => [lon, lat])));
