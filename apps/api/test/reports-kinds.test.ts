@@ -9,7 +9,7 @@ import { makeFriends, say, TOWN } from './support/friends';
 import { download, sampleKey } from './support/media';
 import { publish } from './support/posts';
 import { startModeration } from './support/reports';
-import { importPlaces } from './support/venues';
+import { importVenues } from './support/venues';
 
 test('what does not exist cannot be reported', async () => {
   const { ben, report } = await startModeration();
@@ -63,7 +63,7 @@ test('a removed message leaves the chat', async () => {
 
 test("a tip and a venue photo are shown under the venue's name, and removed", async () => {
   const { server, ada, ben, report, queue, decide } = await startModeration();
-  const [id] = await importPlaces(server, [{ ...TOWN, tags: { amenity: 'cafe', name: 'Nook' } }]);
+  const [id] = await importVenues(server, [{ ...TOWN, tags: { amenity: 'cafe', name: 'Nook' } }]);
   const [params, key] = [{ id: id! }, await sampleKey(ada)];
   await ada.call(venueEndpoints.rate, { params, body: { stars: 1, tip: 'Crooks' } });
   const photo = await ada.call(venueEndpoints.addPhoto, { params, body: { key } });

@@ -12,12 +12,12 @@ import { makeFriends, say, TOWN } from './support/friends';
 import { download, sampleKey } from './support/media';
 import { publish } from './support/posts';
 import { startModeration } from './support/reports';
-import { importPlaces } from './support/venues';
+import { importVenues } from './support/venues';
 
 type Cast = Awaited<ReturnType<typeof startModeration>>;
 
 async function importCafe({ server }: Cast) {
-  const [id] = await importPlaces(server, [{ ...TOWN, tags: { amenity: 'cafe', name: 'Nook' } }]);
+  const [id] = await importVenues(server, [{ ...TOWN, tags: { amenity: 'cafe', name: 'Nook' } }]);
   return { id: id! };
 }
 

@@ -6,13 +6,13 @@ import { DAY_MS, toIso } from '@pet-friends/core/time';
 import { expect, test } from 'vitest';
 import { TOWN } from './support/friends';
 import { startModeration } from './support/reports';
-import { importPlaces } from './support/venues';
+import { importVenues } from './support/venues';
 
 async function startWithCafe() {
   const cast = await startModeration();
   const tags = { id: 'node/1', amenity: 'cafe', name: 'Nook', dog: 'outside' };
   const importCafe = (more = {}) =>
-    importPlaces(cast.server, [{ ...TOWN, tags: { ...tags, ...more } }]);
+    importVenues(cast.server, [{ ...TOWN, tags: { ...tags, ...more } }]);
   const [id] = await importCafe();
   const search = async () =>
     (await cast.dan.call(venueSearchEndpoints.search, { query: TOWN })).venues;
@@ -141,7 +141,7 @@ test('"closed on Mondays" closes Mondays, and leaves the other days unknown', as
 
 test("a merge moves a duplicate's votes, which then ask for a moderator once", async () => {
   const { server, ben, cem, mia, id, queue, search } = await startWithCafe();
-  const [twinId] = await importPlaces(server, [
+  const [twinId] = await importVenues(server, [
     { ...TOWN, tags: { id: 'node/1', amenity: 'cafe', name: 'Nook' } },
     { ...TOWN, tags: { amenity: 'cafe', name: 'The Cranny' } },
   ]).then((ids) => ids.slice(1));
@@ -156,7 +156,7 @@ test("a merge moves a duplicate's votes, which then ask for a moderator once", a
 
 test('the overview counts members and places, and the queue its reports', async () => {
   const { server, ben, mia, id, report } = await startWithCafe();
-  await importPlaces(server, [
+  await importVenues(server, [
     { ...TOWN, tags: { id: 'node/1', amenity: 'cafe', name: 'Nook', dog: 'yes' } },
     { ...TOWN, tags: { amenity: 'cafe', name: 'Cranny' } },
   ]);

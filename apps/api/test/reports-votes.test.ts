@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 import { TOWN } from './support/friends';
 import { startModeration } from './support/reports';
 import type { TestMember } from './support/test-server';
-import { importPlaces } from './support/venues';
+import { importVenues } from './support/venues';
 
 async function startWithCafes(count = 1) {
   const cast = await startModeration();
@@ -18,7 +18,7 @@ async function startWithCafes(count = 1) {
     lon: TOWN.lon,
     tags: { amenity: 'cafe', name: `Nook ${index}`, dog: 'outside' },
   }));
-  const ids = await importPlaces(server, cafes);
+  const ids = await importVenues(server, cafes);
   const params = { id: ids[0]! };
   function say(member: TestMember, value: FactValue, id = params.id) {
     server.clock.now += 1;

@@ -62,13 +62,13 @@ export function queryNumber(
 /** `true` or `false` in a query string. Plain coercion would read both as true. */
 export const queryFlag = z.union([z.stringbool(), z.boolean()], 'Use true or false.');
 
-/** Some of a set of words, joined by commas in a query string. */
-export function queryList<const Word extends string>(
-  words: readonly Word[],
-): z.ZodType<Word[], readonly Word[] | string> {
-  const split = (list: readonly Word[] | string): unknown =>
+/** Some of a set of choices, joined by commas in a query string. */
+export function queryList<const Choice extends string>(
+  choices: readonly Choice[],
+): z.ZodType<Choice[], readonly Choice[] | string> {
+  const split = (list: readonly Choice[] | string): unknown =>
     typeof list === 'string' ? list.split(/ *, */).filter(Boolean) : list;
-  return z.pipe(z.transform(split), z.array(z.enum(words)) as z.ZodType<Word[], unknown>);
+  return z.pipe(z.transform(split), z.array(z.enum(choices)) as z.ZodType<Choice[], unknown>);
 }
 
 export const listLimit = queryNumber(z.number().int().min(1).max(LIMITS.page.max));

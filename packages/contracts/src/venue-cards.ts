@@ -63,7 +63,9 @@ export const venueTraits = z.object({
     outdoorSeating: z.enum(DOG_FACT_VALUES.outdoorSeating).optional(),
     fenced: z.enum(DOG_FACT_VALUES.fenced).optional(),
   }),
-  membersSayNo: flag.describe("The `no` of dogPolicy is members' word, so the venue stays listed"),
+  membersSayNo: flag.describe(
+    "The `no` of dogPolicy comes from members' votes, so the venue stays listed",
+  ),
   dogSeasons: z
     .array(dogSeason)
     .optional()

@@ -42,7 +42,7 @@ const factAccount = z.object({
 });
 export type FactAccount = z.output<typeof factAccount>;
 
-/** All that is known of a place itself, which is what the phone keeps of a saved one. */
+/** All that is known of a venue itself, which is what the phone keeps of a saved one. */
 const venueProfile = keptVenue.extend({
   website: z.string().nullable(),
   status: z.enum(['active', 'retired', 'closed']),
@@ -105,7 +105,7 @@ export const venueEndpoints = {
   read: {
     method: 'GET',
     path: '/venues/:id',
-    summary: 'A place in full, also when it is retired or has closed down',
+    summary: 'A venue in full, also when it is retired or has closed down',
     access: 'member',
     params: venueParams,
     query: z.object({
@@ -116,7 +116,7 @@ export const venueEndpoints = {
   listTips: {
     method: 'GET',
     path: '/venues/:id/tips',
-    summary: "Members' tips on a place, newest first",
+    summary: "Members' tips on a venue, newest first",
     access: 'member',
     params: venueParams,
     query: pageQuery,
@@ -125,7 +125,7 @@ export const venueEndpoints = {
   listPhotos: {
     method: 'GET',
     path: '/venues/:id/photos',
-    summary: "Members' photos of a place, newest first",
+    summary: "Members' photos of a venue, newest first",
     access: 'member',
     params: venueParams,
     query: pageQuery,
@@ -153,7 +153,7 @@ export const venueEndpoints = {
   rate: {
     method: 'PUT',
     path: '/venues/:id/rating',
-    summary: 'Rate a place, with an optional tip, in place of your earlier rating',
+    summary: 'Rate a venue, with an optional tip, in place of your earlier rating',
     access: 'active',
     params: venueParams,
     body: ratingFields,
@@ -172,7 +172,7 @@ export const venueEndpoints = {
   addPhoto: {
     method: 'POST',
     path: '/venues/:id/photos',
-    summary: 'Add one of your uploads to the photos of a place',
+    summary: 'Add one of your uploads to the photos of a venue',
     access: 'active',
     params: venueParams,
     body: z.object({ key: mediaKey }),
@@ -182,7 +182,7 @@ export const venueEndpoints = {
   removePhoto: {
     method: 'DELETE',
     path: '/venue-photos/:id',
-    summary: 'Delete a photo that you added to a place',
+    summary: 'Delete a photo that you added to a venue',
     access: 'member',
     params: idParams,
     output: done,
@@ -190,7 +190,7 @@ export const venueEndpoints = {
   listSaved: {
     method: 'GET',
     path: '/me/saved-venues',
-    summary: 'Your saved places, last saved first, with what a phone needs to show them offline',
+    summary: 'Your saved venues, last saved first, with what a phone needs to show them offline',
     access: 'member',
     query: pageQuery,
     output: z.object({ venues: z.array(venueProfile), nextCursor }),
@@ -198,7 +198,7 @@ export const venueEndpoints = {
   save: {
     method: 'PUT',
     path: '/me/saved-venues/:id',
-    summary: 'Save a place',
+    summary: 'Save a venue',
     access: 'member',
     params: venueParams,
     output: done,
@@ -206,7 +206,7 @@ export const venueEndpoints = {
   unsave: {
     method: 'DELETE',
     path: '/me/saved-venues/:id',
-    summary: 'Take a place off your saved places',
+    summary: 'Take a venue off your saved venues',
     access: 'member',
     params: venueParams,
     output: done,

@@ -9,7 +9,7 @@ export const VENUE_CATEGORIES = [
 ] as const;
 export type VenueCategory = (typeof VENUE_CATEGORIES)[number];
 
-/** The finer kinds of place, each with the category that it falls under. */
+/** The finer kinds of venue, each with the category that it falls under. */
 export const CATEGORY_OF_KIND = {
   cafe: 'cafe',
   ice_cream: 'cafe',

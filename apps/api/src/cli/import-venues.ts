@@ -6,7 +6,7 @@ import { makeLocalCopy } from '@/import/local-copy';
 import { openSource } from '@/import/readers/open-source';
 import { describeReport } from '@/import/report';
 import { runImport } from '@/import/run-import';
-import { loadSamplePlaces } from '@/import/samples/load-samples';
+import { loadSampleVenues } from '@/import/samples/load-samples';
 import { refreshLocales } from '@/services/venues/refresh-locales';
 import { createProgressLine } from './progress-line';
 import { withDatabase } from './with-database';
@@ -44,7 +44,7 @@ export async function importVenues(files: string[], flags: ImportFlags = {}): Pr
       const now = Date.now();
       if (!dryRun) await refreshLocales(db);
       // Before a first `serve` too, so that the samples end up the same whichever runs first.
-      if (!dryRun || disk.dataDir === folder) await loadSamplePlaces(db, now);
+      if (!dryRun || disk.dataDir === folder) await loadSampleVenues(db, now);
       return runImport(db, sources, { now, progress, dryRun, disk });
     },
     { mayCreate: true, createIn: dryRun ? folder : undefined },

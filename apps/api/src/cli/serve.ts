@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import type { FastifyInstance } from 'fastify';
 import { openServedDatabase } from '@/db/served-database';
-import { loadSamplePlaces } from '@/import/samples/load-samples';
+import { loadSampleVenues } from '@/import/samples/load-samples';
 import { createLog } from '@/log';
 import { assembleServer, type AssembledServer } from '@/server';
 import { refreshLocales } from '@/services/venues/refresh-locales';
@@ -44,7 +44,7 @@ export async function serve(): Promise<AssembledServer> {
   const settings = readSettings(process.env);
   const database = await openServedDatabase(settings);
   await refreshLocales(database.db);
-  await loadSamplePlaces(database.db, Date.now());
+  await loadSampleVenues(database.db, Date.now());
   const server = await assembleServer({
     settings,
     database,

@@ -1,7 +1,7 @@
 import type { Entry } from './entry';
 import { kindOfCategory } from './kinds';
 import { readWkt } from './readers/geometry';
-import { excerptOf, keyOfHeading, textOf, wordOf, type Tags } from './tags';
+import { excerptOf, keyOfHeading, textOf, choiceOf, type Tags } from './tags';
 
 /** What is read from a column of that name. */
 export const FIELDS = [
@@ -45,7 +45,7 @@ function readFieldPairs(option: string, pairs: string[], form: string): Map<stri
 
 /** A heading or a value, however it was typed. */
 export function plainForm(text: string | undefined): string {
-  return wordOf({ text }, 'text') ?? '';
+  return choiceOf({ text }, 'text') ?? '';
 }
 
 function tagOf(field: string, value: string | undefined): string {

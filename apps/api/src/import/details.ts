@@ -6,7 +6,7 @@ import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readFacts, saysYes } from './facts';
 import { readSeasons } from './seasons';
 import { statedAreaOf } from './stated-area';
-import { digitsOf, numberOf, textOf, wordsOf, type Tags } from './tags';
+import { digitsOf, numberOf, textOf, choicesOf, type Tags } from './tags';
 
 const OTHER_NAME_KEY =
   /^(name:[a-z]{2,3}([-_][A-Za-z]+)*|(alt|short|old|official|int|loc)_name(:[a-z]{2,3})?)$/;
@@ -40,7 +40,7 @@ function nameOf(tags: Tags, kind: VenueKind): string | undefined {
   if (name) return name;
   if (kind === 'dog_park') return 'Dog park';
   if (kind === 'vet') return 'Vet';
-  const isForDogs = wordsOf(tags, 'dog').some((word) => FOR_DOGS.includes(word));
+  const isForDogs = choicesOf(tags, 'dog').some((choice) => FOR_DOGS.includes(choice));
   return kind === 'beach' && isForDogs ? 'Dog beach' : undefined;
 }
 

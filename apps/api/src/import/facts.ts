@@ -1,13 +1,13 @@
 import type { DogSeason } from '@pet-friends/core/dog-seasons';
 import type { DogFact, DogFacts, VenueKind } from '@pet-friends/core/venue-kinds';
 import type { VenueDetails } from '@/services/venues/stored-venue';
-import { textOf, wordOf, wordsOf, type Tags } from './tags';
+import { textOf, choiceOf, choicesOf, type Tags } from './tags';
 
 /** Of several values in one tag, as in `leashed;outside`, the one listed first here decides. */
 type Reading<Fact extends DogFact> = [key: string, values: Record<string, DogFacts[Fact]>];
 
-function each<const Value>(words: string, value: Value): Record<string, Value> {
-  return Object.fromEntries(words.split(' ').map((word) => [word, value]));
+function each<const Value>(choices: string, value: Value): Record<string, Value> {
+  return Object.fromEntries(choices.split(' ').map((choice) => [choice, value]));
 }
 
 // Spreadsheets and cities' lists have their own ways to say yes and no.
@@ -68,7 +68,7 @@ const FACT_READINGS = Object.entries(READINGS) as [DogFact, Reading<DogFact>[]][
 export const CHECK_DATE_KEYS = ['check_date', 'survey:date'];
 
 export function saysYes(tags: Tags, key: string): boolean {
-  return YES_OR_NO[wordOf(tags, key) ?? ''] === 'yes';
+  return YES_OR_NO[choiceOf(tags, key) ?? ''] === 'yes';
 }
 
 /** Only with the year first: 03/04/2026 is March in one country and April in the next. */
@@ -87,10 +87,10 @@ export function readFacts(
   for (const [fact, readings] of FACT_READINGS) {
     for (const [key, values] of readings) {
       if (!tags[key]) continue;
-      const given = wordsOf(tags, key);
-      const word = Object.keys(values).find((known) => given.includes(known));
-      if (!word) continue;
-      facts[fact] = values[word];
+      const given = choicesOf(tags, key);
+      const choice = Object.keys(values).find((known) => given.includes(known));
+      if (!choice) continue;
+      facts[fact] = values[choice];
       const checkedAt = dateOf(tags, `check_date:${key}`, ...CHECK_DATE_KEYS);
       if (checkedAt !== undefined) factsCheckedAt[fact] = checkedAt;
       break;

@@ -1,5 +1,5 @@
 import { VENUE_KINDS, type VenueKind } from '@pet-friends/core/venue-kinds';
-import { wordOf, wordsOf, type Tags } from './tags';
+import { choiceOf, choicesOf, type Tags } from './tags';
 
 // In order of precedence: a dog park with a kiosk is a dog park, and a vet with a shop is a vet.
 const OSM_KINDS: [key: string, value: string, kind: VenueKind][] = [
@@ -34,22 +34,22 @@ const ANY_KIND_VALUE = new RegExp(
   'i',
 );
 
-const KIND_BY_WORD = new Map<string, VenueKind>([
+const KIND_BY_CHOICE = new Map<string, VenueKind>([
   ...VENUE_KINDS.map((kind) => [kind, kind] as const),
   ...OSM_KINDS.map(([, value, kind]) => [value, kind] as const),
   ['café', 'cafe'],
   ['beer_garden', 'pub'],
 ]);
 
-/** The kind that a `category` column names, in our words or in OpenStreetMap's. */
+/** The kind that a `category` column names, in our terms or in OpenStreetMap's. */
 export function kindOfCategory(tags: Tags): VenueKind | undefined {
-  return KIND_BY_WORD.get(wordOf(tags, 'category') ?? '');
+  return KIND_BY_CHOICE.get(choiceOf(tags, 'category') ?? '');
 }
 
 /** The kind that OpenStreetMap's tags give. With `disused:` as the prefix, the kind it once was. */
 export function kindOfTags(tags: Tags, prefix = ''): VenueKind | undefined {
   for (const [key, value, kind] of OSM_KINDS) {
-    if (tags[prefix + key] && wordsOf(tags, prefix + key).includes(value)) return kind;
+    if (tags[prefix + key] && choicesOf(tags, prefix + key).includes(value)) return kind;
   }
   return undefined;
 }

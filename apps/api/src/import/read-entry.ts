@@ -9,7 +9,7 @@ import { measurePolygons } from './outlines';
 import { isOnEarth } from './readers/geometry';
 import type { SkipReason, Warning } from './report';
 import { AREA_KEYS, statedAreaOf } from './stated-area';
-import { numberOf, textOf, wordOf, type Tags } from './tags';
+import { numberOf, textOf, choiceOf, type Tags } from './tags';
 
 const MAX_NAME_LENGTH = 255;
 const MAX_TEXT_LENGTH = 2000;
@@ -80,10 +80,10 @@ export function readEntry(entry: Entry): Reading {
   if (!kind && !formerKindOfTags(tags)) {
     return { skipped: { cause: 'category', value: textOf(tags, 'category', 'amenity', 'shop') } };
   }
-  if (!kind || wordOf(tags, 'disused') === 'yes' || wordOf(tags, 'abandoned') === 'yes') {
+  if (!kind || choiceOf(tags, 'disused') === 'yes' || choiceOf(tags, 'abandoned') === 'yes') {
     return { skipped: { cause: 'closed' } };
   }
-  const access = wordOf(tags, 'access');
+  const access = choiceOf(tags, 'access');
   if (access === 'private' || access === 'no') return { skipped: { cause: 'private' } };
   const position = positionOf(entry);
   if (!position) return { skipped: { cause: 'position', value: positionAsGiven(entry) } };

@@ -10,7 +10,7 @@ export const SKIP_REASONS = {
 } as const;
 export type SkipReason = keyof typeof SKIP_REASONS;
 
-/** Why a value was left out of a place that was imported all the same. */
+/** Why a value was left out of a venue that was imported all the same. */
 export const WARNINGS = {
   rating: 'a rating that is not a number from 1 to 5',
   dog: 'a dog value that is not known',

@@ -25,7 +25,7 @@ export function textOf(tags: Tags, ...keys: string[]): string | undefined {
 }
 
 /** The same for a value from a fixed list, however it was typed: "Pet Shop" is `pet_shop`. */
-export function wordOf(tags: Tags, ...keys: string[]): string | undefined {
+export function choiceOf(tags: Tags, ...keys: string[]): string | undefined {
   return textOf(tags, ...keys)
     ?.normalize('NFKC')
     .toLowerCase()
@@ -33,8 +33,8 @@ export function wordOf(tags: Tags, ...keys: string[]): string | undefined {
 }
 
 /** The same for a list, such as `designated;leashed`. */
-export function wordsOf(tags: Tags, key: string): string[] {
-  return wordOf(tags, key)?.split(/_?;_?/) ?? [];
+export function choicesOf(tags: Tags, key: string): string[] {
+  return choiceOf(tags, key)?.split(/_?;_?/) ?? [];
 }
 
 /** A decimal number, written with a point or a comma. */
@@ -67,6 +67,6 @@ const COLUMN_ALIASES = new Map([
 
 /** The tag that a column's heading stands for: "Opening Hours" is `opening_hours`. */
 export function keyOfHeading(heading: string): string {
-  const key = wordOf({ heading }, 'heading') ?? '';
+  const key = choiceOf({ heading }, 'heading') ?? '';
   return COLUMN_ALIASES.get(key) ?? key;
 }

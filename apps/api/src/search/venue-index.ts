@@ -99,8 +99,8 @@ export class VenueIndex implements VenueFinder<Hit> {
   }
 
   /** How many venues there are, and of how many the dog policy is known. */
-  census(): { places: number; confirmed: number } {
+  census(): { venues: number; confirmed: number } {
     const { venues, known } = this.holdings.census;
-    return { places: venues, confirmed: known };
+    return { venues, confirmed: known };
   }
 }

@@ -2,7 +2,7 @@ import { walkEndpoints } from '@pet-friends/contracts/walks';
 import { DAY_MS, HOUR_MS } from '@pet-friends/core/time';
 import { expect, test, vi } from 'vitest';
 import { TEST_NOW } from '../support/test-server';
-import { importPlaces, importSamples } from '../support/venues';
+import { importVenues, importSamples } from '../support/venues';
 import { sampleStroll } from '../support/walks';
 import { ask, HERE, history, north, setUp } from './support';
 
@@ -18,7 +18,7 @@ const VETS = [
 
 test('health answers, and those that admit to not understanding, open with the nearest open vet', async () => {
   const { server, say, textFor } = await setUp();
-  await importPlaces(server, VETS);
+  await importVenues(server, VETS);
   expect(await say('He ate chocolate')).toMatchObject({
     isUrgent: true,
     text: expect.stringMatching(
@@ -142,7 +142,7 @@ test('a refused or failed question is neither counted nor kept', async () => {
 
 test('history pages from newest to oldest, with its cards, for its owner alone', async () => {
   const { server, ada, say } = await setUp();
-  await importPlaces(server, [north(300, { name: 'Green', leisure: 'dog_park' })]);
+  await importVenues(server, [north(300, { name: 'Green', leisure: 'dog_park' })]);
   const first = await say('Hello');
   const second = await say('Find a park');
 

@@ -3,7 +3,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { importPlaces } from '../support/venues';
+import { importVenues } from '../support/venues';
 import { north, setUp } from './support';
 
 type Move = (reply: ServerResponse) => unknown;
@@ -11,19 +11,15 @@ type Move = (reply: ServerResponse) => unknown;
 const completion =
   (message: object, reason: string): Move =>
   (reply) =>
-    reply
-      .setHeader('content-type', 'application/json')
-      .end(
-        JSON.stringify({
-          id: 'chatcmpl-1',
-          object: 'chat.completion',
-          created: 0,
-          model: 'local',
-          choices: [
-            { index: 0, finish_reason: reason, message: { role: 'assistant', ...message } },
-          ],
-        }),
-      );
+    reply.setHeader('content-type', 'application/json').end(
+      JSON.stringify({
+        id: 'chatcmpl-1',
+        object: 'chat.completion',
+        created: 0,
+        model: 'local',
+        choices: [{ index: 0, finish_reason: reason, message: { role: 'assistant', ...message } }],
+      }),
+    );
 const says = (content: string, reason = 'stop') => completion({ content }, reason);
 const calls = (name: string, input: string) =>
   completion(
@@ -61,7 +57,7 @@ test('the model uses the tools, and the cards come from our own search', async (
     calls('search_places', '{"what":"cafe"}'),
     says('Luna would like Kettle, or v_999.'),
   ]);
-  const ids = await importPlaces(server, [north(300, { name: 'Kettle', amenity: 'cafe' })]);
+  const ids = await importVenues(server, [north(300, { name: 'Kettle', amenity: 'cafe' })]);
   expect(await say('Find a cafe')).toMatchObject({
     text: 'Luna would like Kettle, or v_999.',
     venueIds: ids,

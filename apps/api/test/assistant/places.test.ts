@@ -4,7 +4,7 @@ import { HOUR_MS } from '@pet-friends/core/time';
 import { expect, test } from 'vitest';
 import { outingTimeIn } from '@/services/assistant/reading/outing-time';
 import { TEST_NOW } from '../support/test-server';
-import { importPlaces, importSamples } from '../support/venues';
+import { importVenues, importSamples } from '../support/venues';
 import { sampleStroll } from '../support/walks';
 import { ask, history, HERE, north, setUp } from './support';
 
@@ -17,7 +17,7 @@ const CAFES = [
 
 test('places follow the kind, distance, hours and dog policy asked for, open ones first', async () => {
   const { server, say, namesFor } = await setUp();
-  await importPlaces(server, CAFES);
+  await importVenues(server, CAFES);
   expect(await namesFor('Cafés near me')).toEqual(['Always', 'Sundays', 'Welcoming']);
   expect(await namesFor('coffee within 0.5 km')).toEqual(['Sundays']);
   expect(await namesFor('Which café is open now?')).toEqual(['Always']);
@@ -34,7 +34,7 @@ test('places follow the kind, distance, hours and dog policy asked for, open one
 
 test('a follow-up goes on from the last search', async () => {
   const { server, say, namesFor } = await setUp();
-  await importPlaces(server, CAFES);
+  await importVenues(server, CAFES);
   await say('Which café is open now?');
   expect(await namesFor('And a closer one?')).toEqual(['Sundays']);
   expect((await say('closer?')).text).toBe('Sundays is the closest, at 200 m.');
@@ -46,7 +46,7 @@ test('a follow-up goes on from the last search', async () => {
 test('a named town is searched in place of here, and one that is unknown is admitted', async () => {
   const { server, say } = await setUp();
   const salzburg = { lat: 47.79941, lon: 13.04399 };
-  await importPlaces(server, [
+  await importVenues(server, [
     ...CAFES,
     north(500, { name: 'Salzach', leisure: 'dog_park' }, salzburg),
   ]);
@@ -61,7 +61,7 @@ test('a named town is searched in place of here, and one that is unknown is admi
 
 test('a place whose size limit shuts the dog out is passed over', async () => {
   const { server, ada, namesFor } = await setUp({ dog: { size: 'large' } });
-  const [, always = ''] = await importPlaces(server, CAFES);
+  const [, always = ''] = await importVenues(server, CAFES);
   await ada.call(venueEndpoints.setFact, {
     params: { id: always, fact: 'sizeLimit' },
     body: { value: 'small' },
@@ -77,7 +77,7 @@ test('a tired dog is no reason to leave the samples out', async () => {
 
 test('a call without a position uses the stored one', async () => {
   const { server } = await setUp();
-  await importPlaces(server, CAFES);
+  await importVenues(server, CAFES);
   const ben = await server.member('ben', HERE);
   const found = { venues: [{ name: 'Green' }] };
   expect(await ben.call(ask, { body: { text: 'Find a park' } })).toMatchObject(found);
@@ -89,7 +89,7 @@ test('a call without a position uses the stored one', async () => {
 
 test('a walk plan fits what is left of the goal', async () => {
   const { server, ada, say } = await setUp();
-  const [near] = await importPlaces(server, [
+  const [near] = await importVenues(server, [
     north(300, { name: 'Green', leisure: 'park' }),
     north(900, { name: 'Far Meadow', leisure: 'park' }),
   ]);

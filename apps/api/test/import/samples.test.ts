@@ -2,8 +2,8 @@ import { metresBetween } from '@pet-friends/core/distance';
 import { HOUR_MS } from '@pet-friends/core/time';
 import { VENUE_CATEGORIES, VENUE_KINDS } from '@pet-friends/core/venue-kinds';
 import { expect, test } from 'vitest';
-import { generateSamplePlaces } from '@/import/samples/generate';
-import { loadSamplePlaces } from '@/import/samples/load-samples';
+import { generateSampleVenues } from '@/import/samples/generate';
+import { loadSampleVenues } from '@/import/samples/load-samples';
 import { readSchedule } from '@/search/hours/schedule';
 import { openStatusOf } from '@/search/hours/venue-hours';
 import { requireVenue } from '@/services/venues/read-venues';
@@ -21,7 +21,7 @@ const CENTRES = {
 
 async function startWithSamples() {
   const importer = await startImporter();
-  await loadSamplePlaces(importer.db, TEST_NOW);
+  await loadSampleVenues(importer.db, TEST_NOW);
   return importer;
 }
 
@@ -32,7 +32,7 @@ test('samples are labelled, cannot be phoned, have readable hours and never vary
     samples.filter(({ source, phone, website }) => source !== 'sample' || phone || website),
   ).toEqual([]);
   expect(samples.filter((venue) => venue.openingHours && !readSchedule(venue))).toEqual([]);
-  expect(samples.map(({ name }) => name)).toEqual(generateSamplePlaces().map(({ name }) => name));
+  expect(samples.map(({ name }) => name)).toEqual(generateSampleVenues().map(({ name }) => name));
 });
 
 test('at any hour, every filter finds a place within 1 km of each centre, and some café is shut', async () => {
@@ -61,7 +61,7 @@ test('at any hour, every filter finds a place within 1 km of each centre, and so
 });
 
 test('every kind is within the default radius of each centre', () => {
-  const samples = generateSamplePlaces();
+  const samples = generateSampleVenues();
   for (const [city, centre] of Object.entries(CENTRES)) {
     const near = samples.filter((venue) => metresBetween(centre, venue) <= 3000);
     expect(new Set([...near.map(({ kind }) => kind), 'other']), city).toEqual(new Set(VENUE_KINDS));
@@ -80,7 +80,7 @@ test('an import retires the samples within 50 km of its places, for good', async
   const report = await importFiles({
     'a.csv': csv('name,category,lat,lon', 'Real,cafe,52.97,13.4'),
   });
-  await loadSamplePlaces(db, TEST_NOW);
+  await loadSampleVenues(db, TEST_NOW);
   expect(report.samplesRetired).toBe(near.length);
   const kept = before.filter((venue) => !near.includes(venue));
   expect((await venues()).map(({ name }) => name)).toEqual([
@@ -102,6 +102,6 @@ test("a real place never takes over a sample's id", async () => {
 
 test('two servers starting together load the samples once', async () => {
   const { db, venues } = await startImporter();
-  await Promise.all([loadSamplePlaces(db, TEST_NOW), loadSamplePlaces(db, TEST_NOW)]);
-  expect(await venues()).toHaveLength(generateSamplePlaces().length);
+  await Promise.all([loadSampleVenues(db, TEST_NOW), loadSampleVenues(db, TEST_NOW)]);
+  expect(await venues()).toHaveLength(generateSampleVenues().length);
 });

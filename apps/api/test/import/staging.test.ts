@@ -68,7 +68,7 @@ test('an import that falls silent loses its lease, and cannot go live afterwards
   expect(await countVersions(db)).toBe(1);
 });
 
-test('imports started together take turns', async () => {
+test('imports started together run one after the other', async () => {
   const { importFiles, names } = await startImporter();
   await Promise.all([importFiles(AMBER), importFiles({ 'b.csv': AMBER['a.csv'] })]);
   expect(await names()).toEqual(['Amber']);

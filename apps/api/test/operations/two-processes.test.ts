@@ -9,7 +9,7 @@ import { reportEndpoints } from '@pet-friends/contracts/reports';
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { generateSamplePlaces } from '@/import/samples/generate';
+import { generateSampleVenues } from '@/import/samples/generate';
 import { activeVenues, csv } from '../import/support';
 import {
   friendsOf,
@@ -50,7 +50,7 @@ describe.runIf(HAS_POSTGRES)('two processes on one PostgreSQL', () => {
   }
 
   test('started at once on an empty database, they load the samples once', async () => {
-    expect(await activeVenues(east.db)).toHaveLength(generateSamplePlaces().length);
+    expect(await activeVenues(east.db)).toHaveLength(generateSampleVenues().length);
     const ada = await east.member('early');
     const seenEast = await ada.call(venueSearchEndpoints.search, { query: TOWN });
     const seenWest = await west.visit(ada).call(venueSearchEndpoints.search, { query: TOWN });

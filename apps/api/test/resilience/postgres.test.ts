@@ -14,7 +14,7 @@ import { eventually } from '../operations/site';
 import { say, startChat } from '../support/friends';
 import { startPostgres } from '../support/private-postgres';
 import { HAS_POSTGRES } from '../support/test-database';
-import { importPlaces } from '../support/venues';
+import { importVenues } from '../support/venues';
 import { createVisitors } from '../support/visitors';
 import { ALL_ANSWER, lifelines, VET } from './support';
 
@@ -41,7 +41,7 @@ async function startOnOwnPostgres() {
   const server = await assembleServer({ settings, database, log, webFolder: dataDir });
   onTestFinished(server.close);
   const { db } = database;
-  await importPlaces({ db, context: server.context, clock: { now: Date.now() } }, [VET]);
+  await importVenues({ db, context: server.context, clock: { now: Date.now() } }, [VET]);
   const address = await server.app.listen({ port: 0, host: '127.0.0.1' });
   const ada = await createVisitors(address, db, Date.now).member('ada');
   // As at a start: she has a session, and has made no call yet.
@@ -95,7 +95,7 @@ describe.runIf(HAS_POSTGRES)('while PostgreSQL', () => {
 
   test('has the sessions and the venues locked, searches still answer', async () => {
     const { server, ada } = await startChat();
-    await importPlaces(server, [VET]);
+    await importVenues(server, [VET]);
     await server.context.knownSessions.reload();
     const other = await connectTo(server.databaseUrl);
     await other.query('begin; lock table sessions, users, venue_versions, venue_state');

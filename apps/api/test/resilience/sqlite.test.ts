@@ -8,13 +8,13 @@ import { startSite } from '../operations/site';
 import { say, startChat } from '../support/friends';
 import { HAS_POSTGRES } from '../support/test-database';
 import { startTestServer } from '../support/test-server';
-import { importPlaces } from '../support/venues';
+import { importVenues } from '../support/venues';
 import { ALL_ANSWER, lifelines, VET } from './support';
 
 describe.skipIf(HAS_POSTGRES)('on SQLite', () => {
   test("under another process's write lock only writes wait, and not for ever", async () => {
     const { server, ada, bob, friendshipId, historyOf } = await startChat();
-    await importPlaces(server, [VET]);
+    await importVenues(server, [VET]);
     const other = new Sqlite(join(server.dataDir, SQLITE_FILE_NAME)).exec('begin immediate');
     const refused = Promise.all([say(ada, friendshipId, 'One'), say(bob, friendshipId, 'Two')]);
 

@@ -4,12 +4,12 @@ import { searchKept } from '@pet-friends/core/kept-venues';
 import { reachFrom, unpackArea } from '@pet-friends/core/venue-area';
 import { takeWayOut } from '@pet-friends/core/ways-out';
 import { expect, test } from 'vitest';
-import { importPlaces, importSamples } from '../support/venues';
+import { importVenues, importSamples } from '../support/venues';
 import { cafe, HERE, north, startSearching, vet } from './searching';
 
 test('an emergency lists open and on-call vets, then unknown hours, then closed ones', async () => {
   const { server, member } = await startSearching();
-  await importPlaces(server, [
+  await importVenues(server, [
     { ...north(300), tags: vet('Day Practice', { opening_hours: 'Mo-Fr 09:00-18:00' }) },
     { ...north(500), tags: { shop: 'pet', name: 'Vet Diet Shop' } },
     { ...north(2000), tags: vet('Village Vet', { phone: '+49 555 0100' }) },
@@ -69,7 +69,7 @@ test('each way out of an empty list has the count that taking it gives', async (
     cafe('Shut', { opening_hours: '18:00-22:00' }),
     vet('Open Vet', { opening_hours: '24/7' }),
   ]);
-  await importPlaces(server, [{ ...north(7000), tags: cafe('Far', { opening_hours: '24/7' }) }]);
+  await importVenues(server, [{ ...north(7000), tags: cafe('Far', { opening_hours: '24/7' }) }]);
   const query = { ...HERE, radius: 1000, category: ['cafe' as const], openNow: true };
   const { waysOut, nearestCity } = await member.call(venueSearchEndpoints.waysOut, { query });
   expect(nearestCity).toBeNull();
@@ -93,7 +93,7 @@ test('someone far from any place is offered the nearest covered city, not a stra
     ['A', 'B', 'C', 'D', 'E'].map((name) => cafe(name)),
     berlin,
   );
-  await importPlaces(server, [{ lat: 50.11, lon: 8.68, tags: cafe('Stray') }]);
+  await importVenues(server, [{ lat: 50.11, lon: 8.68, tags: cafe('Stray') }]);
   const { nearestCity } = await member.call(venueSearchEndpoints.waysOut, {
     query: { lat: 48.85, lon: 2.35 },
   });
@@ -103,7 +103,7 @@ test('someone far from any place is offered the nearest covered city, not a stra
 
 test('within its reach, a fetched area answers as the server does, later on too', async () => {
   const { server, member, search } = await startSearching();
-  await importPlaces(server, [
+  await importVenues(server, [
     ...Array.from({ length: 300 }, (_, index) => ({
       ...north(5 + index * 5),
       tags: cafe(`Cup ${index}`, {
@@ -146,7 +146,7 @@ test('within its reach, a fetched area answers as the server does, later on too'
 test('an area too full for a phone reaches less far, and misses nothing within that', async () => {
   const { server, member } = await startSearching();
   const longName = (index) => `${index} ${'Cup '.repeat(45)}`;
-  await importPlaces(
+  await importVenues(
     server,
     Array.from({ length: 3000 }, (_, index) => ({ ...north(index), tags: cafe(longName(index)) })),
   );

@@ -126,7 +126,7 @@ test.each(Object.entries(REGIONS))('search equals a scan of every venue %s', asy
       joinParts(venue, { timeZone: 'Europe/Berlin', hours: weekHoursOf(venue.hours, NOW) }),
     );
   expect(index.census()).toEqual({
-    places: kept.length,
+    venues: kept.length,
     confirmed: kept.filter(({ dogPolicy }) => dogPolicy !== 'unknown').length,
   });
 

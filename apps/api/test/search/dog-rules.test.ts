@@ -1,7 +1,7 @@
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { expect, test } from 'vitest';
 import { setContributions } from '@/services/venues/write-venues';
-import { importPlaces } from '../support/venues';
+import { importVenues } from '../support/venues';
 import { cafe, HERE, north, park, startSearching, vet } from './searching';
 
 async function vote({ db, context }, id, facts) {
@@ -92,7 +92,7 @@ test('the shelf has the nearest dog parks and parks, and confirmed venues that f
     park('Banned Green', { dog: 'no' }),
     ...['First', 'Second', 'Third'].map((name) => park(`${name} Green`)),
   ]);
-  await importPlaces(server, [{ ...north(7000), tags: { leisure: 'dog_park', name: 'Far Run' } }]);
+  await importVenues(server, [{ ...north(7000), tags: { leisure: 'dog_park', name: 'Far Run' } }]);
   await vote(server, ids[1], { sizeLimit: { value: 'small', voices: 1 } });
   const { venues } = await member.call(venueSearchEndpoints.shelf, {
     query: { ...HERE, dogSize: 'large' },

@@ -1,6 +1,6 @@
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { expect, test } from 'vitest';
-import { importPlaces } from '../support/venues';
+import { importVenues } from '../support/venues';
 import { cafe, HERE, north, startSearching, vet } from './searching';
 
 test('a listed venue has exactly the declared fields', async () => {
@@ -128,7 +128,7 @@ test('the open state follows the clock, in the time zone of the venue', async ()
 
 test('each position gets its own answer, across longitude 180 too', async () => {
   const { server, names } = await startSearching();
-  await importPlaces(server, [
+  await importVenues(server, [
     { lat: 53.538, lon: 12.405, tags: cafe('Edge') },
     { lat: -16.8, lon: -179.995, tags: cafe('Date Line') },
   ]);
@@ -140,12 +140,12 @@ test('each position gets its own answer, across longitude 180 too', async () => 
 test('pages have no repeats or gaps among places on one spot, while more are added', async () => {
   const { server, search } = await startSearching();
   const stalls = Array.from({ length: 13 }, (_, index) => `Stall ${index}`);
-  await importPlaces(
+  await importVenues(
     server,
     stalls.map((name) => ({ ...north(200), tags: cafe(name) })),
   );
   let page = await search({ limit: 4 });
-  await importPlaces(server, [{ ...north(50), tags: cafe('Newcomer') }]);
+  await importVenues(server, [{ ...north(50), tags: cafe('Newcomer') }]);
   const seen = [...page.venues];
   while (page.nextCursor) {
     page = await search({ limit: 4, cursor: page.nextCursor });

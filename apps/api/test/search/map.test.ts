@@ -3,7 +3,7 @@ import { unpackArea } from '@pet-friends/core/venue-area';
 import { mapOfKept } from '@pet-friends/core/venue-map';
 import { expect, test } from 'vitest';
 import { runImport } from '@/import/run-import';
-import { importPlaces } from '../support/venues';
+import { importVenues } from '../support/venues';
 import { cafe, HERE, north, park, startSearching, vet } from './searching';
 
 const boxAround = ({ lat, lon }, degrees) => ({
@@ -25,7 +25,7 @@ const rectangle = (west, south, east, top) => [
 
 test('every match in the box is a pin or in a cluster, online and offline alike', async () => {
   const { server, member } = await startSearching();
-  await importPlaces(server, [
+  await importVenues(server, [
     ...Array.from({ length: 602 }, (_, index) => ({
       ...north(index * 2),
       tags: cafe(`Cup ${index}`),
@@ -56,7 +56,7 @@ test('every match in the box is a pin or in a cluster, online and offline alike'
 test('a cluster on one spot names its venues, and a box may cross longitude 180', async () => {
   const { server, member } = await startSearching();
   const spot = { lat: -16.8, lon: -179.995 };
-  await importPlaces(
+  await importVenues(
     server,
     [cafe('Upstairs'), vet('Downstairs')].map((tags) => ({ ...spot, tags })),
   );

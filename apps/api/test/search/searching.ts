@@ -1,7 +1,7 @@
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { METRES_PER_DEGREE } from '@pet-friends/core/distance';
 import { startTestServer } from '../support/test-server';
-import { importPlaces } from '../support/venues';
+import { importVenues } from '../support/venues';
 
 export const HERE = { lat: 49.3, lon: 8.8 };
 
@@ -13,13 +13,13 @@ export const cafe = (name: string, tags = {}) => ({ amenity: 'cafe', name, ...ta
 export const park = (name: string, tags = {}) => ({ leisure: 'park', name, ...tags });
 export const vet = (name: string, tags = {}) => ({ amenity: 'veterinary', name, ...tags });
 
-/** A server with these places, 100 m apart in a line north of `from`. */
-export async function startSearching(places: Record<string, string>[] = [], from = HERE) {
+/** A server with these venues, 100 m apart in a line north of `from`. */
+export async function startSearching(venues: Record<string, string>[] = [], from = HERE) {
   const server = await startTestServer();
   const member = await server.member('ada');
-  const ids = await importPlaces(
+  const ids = await importVenues(
     server,
-    places.map((tags, index) => ({ ...north(100 * (index + 1), from), tags })),
+    venues.map((tags, index) => ({ ...north(100 * (index + 1), from), tags })),
   );
   const search = (query = {}) =>
     member.call(venueSearchEndpoints.search, { query: { ...from, ...query } });

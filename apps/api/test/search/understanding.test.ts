@@ -1,6 +1,6 @@
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { expect, test } from 'vitest';
-import { importPlaces } from '../support/venues';
+import { importVenues } from '../support/venues';
 import { cafe, HERE, north, startSearching, vet } from './searching';
 
 const OPEN = { opening_hours: '24/7' };
@@ -66,7 +66,7 @@ test('"near" moves the search to a location, or is text where there is none such
     cafe('Other Cup'),
   ]);
   const potsdam = { lat: 52.399, lon: 13.066 };
-  await importPlaces(server, [
+  await importVenues(server, [
     { ...potsdam, tags: cafe('Far Cup', OPEN) },
     { ...north(50, potsdam), tags: vet('Far Vet', OPEN) },
   ]);
@@ -108,15 +108,15 @@ test("words for kinds work in the country's languages and in the member's own", 
   expect(await names({ q: 'vet', lang: 'constructor' })).toEqual(['Praxis Dr. Amsel']);
 
   const helsinki = { lat: 60.17, lon: 24.94 };
-  await importPlaces(server, [{ ...helsinki, tags: cafe('Aamu') }]);
+  await importVenues(server, [{ ...helsinki, tags: cafe('Aamu') }]);
   expect(await names({ ...helsinki, q: 'kahvila' })).toEqual(['Aamu']);
 });
 
 test('an exact name further off beats a near miss', async () => {
   const { server, search } = await startSearching([cafe('Valeria Wine')]);
-  await importPlaces(server, [{ ...north(29_000), tags: vet('Valera') }]);
+  await importVenues(server, [{ ...north(29_000), tags: vet('Valera') }]);
   expect(await search({ q: 'Valera' })).toMatchObject({ venues: [{}], closeMatches: true });
-  await importPlaces(server, [{ ...north(14_000), tags: vet('Valera') }]);
+  await importVenues(server, [{ ...north(14_000), tags: vet('Valera') }]);
   expect(await search({ q: 'Valera' })).toMatchObject({
     venues: [],
     closeMatches: false,

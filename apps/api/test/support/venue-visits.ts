@@ -4,7 +4,7 @@ import type { FactValue } from '@pet-friends/core/votes';
 import type { DogFact } from '@pet-friends/core/venue-kinds';
 import { samplePhoto } from './samples';
 import { startTestServer, type TestMember } from './test-server';
-import { importPlaces } from './venues';
+import { importVenues } from './venues';
 
 export const CAFE_AT = { lat: 52.52, lon: 13.4 };
 
@@ -13,7 +13,7 @@ export async function openCafe(tags: Record<string, string> = {}) {
   const server = await startTestServer();
   async function importCafe(changed: Record<string, string>) {
     const cafe = { id: 'node/1', amenity: 'cafe', name: 'Corner Cup', ...changed };
-    return (await importPlaces(server, [{ ...CAFE_AT, tags: cafe }]))[0]!;
+    return (await importVenues(server, [{ ...CAFE_AT, tags: cafe }]))[0]!;
   }
   const id = await importCafe(tags);
   const params = { id };

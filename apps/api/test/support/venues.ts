@@ -8,10 +8,10 @@ import type { TestServer } from './test-server';
 
 type Server = Pick<TestServer, 'db' | 'context' | 'clock'>;
 
-export interface TestPlace {
+export interface TestVenue {
   lat: number;
   lon: number;
-  /** OpenStreetMap tags, or the CSV's columns. Give an `id` such as `node/1` to update a place. */
+  /** OpenStreetMap tags, or the CSV's columns. Give an `id` such as `node/1` to update a venue. */
   tags: Record<string, string>;
 }
 
@@ -23,9 +23,9 @@ async function allVersions({ db }: Server) {
   return versions;
 }
 
-/** Imports OpenStreetMap places into a running server. Returns their ids, '' for a skipped one. */
-export async function importPlaces(server: Server, places: TestPlace[]): Promise<string[]> {
-  const entries = places.map(({ tags, ...position }) => {
+/** Imports OpenStreetMap venues into a running server. Returns their ids, '' for a skipped one. */
+export async function importVenues(server: Server, venues: TestVenue[]): Promise<string[]> {
+  const entries = venues.map(({ tags, ...position }) => {
     const id = tags.id ?? `node/${++lastNodeId}`;
     return { where: id, position, tags: { ...tags, id } };
   });
@@ -47,9 +47,9 @@ export async function importPlaces(server: Server, places: TestPlace[]): Promise
   });
 }
 
-/** Adds places labelled as samples. A later import retires those within 50 km. */
-export async function importSamples(server: Server, places: TestPlace[]): Promise<string[]> {
-  const samples = places.map(({ tags, ...position }) => {
+/** Adds venues labelled as samples. A later import retires those within 50 km. */
+export async function importSamples(server: Server, venues: TestVenue[]): Promise<string[]> {
+  const samples = venues.map(({ tags, ...position }) => {
     const reading = readEntry({ where: 'sample', position, tags });
     if ('skipped' in reading) throw new Error(`Not a valid sample: ${reading.skipped.cause}`);
     return reading.details;
@@ -57,5 +57,5 @@ export async function importSamples(server: Server, places: TestPlace[]): Promis
   await stageImport(server.db, (stage) => stageSamples(stage, samples, server.clock.now));
   await server.context.venueSearch.catchUp();
   const numbers = (await allVersions(server)).map(({ number }) => number).sort((a, b) => a - b);
-  return numbers.slice(-places.length).map(venueIdOf);
+  return numbers.slice(-venues.length).map(venueIdOf);
 }

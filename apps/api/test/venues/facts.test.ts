@@ -54,7 +54,7 @@ test('a lone dissent is shown beside the imported value, and a second vote overt
   });
 });
 
-test("members' word survives an import, and is weighed against the new data", async () => {
+test("members' votes survive an import, and are weighed against the new data", async () => {
   const { ada, bob, say, rate, addPhoto, importCafe, search } = await openCafe();
   await say(ada, 'policy', 'inside');
   await rate(ada, 4);

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { closeVenue } from '@/services/venues/write-venues';
 import { TEST_NOW } from '../support/test-server';
 import { openCafe } from '../support/venue-visits';
-import { importPlaces, importSamples } from '../support/venues';
+import { importVenues, importSamples } from '../support/venues';
 
 test('a place comes in full, each fact with its source and date', async () => {
   const { read, readFact } = await openCafe({
@@ -70,7 +70,7 @@ test.each(['v_999', 'v_0', 'v_99999999999999999999', 'v_1\0', "'"])(
 
 test('saved places are private, come last saved first, and can be saved twice', async () => {
   const { server, id, ada, bob, read } = await openCafe();
-  const [park = ''] = await importPlaces(server, [
+  const [park = ''] = await importVenues(server, [
     { lat: 52.53, lon: 13.41, tags: { leisure: 'park', name: 'Elm Green' } },
   ]);
   for (const saved of [id, park, id]) {
@@ -118,7 +118,7 @@ test('a saved sample is still there, labelled, once an import has retired it', a
     { ...paris, tags: { amenity: 'cafe', name: 'Made Up' } },
   ]);
   await ada.call(endpoints.save, { params: { id } });
-  await importPlaces(server, [{ ...paris, lat: 48.9, tags: { amenity: 'cafe', name: 'Réel' } }]);
+  await importVenues(server, [{ ...paris, lat: 48.9, tags: { amenity: 'cafe', name: 'Réel' } }]);
 
   const { venues } = await ada.call(endpoints.listSaved, { query: {} });
   expect(venues).toMatchObject([{ id, sample: true, status: 'retired' }]);

@@ -47,7 +47,7 @@ test("a moderator's corrections outlast imports, which still update the rest", a
   expect(originOfFact(venue, 'policy')).toEqual({ source: 'moderator', at: 7 });
 });
 
-test("members' word outlasts imports, and is weighed against the newest", async () => {
+test("members' votes outlast imports, and are weighed against the newest", async () => {
   const { db, importFiles } = await startImporter();
   await importFiles({ 'a.json': osmNodes([1, 50, 10, AMBER]) });
   const facts = { policy: { value: 'inside', voices: 1 } } as const;

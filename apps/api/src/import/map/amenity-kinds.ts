@@ -1,5 +1,5 @@
 import type { AmenityKind } from '@pet-friends/contracts/city-map';
-import { wordOf, wordsOf, type Tags } from '../tags';
+import { choiceOf, choicesOf, type Tags } from '../tags';
 
 const KINDS_BY_WORD = new Map<string | undefined, AmenityKind>([
   ['drinking_water', 'water'],
@@ -15,12 +15,12 @@ const TAKES_DOG_WASTE = /^(trash|dog_excrement|excrement|mixed|general)$/;
 
 /** One element can be several: a bin often has a bag dispenser. */
 export function amenityKindsOf(tags: Tags): AmenityKind[] {
-  const thing = tags.amenity ?? tags.man_made ?? tags.natural ?? wordOf(tags, 'category');
+  const thing = tags.amenity ?? tags.man_made ?? tags.natural ?? choiceOf(tags, 'category');
   if (!thing && !tags.vending) return [];
   const kinds = new Set([KINDS_BY_WORD.get(thing)]);
   if (tags.drinking_water === 'yes' && SPOUTS.test(thing ?? '')) kinds.add('water');
   if (tags.drinking_water === 'no') kinds.delete('water');
-  if (tags.waste && !wordsOf(tags, 'waste').some((waste) => TAKES_DOG_WASTE.test(waste))) {
+  if (tags.waste && !choicesOf(tags, 'waste').some((waste) => TAKES_DOG_WASTE.test(waste))) {
     kinds.delete('bin');
   }
   if (tags.vending?.includes('excrement_bags') || tags.excrement_bags === 'yes') kinds.add('bags');

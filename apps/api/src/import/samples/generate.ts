@@ -2,7 +2,7 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LatLon } from '@pet-friends
 import type { VenueDetails } from '@/services/venues/stored-venue';
 import { readEntry } from '../read-entry';
 import type { Tags } from '../tags';
-import { CORE_PLACES } from './core-places';
+import { CORE_VENUES } from './core-venues';
 import { createDice, type Dice } from './dice';
 import { SAMPLE_CITIES, type SampleCity } from './sample-cities';
 import { OUTING_KINDS, SAMPLE_KINDS, type SampleKind } from './sample-kinds';
@@ -82,7 +82,7 @@ function inventorFor(city: SampleCity, dice: Dice): Invent {
 
 function generateCity(city: SampleCity, dice: Dice): VenueDetails[] {
   const invent = inventorFor(city, dice);
-  const core = CORE_PLACES.map(({ category, tags, name }) => {
+  const core = CORE_VENUES.map(({ category, tags, name }) => {
     const metres = dice.between(90, CORE_RADIUS_M);
     return invent(category, SAMPLE_KINDS[category], metres, tags, name?.[city.language]);
   });
@@ -105,7 +105,7 @@ function generateOutings(city: SampleCity, dice: Dice): VenueDetails[] {
 }
 
 /** The invented venues. They are the same on every run, and have no phone number or website. */
-export function generateSamplePlaces(): VenueDetails[] {
+export function generateSampleVenues(): VenueDetails[] {
   const dice = createDice(SEED);
   const venues = [generateCity, generateOutings].flatMap((generate) =>
     SAMPLE_CITIES.flatMap((city) => generate(city, dice)),

@@ -2,7 +2,7 @@ import type { Db } from '@/db/database';
 import { localeAt } from '@/services/venues/locale';
 import type { VenueDetails } from '@/services/venues/stored-venue';
 import { stageImport, type Stage } from '../staging/stage';
-import { generateSamplePlaces } from './generate';
+import { generateSampleVenues } from './generate';
 
 async function hasImports(db: Db): Promise<boolean> {
   const state = await db.selectFrom('venueState').select('liveImport').executeTakeFirstOrThrow();
@@ -33,10 +33,10 @@ export async function stageSamples(
 }
 
 /** Loads the samples as a database's first import, so that retired ones never come back. */
-export async function loadSamplePlaces(db: Db, now: number): Promise<void> {
+export async function loadSampleVenues(db: Db, now: number): Promise<void> {
   if (await hasImports(db)) return;
   await stageImport(db, async (stage) => {
-    // Another process may have loaded them while this one waited its lease.
-    if (!(await hasImports(db))) await stageSamples(stage, generateSamplePlaces(), now);
+    // Another process may have loaded them while this one waited for the lease.
+    if (!(await hasImports(db))) await stageSamples(stage, generateSampleVenues(), now);
   });
 }

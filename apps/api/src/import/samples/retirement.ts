@@ -6,13 +6,13 @@ const CLUSTER_RADIUS_M = 20_000;
 
 export interface SampleRetirement {
   watch(sample: Version): void;
-  noticeRealVenue(place: LatLon): void;
-  /** The retired version of each sample that a real place has come near. */
+  noticeRealVenue(position: LatLon): void;
+  /** The retired version of each sample that a real venue has come near. */
   versions(): Version[];
 }
 
 export function createSampleRetirement(): SampleRetirement {
-  // Samples huddle around a few cities, so most places are ruled out with one distance a city.
+  // Samples huddle around a few cities, so most venues are ruled out with one distance a city.
   const clusters: { anchor: LatLon; samples: Set<Version> }[] = [];
   const retired: Version[] = [];
   return {
@@ -22,11 +22,11 @@ export function createSampleRetirement(): SampleRetirement {
       if (near) near.samples.add(sample);
       else clusters.push({ anchor: venue, samples: new Set([sample]) });
     },
-    noticeRealVenue(place) {
+    noticeRealVenue(position) {
       for (const { anchor, samples } of clusters) {
-        if (metresBetween(anchor, place) > RETIRE_WITHIN_M + CLUSTER_RADIUS_M) continue;
+        if (metresBetween(anchor, position) > RETIRE_WITHIN_M + CLUSTER_RADIUS_M) continue;
         for (const sample of samples) {
-          if (metresBetween(sample.venue, place) > RETIRE_WITHIN_M) continue;
+          if (metresBetween(sample.venue, position) > RETIRE_WITHIN_M) continue;
           samples.delete(sample);
           retired.push({ ...sample, venue: { ...sample.venue, status: 'retired' } });
         }

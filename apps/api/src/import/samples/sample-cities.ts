@@ -6,7 +6,7 @@ export interface SampleCity {
   /** The compass bearings in which the city goes on, rather than the sea. */
   inland: [from: number, to: number];
   language: 'de' | 'en' | 'ja';
-  /** What places are named after. After a slash comes the word in Latin letters. */
+  /** What venues are named after. After a slash comes the word in Latin letters. */
   namesakes: string;
   streets: string;
 }
@@ -14,7 +14,7 @@ export interface SampleCity {
 export const SAMPLE_CITIES: SampleCity[] = [
   {
     name: 'Berlin',
-    // Between 52.52, 13.40 and the city list's Berlin, so that both have the core places nearby.
+    // Between 52.52, 13.40 and the city list's Berlin, so that both have the core venues nearby.
     centre: { lat: 52.5222, lon: 13.4053 },
     inland: [0, 360],
     language: 'de',

@@ -1,7 +1,7 @@
 import type { SampleCity } from './sample-cities';
 
 export interface SampleKind {
-  /** How many each city gets, besides its core places. */
+  /** How many each city gets, besides its core venues. */
   count: number;
   /** Name patterns; `%` is the namesake. */
   names: Record<SampleCity['language'], string[]>;
@@ -23,7 +23,7 @@ const AT_THE_TABLE = {
   outdoor_seating: ['yes', 'yes', 'no', ''],
 };
 
-/** By the word that a CSV's `category` column would have. */
+/** By the value that a CSV's `category` column would have. */
 export const SAMPLE_KINDS = {
   cafe: {
     count: 90,

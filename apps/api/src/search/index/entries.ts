@@ -29,7 +29,7 @@ function extrasJson({ extras }: IndexedVenue): string {
 
 type TraitName = Exclude<keyof Traits, 'dogFacts' | 'dogSeasons'> | keyof Traits['dogFacts'];
 
-function placeIn<Value>(values: readonly Value[], value: Value | undefined): number {
+function ordinalIn<Value>(values: readonly Value[], value: Value | undefined): number {
   return value === undefined ? 0 : values.indexOf(value) + 1;
 }
 
@@ -37,16 +37,16 @@ function placeIn<Value>(values: readonly Value[], value: Value | undefined): num
 function keyOf(traits: Traits): string {
   const { dogFacts } = traits;
   const codes: Record<TraitName, number> = {
-    category: placeIn(VENUE_CATEGORIES, traits.category),
-    kind: placeIn(VENUE_KINDS, traits.kind),
+    category: ordinalIn(VENUE_CATEGORIES, traits.category),
+    kind: ordinalIn(VENUE_KINDS, traits.kind),
     rating: Math.round(10 * (traits.rating ?? 0)),
-    petFriendly: placeIn([true, false], traits.petFriendly),
-    dogPolicy: placeIn(DOG_POLICIES, traits.dogPolicy),
-    leash: placeIn(DOG_FACT_VALUES.leash, dogFacts.leash),
-    waterBowl: placeIn(DOG_FACT_VALUES.waterBowl, dogFacts.waterBowl),
-    sizeLimit: placeIn(DOG_FACT_VALUES.sizeLimit, dogFacts.sizeLimit),
-    outdoorSeating: placeIn(DOG_FACT_VALUES.outdoorSeating, dogFacts.outdoorSeating),
-    fenced: placeIn(DOG_FACT_VALUES.fenced, dogFacts.fenced),
+    petFriendly: ordinalIn([true, false], traits.petFriendly),
+    dogPolicy: ordinalIn(DOG_POLICIES, traits.dogPolicy),
+    leash: ordinalIn(DOG_FACT_VALUES.leash, dogFacts.leash),
+    waterBowl: ordinalIn(DOG_FACT_VALUES.waterBowl, dogFacts.waterBowl),
+    sizeLimit: ordinalIn(DOG_FACT_VALUES.sizeLimit, dogFacts.sizeLimit),
+    outdoorSeating: ordinalIn(DOG_FACT_VALUES.outdoorSeating, dogFacts.outdoorSeating),
+    fenced: ordinalIn(DOG_FACT_VALUES.fenced, dogFacts.fenced),
     membersSayNo: traits.membersSayNo ? 1 : 0,
     noPostedHours: traits.noPostedHours ? 1 : 0,
     sample: traits.sample ? 1 : 0,

@@ -20,11 +20,11 @@ export async function readOverview({ db, now, venueSearch }: Context): Promise<O
     members.where('id', 'in', usedThisWeek).executeTakeFirstOrThrow(),
     readLastImport(db),
   ]);
-  const { places, confirmed } = venueSearch.index.census();
+  const { venues, confirmed } = venueSearch.index.census();
   return {
     members: all.total,
     activeThisWeek: active.total,
-    venues: places,
+    venues,
     confirmedVenues: confirmed,
     lastImportAt: toIsoOrNull(lastImport?.importedAt ?? null),
   };

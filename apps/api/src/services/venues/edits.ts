@@ -24,7 +24,7 @@ export interface VenueEdits {
 const LOCALE_FIELDS = new Set<string>(['timeZone', 'country', 'region'] satisfies (keyof Locale)[]);
 const ASSUMED_WELCOME = new Set(['vet', 'groomer', 'pet_shop', 'dog_park']);
 
-/** A pin moved further than this from its outline says that the outline is another place's. */
+/** A pin moved further than this from its outline says that the outline is another venue's. */
 const STRAY_OUTLINE_M = 200;
 
 function applyCorrections(venue: StoredVenue, { corrections }: VenueEdits): StoredVenue {

@@ -2,7 +2,7 @@ import { applyVotes } from '@pet-friends/core/votes';
 import type { DogFact, DogFacts } from '@pet-friends/core/venue-kinds';
 import type { FactOrigin, StoredVenue } from './stored-venue';
 
-/** The imported facts, with members' word wherever it stands. */
+/** The imported facts, with members' votes wherever they stand. */
 export function standingFacts(venue: Pick<StoredVenue, 'facts' | 'community'>): DogFacts {
   return applyVotes(venue.facts, venue.community.facts);
 }

@@ -39,7 +39,7 @@ export async function withdrawVote(
   );
 }
 
-/** Sets aside, on a moderator's word, the votes on a venue that meet a condition. Then recount. */
+/** Sets aside, for a moderator, the votes on a venue that meet a condition. Then recount. */
 export async function dismissVotes(
   trx: Trx,
   venueId: string,

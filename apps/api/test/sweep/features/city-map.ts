@@ -1,10 +1,10 @@
 import { cityMapEndpoints } from '@pet-friends/contracts/city-map';
-import { importPlaces } from '../../support/venues';
+import { importVenues } from '../../support/venues';
 import { exercise, type FeatureSweep } from '../exercise';
 import { HOME } from '../world';
 
 export const sweep: FeatureSweep = async ({ server }) => {
-  const [park = ''] = await importPlaces(server, [
+  const [park = ''] = await importVenues(server, [
     { ...HOME, tags: { name: 'Tap Green', leisure: 'park' } },
   ]);
   return [

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { deskEndpoints as desk } from '@pet-friends/contracts/desk';
-import { importPlaces } from '../../support/venues';
+import { importVenues } from '../../support/venues';
 import { exercise, type FeatureSweep } from '../exercise';
 import { HOME } from '../world';
 
 export const sweep: FeatureSweep = async ({ server, owner }) => {
-  const place = { lat: HOME.lat + 0.02, lon: HOME.lon };
+  const spot = { lat: HOME.lat + 0.02, lon: HOME.lon };
   async function newVenue() {
     const tags = { amenity: 'cafe', name: randomUUID() };
-    return (await importPlaces(server, [{ ...place, tags }]))[0]!;
+    return (await importVenues(server, [{ ...spot, tags }]))[0]!;
   }
   const params = { id: await newVenue() };
   return [
@@ -18,8 +18,8 @@ export const sweep: FeatureSweep = async ({ server, owner }) => {
     exercise(desk.editVenue, () => ({ params, body: { name: 'Nook', openingHours: 'Sat 9-5' } })),
     exercise(desk.mergeVenues, async () => ({ params, body: { duplicateId: await newVenue() } })),
     exercise(desk.findDuplicates, () => ({
-      query: { ...place, name: 'Nook', category: 'cafe' as const },
+      query: { ...spot, name: 'Nook', category: 'cafe' as const },
     })),
-    exercise(desk.previewHours, () => ({ query: { ...place, openingHours: 'Mo-Fr 9-5' } })),
+    exercise(desk.previewHours, () => ({ query: { ...spot, openingHours: 'Mo-Fr 9-5' } })),
   ];
 };

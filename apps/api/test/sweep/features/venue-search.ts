@@ -1,10 +1,10 @@
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
-import { importPlaces } from '../../support/venues';
+import { importVenues } from '../../support/venues';
 import { exercise, type FeatureSweep } from '../exercise';
 import { HOME } from '../world';
 
 export const sweep: FeatureSweep = async ({ server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     { ...HOME, tags: { name: 'Corner Café', amenity: 'cafe', dog: 'yes' } },
     { ...HOME, tags: { name: 'Night Vet', amenity: 'veterinary', opening_hours: '24/7' } },
   ]);

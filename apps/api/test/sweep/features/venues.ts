@@ -1,11 +1,11 @@
 import { sharedVenueEndpoints } from '@pet-friends/contracts/shared-venues';
 import { venueEndpoints as endpoints } from '@pet-friends/contracts/venues';
-import { importPlaces } from '../../support/venues';
+import { importVenues } from '../../support/venues';
 import { exercise, type FeatureSweep } from '../exercise';
 import { HOME } from '../world';
 
 export const sweep: FeatureSweep = async ({ server, owner, friend }) => {
-  const [kept = '', spare = ''] = await importPlaces(server, [
+  const [kept = '', spare = ''] = await importVenues(server, [
     { ...HOME, tags: { amenity: 'cafe', name: 'Kept Kettle' } },
     { ...HOME, tags: { amenity: 'cafe', name: 'Spare Spoon' } },
   ]);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { metresBetween } from '@pet-friends/core/distance';
 import { MAP_FILE_SUFFIX } from '@/city-map/map-file';
 import { readShapes } from '../../readers/osm-shapes';
-import { generateSamplePlaces } from '../../samples/generate';
+import { generateSampleVenues } from '../../samples/generate';
 import { SAMPLE_CITIES } from '../../samples/sample-cities';
 import { openScratch } from '../../scratch';
 import { isAreaRelation } from '../add-shape';
@@ -17,7 +17,7 @@ const REACH_M = 10_000;
 const HOUSES_WITHIN_M = 1500;
 
 const [folder = ''] = process.argv.slice(2);
-const samples = generateSamplePlaces();
+const samples = generateSampleVenues();
 for (const [number, city] of SAMPLE_CITIES.entries()) {
   const plan = planTown(city, {
     seed: SEED * (number + 1),

@@ -14,7 +14,7 @@ const ALWAYS_OPEN = { opening_hours: '24/7', dog: 'inside', 'dog:size': 'any', r
  * Placed close to each centre, so that at any hour every filter finds something within 1 km, and
  * "Open now" has a café to leave out.
  */
-export const CORE_PLACES: CorePlace[] = [
+export const CORE_VENUES: CorePlace[] = [
   {
     category: 'cafe',
     name: { de: 'Bark & Brew', en: 'Bark & Brew', ja: 'Bark & Brew' },
