@@ -41,3 +41,8 @@ export function isDiskFull(error: unknown): boolean {
     codeOf(error),
   );
 }
+
+/** With the figures where the reserve was the cause, since such a disk does not look full. */
+export function describeFullDisk(error: unknown): string {
+  return error instanceof DiskFull ? error.message : 'The disk is full';
+}

@@ -66,6 +66,7 @@ export class Columns {
   /** By heading, the values of the rows to keep. */
   private readonly wanted = new Map<string, string[]>();
   private readonly found = new Set<string>();
+  private readonly leftOut = { rows: 0, values: new Set<string>() };
 
   constructor({ column = [], set = [], only = [] }: ColumnOptions = {}) {
     this.mapped = readFieldPairs('column', column, 'FIELD=HEADER');
@@ -98,6 +99,12 @@ export class Columns {
     return `. Its columns are ${listOf(this.found)}${advice}`;
   }
 
+  /** It names the values, so that a row with a slip in its cell does not vanish unseen. */
+  describeLeftOut(): string | undefined {
+    const { rows, values } = this.leftOut;
+    return rows > 0 ? `${rows} × ${listOf(values)}` : undefined;
+  }
+
   private adapt(entry: Entry, cells: Tags): Entry {
     const tags = { ...entry.tags };
     for (const [field, heading] of this.mapped) {
@@ -113,7 +120,7 @@ export class Columns {
 
   async *apply(entries: AsyncIterable<Entry>): AsyncGenerator<Entry> {
     const unseen = new Set(this.named);
-    const refused = new Set<string>();
+    const { leftOut } = this;
     let [hasEntries, hasKept] = [false, false];
     for await (const given of entries) {
       const cells = given.cells ?? given.tags;
@@ -123,7 +130,9 @@ export class Columns {
         ([key, values]) => !values.includes(plainForm(cells[key])),
       );
       if (miss) {
-        if (refused.size <= LISTED_AT_MOST) refused.add(cells[miss[0]] ?? '');
+        leftOut.rows += 1;
+        if (leftOut.values.size <= LISTED_AT_MOST)
+          leftOut.values.add(textOf(cells, miss[0]) ?? '(blank)');
         continue;
       }
       hasKept = true;
@@ -133,6 +142,7 @@ export class Columns {
     const [missing] = unseen;
     if (!hasEntries) return;
     if (missing !== undefined) throw new Error(`it has no column "${missing}"${this.advise()}`);
-    if (!hasKept) throw new Error(`--only keeps none of its rows, which have ${listOf(refused)}`);
+    if (!hasKept)
+      throw new Error(`--only keeps none of its rows, which have ${listOf(leftOut.values)}`);
   }
 }

@@ -28,6 +28,8 @@ export interface Source {
   read(onShapes: (batch: ShapeBatch) => void): AsyncIterable<Entry> | Iterable<Entry>;
   /** The end of a refusal, which tells how to supply a field that no row had. */
   advise?(field: string): string;
+  /** Once it is read, the rows that a filter kept back, if any. */
+  describeLeftOut?(): string | undefined;
 }
 
 export function sourceNameOf({ name, sourceName }: Source): string {

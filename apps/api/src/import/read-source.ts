@@ -6,7 +6,7 @@ import { FILE_ORIGIN, isOsmId, osmIdOf, type Identity } from './listings';
 import type { MapIntake } from './map/map-import';
 import { readEntry, type Problem } from './read-entry';
 import { SKIP_REASONS, tally, type ImportReport, type SkipReason } from './report';
-import { excerptOf, textOf } from './tags';
+import { digitsOf, excerptOf } from './tags';
 
 interface Destination {
   intake: Intake;
@@ -24,7 +24,7 @@ function exampleOf({ where }: Entry, { value }: Problem<unknown>): string {
 
 /** Only OpenStreetMap's own tags speak for its element. A row in our columns is the file's own. */
 function identityOf({ tags }: Entry): Identity {
-  const id = textOf(tags, 'id');
+  const id = digitsOf(tags, 'id');
   if (!id || !isOsmId(id)) return { origin: FILE_ORIGIN, rowId: id };
   return kindOfTags(tags) ? { origin: id } : { origin: FILE_ORIGIN, osmId: id };
 }
@@ -71,6 +71,8 @@ export async function readSource(source: Source, destination: Destination): Prom
     hasGoodRow = true;
     onEntry(details);
   }
+  const leftOut = source.describeLeftOut?.();
+  if (leftOut) report.leftOut.push(prefix + leftOut);
   if (hasGoodRow || !firstFault) return map?.finish();
   const advice = source.advise?.(firstFault.field) ?? '';
   throw new Error(`it holds no usable place: ${firstFault.text}${advice}`);

@@ -23,6 +23,7 @@ export const WARNINGS = {
 export type Warning = keyof typeof WARNINGS;
 
 const EXAMPLES_KEPT = 3;
+const RETIRED_NAMED = 20;
 
 type Tallies<Cause extends string> = Partial<Record<Cause, { count: number; examples: string[] }>>;
 
@@ -34,7 +35,11 @@ export interface ImportReport {
   retired: number;
   /** Known venues that their only list no longer holds. */
   dropped: number;
+  /** The first venues of those two counts. */
+  retiredNames: string[];
   samplesRetired: number;
+  /** For each file, how many rows `--only` kept back, and their values. */
+  leftOut: string[];
   /** The sources whose file was no update of the earlier one of its name. */
   otherLists: string[];
   skipped: Tallies<SkipReason>;
@@ -43,7 +48,7 @@ export interface ImportReport {
 
 export function emptyReport(): ImportReport {
   const counts = { added: 0, updated: 0, unchanged: 0, retired: 0, dropped: 0, samplesRetired: 0 };
-  return { ...counts, otherLists: [], skipped: {}, warnings: {} };
+  return { ...counts, retiredNames: [], leftOut: [], otherLists: [], skipped: {}, warnings: {} };
 }
 
 export function tally<Cause extends string>(
@@ -54,6 +59,14 @@ export function tally<Cause extends string>(
   const entry = (tallies[cause] ??= { count: 0, examples: [] });
   entry.count += 1;
   if (entry.examples.length < EXAMPLES_KEPT) entry.examples.push(example);
+}
+
+export function noteRetired(report: ImportReport, name: string, venueId: string): void {
+  if (report.retiredNames.length < RETIRED_NAMED) report.retiredNames.push(`${name} (${venueId})`);
+}
+
+function section(title: string, lines: string[]): string[] {
+  return lines.length > 0 ? [title, ...lines] : [];
 }
 
 function linesOf<Cause extends string>(
@@ -71,13 +84,16 @@ function linesOf<Cause extends string>(
 export function describeReport(report: ImportReport): string {
   const { added, updated, unchanged, retired, dropped, samplesRetired } = report;
   const skipped = Object.values(report.skipped).reduce((sum, { count }) => sum + count, 0);
-  const warnings = linesOf(report.warnings, WARNINGS);
+  const names = [...report.retiredNames, ...(retired + dropped > RETIRED_NAMED ? '…' : '')];
+  const indented = (line: string): string => `  ${line}`;
   return [
     `${added} added, ${updated} updated, ${unchanged} unchanged, ${skipped} skipped`,
     ...linesOf(report.skipped, SKIP_REASONS),
-    ...(warnings.length > 0 ? ['Imported with a value left out:', ...warnings] : []),
+    ...section('Left out by --only:', report.leftOut.map(indented)),
+    ...section('Imported with a value left out:', linesOf(report.warnings, WARNINGS)),
     ...(retired > 0 ? [`Places retired as closed or private: ${retired}`] : []),
     ...(dropped > 0 ? [`Places retired as no longer listed: ${dropped}`] : []),
+    ...names.map(indented),
     ...report.otherLists.map(
       (name) => `${name} holds under half of the last list of that name, so it retires nothing.`,
     ),

@@ -1,5 +1,6 @@
 import type { Db } from '@/db/database';
-import { isDiskFull, type DataDisk } from '@/disk-space';
+import { describeFullDisk, isDiskFull, type DataDisk } from '@/disk-space';
+import { venueIdOf } from '@/services/venues/stored-venue';
 import { causeOf } from '@/system-error';
 import { sourceNameOf, type Source } from './entry';
 import { Intake } from './intake';
@@ -7,7 +8,7 @@ import { learnKnownVenues, type KnownVenues } from './known-venues';
 import { beginMapImport, type MapImport } from './map/map-import';
 import { nextVersion, type NearOf } from './next-version';
 import { readSource } from './read-source';
-import { emptyReport, type ImportReport } from './report';
+import { emptyReport, noteRetired, type ImportReport } from './report';
 import { openScratch } from './scratch';
 import { readVersions } from './staging/live-versions';
 import { DRY_STAGE, STAGE_BATCH_SIZE, stageImport, type Stage } from './staging/stage';
@@ -37,7 +38,7 @@ interface Run {
 
 /** The error that an operator sees when an import has failed on one of its files. */
 export function refusalOf(file: string, cause: unknown): Error {
-  const fault = isDiskFull(cause) ? 'The disk is full' : `${file}: ${causeOf(cause)}`;
+  const fault = isDiskFull(cause) ? describeFullDisk(cause) : `${file}: ${causeOf(cause)}`;
   return new Error(`${fault}. Nothing was imported.`, { cause });
 }
 
@@ -83,6 +84,9 @@ async function stageChanges(run: Run, nearOf: NearOf): Promise<void> {
       const change = nextVersion(live ? key : nextNumber++, live, news, { now, nearOf });
       const isListed = news.listings.some(({ isGone }) => !isGone);
       if (isListed || change.outcome !== 'unchanged') report[change.outcome] += 1;
+      if (live && (change.outcome === 'retired' || change.outcome === 'dropped')) {
+        noteRetired(report, live.venue.name, venueIdOf(key));
+      }
       return change.version ?? [];
     });
     await stage.put(versions);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import type { ColumnOptions } from '@/import/columns';
+import { describeReport } from '@/import/report';
 import { csv, startImporter } from './support';
 
 const HEADINGS = ['OBJECTID', 'PARK NAME', 'Type', 'Enclosed', 'Rule', 'ACRES', 'Y', 'X'];
@@ -39,6 +40,13 @@ test('filters on two columns must both hold', async () => {
   const { importFiles, names } = await startImporter();
   await importFiles({ LIST }, { ...OPTIONS, only: [...OPTIONS.only, 'Enclosed=N'] });
   expect(await names()).toEqual(['Birch Field']);
+});
+
+test('the report names the values that a filter left out', async () => {
+  const { importFiles } = await startImporter();
+  const file = csv('lat,lon,Status', '1,9,Open', '2,9,Open.', '3,9,', '4,9,Open.');
+  const report = await importFiles({ file }, { set: ['category=dog_park'], only: ['Status=Open'] });
+  expect(describeReport(report)).toContain('Left out by --only:\n  3 × Open., (blank)');
 });
 
 test('an option settles which of two like columns is read', async () => {

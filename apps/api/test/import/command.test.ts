@@ -35,7 +35,7 @@ test('the command takes its options, reports, and changes nothing in a dry run',
   expect(existsSync(join(folder, 'data'))).toBe(false);
   const report = await run('a.csv');
   expect(report).toMatch(
-    /^2 added, 0 updated, 0 unchanged, 1 skipped\n {2}1 × no name: row 4\nSample places retired: \d{3}\n$/,
+    /^2 added, 0 updated, 0 unchanged, 1 skipped\n {2}1 × no name: row 4\nLeft out by --only:\n {2}1 × 0\nSample places retired: \d{3}\n$/,
   );
   expect(foretold).toBe(report + DRY);
 

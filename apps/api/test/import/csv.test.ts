@@ -100,3 +100,10 @@ test.each([
   await expect(importFiles({ 'a.csv': content })).rejects.toThrow(fault);
   expect(await names()).toEqual([]);
 });
+
+test('a row keeps its id when an export writes 7 as 7.0', async () => {
+  const { importFiles, venues } = await startImporter();
+  await importFiles({ file: csv('id,name,category,lat,lon', '7,Before,cafe,50,10') });
+  await importFiles({ file: csv('id,name,category,lat,lon', '7.0,After,cafe,50,10') });
+  expect(await venues()).toMatchObject([{ id: 'v_1', name: 'After' }]);
+});

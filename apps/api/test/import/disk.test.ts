@@ -15,7 +15,7 @@ function cafes(count: number) {
     position: { lat: 50, lon: 10 },
     tags: { category: 'cafe', name: `Café ${at}`, address: 'Long Road '.repeat(50) },
   }));
-  return [{ name: 'cafes.csv', entries }];
+  return [{ name: 'cafes.csv', read: () => entries }];
 }
 
 test('an import stops at the reserve, and takes back what it had stored', async () => {
@@ -24,7 +24,9 @@ test('an import stops at the reserve, and takes back what it had stored', async 
   const progress: ImportOptions['progress'] = (step) => {
     if (step === 'Storing places') disk.diskReserveBytes = Infinity;
   };
-  await expect(runImport(db, cafes(600), { now: 0, disk, progress })).rejects.toThrow(REFUSAL);
+  await expect(runImport(db, cafes(600), { now: 0, disk, progress })).rejects.toThrow(
+    /^The disk is full: .* MB free, and .* in reserve\. Nothing was imported\.$/,
+  );
   expect(await db.selectFrom('venueVersions').select('number').execute()).toEqual([]);
 });
 

@@ -43,7 +43,7 @@ test.each(Object.entries(WRITERS))(
     await importFiles({ vets: write('AB') });
 
     const report = await importFiles({ vets: write('B') });
-    expect(describeReport(report)).toContain('Places retired as no longer listed: 1');
+    expect(describeReport(report)).toContain('Places retired as no longer listed: 1\n  A (v_1)');
     expect(await emergencyList()).toEqual(['v_2 B']);
     expect(await requireVenue(server.db, 'v_1')).toMatchObject({ name: 'A', status: 'retired' });
     expect(await importFiles({ vets: write('B') })).toMatchObject({ dropped: 0, unchanged: 1 });

@@ -1,8 +1,5 @@
 import type { LatLon } from '@pet-friends/core/distance';
-
-function wrapped(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
-}
+import { wrapDegrees } from '@pet-friends/core/outline';
 
 /** The middle of the points' bounding box, which is also what Overpass gives as `center`. */
 export function centreOf(points: LatLon[]): LatLon | undefined {
@@ -12,11 +9,11 @@ export function centreOf(points: LatLon[]): LatLon | undefined {
   let [south, north, west, east] = [first.lat, first.lat, 0, 0];
   for (const { lat, lon } of points) {
     if (!(Math.abs(lon) <= 180)) return { lat, lon };
-    const eastward = wrapped(lon - first.lon);
+    const eastward = wrapDegrees(lon - first.lon);
     south = Math.min(south, lat);
     north = Math.max(north, lat);
     west = Math.min(west, eastward);
     east = Math.max(east, eastward);
   }
-  return { lat: (south + north) / 2, lon: wrapped(first.lon + (west + east) / 2) };
+  return { lat: (south + north) / 2, lon: wrapDegrees(first.lon + (west + east) / 2) };
 }

@@ -58,5 +58,6 @@ export function openSource(path: string, columns = new Columns()): Source {
     name: path,
     read: (onShapes) => columns.apply(readEntries(path, columns, onShapes)),
     advise: (field) => columns.advise(field),
+    describeLeftOut: () => columns.describeLeftOut(),
   };
 }
