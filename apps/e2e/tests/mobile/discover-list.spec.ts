@@ -1,11 +1,20 @@
-import { cards, chip, expectCards, HERE, importPlaces, type Place } from '../../support/discover';
+import {
+  cards,
+  chip,
+  expectCards,
+  HERE,
+  importPlaces,
+  expectText,
+  untilKept,
+  type VenueRow,
+} from '../../support/discover';
 import { button, expect, test } from '../../support/fixtures';
 
 test.use({ geolocation: HERE, permissions: ['geolocation'] });
 test.beforeEach(({ member }) => expect(member.token).toBeTruthy());
 
 const SEARCH = /\/venues\?/;
-const CUP_AND_TABLE: Place[] = [
+const CUP_AND_TABLE: VenueRow[] = [
   ['Near Cup', 'cafe', 100],
   ['Far Table', 'restaurant', 2000],
 ];
@@ -28,16 +37,34 @@ test('a long list mounts only the cards near the screen, and scrolls to its end'
   await expect.poll(() => cards(page).count()).toBeLessThan(25);
 });
 
-test('on a stalled link, the kept places answer a new filter', async ({ page, server }) => {
+test('on a stalled link, the kept venues answer a new filter, and the list says why', async ({
+  page,
+  server,
+}) => {
   await importPlaces(server, CUP_AND_TABLE);
   await page.goto('/');
-  await page.waitForFunction(() => localStorage.getItem('venue-areas')?.includes('Near Cup'));
+  await untilKept(page, 'areas', 'Near Cup');
   await expectCards(page, ['Near Cup', 'Far Table']);
 
   await page.route(SEARCH, () => undefined);
   await chip(page, 'Restaurant').click();
   await expectCards(page, ['Far Table']);
-  await expect(page.getByText(/^Offline/)).toBeHidden();
+  await expectText(page, /^The server is slow to answer\. These places were saved/);
+});
+
+test('a server that answers 502 is not called "Offline", and can be tried again', async ({
+  page,
+  server,
+}) => {
+  await importPlaces(server, CUP_AND_TABLE);
+  await page.goto('/');
+  await untilKept(page, 'areas', 'Near Cup');
+
+  await page.route(SEARCH, (route) => route.fulfill({ status: 502, body: '<h1>Bad Gateway</h1>' }));
+  await chip(page, 'Restaurant').click();
+  await expectText(page, /^The server has a problem\. These places were saved/);
+  await expectCards(page, ['Far Table']);
+  await expect(button(page, 'Retry')).toBeVisible();
 });
 
 test('with no kept places, a stalled search shows that it is waiting', async ({ page, server }) => {

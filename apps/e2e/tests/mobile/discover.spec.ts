@@ -1,22 +1,27 @@
+import { dogEndpoints } from '@pet-friends/contracts/dogs';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
+import { venueEndpoints } from '@pet-friends/contracts/venues';
 import type { Page } from '@playwright/test';
-import { cards, chip, expectCards, HERE, importPlaces } from '../../support/discover';
+import {
+  cards,
+  chip,
+  chooseLocation,
+  expectCards,
+  expectText,
+  HERE,
+  importNodes,
+  importPlaces,
+  searchField,
+  type VenueRow,
+} from '../../support/discover';
 import { button, expect, test } from '../../support/fixtures';
+import { tab } from '../../support/locators';
 
 test.use({ geolocation: HERE, permissions: ['geolocation'], timezoneId: 'Europe/Berlin' });
 
 async function chooseDistance(page: Page, distance: string) {
   await button(page, /^Within /).click();
   await page.getByRole('radio', { name: distance, exact: true }).click();
-}
-
-async function chooseTime(page: Page, weekday: string, time: string) {
-  await button(page, 'Now').click();
-  await page
-    .getByRole('radio', { name: new RegExp(`^${weekday} `) })
-    .first()
-    .click();
-  await page.getByLabel('Time at the place').selectOption({ label: time });
-  await button(page, 'Show places open then').click();
 }
 
 test.beforeEach(({ member }) => expect(member.token).toBeTruthy());
@@ -62,91 +67,205 @@ test('a slip is forgiven, and an empty list offers its ways out', async ({ page,
   await expectCards(page, ['Birch Meadow']);
 });
 
-test('someone far from any place is offered the nearest covered city', async ({ page }) => {
+test('a town with no venues gets advice, and the nearest covered city', async ({ page }) => {
   await page.goto('/');
+  await expectText(page, 'No pet-friendly places found here — widen the distance.');
+  await expectText(page, 'ask whoever runs this app to import your town');
+  await expect(button(page, 'Suggest a missing place')).toBeVisible();
+  await expect(button(page, 'Search in your maps app')).toBeVisible();
   await button(page, /^Look in /).click();
   await expect(cards(page).first()).toContainText('Sample');
 });
 
-test('a rainy Sunday: a café where dogs may sit inside', async ({ page, server }) => {
+test('a text with no match gets advice, and can be suggested under that name', async ({
+  page,
+  server,
+}) => {
+  await importPlaces(server, [['Near Cup', 'cafe', 100]]);
+  await page.goto('/');
+  await searchField(page).fill('Zyxxo');
+  await expectText(page, 'Nothing matches “Zyxxo”');
+  await expectText(page, 'Check the spelling');
+  await button(page, 'Suggest a missing place').click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Zyxxo');
+});
+
+test('an exact name further off beats a near miss', async ({ page, server }) => {
   await importPlaces(server, [
-    ['Terrace', 'cafe', 100, '24/7', 'outside'],
-    ['Weekdays', 'cafe', 200, 'Mo-Fr 08:00-18:00', 'inside'],
-    ['Fireside', 'cafe', 300, 'Su 10:00-17:00', 'inside'],
+    ['Valero', 'restaurant', 100],
+    ['Valera', 'vet', 14_000],
   ]);
   await page.goto('/');
+  await searchField(page).fill('Valera');
+  await expectCards(page, ['Valera14 km']);
+});
+
+test('Discover opens on the dog, and a size limit is never a welcome', async ({
+  page,
+  server,
+  member,
+}) => {
+  await importPlaces(server, [
+    ['Vague Cup', 'cafe', 50],
+    ['Lap Cup', 'cafe', 100, '', 'yes'],
+    ['Roomy Cup', 'cafe', 200, '', 'yes'],
+    ['Elm Green', 'park', 900],
+    ['Birch Meadow', 'dog_park', 5000],
+  ]);
+  const { venues } = await member.call(venueSearchEndpoints.search, {
+    query: { lat: HERE.latitude, lon: HERE.longitude, q: 'Lap Cup' },
+  });
+  await member.call(venueEndpoints.setFact, {
+    params: { id: venues[0]!.id, fact: 'sizeLimit' },
+    body: { value: 'small' },
+  });
+  await member.call(dogEndpoints.update, { params: member.dog, body: { size: 'large' } });
+  await page.goto('/');
+  const shelf = page.getByTestId('shelf-card');
+  await expect(page.getByRole('heading', { name: 'Good for Rex' })).toBeVisible();
+  await expect(shelf).toHaveText([/Birch Meadow/, /Elm Green/, /Roomy Cup/]);
+  await expectCards(page, ['Vague', 'Lap Cup.*Small dogs only, so not for Rex', 'Roomy', 'Elm']);
+  await expect(cards(page).nth(1)).not.toContainText('Dogs welcome');
+
+  await chip(page, 'Fits Rex').click();
+  await expectCards(page, ['Vague', 'Roomy', 'Elm']);
   await chip(page, 'Café').click();
-  await chip(page, 'Dogs inside').click();
-  await chooseTime(page, 'Sun', '14:00');
-  await expectCards(page, ['Fireside']);
-  await cards(page).click();
-  await expect(page.getByRole('heading', { name: 'Fireside' }).first()).toBeVisible();
+  await expect(shelf).toHaveCount(0);
 });
 
-test('a vet at 23:30, by a tap or by typing, also offline', async ({ page, server, context }) => {
-  await importPlaces(server, [
-    ['Day Practice', 'vet', 300, 'Mo-Su 09:00-18:00'],
-    ['Village Vet', 'vet', 2000],
-    ['Night Clinic', 'vet', 14_000, '24/7'],
+test('cards tell venues apart, and a hint never counts as confirmed', async ({ page, server }) => {
+  const branch = { amenity: 'cafe', name: 'Beanery', brand: 'Beanery' };
+  await importNodes(server, [
+    {
+      north: 100,
+      amenity: 'pub',
+      name: 'Anchor',
+      outdoor_seating: 'yes',
+      'addr:street': 'Elm Street',
+      'addr:housenumber': 4,
+    },
+    { north: 200, ...branch },
+    { north: 300, leisure: 'dog_park', name: 'Birch Meadow', barrier: 'fence', dog: 'unleashed' },
+    ...[4000, 5000, 6000].map((north) => ({ north, ...branch, dog: 'yes' })),
   ]);
-  const night = new Date();
-  night.setUTCHours(22, 30);
-  await page.clock.install({ time: night });
   await page.goto('/');
-  await page.getByRole('searchbox').fill('emergency vet');
-  await expectCards(page, ['Night Clinic', 'Village Vet', 'Day Practice']);
-  await button(page, 'Clear text').click();
+  await expectCards(page, [
+    'Anchor100 mPub or bar · Elm Street 4.*not confirmed.*Has outdoor seating',
+    'Beanery.*not confirmed.*3 other branches welcome dogs',
+    'Birch Meadow.*Dog park.*No posted hours.*Off-leash.*Fenced',
+  ]);
+  await expect(page.getByText('Not rated')).toHaveCount(0);
+  await chip(page, 'Dogs confirmed').click();
+  await expectCards(page, ['Birch Meadow']);
+  await button(page, 'Clear filters').click();
 
-  await context.setOffline(true);
-  await button(page, 'Emergency vet').click();
-  await expectCards(page, ['Night Clinic', 'Village Vet', 'Day Practice']);
-  await expect(button(page, 'Call Night Clinic')).toBeVisible();
+  await button(page, 'All filters').click();
+  await chip(page.getByRole('dialog'), 'Outdoor seating').click();
+  await button(page, 'Show 1 place').click();
+  await expectCards(page, ['Anchor']);
 });
 
-test('next Saturday in another city', async ({ page }) => {
+test('the controls take a fifth of the screen at most, with the filters and Clear in view', async ({
+  page,
+  server,
+}) => {
+  await importPlaces(server, [['Fireside', 'cafe', 300, '24/7', 'inside']]);
   await page.goto('/');
-  await button(page, 'Near you').click();
-  await page.getByRole('searchbox', { name: 'Search cities' }).fill('Tokyo');
-  await button(page, /^Tokyo, .*JP$/)
-    .first()
-    .click();
-  await chooseTime(page, 'Sat', '11:00');
-  await expect(button(page, 'Near Tokyo')).toBeVisible();
-  await expect(chip(page, 'Open then')).toBeChecked();
-  await expect(cards(page).first()).toContainText('Open');
-  await expect(cards(page).filter({ hasText: 'Closed' })).toHaveCount(0);
+  for (const name of ['Café', 'Open now', 'Dogs inside']) await chip(page, name).click();
+  const controls = page.getByTestId('search-controls');
+  await expect(controls.getByRole('status')).toHaveText('1 place · Café, Open now, Dogs inside');
+  await expect(button(page, 'Clear filters')).toBeInViewport({ ratio: 1 });
+  expect((await controls.boundingBox())!.height).toBeLessThanOrEqual(844 / 5);
 });
 
-test('offline on a cold start, a café that has closed since is closed to filter, card and page', async ({
+test('typed words become chips that can be removed, and a name stays a name', async ({
   page,
   server,
 }) => {
   await importPlaces(server, [
-    ['Daylight', 'cafe', 100, 'Mo-Su 08:00-18:00'],
-    ['Grüne Pfote', 'cafe', 400, '24/7'],
+    ['Shut Cup', 'cafe', 100, 'off'],
+    ['Night Cup', 'cafe', 200, '24/7'],
+    ['Open House', 'restaurant', 300, 'off'],
+    ['Dr. Sommer', 'vet', 400],
   ]);
-  const clock = new Date();
-  await page.clock.setFixedTime(clock.setUTCHours(12, 0));
   await page.goto('/');
-  await page.waitForFunction(() => localStorage.getItem('venue-areas')?.includes('Daylight'));
+  await searchField(page).fill('open cafe');
+  await expectCards(page, ['Night Cup']);
+  await expect(button(page, 'Remove Café')).toBeInViewport();
+  await button(page, 'Remove Open now').click();
+  await expect(searchField(page)).toHaveValue('cafe');
+  await expectCards(page, ['Shut Cup', 'Night Cup']);
 
-  await page.route(/\/(venues|me)\b/, (route) => route.abort());
-  await page.clock.setFixedTime(clock.setUTCHours(17, 5));
-  await page.reload();
-  await expect(page.getByText(/^Offline\. These places were saved/)).toBeVisible();
-  await expectCards(page, ['Daylight.*Closed', 'Grüne Pfote.*Open']);
-  await page.getByRole('searchbox').fill('gruene');
-  await expectCards(page, ['Grüne Pfote']);
-  await button(page, 'Clear text').click();
+  await searchField(page).fill('Open House');
+  await expectCards(page, ['Open House']);
+  await expect(button(page, /^Remove /)).toHaveCount(0);
+  await searchField(page).fill('Tierarzt');
+  await expectCards(page, ['Dr. Sommer']);
+  await expect(button(page, 'Remove Vet')).toBeVisible();
+});
+
+test('a station sets the position: typed after "near", suggested, or chosen', async ({
+  page,
+  server,
+}) => {
+  await importNodes(server, [
+    { north: 100, amenity: 'cafe', name: 'Home Cup' },
+    { north: 8200, amenity: 'cafe', name: 'Platform Cup' },
+    { north: 8000, railway: 'station', name: 'Lindentor' },
+  ]);
+  await page.goto('/');
+  await searchField(page).fill('cafe near Lindentor');
+  await expectCards(page, ['Platform Cup200 m']);
+  await button(page, 'Remove Near Lindentor').click();
+  await expectCards(page, ['Home Cup']);
+
+  await searchField(page).fill('cafe lindent');
+  await button(page, /^Lindentor, Station/).click();
+  await expect(searchField(page)).toHaveValue('cafe');
+  await expectCards(page, ['Platform Cup200 m']);
+  await button(page, 'Near Lindentor').click();
+  await button(page, 'Use my location').click();
+  await expectCards(page, ['Home Cup']);
+
+  await button(page, 'Near you').click();
+  await chooseLocation(page, 'Lindentor');
+  await expectCards(page, ['Platform Cup200 m']);
+});
+
+test('choosing where to look takes the place of a typed location', async ({ page, server }) => {
+  await importPlaces(server, [
+    ['Home Cup', 'cafe', 100],
+    ['Elmwood', 'park', 8000],
+    ['Gate Cup', 'cafe', 8100],
+  ]);
+  await page.goto('/');
+  await searchField(page).fill('cafe near Elmwood');
+  await expectCards(page, ['Gate Cup']);
+  await button(page, 'Near Elmwood').click();
+  await button(page, 'Use my location').click();
+  await expectCards(page, ['Home Cup']);
+  await expect(searchField(page)).toHaveValue('cafe');
+});
+
+test('the list and the map share their text, filters and count', async ({ page, server }) => {
+  await importPlaces(server, [
+    ...Array.from({ length: 70 }, (_, index): VenueRow => [
+      `Cup ${index}`,
+      'cafe',
+      40 * index,
+      index % 2 ? '24/7' : 'off',
+    ]),
+    ['Zinc Table', 'restaurant', 50, '24/7'],
+  ]);
+  const summary = page.getByRole('status').filter({ hasText: /\d places/ });
+  await page.goto('/');
+  await searchField(page).fill('cafe');
+  await expect(summary).toHaveText('70 places · Café');
+  await tab(page, 'Map').click();
+  await expect(searchField(page)).toHaveValue('cafe');
   await chip(page, 'Open now').click();
-  await expectCards(page, ['Grüne Pfote']);
-  await chip(page, 'Open now').click();
-  await cards(page).filter({ hasText: 'Daylight' }).click();
-  await expect(page.getByRole('heading', { name: 'Daylight' }).first()).toBeVisible();
-  await expect(
-    page
-      .getByText(/^Closed/)
-      .filter({ visible: true })
-      .first(),
-  ).toBeVisible();
+  await expect(summary).toHaveText('35 places · Café, Open now');
+  await tab(page, 'Discover').click();
+  await expect(summary).toHaveText('35 places · Café, Open now');
+  await expect(cards(page).first()).toContainText('Cup 1');
 });
