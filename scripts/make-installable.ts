@@ -20,7 +20,7 @@ await sharp('apps/mobile/assets/mark.png')
 const { warnings } = await generateSW({
   swDest: `${FOLDER}/service-worker.js`,
   globDirectory: FOLDER,
-  globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+  globPatterns: ['**/*.{html,js,css,ttf,png,svg,ico,webmanifest}'],
   // Expo puts fonts under assets/…/node_modules, which the default would leave out.
   globIgnores: [],
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,

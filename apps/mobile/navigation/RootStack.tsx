@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
-import { lazyScreen } from './lazy-screen';
+import { joiningScreen } from './screen-scripts';
 import type { StackRoute } from './route';
 import { signedOutRoutes } from './routes/account';
 import { sharedVenueRoute } from './routes/venues';
@@ -18,17 +18,15 @@ const Stack = createNativeStackNavigator<RootParams>();
 /** Each stage's first screen, and the screens that can open over it. */
 const STAGES: Record<Stage, { home: ComponentType; routes: Record<string, StackRoute<never>> }> = {
   SignIn: {
-    home: lazyScreen(async () => (await import('@/screens/auth/SignInScreen')).SignInScreen),
+    home: joiningScreen('SignInScreen'),
     routes: { ...signedOutRoutes, Venue: sharedVenueRoute },
   },
   Onboarding: {
-    home: lazyScreen(
-      async () => (await import('@/screens/auth/OnboardingScreen')).OnboardingScreen,
-    ),
+    home: joiningScreen('OnboardingScreen'),
     routes: {},
   },
   FirstDog: {
-    home: lazyScreen(async () => (await import('@/screens/dogs/FirstDogScreen')).FirstDogScreen),
+    home: joiningScreen('FirstDogScreen'),
     routes: {},
   },
   Tabs: { home: Tabs, routes: STACK_ROUTES },

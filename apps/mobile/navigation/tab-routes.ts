@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { DiscoverScreen } from '@/screens/venues/DiscoverScreen';
 import { lazyScreen } from './lazy-screen';
+import { memberScreen } from './screen-scripts';
 
 export type TabName = 'Discover' | 'Map' | 'Match' | 'Feed' | 'Walk';
 export type TabParams = Record<TabName, undefined>;
@@ -26,16 +27,16 @@ export const TAB_ROUTES: Record<TabName, TabRoute> = {
   Match: {
     path: 'match',
     glyphs: { idle: 'heart-outline', chosen: 'heart' },
-    screen: lazyScreen(async () => (await import('@/screens/match/MatchScreen')).MatchScreen),
+    screen: memberScreen('MatchScreen'),
   },
   Feed: {
     path: 'feed',
     glyphs: { idle: 'image-multiple-outline', chosen: 'image-multiple' },
-    screen: lazyScreen(async () => (await import('@/screens/feed/FeedScreen')).FeedScreen),
+    screen: memberScreen('FeedScreen'),
   },
   Walk: {
     path: 'walk',
     glyphs: { idle: 'paw-outline', chosen: 'paw' },
-    screen: lazyScreen(async () => (await import('@/screens/walks/WalkHomeScreen')).WalkHomeScreen),
+    screen: memberScreen('WalkHomeScreen'),
   },
 };

@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 export type AccountParams = {
@@ -16,55 +16,42 @@ export const accountRoutes: StackRoutes<AccountParams> = {
   PublicProfile: {
     path: 'members/:id',
     title: 'account.publicProfile.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/account/PublicProfileScreen')).PublicProfileScreen,
-    ),
+    screen: memberScreen('PublicProfileScreen'),
   },
   StoredData: {
     path: 'profile/stored',
     title: 'account.stored.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/account/StoredDataScreen')).StoredDataScreen,
-    ),
+    screen: memberScreen('StoredDataScreen'),
   },
   ChangeAddress: {
     path: 'profile/email',
     title: 'account.address.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/account/ChangeAddressScreen')).ChangeAddressScreen,
-    ),
+    screen: memberScreen('ChangeAddressScreen'),
   },
   ChangePassword: {
     path: 'profile/password',
     title: 'account.password.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/account/ChangePasswordScreen')).ChangePasswordScreen,
-    ),
+    screen: memberScreen('ChangePasswordScreen'),
   },
   RenewRecoveryCode: {
     path: 'profile/recovery-code',
     title: 'account.code.title',
-    screen: lazyScreen(
-      async () =>
-        (await import('@/screens/account/RenewRecoveryCodeScreen')).RenewRecoveryCodeScreen,
-    ),
+    screen: memberScreen('RenewRecoveryCodeScreen'),
   },
   Devices: {
     path: 'profile/devices',
     title: 'account.devices.title',
-    screen: lazyScreen(async () => (await import('@/screens/account/DevicesScreen')).DevicesScreen),
+    screen: memberScreen('DevicesScreen'),
   },
   Export: {
     path: 'profile/export',
     title: 'account.export.title',
-    screen: lazyScreen(async () => (await import('@/screens/account/ExportScreen')).ExportScreen),
+    screen: memberScreen('ExportScreen'),
   },
   DeleteAccount: {
     path: 'profile/delete',
     title: 'account.remove.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/account/DeleteAccountScreen')).DeleteAccountScreen,
-    ),
+    screen: memberScreen('DeleteAccountScreen'),
   },
 };
 
@@ -74,8 +61,6 @@ export const signedOutRoutes: StackRoutes<SignedOutParams> = {
   RecoverAccount: {
     path: 'recover',
     title: 'account.recover.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/account/RecoverAccountScreen')).RecoverAccountScreen,
-    ),
+    screen: memberScreen('RecoverAccountScreen'),
   },
 };

@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 export type AssistantParams = { Assistant: undefined };
@@ -7,8 +7,6 @@ export const assistantRoutes: StackRoutes<AssistantParams> = {
   Assistant: {
     path: 'assistant',
     title: 'common.assistant',
-    screen: lazyScreen(
-      async () => (await import('@/screens/assistant/AssistantScreen')).AssistantScreen,
-    ),
+    screen: memberScreen('AssistantScreen'),
   },
 };

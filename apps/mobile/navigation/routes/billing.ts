@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 /** `reason` is the limit that the member has just met. */
@@ -10,6 +10,6 @@ export const billingRoutes: StackRoutes<BillingParams> = {
   Paywall: {
     path: 'plans',
     title: 'billing.title',
-    screen: lazyScreen(async () => (await import('@/screens/billing/PaywallScreen')).PaywallScreen),
+    screen: memberScreen('PaywallScreen'),
   },
 };

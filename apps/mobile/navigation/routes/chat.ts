@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 /** A chat goes by its friendship's id. */
@@ -8,13 +8,11 @@ export const chatRoutes: StackRoutes<ChatParams> = {
   Friends: {
     path: 'friends',
     title: 'chat.friends',
-    screen: lazyScreen(
-      async () => (await import('@/screens/chat/FriendListScreen')).FriendListScreen,
-    ),
+    screen: memberScreen('FriendListScreen'),
   },
   Chat: {
     path: 'friends/:id',
     title: 'chat.title',
-    screen: lazyScreen(async () => (await import('@/screens/chat/ChatScreen')).ChatScreen),
+    screen: memberScreen('ChatScreen'),
   },
 };

@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 export type FeedParams = { NewPost: undefined; Post: { id: string } };
@@ -7,11 +7,11 @@ export const feedRoutes: StackRoutes<FeedParams> = {
   NewPost: {
     path: 'new-post',
     title: 'feed.compose.title',
-    screen: lazyScreen(async () => (await import('@/screens/feed/NewPostScreen')).NewPostScreen),
+    screen: memberScreen('NewPostScreen'),
   },
   Post: {
     path: 'posts/:id',
     title: 'feed.post',
-    screen: lazyScreen(async () => (await import('@/screens/feed/PostScreen')).PostScreen),
+    screen: memberScreen('PostScreen'),
   },
 };

@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 export type MatchParams = { Admirers: { dogId: string } };
@@ -7,6 +7,6 @@ export const matchRoutes: StackRoutes<MatchParams> = {
   Admirers: {
     path: 'dogs/:dogId/likes',
     title: 'match.admirers.title',
-    screen: lazyScreen(async () => (await import('@/screens/match/AdmirersScreen')).AdmirersScreen),
+    screen: memberScreen('AdmirersScreen'),
   },
 };

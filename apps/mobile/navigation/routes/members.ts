@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 export type MemberParams = { Profile: undefined; NewDog: undefined; EditDog: { id: string } };
@@ -7,18 +7,16 @@ export const memberRoutes: StackRoutes<MemberParams> = {
   Profile: {
     path: 'profile',
     title: 'members.profile',
-    screen: lazyScreen(async () => (await import('@/screens/members/ProfileScreen')).ProfileScreen),
+    screen: memberScreen('ProfileScreen'),
   },
   NewDog: {
     path: 'dogs/new',
     title: 'dogs.add',
-    screen: lazyScreen(async () => (await import('@/screens/dogs/AddDogScreen')).AddDogScreen),
+    screen: memberScreen('AddDogScreen'),
   },
   EditDog: {
     path: 'dogs/:id/edit',
     title: 'dogs.edit',
-    screen: lazyScreen(
-      async () => (await import('@/screens/dogs/ChangeDogScreen')).ChangeDogScreen,
-    ),
+    screen: memberScreen('ChangeDogScreen'),
   },
 };

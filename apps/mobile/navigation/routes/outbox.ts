@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 export type OutboxParams = { SetAside: undefined };
@@ -7,8 +7,6 @@ export const outboxRoutes: StackRoutes<OutboxParams> = {
   SetAside: {
     path: 'set-aside',
     title: 'outbox.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/outbox/SetAsideScreen')).SetAsideScreen,
-    ),
+    screen: memberScreen('SetAsideScreen'),
   },
 };

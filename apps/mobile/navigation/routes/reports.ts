@@ -1,6 +1,5 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
-import type * as Desk from '@/screens/reports/desk';
 
 export type ReportParams = {
   ModerationQueue: undefined;
@@ -11,37 +10,35 @@ export type ReportParams = {
   EditVenue: { id: string };
 };
 
-const loadDesk = (): Promise<typeof Desk> => import('@/screens/reports/desk');
-
 export const reportRoutes: StackRoutes<ReportParams> = {
   ModerationQueue: {
     path: 'moderation',
     title: 'reports.queue.title',
-    screen: lazyScreen(async () => (await loadDesk()).ModerationQueueScreen),
+    screen: memberScreen('ModerationQueueScreen'),
   },
   DecidedReports: {
     path: 'moderation/decided',
     title: 'reports.decided.title',
-    screen: lazyScreen(async () => (await loadDesk()).DecidedReportsScreen),
+    screen: memberScreen('DecidedReportsScreen'),
   },
   Overview: {
     path: 'moderation/overview',
     title: 'reports.overview.title',
-    screen: lazyScreen(async () => (await loadDesk()).OverviewScreen),
+    screen: memberScreen('OverviewScreen'),
   },
   MemberRecord: {
     path: 'moderation/members/:id',
     title: 'reports.record.title',
-    screen: lazyScreen(async () => (await loadDesk()).MemberRecordScreen),
+    screen: memberScreen('MemberRecordScreen'),
   },
   EditVenue: {
     path: 'moderation/places/:id',
     title: 'reports.venue.edit',
-    screen: lazyScreen(async () => (await loadDesk()).EditVenueScreen),
+    screen: memberScreen('EditVenueScreen'),
   },
   Suspensions: {
     path: 'moderation/suspensions',
     title: 'reports.suspended.title',
-    screen: lazyScreen(async () => (await loadDesk()).SuspensionsScreen),
+    screen: memberScreen('SuspensionsScreen'),
   },
 };

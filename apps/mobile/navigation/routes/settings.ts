@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 export type SettingsParams = { Settings: undefined; Invite: undefined };
@@ -7,13 +7,11 @@ export const settingsRoutes: StackRoutes<SettingsParams> = {
   Settings: {
     path: 'settings',
     title: 'settings.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/settings/PreferencesScreen')).PreferencesScreen,
-    ),
+    screen: memberScreen('PreferencesScreen'),
   },
   Invite: {
     path: 'invite',
     title: 'settings.invite.title',
-    screen: lazyScreen(async () => (await import('@/screens/settings/InviteScreen')).InviteScreen),
+    screen: memberScreen('InviteScreen'),
   },
 };

@@ -1,7 +1,6 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { EmergencyList } from '@/components/venues/search/EmergencyList';
+import { memberScreen, venueScreen } from '@/navigation/screen-scripts';
 import type { StackRoute, StackRoutes } from '@/navigation/route';
-import type * as VenuePages from '@/screens/venues/venue-pages';
-import { EmergencyList as EmergencyScreen } from '@/components/venues/search/EmergencyList';
 
 export type VenueParams = {
   /** `at` is the ISO instant of a planned outing. */
@@ -12,41 +11,35 @@ export type VenueParams = {
   PlacesYouKnow: undefined;
 };
 
-const venuePages = (): Promise<typeof VenuePages> => import('@/screens/venues/venue-pages');
-
 export const venueRoutes: StackRoutes<VenueParams> = {
   Venue: {
     path: 'places/:id',
     title: 'venues.page.title',
     hasOwnHeader: true,
     isOnePerId: true,
-    screen: lazyScreen(async () => (await venuePages()).VenueScreen),
+    screen: venueScreen('VenueScreen'),
   },
   // Not lazy: it must open without a connection.
-  Emergency: { path: 'emergency', title: 'venues.emergency.title', screen: EmergencyScreen },
+  Emergency: { path: 'emergency', title: 'venues.emergency.title', screen: EmergencyList },
   SuggestPlace: {
     path: 'suggest-place',
     title: 'venues.page.suggest.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/venues/SuggestVenueScreen')).SuggestVenueScreen,
-    ),
+    screen: memberScreen('SuggestVenueScreen'),
   },
   PlacesYouKnow: {
     path: 'places-you-know',
     title: 'confirming.run.title',
-    screen: lazyScreen(async () => (await venuePages()).PlacesYouKnowScreen),
+    screen: venueScreen('PlacesYouKnowScreen'),
   },
   SavedPlaces: {
     path: 'saved-places',
     title: 'venues.page.saved.title',
-    screen: lazyScreen(
-      async () => (await import('@/screens/venues/SavedVenuesScreen')).SavedPlacesScreen,
-    ),
+    screen: memberScreen('SavedVenuesScreen'),
   },
 };
 
 /** In place of `Venue`, for someone who is signed out. */
 export const sharedVenueRoute: StackRoute<VenueParams['Venue']> = {
   ...venueRoutes.Venue,
-  screen: lazyScreen(async () => (await venuePages()).SharedVenueScreen),
+  screen: venueScreen('SharedVenueScreen'),
 };

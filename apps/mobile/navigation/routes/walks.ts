@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/navigation/lazy-screen';
+import { memberScreen } from '@/navigation/screen-scripts';
 import type { StackRoutes } from '@/navigation/route';
 
 export type WalkParams = { ActiveWalk: undefined; PastWalk: { id: string } };
@@ -7,13 +7,11 @@ export const walkRoutes: StackRoutes<WalkParams> = {
   ActiveWalk: {
     path: 'active-walk',
     title: 'walks.activeTitle',
-    screen: lazyScreen(
-      async () => (await import('@/screens/walks/ActiveWalkScreen')).ActiveWalkScreen,
-    ),
+    screen: memberScreen('ActiveWalkScreen'),
   },
   PastWalk: {
     path: 'walks/:id',
     title: 'walks.pastTitle',
-    screen: lazyScreen(async () => (await import('@/screens/walks/PastWalkScreen')).PastWalkScreen),
+    screen: memberScreen('PastWalkScreen'),
   },
 };

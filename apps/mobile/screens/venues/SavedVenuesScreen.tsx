@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/use-now';
 import { useSavedVenues, useSavedVenuesSync } from '@/hooks/venues/use-saved-venues';
 import { space } from '@/theme/tokens';
 
-export function SavedPlacesScreen(): ReactNode {
+export function SavedVenuesScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const sync = useSavedVenuesSync();

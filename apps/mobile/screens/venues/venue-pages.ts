@@ -1,4 +1,4 @@
-// Loaded as one. What two lazy screens share would otherwise join the script that loads first.
+// A script of their own, so that a shared link and the first tap on a card load little.
 export { PlacesYouKnowScreen } from './PlacesYouKnowScreen';
 export { SharedVenueScreen } from './SharedVenueScreen';
 export { VenueScreen } from './VenueScreen';
