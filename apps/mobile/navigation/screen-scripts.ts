@@ -8,7 +8,8 @@ type PropsOf<Screen> = Screen extends FunctionComponent<infer Props> ? Props & o
 function screensIn<Screens>(
   importScript: () => Promise<Screens>,
 ): <Name extends keyof Screens>(name: Name) => FunctionComponent<PropsOf<Screens[Name]>> {
-  return (name) => lazyScreen(async () => (await importScript())[name] as FunctionComponent<object>);
+  return (name) =>
+    lazyScreen(async () => (await importScript())[name] as FunctionComponent<object>);
 }
 
 export const joiningScreen = screensIn(() => import('@/screens/joining-screens'));

@@ -31,8 +31,21 @@ export const useVenueSearchChoices = createMemberStore<VenueSearchChoices>(
   [upgradeSearchChoices],
 );
 
-/** Its text, which is not stored. `settled` follows `typed` after a pause. */
-export const useSearchText = create(() => ({ typed: '', settled: '', isFieldInUse: false }));
+interface SearchText {
+  typed: string;
+  /** Follows `typed` after a pause. */
+  settled: string;
+  isFieldInUse: boolean;
+  /** Set while the text names a location to search from. */
+  withoutLocation?: string;
+}
+
+/** Its text, which is not stored. */
+export const useSearchText = create<SearchText>(() => ({
+  typed: '',
+  settled: '',
+  isFieldInUse: false,
+}));
 onForgetMember(() => setSearchText(''));
 
 const TYPING_PAUSE_MS = 60;
@@ -40,7 +53,12 @@ let pause: ReturnType<typeof setTimeout> | undefined;
 
 export function setSearchText(text: string): void {
   clearTimeout(pause);
-  useSearchText.setState({ typed: text, settled: text.trim() });
+  const settled = text.trim();
+  useSearchText.setState((old) => ({
+    typed: text,
+    settled,
+    withoutLocation: settled === old.settled ? old.withoutLocation : undefined,
+  }));
 }
 
 export function typeSearchText(typed: string): void {
@@ -61,8 +79,10 @@ export function clearSearch(): void {
   useVenueSearchChoices.setState({ filters: NO_FILTERS, isOpenPlanned: false });
 }
 
-/** `null` is where the member is. */
+/** `null` is where the member is. A location in the text would overrule the choice, so it goes. */
 export function lookAround(place: ChosenPlace | null, radius?: number): void {
+  const { withoutLocation } = useSearchText.getState();
+  if (withoutLocation !== undefined) setSearchText(withoutLocation);
   useVenueSearchChoices.setState(({ filters }) => ({
     place: place && { name: place.name, lat: place.lat, lon: place.lon, timeZone: place.timeZone },
     filters: radius ? { ...filters, radius: Math.min(MAX_RADIUS_M, Math.ceil(radius)) } : filters,

@@ -11,7 +11,7 @@ import { SavedVenueRow } from './SavedVenueRow';
 
 const SHOWN = 5;
 
-export function SavedPlacesSection(): ReactNode {
+export function SavedVenuesSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);

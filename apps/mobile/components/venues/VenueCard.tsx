@@ -20,6 +20,11 @@ interface VenueCardProps extends PropsWithChildren {
   onOpen?: () => void;
 }
 
+/** That a vet welcomes dogs tells no two cards apart. */
+function goesWithoutSaying({ category, dogPolicy, dogFacts, sample }: ListedVenue): boolean {
+  return category === 'vet' && dogPolicy === 'welcome' && !sample && !dogFacts.sizeLimit;
+}
+
 export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardProps): ReactNode {
   const navigation = useNavigation();
   const [appearedAt] = useState(Date.now);
@@ -50,9 +55,10 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
             <AppText variant="footnote" tone={open.tone}>
               {open.text}
             </AppText>
-            {venue.rating !== null && ` · ★\u00a0${venue.rating.toFixed(1)}\u00a0(${venue.ratingCount})`}
+            {venue.rating !== null &&
+              ` · ★\u00a0${venue.rating.toFixed(1)}\u00a0(${venue.ratingCount})`}
           </AppText>
-          <VenueLabels venue={venue} />
+          {!goesWithoutSaying(venue) && <VenueLabels venue={venue} />}
         </View>
       </Tappable>
       {children}

@@ -15,7 +15,12 @@ import { useOnline } from '@/hooks/use-online';
 import { useQueuedWrites } from '@/hooks/use-queued-writes';
 import { failedWith } from '@/lib/failure';
 import { voiceWrite } from '@/lib/outbox/writes/venues';
-import { nearestArea, searchableAround, withNews, type DeviceVenues } from '@/lib/venues/device-venues';
+import {
+  nearestArea,
+  searchableAround,
+  withNews,
+  type DeviceVenues,
+} from '@/lib/venues/device-venues';
 import { SEARCHES_KEY } from '@/lib/venues/queries';
 import { useVenueStore } from '@/stores/venue-store';
 
@@ -95,7 +100,8 @@ export function useVenueSearch<Asked extends AnyAsked, Answer extends AnyAnswer>
   });
   const { data, error, failureReason, dataUpdatedAt, isPlaceholderData } = query;
   const isPaging = query.isFetchingNextPage || query.isFetchNextPageError;
-  const waitingFor = isInSight && asked && (!data || isPlaceholderData) ? JSON.stringify(asked) : null;
+  const waitingFor =
+    isInSight && asked && (!data || isPlaceholderData) ? JSON.stringify(asked) : null;
   const isOverdue = useIsOverdue(waitingFor);
   const isOnline = useOnline();
   const store = useVenueStore();
@@ -112,7 +118,10 @@ export function useVenueSearch<Asked extends AnyAsked, Answer extends AnyAnswer>
 
   const area = nearestArea(store.areas, asked);
   const reachM = area ? reachFrom(area, asked) : 0;
-  const needsDevice = pages ? cutOff && reachM > 0 : trouble || !question.isSlowOnDevice;
+  const isCovered = reachM > 0;
+  const needsDevice = pages
+    ? cutOff && isCovered
+    : trouble || (isCovered && !question.isSlowOnDevice);
   const onDevice = needsDevice && searchableAround(store, votes, asked);
   if (onDevice) {
     const at = asked.at ? Date.parse(asked.at) : now - (now % MINUTE_MS);

@@ -41,7 +41,11 @@ export function describeOpen(
 }
 
 /** The same, where a park that posts no hours is told from a venue whose hours are unknown. */
-export function describeOpenOf(venue: VenueSummary, open: OpenStatus, at: number): { tone: Tone; text: string } {
+export function describeOpenOf(
+  venue: VenueSummary,
+  open: OpenStatus,
+  at: number,
+): { tone: Tone; text: string } {
   return venue.noPostedHours
     ? { tone: 'secondary', text: t('venues.open.notPosted') }
     : describeOpen(open, venue.timeZone, at);
@@ -55,10 +59,19 @@ export function kindText({ kind }: Pick<VenueSummary, 'kind'>): string {
   return t(`venues.kinds.${kind}`);
 }
 
-/** "Dog park · 2.4 ha · near Torstraße". A list is of one town, so the street is enough. */
+/** A list is of one town, so the street is enough. Geocoders put the name or a number before it. */
+function streetIn(address: string, venueName: string): string | undefined {
+  return address
+    .split(',')
+    .map((part) => part.trim())
+    .find((part) => part !== venueName && !/^[\d\s/-]*[a-z]?$/i.test(part));
+}
+
+/** "Dog park · 2.4 ha · near Torstraße". */
 export function describePlace(venue: VenueSummary): string {
-  const { areaM2, address, near } = venue;
-  const firstPart = (text: string): string => text.split(',', 1).join().trim();
-  const street = address ? firstPart(address) : near && t('venues.near', { street: firstPart(near) });
+  const { name, areaM2, address, near } = venue;
+  const nearStreet = near && streetIn(near, name);
+  const street =
+    streetIn(address, name) ?? (nearStreet && t('venues.near', { street: nearStreet }));
   return joined(kindText(venue), areaM2 ? areaText(areaM2) : null, street);
 }

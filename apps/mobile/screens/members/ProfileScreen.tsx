@@ -17,7 +17,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { Sheet } from '@/components/ui/Sheet';
-import { SavedPlacesSection } from '@/components/venues/SavedVenuesSection';
+import { SavedVenuesSection } from '@/components/venues/SavedVenuesSection';
 import { useUnsavedCode } from '@/hooks/account/use-unsaved-code';
 import { leaveSession } from '@/hooks/auth/session-actions';
 import { saveHomeCity, useOwnProfile } from '@/hooks/members/use-own-profile';
@@ -81,7 +81,7 @@ export function ProfileScreen(): ReactNode {
         />
       </ListGroup>
       <ModerationSection />
-      <SavedPlacesSection />
+      <SavedVenuesSection />
       <OwnPostsSection />
       <BlockedSection />
       <AccountSection />

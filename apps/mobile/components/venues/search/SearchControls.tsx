@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -26,7 +26,11 @@ interface SearchControlsProps extends PropsWithChildren {
 }
 
 /** The controls of the one search that Discover and Map share, above what it finds. */
-export function SearchControls({ showsCount, isFieldOnly, children }: SearchControlsProps): ReactNode {
+export function SearchControls({
+  showsCount,
+  isFieldOnly,
+  children,
+}: SearchControlsProps): ReactNode {
   const { t } = useTranslation();
   const list = useVenueList();
   const count = useMatchCount(list);
@@ -37,18 +41,36 @@ export function SearchControls({ showsCount, isFieldOnly, children }: SearchCont
   const [isChoosing, setIsChoosing] = useState(false);
 
   const understood = (hasText && list.answer?.understood) || NOTHING;
+  const located = understood.find(({ location }) => location);
+  const withoutLocation = list.isAwaited ? undefined : located?.textWithout;
+  useEffect(() => useSearchText.setState({ withoutLocation }), [withoutLocation, located]);
+
   const chosen = describeFilters(filters, outing);
-  const active = new Set([...understood.map((part) => describeUnderstood(part, outing)), ...chosen]);
+  const active = new Set([
+    ...understood.map((part) => describeUnderstood(part, outing)),
+    ...chosen,
+  ]);
   const isNarrowed = hasText || chosen.length > 0;
   return (
     <View style={styles.screen}>
       <View testID="search-controls">
         <View style={styles.top}>
           <VenueSearchField />
-{!isFieldOnly && <GlyphButton glyph="tune-variant" label={t('venues.filters.all')} onPress={() => setIsChoosing(true)} style={styles.filters} />}
+          {!isFieldOnly && (
+            <GlyphButton
+              glyph="tune-variant"
+              label={t('venues.filters.all')}
+              onPress={() => setIsChoosing(true)}
+              style={styles.filters}
+            />
+          )}
         </View>
-{!isFieldOnly && <><OutingBar typedPlace={understood.find(({ location }) => location)?.location?.name} />
-        <FilterChips understood={understood} /></>}
+        {!isFieldOnly && (
+          <>
+            <OutingBar typedPlace={located?.location?.name} />
+            <FilterChips understood={understood} />
+          </>
+        )}
         {!isFieldOnly && (isNarrowed || showsCount) && (
           <View style={styles.summary}>
             <AppText role="status" variant="footnote" tone="secondary" style={styles.words}>
@@ -91,7 +113,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.lg },
   filters: { marginRight: -space.sm },
-  summary: { flexDirection: 'row', alignItems: 'center', minHeight: 36, paddingLeft: space.lg, paddingRight: space.xs },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 36,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
   words: { flex: 1 },
   // Its target reaches a little beyond the line.
   clear: { marginVertical: -space.xs },

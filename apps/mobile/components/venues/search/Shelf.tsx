@@ -16,7 +16,7 @@ import { dogNotes } from '@/lib/venues/dog-notes';
 import { describeOpenOf, joined, kindText } from '@/lib/venues/wording';
 import { space } from '@/theme/tokens';
 
-const CARD_WIDTH = 156;
+const CARD_WIDTH = 168;
 const CARD_HEIGHT = 132;
 
 function ShelfCard({ venue }: { venue: ListedVenue }): ReactNode {
@@ -25,16 +25,21 @@ function ShelfCard({ venue }: { venue: ListedVenue }): ReactNode {
   const { at, plannedAt } = useOutingTime();
   const [policy, ...notes] = dogNotes(venue, useOutingDog());
   const isPark = venue.category === 'park';
-  // One line: that it is shut, or else what an owner would choose it for.
+  // That it is shut, or else what an owner would choose it for.
   const { tone, label } =
     venue.open.state === 'closed'
       ? { tone: 'red' as const, label: describeOpenOf(venue, venue.open, at).text }
-      : { ...policy, label: (isPark && joined(...notes.map((note) => note.label))) || policy.label };
+      : {
+          ...policy,
+          label: (isPark && joined(...notes.map((note) => note.label))) || policy.label,
+        };
   const size = venue.areaM2 ? areaText(venue.areaM2) : null;
   return (
     <Tappable
       testID="shelf-card"
-      onPress={() => navigation.navigate('Venue', { id: venue.id, ...(plannedAt && { at: plannedAt }) })}
+      onPress={() =>
+        navigation.navigate('Venue', { id: venue.id, ...(plannedAt && { at: plannedAt }) })
+      }
       style={styles.card}
     >
       <View style={styles.top}>
@@ -49,7 +54,7 @@ function ShelfCard({ venue }: { venue: ListedVenue }): ReactNode {
       <AppText variant="caption" tone="secondary" numberOfLines={1}>
         {joined(venue.sample && t('venues.sample'), kindText(venue), size)}
       </AppText>
-      <AppText variant="caption" tone={tone} numberOfLines={1}>
+      <AppText variant="caption" tone={tone} numberOfLines={2}>
         {label}
       </AppText>
     </Tappable>
@@ -82,10 +87,13 @@ export function Shelf(): ReactNode {
   const cards =
     venues.length === 0
       ? [null, null, null]
-      : [...venues.map((venue) => <ShelfCard key={venue.id} venue={venue} />), <Invitation key="more" />];
+      : [
+          ...venues.map((venue) => <ShelfCard key={venue.id} venue={venue} />),
+          <Invitation key="more" />,
+        ];
   return (
     <View>
-      <AppText role="heading" variant="heading" numberOfLines={2}>
+      <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
         {dog ? t('venues.shelf.title', { dog: dog.name }) : t('venues.shelf.anyDog')}
       </AppText>
       <ScrollView
@@ -106,9 +114,10 @@ export function Shelf(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  title: { paddingTop: space.xs },
   shelf: { marginHorizontal: -space.lg, marginBottom: -space.sm },
   cards: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  card: { flexGrow: 1, padding: space.md, paddingVertical: 10 },
+  card: { flexGrow: 1, padding: 10 },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   name: { flexGrow: 1, paddingTop: 6, paddingBottom: space.xs },
 });

@@ -34,13 +34,17 @@ function ListHead({ list, asked }: { list: VenueList; asked: AskedSearch }): Rea
     <View style={styles.head}>
       <SearchTrouble found={list} />
       <Suggestions list={list} />
-      {list.answer?.closeMatches && <Notice glyph="spellcheck" message={t('venues.closeMatches')} />}
+      {list.answer?.closeMatches && (
+        <Notice glyph="spellcheck" message={t('venues.closeMatches')} />
+      )}
       {isBrowsing && (list.venues.length > 0 || list.isAwaited) && (
         <>
           <Shelf />
           <View style={styles.heading}>
             <AppText role="heading" variant="detail" strong>
-              {places ? t('venues.countWithin', { places, metres: asked.radius }) : t('venues.nearestFirst')}
+              {places
+                ? t('venues.countWithin', { places, metres: asked.radius })
+                : t('venues.nearestFirst')}
             </AppText>
             <ActionButton
               look="plain"
@@ -56,7 +60,7 @@ function ListHead({ list, asked }: { list: VenueList; asked: AskedSearch }): Rea
   );
 }
 
-function ListFoot(): ReactNode {
+function ListFoot({ name }: { name: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -66,7 +70,7 @@ function ListFoot(): ReactNode {
         isCompact
         glyph="plus"
         label={t('venues.suggest')}
-        onPress={() => navigation.navigate('SuggestPlace')}
+        onPress={() => navigation.navigate('SuggestPlace', name ? { name } : undefined)}
       />
       <AppText variant="caption" tone="secondary" centred>
         {t('venues.credit')}
@@ -95,7 +99,9 @@ export function VenueResults(): ReactNode {
       // New results then fill the cards that are there, which is quicker than mounting others.
       keyExtractor={(_venue, index) => String(index)}
       onPull={() => locate('quiet')}
-      renderItem={({ item }) => <VenueCard venue={item} at={at} plannedAt={plannedAt} onOpen={rememberSearch} />}
+      renderItem={({ item }) => (
+        <VenueCard venue={item} at={at} plannedAt={plannedAt} onOpen={rememberSearch} />
+      )}
       initialNumToRender={6}
       windowSize={3}
       maxToRenderPerBatch={4}
@@ -105,7 +111,9 @@ export function VenueResults(): ReactNode {
       ListHeaderComponentStyle={styles.headFrame}
       empty={empty}
       {...(kept && { ListEmptyComponent: empty })}
-      {...(isWhole && { ListFooterComponent: <ListFoot /> })}
+      {...(isWhole && {
+        ListFooterComponent: <ListFoot name={list.answer?.understood.length ? '' : asked.q} />,
+      })}
     />
   );
 }
@@ -114,6 +122,11 @@ const styles = StyleSheet.create({
   content: { gap: space.sm, paddingTop: 0 },
   headFrame: { paddingVertical: space.xs },
   head: { gap: space.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   aside: { paddingHorizontal: 0 },
 });

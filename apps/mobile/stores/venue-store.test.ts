@@ -1,0 +1,37 @@
+import { DAY_MS } from '@pet-friends/core/time';
+import { forgetMember } from '@/lib/storage/forget-member';
+import { sampleArea } from '@/test/venue-area';
+import { sampleVenue } from '@/test/venue-page';
+import { keepArea, keepVenues, useVenueStore } from './venue-store';
+
+const area = sampleArea([sampleVenue()]);
+const cells = () => Object.keys(useVenueStore.getState().areas).sort();
+
+function keepNextDay(cell: string, ownCell: string) {
+  jest.advanceTimersByTime(DAY_MS);
+  keepArea(cell, area, ownCell);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(forgetMember);
+
+test('looking at other cities never pushes out where the member is', () => {
+  for (const cell of ['home', 'a', 'b', 'c', 'd']) keepNextDay(cell, 'home');
+  expect(cells()).toEqual(['c', 'd', 'home']);
+});
+
+test('nor does a journey push out home', () => {
+  for (const cell of ['home', 'a', 'b', 'c', 'd']) keepNextDay(cell, cell);
+  expect(cells()).toEqual(['c', 'd', 'home']);
+});
+
+test('opened venues give way to newer ones, and saved ones never', () => {
+  keepVenues([sampleVenue({ id: 'saved' })], { saved: ['saved'] });
+  for (let index = 0; index < 200; index += 1) {
+    jest.advanceTimersByTime(1);
+    keepVenues([sampleVenue({ id: `v_${index}` })]);
+  }
+  const ids = Object.keys(useVenueStore.getState().venues);
+  expect(ids).toEqual(expect.arrayContaining(['saved', 'v_199']));
+  expect(ids).not.toContain('v_0');
+});
