@@ -92,11 +92,11 @@ export function createDrawing(file: MapFile): Drawing {
     finish(stated) {
       const mapped = coastlines.length > 0 ? unionOf(streets, boundsOf(coastlines)) : streets;
       const covered = stated ?? mapped;
-      for (const sea of covered ? seaWithin(covered, coastlines) : []) {
-        addArea(['water', 'sea'], [sea]);
-      }
+      const seas = covered ? seaWithin(covered, coastlines) : [];
+      for (const sea of seas) addArea(['water', 'sea'], [sea]);
       writer.flush();
-      return streets && ((stated && intersectionOf(stated, mapped ?? streets)) ?? mapped);
+      if (!streets) return undefined;
+      return seas.length > 0 ? covered : ((stated && intersectionOf(stated, streets)) ?? streets);
     },
   };
 }

@@ -19,13 +19,20 @@ interface Landing {
   gap: number;
 }
 
+/** A coast that runs from the border to the border. */
+interface Crossing {
+  line: Line;
+  entry: Landing;
+  exit: Landing;
+}
+
 function landingOf([x, y]: Point, [west, south, east, north]: Bounds): Landing {
   const [eastward, northward] = [(x - west) / (east - west), (y - south) / (north - south)];
   const sides: Landing[] = [
     { point: [x, north], along: eastward, gap: north - y },
     { point: [east, y], along: 2 - northward, gap: east - x },
     { point: [x, south], along: 3 - eastward, gap: y - south },
-    { point: [west, y], along: 4 - northward, gap: x - west },
+    { point: [west, y], along: 3 + northward, gap: x - west },
   ];
   return sides.reduce((nearest, side) => (side.gap < nearest.gap ? side : nearest));
 }
@@ -58,10 +65,35 @@ function bridgeGaps(coasts: Line[], box: Bounds): Line[] {
   return joinLines([...coasts, ...bridges], { mayTurn: false });
 }
 
+/**
+ * Along the border, coasts come in and go out by turns. One that was cut off, and so was led to
+ * the border by a guess, can break that order and would flood the land. The shortest ones go.
+ */
+function withoutContradictions(crossings: Crossing[]): Set<Crossing> {
+  let ends = crossings
+    .flatMap((coast) => [
+      { coast, along: coast.entry.along, isEntry: true },
+      { coast, along: coast.exit.along, isEntry: false },
+    ])
+    .sort((a, b) => a.along - b.along);
+  for (;;) {
+    let worst: Crossing | undefined;
+    let before = ends.at(-1);
+    for (const end of ends) {
+      for (const { coast } of end.isEntry === before?.isEntry ? [before, end] : []) {
+        if (!worst || coast.line.length < worst.line.length) worst = coast;
+      }
+      before = end;
+    }
+    if (!worst) return new Set(ends.map(({ coast }) => coast));
+    ends = ends.filter(({ coast }) => coast !== worst);
+  }
+}
+
 /** The sea is on a coast's right, so its outline goes on clockwise along the border. */
 function closeAlongBorder(coasts: Line[], box: Bounds): Line[] {
   const corners = cornersOf(box);
-  const unused = new Set(
+  const unused = withoutContradictions(
     coasts.map((line) => ({
       line,
       entry: landingOf(firstOf(line), box),
