@@ -7,13 +7,13 @@ import { SQLITE_FILE_NAME } from '@/db/sqlite';
 import { mediaPath, SMALLER_SIZES } from '@/services/media/paths';
 import { removeFiles } from '@/services/media/files';
 import { codeOf } from '@/system-error';
-import { backupFolderFor, type DataSettings } from './folders';
+import { backupFolderFor, copyMaps, type DataSettings } from './folders';
 
 // A copy in several steps starts over whenever the server writes, and so might never end.
 const ALL_PAGES = 2 ** 31 - 1;
 const COPIES_AT_ONCE = 8;
 
-/** Copies the database as of one instant, and the media that it names, while a server may run. */
+/** Copies the database as of one instant, the media that it names and the map, while a server may run. */
 export async function makeBackup(settings: DataSettings, into: string): Promise<void> {
   const { dataDir } = settings;
   const folder = backupFolderFor(settings, into);
@@ -32,6 +32,7 @@ export async function makeBackup(settings: DataSettings, into: string): Promise<
   const keys = mediaKeysIn(unfinished);
   await copyMedia(keys, dataDir, folder);
   for (const key of earlyKeys) if (!keys.has(key)) await removeFiles(folder, key);
+  await copyMaps(dataDir, folder);
 
   // Last, so that an interrupted backup cannot be restored.
   await rename(unfinished, join(folder, SQLITE_FILE_NAME));

@@ -3,12 +3,13 @@ import { copyFile, cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
+import { mapFolder } from '@/city-map/map-file';
 import { prepareDataFolder } from '@/db/data-folder';
 import { openDatabase } from '@/db/database';
 import { SQLITE_FILE_NAME } from '@/db/sqlite';
 import { mediaFolder } from '@/services/media/paths';
 import { codeOf } from '@/system-error';
-import { backupFolderFor, type DataSettings } from './folders';
+import { backupFolderFor, copyMaps, type DataSettings } from './folders';
 
 /** Present data is touched only once the backup has been copied beside it and found sound. */
 export async function restoreBackup(
@@ -21,7 +22,7 @@ export async function restoreBackup(
   const file = join(dataDir, SQLITE_FILE_NAME);
   if (!existsSync(join(folder, SQLITE_FILE_NAME)))
     throw new Error(`${folder} holds no finished backup`);
-  if (!force && [file, mediaFolder(dataDir)].some(existsSync))
+  if (!force && [file, mediaFolder(dataDir), mapFolder(dataDir)].some(existsSync))
     throw new Error(`${dataDir} already holds data: add --force to replace it`);
 
   prepareDataFolder(dataDir);
@@ -32,11 +33,14 @@ export async function restoreBackup(
     await mkdir(mediaFolder(staged));
     if (existsSync(mediaFolder(folder)))
       await cp(mediaFolder(folder), mediaFolder(staged), { recursive: true });
+    await mkdir(mapFolder(staged));
+    await copyMaps(folder, staged);
 
     if (isInUse(file)) throw new Error(`${dataDir} is in use: stop the server first`);
-    for (const path of [`${file}-wal`, `${file}-shm`, mediaFolder(dataDir)])
+    for (const path of [`${file}-wal`, `${file}-shm`, mediaFolder(dataDir), mapFolder(dataDir)])
       await rm(path, { recursive: true, force: true });
     await rename(mediaFolder(staged), mediaFolder(dataDir));
+    await rename(mapFolder(staged), mapFolder(dataDir));
     await rename(join(staged, SQLITE_FILE_NAME), file);
   } finally {
     await rm(staged, { recursive: true, force: true });

@@ -48,9 +48,10 @@ function readList<Item>(from: Pbf, readItem: () => Item): Item[] {
   return items;
 }
 
-function readFeature(from: Pbf, bounds: Bounds): MapFeature {
+function readFeature(from: Pbf, bounds: Bounds, onlyNamed: boolean): MapFeature | undefined {
   const kind = from.readString();
   const name = from.readString() || undefined;
+  if (onlyNamed && !name) return undefined;
   const level = LEVELS[from.readVarint()];
   const rank = from.readFloat();
   let x = toUnits(bounds[0]);
@@ -64,14 +65,15 @@ function readFeature(from: Pbf, bounds: Bounds): MapFeature {
 }
 
 /** The bundle's features that reach into these bounds. */
-export function readBundle(bundle: Uint8Array, within: Bounds): MapFeature[] {
+export function readBundle(bundle: Uint8Array, within: Bounds, onlyNamed: boolean): MapFeature[] {
   const from = new Pbf(bundle);
   const readEdge = (): number => from.readSFixed32() / UNITS_PER_DEGREE;
   const features: MapFeature[] = [];
   while (from.pos < from.length) {
     const end = from.readVarint() + from.pos;
     const bounds: Bounds = [readEdge(), readEdge(), readEdge(), readEdge()];
-    if (overlaps(bounds, within)) features.push(readFeature(from, bounds));
+    const feature = overlaps(bounds, within) && readFeature(from, bounds, onlyNamed);
+    if (feature) features.push(feature);
     from.pos = end;
   }
   return features;

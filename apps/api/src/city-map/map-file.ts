@@ -35,6 +35,7 @@ export interface ExtractInfo {
   /** Where it has streets. A list of amenities has none. */
   streets?: Bounds;
   isSample: boolean;
+  counts: { locations: number; addresses: number; amenities: number };
 }
 
 export interface Extract extends ExtractInfo {
@@ -47,9 +48,12 @@ export function mapFolder(dataDir: string): string {
   return join(dataDir, 'maps');
 }
 
-export function mapFilesIn(folder: string): string[] {
+export function mapFilesIn(folder: string, suffix = MAP_FILE_SUFFIX): string[] {
   const names = existsSync(folder) ? readdirSync(folder) : [];
-  return names.filter((name) => name.endsWith(MAP_FILE_SUFFIX)).sort();
+  return names
+    .filter((name) => name.endsWith(suffix))
+    .sort()
+    .map((name) => join(folder, name));
 }
 
 export function openMapFile(path: string): MapFile {
@@ -73,11 +77,11 @@ export function readExtracts(
   folder: string,
   onUnreadable?: (path: string, error: unknown) => void,
 ): Extract[] {
-  return mapFilesIn(folder).flatMap((name) => {
+  return mapFilesIn(folder).flatMap((path) => {
     try {
-      return readExtract(join(folder, name));
+      return readExtract(path);
     } catch (error) {
-      onUnreadable?.(join(folder, name), error);
+      onUnreadable?.(path, error);
       return [];
     }
   });
@@ -89,6 +93,7 @@ export function featuresIn(
   layer: TileLayer,
   bounds: Bounds,
   zoom: number,
+  { onlyNamed = false } = {},
 ): MapFeature[] {
   return file
     .prepare<unknown[], Buffer>(
@@ -97,5 +102,5 @@ export function featuresIn(
     )
     .pluck()
     .all(...bounds, zoom, layer)
-    .flatMap((bundle) => readBundle(bundle, bounds));
+    .flatMap((bundle) => readBundle(bundle, bounds, onlyNamed));
 }

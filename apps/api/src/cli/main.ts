@@ -56,7 +56,9 @@ program
 
 program
   .command('backup')
-  .description('copy the embedded database and the media into a new folder, also while serving')
+  .description(
+    'copy the embedded database, the media and the map into a new folder, also while serving',
+  )
   .argument('<dir>')
   .action(async (folder: string) => (await import('./backup')).backup(folder));
 

@@ -31,6 +31,13 @@ function boundsOfContent(file: MapFile): Bounds | undefined {
     .reduce<Bounds | undefined>(unionOf, undefined);
 }
 
+function countsOf(file: MapFile): ExtractInfo['counts'] {
+  const counts = ['locations', 'addresses', 'amenities'].map(
+    (table) => `(select count(*) from ${table}) as ${table}`,
+  );
+  return file.prepare(`select ${counts.join()}`).get() as ExtractInfo['counts'];
+}
+
 export function startDraft(folder: string, about: Pick<ExtractInfo, 'source' | 'isSample'>): Draft {
   mkdirSync(folder, { recursive: true });
   const id = randomUUID();
@@ -46,11 +53,8 @@ export function startDraft(folder: string, about: Pick<ExtractInfo, 'source' | '
     addAmenity: (kind, [lon, lat]) => insertAmenity.run(lon, lon, lat, lat, kind, lon, lat),
   };
   let stated: Bounds | undefined;
-
-  function close(): void {
-    names.close();
-    file.close();
-  }
+  // The names cannot be closed while they are being read, which an interruption would try.
+  let isFinishing = false;
 
   return {
     add({ shapes, bounds }) {
@@ -59,19 +63,22 @@ export function startDraft(folder: string, about: Pick<ExtractInfo, 'source' | '
     },
     async finish() {
       const streets = parts.drawing.finish(stated);
-      await writeLocations(file, names);
+      isFinishing = true;
+      await writeLocations(file, names).finally(() => names.close());
       const bounds = boundsOfContent(file);
-      const info: ExtractInfo | undefined = bounds && { id, ...about, bounds, streets };
+      const counts = countsOf(file);
+      const info: ExtractInfo | undefined = bounds && { id, ...about, bounds, streets, counts };
       if (info) {
         file.prepare('insert into extract values (?)').run(JSON.stringify(info));
         file.exec('commit');
       }
-      close();
+      file.close();
       return info && { ...info, path };
     },
     discard() {
-      close();
+      file.close();
       rmSync(path, { force: true });
+      if (!isFinishing) names.close();
     },
   };
 }
