@@ -76,14 +76,17 @@ export function signedAreaOf(ring: Line): number {
   return sum;
 }
 
-export function isInRing([x, y]: Point, ring: Line): boolean {
+/** Whether an edge crosses the line that runs east from the point. */
+export function passesEastOf([x, y]: Point, from: Point, to: Point): boolean {
+  const crosses = from[1] > y !== to[1] > y;
+  return crosses && x < from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]);
+}
+
+export function isInRing(point: Point, ring: Line): boolean {
   let isInside = false;
   let from = lastOf(ring);
   for (const to of ring) {
-    const crosses = from[1] > y !== to[1] > y;
-    if (crosses && x < from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1])) {
-      isInside = !isInside;
-    }
+    if (passesEastOf(point, from, to)) isInside = !isInside;
     from = to;
   }
   return isInside;

@@ -33,17 +33,21 @@ function readStreets(files: MapFile[], square: Bounds): Streets {
   const reach = widened(square, NEAR_M);
   const steps: Point[] = [];
   const names: string[] = [];
-  const roads = files.flatMap((file) => featuresIn(file, 'roads', reach, MAX_TILE_ZOOM));
+  const roads = files.flatMap((file) =>
+    featuresIn(file, 'roads', reach, MAX_TILE_ZOOM, { onlyNamed: true }),
+  );
   for (const { name, kind, level, parts } of roads) {
     if (!name || kind === 'motorway' || kind === 'sidewalk' || level === 'tunnel') continue;
     for (const line of parts.flat()) {
+      let along = 0;
       line.map(toMetres).reduce(([x, y], to) => {
+        const length = Math.sqrt((to[0] - x) ** 2 + (to[1] - y) ** 2);
         // A wrongly placed node can make a stretch as long as a continent.
-        const count = Math.min(200, Math.ceil(Math.hypot(to[0] - x, to[1] - y) / STEP_M));
-        for (let step = 0.5; step < count; step++) {
-          steps.push([x + ((to[0] - x) * step) / count, y + ((to[1] - y) * step) / count]);
+        for (; along < length; along += Math.max(STEP_M, length / 200)) {
+          steps.push([x + ((to[0] - x) * along) / length, y + ((to[1] - y) * along) / length]);
           names.push(name);
         }
+        along -= length;
         return to;
       });
     }

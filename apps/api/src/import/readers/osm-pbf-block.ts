@@ -6,6 +6,11 @@ import { pointAt, type OsmBatch, type OsmElement } from './osm-element';
 
 const NANODEGREES = 1e9;
 const ELEMENT_TYPES = ['node', 'way', 'relation'];
+/** Elements that are soon done with cost the garbage collector nothing. A whole block's cost much. */
+const BATCH_SIZE = 128;
+
+/** V8 keeps this as a hash table. As plain objects, each set of keys would get a class of its own. */
+const emptyTags = (): Record<string, string> => Object.create(null) as Record<string, string>;
 
 interface Block {
   strings: string[];
@@ -16,10 +21,10 @@ interface Block {
 }
 
 /** The fields of an element, or of a run of dense nodes. */
-interface Fields {
-  id: number;
-  lat: number;
-  lon: number;
+class Fields {
+  id = 0;
+  lat = NaN;
+  lon = NaN;
   ids?: number[];
   keys?: number[];
   values?: number[];
@@ -84,7 +89,7 @@ function readBlockField(field: number, block: Block, from: Pbf): void {
   else if (field === 20) block.lonOffset = from.readVarint(true);
 }
 
-function readGroup(group: Uint8Array, block: Block, elements: OsmElement[]): void {
+function* readGroup(group: Uint8Array, block: Block): Generator<OsmElement> {
   const { strings, granularity, latOffset, lonOffset } = block;
   const latOf = (units = NaN): number => (latOffset + granularity * units) / NANODEGREES;
   const lonOf = (units = NaN): number => (lonOffset + granularity * units) / NANODEGREES;
@@ -97,36 +102,48 @@ function readGroup(group: Uint8Array, block: Block, elements: OsmElement[]): voi
 
   function tagsOf({ keys, values }: Fields): OsmElement['tags'] {
     if (!keys?.length) return undefined;
-    const tags: Record<string, string> = {};
+    const tags = emptyTags();
     keys.forEach((key, at) => (tags[stringAt(key)] = stringAt(values?.[at])));
     return tags;
   }
 
-  function addDenseNodes({ ids = [], lats = [], lons = [], keys = [] }: Fields): void {
-    let next = 0;
-    ids.forEach((id, at) => {
+  function* denseNodesOf({
+    ids = [],
+    lats = [],
+    lons = [],
+    keys = [],
+  }: Fields): Generator<OsmElement> {
+    for (let at = 0, next = 0; at < ids.length; at++, next++) {
       let tags: Record<string, string> | undefined;
       // Keys and values alternate, and a zero ends each node's.
-      for (; keys[next]; next += 2) (tags ??= {})[stringAt(keys[next])] = stringAt(keys[next + 1]);
-      next += 1;
-      elements.push({ type: 'node', id, tags, lat: latOf(lats[at]), lon: lonOf(lons[at]) });
-    });
+      for (; keys[next]; next += 2) {
+        (tags ??= emptyTags())[stringAt(keys[next])] = stringAt(keys[next + 1]);
+      }
+      yield {
+        type: 'node',
+        id: ids[at] as number,
+        tags,
+        lat: latOf(lats[at]),
+        lon: lonOf(lons[at]),
+      };
+    }
   }
 
   const from = new Pbf(group);
-  const read = (reader: FieldReader): Fields =>
-    from.readMessage(reader, { id: 0, lat: NaN, lon: NaN });
-  from.readFields((field) => {
+  const read = (reader: FieldReader): Fields => from.readMessage(reader, new Fields());
+  while (from.pos < from.length) {
+    const key = from.readVarint();
+    const field = key >> 3;
     if (field === 1) {
       const node = read(readNodeField);
       const { id, lat, lon } = node;
-      elements.push({ type: 'node', id, tags: tagsOf(node), lat: latOf(lat), lon: lonOf(lon) });
+      yield { type: 'node', id, tags: tagsOf(node), lat: latOf(lat), lon: lonOf(lon) };
     } else if (field === 2) {
-      addDenseNodes(read(readDenseField));
+      yield* denseNodesOf(read(readDenseField));
     } else if (field === 3) {
       const way = read(readWayField);
       const path = way.lats?.map((lat, at) => pointAt(lonOf(way.lons?.[at]), latOf(lat)));
-      elements.push({ type: 'way', id: way.id, tags: tagsOf(way), refs: way.refs, path });
+      yield { type: 'way', id: way.id, tags: tagsOf(way), refs: way.refs, path };
     } else if (field === 4) {
       const relation = read(readRelationField);
       const members = relation.refs?.map((ref, at) => ({
@@ -134,17 +151,23 @@ function readGroup(group: Uint8Array, block: Block, elements: OsmElement[]): voi
         ref,
         role: stringAt(relation.roles?.[at]),
       }));
-      elements.push({ type: 'relation', id: relation.id, tags: tagsOf(relation), members });
-    }
-  }, undefined);
+      yield { type: 'relation', id: relation.id, tags: tagsOf(relation), members };
+    } else from.skip(key);
+  }
 }
 
-export function readDataBlock(content: Uint8Array): OsmBatch {
+export function* readDataBlock(content: Uint8Array): Generator<OsmBatch> {
   const block: Block = { strings: [], groups: [], granularity: 100, latOffset: 0, lonOffset: 0 };
   new Pbf(content).readFields(readBlockField, block);
-  const elements: OsmElement[] = [];
-  for (const group of block.groups) readGroup(group, block, elements);
-  return { elements };
+  let elements: OsmElement[] = [];
+  for (const group of block.groups) {
+    for (const element of readGroup(group, block)) {
+      if (elements.push(element) < BATCH_SIZE) continue;
+      yield { elements };
+      elements = [];
+    }
+  }
+  yield { elements };
 }
 
 export function readHeaderBlock(content: Uint8Array): { bounds?: Bounds; required: string[] } {

@@ -72,16 +72,21 @@ async function* readFileBlocks(file: FileHandle): AsyncGenerator<FileBlock> {
   }
 }
 
-async function readBlock({ type, content }: FileBlock): Promise<OsmBatch> {
-  const bytes = await content;
-  if (bytes && type === 'OSMData') return decoding(() => readDataBlock(bytes));
+function* readBlock(type: string, bytes: Uint8Array | undefined): Generator<OsmBatch> {
+  if (bytes && type === 'OSMData') {
+    try {
+      return yield* readDataBlock(bytes);
+    } catch (cause) {
+      throw damaged(cause);
+    }
+  }
   if (!bytes || type !== 'OSMHeader') throw damaged();
   const { bounds, required } = decoding(() => readHeaderBlock(bytes));
   const unknown = required.find((feature) => !KNOWN_FEATURES.includes(feature));
   if (unknown !== undefined) {
     throw new Error(`it is not an ordinary extract: it needs "${excerptOf(unknown)}"`);
   }
-  return { elements: [], bounds };
+  yield { elements: [], bounds };
 }
 
 export async function* scanPbf(path: string): AsyncGenerator<OsmBatch> {
@@ -90,9 +95,10 @@ export async function* scanPbf(path: string): AsyncGenerator<OsmBatch> {
     const waiting: FileBlock[] = [];
     for await (const block of readFileBlocks(file)) {
       waiting.push(block);
-      if (waiting.length > BLOCKS_AHEAD) yield readBlock(waiting.shift() as FileBlock);
+      const due = waiting.length > BLOCKS_AHEAD && waiting.shift();
+      if (due) yield* readBlock(due.type, await due.content);
     }
-    for (const block of waiting) yield readBlock(block);
+    for (const { type, content } of waiting) yield* readBlock(type, await content);
   } finally {
     await file.close();
   }

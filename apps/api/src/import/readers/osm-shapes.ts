@@ -33,7 +33,7 @@ export interface ShapeBatch {
 
 const NODE_CACHE_BYTES = 160 * 2 ** 20;
 const WAY_CACHE_BYTES = 32 * 2 ** 20;
-const WAITING_BATCH_SIZE = 1000;
+const WAITING_BATCH_SIZE = 100;
 const NONE: never[] = [];
 
 function piecesOf(path: Path): Line[] {
