@@ -8,7 +8,7 @@ import type { Logger } from 'pino';
 import type { Db } from '@/db/database';
 import { version } from '../../../../package.json';
 import { overlaps, type Point } from './geometry';
-import { mapFolder, readExtracts, type Extract } from './map-file';
+import { mapFilesIn, mapFolder, readExtracts, type Extract } from './map-file';
 
 export interface LiveMap {
   /** Changes with the extracts, and with the code that cuts their tiles. */
@@ -45,6 +45,12 @@ function isShown({ bounds }: Extract, samples: Point[], imported: Extract[]): bo
   );
 }
 
+/** The folder's own time would miss the second of two changes within one tick of its clock. */
+function stampOf(folder: string): string {
+  const stats = mapFilesIn(folder).map((path) => statSync(path, { throwIfNoEntry: false }));
+  return stats.map((file) => `${file?.ino} ${file?.mtimeMs}`).join();
+}
+
 /** Follows the folder and the database, which imports in other processes change. */
 export async function watchLiveMap(
   db: Db,
@@ -56,7 +62,7 @@ export async function watchLiveMap(
     readExtracts(from, (path) => log.error(`${path} cannot be read: delete it, and import again`));
   const sampleMap = read(SAMPLE_FOLDER);
   let imported: Extract[] = [];
-  let folderChangedAt: bigint | undefined;
+  let importedStamp = '';
   let samples = await activeSamples(db);
   let samplesCheckedAt = performance.now();
   let live: LiveMap | undefined;
@@ -69,12 +75,9 @@ export async function watchLiveMap(
   }
 
   return async () => {
-    const changedAt = statSync(folder, { bigint: true, throwIfNoEntry: false })?.mtimeNs;
-    if (changedAt !== folderChangedAt) {
-      [folderChangedAt, imported, live] = [changedAt, read(folder), undefined];
-    }
-    // Retired samples never come back.
-    if (samples.length > 0 && performance.now() - samplesCheckedAt > RECHECK_MS) {
+    const stamp = stampOf(folder);
+    if (stamp !== importedStamp) [importedStamp, imported, live] = [stamp, read(folder), undefined];
+    if (performance.now() - samplesCheckedAt > RECHECK_MS) {
       // Searches ask the map too, and must not wait for a database that hangs.
       await Promise.race([recheckSamples(), setTimeout(RECHECK_PATIENCE_MS)]);
     }

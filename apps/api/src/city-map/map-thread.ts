@@ -10,7 +10,10 @@ import { openExtracts, type OpenExtract } from './open-extracts';
 
 const JOBS = {
   tile(extracts: OpenExtract[], address: TileAddress): Uint8Array | undefined {
-    const inTile = extracts.filter(({ bounds }) => overlaps(bounds, boundsOfTile(address)));
+    // A list of vets holds their buildings, which are no map.
+    const inTile = extracts.filter(
+      ({ streets, bounds }) => streets && overlaps(bounds, boundsOfTile(address)),
+    );
     const files = inTile.map(({ file }) => file);
     return cutTile(files, address);
   },

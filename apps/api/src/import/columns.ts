@@ -1,5 +1,6 @@
 import type { Entry } from './entry';
 import { kindOfCategory } from './kinds';
+import { amenityKindOfCategory } from './map/amenity-kinds';
 import { readWkt } from './readers/geometry';
 import { excerptOf, keyOfHeading, textOf, choiceOf, type Tags } from './tags';
 
@@ -72,7 +73,11 @@ export class Columns {
     this.mapped = readFieldPairs('column', column, 'FIELD=HEADER');
     this.defaults = readFieldPairs('set', set, 'FIELD=VALUE');
     const category = this.defaults.get('category');
-    if (category !== undefined && !kindOfCategory({ category })) {
+    if (
+      category !== undefined &&
+      !kindOfCategory({ category }) &&
+      !amenityKindOfCategory({ category })
+    ) {
       throw new Error(`--set category=${category}: use one such as dog_park, park, cafe or vet`);
     }
     for (const pair of only) {

@@ -73,7 +73,10 @@ export async function readSource(source: Source, destination: Destination): Prom
   }
   const leftOut = source.describeLeftOut?.();
   if (leftOut) report.leftOut.push(prefix + leftOut);
-  if (hasGoodRow || !firstFault) return map?.finish();
-  const advice = source.advise?.(firstFault.field) ?? '';
-  throw new Error(`it holds no usable place: ${firstFault.text}${advice}`);
+  if (firstFault && !hasGoodRow) {
+    const advice = source.advise?.(firstFault.field) ?? '';
+    throw new Error(`it holds no usable place: ${firstFault.text}${advice}`);
+  }
+  const extract = await map?.finish();
+  if (extract) report.maps.push(extract);
 }

@@ -1,3 +1,5 @@
+import type { ExtractInfo } from '@/city-map/map-file';
+
 /** Why an entry was skipped. */
 export const SKIP_REASONS = {
   unnamed: 'no name',
@@ -42,13 +44,23 @@ export interface ImportReport {
   leftOut: string[];
   /** The sources whose file was no update of the earlier one of its name. */
   otherLists: string[];
+  /** What each file has put on the map. */
+  maps: ExtractInfo[];
   skipped: Tallies<SkipReason>;
   warnings: Tallies<Warning>;
 }
 
 export function emptyReport(): ImportReport {
   const counts = { added: 0, updated: 0, unchanged: 0, retired: 0, dropped: 0, samplesRetired: 0 };
-  return { ...counts, retiredNames: [], leftOut: [], otherLists: [], skipped: {}, warnings: {} };
+  return {
+    ...counts,
+    retiredNames: [],
+    leftOut: [],
+    otherLists: [],
+    maps: [],
+    skipped: {},
+    warnings: {},
+  };
 }
 
 export function tally<Cause extends string>(
@@ -81,6 +93,12 @@ function linesOf<Cause extends string>(
   });
 }
 
+function describeMap({ source, streets, counts }: ExtractInfo): string[] {
+  const counted = Object.entries(counts).map(([things, count]) => count && `${things} (${count})`);
+  const parts = [streets && 'streets', ...counted].filter(Boolean);
+  return parts.length > 0 ? [`On the map from ${source}: ${parts.join(', ')}`] : [];
+}
+
 export function describeReport(report: ImportReport): string {
   const { added, updated, unchanged, retired, dropped, samplesRetired } = report;
   const skipped = Object.values(report.skipped).reduce((sum, { count }) => sum + count, 0);
@@ -97,6 +115,7 @@ export function describeReport(report: ImportReport): string {
     ...report.otherLists.map(
       (name) => `${name} holds under half of the last list of that name, so it retires nothing.`,
     ),
+    ...report.maps.flatMap(describeMap),
     ...(samplesRetired > 0 ? [`Sample places retired: ${samplesRetired}`] : []),
   ].join('\n');
 }

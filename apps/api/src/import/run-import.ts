@@ -105,7 +105,7 @@ export async function runImport(
 ): Promise<ImportReport> {
   const scratch = openScratch();
   const report = emptyReport();
-  const map = disk && beginMapImport(disk.dataDir, { dryRun });
+  const map = disk && beginMapImport(disk, { dryRun });
 
   async function work(stage: Stage): Promise<void> {
     const known = await learnKnownVenues(db, scratch, sources.map(sourceNameOf), (count) =>

@@ -1,9 +1,11 @@
 import { parse } from 'csv-parse/sync';
 import { FIELDS, plainForm, type Columns } from '../columns';
+import { amenityKindOfCategory } from '../map/amenity-kinds';
 import { keyOfHeading } from '../tags';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROWS = 50;
+const LINE_AND_NEXT = /([^\r\n]*)(?:\r\n?|\n|$)(?=([^\r\n]*))/g;
 
 type Indexes = [key: string, index: number][];
 
@@ -38,10 +40,13 @@ function indexesOf(wanted: string[], keys: string[], row: number): Indexes {
 }
 
 /** What a header would lack, of the columns that options name and the fields that a row needs. */
-function missingFrom(headings: string[], columns: Columns): string[] {
+function missingFrom(headings: string[], columns: Columns, firstRow: string[] = []): string[] {
   const { mapped, defaults } = columns;
   const given = [...headings.map(keyOfHeading), ...mapped.keys(), ...defaults.keys()];
-  const needsName = plainForm(defaults.get('category')) !== 'dog_park' && !given.includes('brand');
+  const category = firstRow[given.indexOf('category')] || defaults.get('category');
+  const isNameless =
+    plainForm(defaults.get('category')) === 'dog_park' || amenityKindOfCategory({ category });
+  const needsName = !isNameless && !given.includes('brand');
   const needed = [
     ...(needsName ? ['name'] : []),
     'category',
@@ -58,11 +63,11 @@ function missingFrom(headings: string[], columns: Columns): string[] {
 export function findHeader(text: string, columns: Columns): CsvHeader {
   let closest = { row: 1, headings: [] as string[], missing: missingFrom([], columns) };
   let row = 0;
-  for (const { 1: line = '', index: offset } of text.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
+  for (const { 1: line = '', 2: next = '', index: offset } of text.matchAll(LINE_AND_NEXT)) {
     if (++row > MAX_TITLE_ROWS) break;
     for (const delimiter of DELIMITERS) {
       const headings = headingsIn(line, delimiter);
-      const missing = missingFrom(headings, columns);
+      const missing = missingFrom(headings, columns, headingsIn(next, delimiter));
       if (missing.length === 0) {
         columns.notice(headings);
         const unmapped = FIELDS.filter((field) => !columns.mapped.has(field));

@@ -24,33 +24,24 @@ export function addHouses(grid: Grid, dice: Dice, [x, y]: Spot, streets: [string
   if (dice.chance(0.06)) grid.node([x + 0.5, y + 0.06], BAGS);
 }
 
-/** The block of a sample park, with its amenities near the venue's own spot. */
-export function addSmallPark(grid: Grid, spot: Spot, name: string, isDogPark: boolean): void {
-  const [x, y] = spot.map(Math.floor) as Spot;
+export function addSmallPark(grid: Grid, [x, y]: Spot, name: string, isDogPark: boolean): void {
   const leisure = isDogPark ? 'dog_park' : 'park';
   grid.box([x + 0.05, y + 0.05], [x + 0.95, y + 0.95], { leisure, name });
   grid.oval([x + 0.5, y + 0.5], 0.3, 0.3, PATH);
-  grid.way(
-    [
-      [x, y + 0.5],
-      [x + 0.2, y + 0.5],
-    ],
-    PATH,
-  );
-  grid.way(
-    [
-      [x + 0.8, y + 0.5],
-      [x + 1, y + 0.5],
-    ],
-    PATH,
-  );
+  grid.line([x, y + 0.5], [x + 0.2, y + 0.5], PATH);
+  grid.line([x + 0.8, y + 0.5], [x + 1, y + 0.5], PATH);
+}
+
+/** Near a sample park's own spot, since it has no outline to hold them. */
+export function addParkAmenities(grid: Grid, spot: Spot, isDogPark: boolean): void {
+  const [x, y] = spot.map(Math.floor) as Spot;
   const inward = (across: number, up: number): Spot => [
     spot[0] + across * (spot[0] < x + 0.5 ? 1 : -1),
     spot[1] + up * (spot[1] < y + 0.5 ? 1 : -1),
   ];
-  grid.node(inward(0.25, 0.1), { amenity: 'drinking_water' });
-  grid.node(inward(0.1, 0.25), BAGS);
-  grid.node(inward(0.22, 0.24), { amenity: isDogPark ? 'dog_toilet' : 'waste_basket' });
+  grid.node(inward(0.16, 0.03), { amenity: 'drinking_water' });
+  grid.node(inward(0.03, 0.16), BAGS);
+  grid.node(inward(0.13, 0.13), { amenity: isDogPark ? 'dog_toilet' : 'waste_basket' });
 }
 
 export function addLargePark(

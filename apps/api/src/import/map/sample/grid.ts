@@ -16,6 +16,7 @@ export interface Grid {
   node(spot: Spot, tags: Tags): void;
   /** Its straight stretches bend with the grid. */
   way(spots: Spot[], tags: Tags): void;
+  line(from: Spot, to: Spot, tags: Tags): void;
   box(southWest: Spot, northEast: Spot, tags: Tags): void;
   oval(middle: Spot, across: number, up: number, tags: Tags): void;
 }
@@ -68,6 +69,7 @@ export function createGrid(centre: LatLon, dice: Dice): Grid {
       const [lon, lat] = pointOf(spot);
       elements.push({ type: 'node', id: elements.length + 1, tags, lat, lon });
     },
+    line: (from, to, tags) => way([from, to], tags),
     box: (low, high, tags) => ring([low, [high[0], low[1]], high, [low[0], high[1]]], tags),
     oval([column, row], width, height, tags) {
       const angles = Array.from({ length: 20 }, (_, step) => (step * Math.PI) / 10);

@@ -3,7 +3,7 @@ import { boundsAround } from '@/city-map/geometry';
 import type { OsmBatch } from '../../readers/osm-element';
 import { createDice, type Dice } from '../../samples/dice';
 import type { SampleCity } from '../../samples/sample-cities';
-import { addHouses, addLargePark, addSmallPark } from './blocks';
+import { addHouses, addLargePark, addParkAmenities, addSmallPark } from './blocks';
 import { BLOCK_M, createGrid, type Grid, type Spot } from './grid';
 import { createNames, type NameOf } from './names';
 
@@ -49,23 +49,10 @@ function addStreets(town: Town, [x, y]: Spot, count: number): void {
     line % (3 * QUARTER) === 0 ? 'primary' : line % QUARTER === 0 ? 'secondary' : 'residential';
   for (const step of range(0, count)) {
     const [column, row] = [x + step, y + step];
-    grid.way(
-      [
-        [x, row],
-        [x + QUARTER, row],
-      ],
-      { highway: classOf(row), name: rowName(town, row) },
-    );
+    grid.line([x, row], [x + QUARTER, row], { highway: classOf(row), name: rowName(town, row) });
     const tags = { highway: classOf(column), name: nameOf('street', 2 * outward(column) + 1) };
     const stretch = (from: number, to: number, bridge?: string): void => {
-      if (from < to)
-        grid.way(
-          [
-            [column, from],
-            [column, to],
-          ],
-          { ...tags, bridge },
-        );
+      if (from < to) grid.line([column, from], [column, to], { ...tags, bridge });
     };
     stretch(y, Math.min(riverRow, y + QUARTER));
     stretch(Math.max(riverRow + 1, y), y + QUARTER);
@@ -81,8 +68,10 @@ function addBlock(town: Town, [x, y]: Spot): void {
     ({ spot }) => Math.hypot(spot[0] - x - 0.5, spot[1] - y - 0.5) < 2.5,
   );
   const own = around.filter(({ spot }) => Math.floor(spot[0]) === x && Math.floor(spot[1]) === y);
-  const park = own.find(({ venue }) => venue.kind.endsWith('park'));
-  if (park) addSmallPark(grid, park.spot, park.venue.name, park.venue.kind === 'dog_park');
+  const parks = own.filter(({ venue }) => venue.kind.endsWith('park'));
+  for (const { spot, venue } of parks) addParkAmenities(grid, spot, venue.kind === 'dog_park');
+  const [park] = parks;
+  if (park) addSmallPark(grid, [x, y], park.venue.name, park.venue.kind === 'dog_park');
   else if (own.length === 0 && x % (3 * QUARTER) === 0 && y % (3 * QUARTER) === 0) {
     const name = nameOf('square', Math.floor(dice.between(0, 1000)));
     grid.box([x + 0.05, y + 0.05], [x + 0.95, y + 0.95], { place: 'square', name });
@@ -120,30 +109,12 @@ function addRiverAndRail({ grid, nameOf, riverRow: row }: Town, edge: number): v
   grid.box([-edge, row + 0.08], [edge, row + 0.92], { leisure: 'park' });
   grid.box([-edge, row + 0.25], [edge, row + 0.75], { natural: 'water' });
   const name = nameOf('river', 0);
-  grid.way(
-    [
-      [-edge, row + 0.5],
-      [edge, row + 0.5],
-    ],
-    { waterway: 'river', name },
-  );
+  grid.line([-edge, row + 0.5], [edge, row + 0.5], { waterway: 'river', name });
   for (const bank of [row + 0.17, row + 0.83]) {
-    grid.way(
-      [
-        [-edge, bank],
-        [edge, bank],
-      ],
-      { highway: 'footway' },
-    );
+    grid.line([-edge, bank], [edge, bank], { highway: 'footway' });
   }
   const track = RAIL_COLUMN - 0.07;
-  grid.way(
-    [
-      [track, -edge],
-      [track, edge],
-    ],
-    { railway: 'rail' },
-  );
+  grid.line([track, -edge], [track, edge], { railway: 'rail' });
   range(QUARTER - edge, edge, 2 * QUARTER).forEach((stop, number) =>
     grid.node([track, stop], { railway: 'station', name: nameOf('station', number) }),
   );
