@@ -101,7 +101,7 @@ test.each(['GeoJSON', 'Overpass JSON'] as const)(
 
 test('PBF blocks that are wrong under a right checksum are read or refused', async () => {
   const files = sample(flips).map((changes) =>
-    toPbf(elementsWith(CAFE_TAGS), (content) => flipped(content, changes)),
+    toPbf(elementsWith(CAFE_TAGS), { spoil: (content) => flipped(content, changes) }),
   );
   expect(await importEach(files)).toBeGreaterThan(0);
 });

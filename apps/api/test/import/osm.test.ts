@@ -1,7 +1,9 @@
+import { metresTo } from '@pet-friends/core/outline';
 import { describe, expect, test } from 'vitest';
 import type { OsmElement } from '@/import/readers/osm-element';
-import { toOverpass, toPbf, toXml } from './osm-files';
-import { startImporter } from './support';
+import { box, multipolygon, spot, way } from '../city-map/support';
+import { toOverpass, toPbf, toXml, withNodes } from './osm-files';
+import { startImporter, type activeVenues } from './support';
 
 // Out of the usual order, as real extracts can be.
 const ELEMENTS: OsmElement[] = [
@@ -29,6 +31,22 @@ const ELEMENTS: OsmElement[] = [
   { type: 'node', id: 2, lat: 48.12, lon: -1.62 },
 ];
 
+const PARKS = [
+  way('0 5000, 3000 5000, 3000 5200, 0 5200, 0 5000', { leisure: 'park', name: 'Long Park' }),
+  ...multipolygon(
+    { leisure: 'park', name: 'Twin Park' },
+    [way('0 0, 500 0, 500 500'), way('0 0, 0 500, 500 500'), box(3000, 0, 500)],
+    [box(200, 200, 100)],
+  ),
+];
+
+function expectOutlines([long, twin]: Awaited<ReturnType<typeof activeVenues>>) {
+  expect(metresTo(long!, spot(2990, 5100))).toBe(0);
+  const distances = [100, 3400, 250, 1500].map((east) => metresTo(twin!, spot(east, 250)));
+  expect(distances.map(Math.round)).toEqual([0, 0, 50, 1000]);
+  expect(twin!.areaM2).toBeCloseTo(490_000, -3);
+}
+
 describe.each([
   ['PBF', toPbf],
   ['XML', toXml],
@@ -45,6 +63,12 @@ describe.each([
     expect(report.skipped).toEqual({ position: { count: 1, examples: ['way/22'] } });
   });
 
+  test('a long park, and one in two parts with a hole, keep their outlines', async () => {
+    const { importFiles, venues } = await startImporter();
+    await importFiles({ download: write(withNodes(PARKS)) });
+    expectOutlines(await venues());
+  });
+
   test('is refused when cut off', async () => {
     const { importFiles, names } = await startImporter();
     const cut = write(ELEMENTS).slice(0, -9);
@@ -58,6 +82,21 @@ test('the three formats agree to the last digit', async () => {
   await importFiles({ 'a.osm.pbf': toPbf(ELEMENTS) });
   const report = await importFiles({ 'a.osm': toXml(ELEMENTS), 'a.json': toOverpass(ELEMENTS) });
   expect(report).toMatchObject({ added: 0, updated: 0, unchanged: 3 });
+});
+
+test("a PBF whose ways carry their nodes' positions needs no nodes", async () => {
+  const { importFiles, venues } = await startImporter();
+  const located = withNodes(PARKS)
+    .filter(({ type }) => type !== 'node')
+    .map((element) => ({ ...element, path: PARKS.find(({ id }) => id === element.id)?.path }));
+  const cut = box(0, 9000, 100, { leisure: 'park', name: 'Cut Park' });
+  cut.path![2] = undefined;
+  await importFiles({
+    'a.pbf': toPbf(located),
+    'b.pbf': toPbf([{ ...cut, refs: [1, 2, 3, 4, 1] }]),
+  });
+  expectOutlines(await venues());
+  expect((await venues())[2]!.areaM2).toBeCloseTo(5000, -2);
 });
 
 test('a damaged PBF block is named', async () => {

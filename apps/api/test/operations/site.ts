@@ -43,7 +43,13 @@ export async function launchSite(settings: Record<string, string> = {}) {
     await rm(dataDir, { recursive: true, force: true });
   }
 
-  return { dataDir, serve, command: (...words: string[]) => run(words, environment), close };
+  return {
+    dataDir,
+    environment,
+    serve,
+    command: (...words: string[]) => run(words, environment),
+    close,
+  };
 }
 
 /** A site for the running test alone. */
