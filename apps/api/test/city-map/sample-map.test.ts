@@ -2,7 +2,7 @@ import { cityMapEndpoints } from '@pet-friends/contracts/city-map';
 import { metresBetween } from '@pet-friends/core/distance';
 import { expect, test } from 'vitest';
 import type { Point } from '@/city-map/geometry';
-import { loadSamplePlaces } from '@/import/samples/load-samples';
+import { loadSampleVenues } from '@/import/samples/load-samples';
 import { SAMPLE_CITIES } from '@/import/samples/sample-cities';
 import { venueIdOf } from '@/services/venues/stored-venue';
 import { csv } from '../import/support';
@@ -14,7 +14,7 @@ const CENTRE: Point = [TOWN_CENTRE.lon, TOWN_CENTRE.lat];
 
 async function startWithSamples() {
   const city = await startCity();
-  await loadSamplePlaces(city.db, 0);
+  await loadSampleVenues(city.db, 0);
   await eventually(async () => expect((await city.coverage()).extracts).not.toEqual([]));
   return city;
 }

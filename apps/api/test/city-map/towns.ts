@@ -6,7 +6,7 @@ import type { TileAddress } from '@/city-map/cut-tile';
 import { worldX, worldY, type Point } from '@/city-map/geometry';
 import { planTown } from '@/import/map/sample/town-plan';
 import type { OsmBatch } from '@/import/readers/osm-element';
-import { generateSamplePlaces } from '@/import/samples/generate';
+import { generateSampleVenues } from '@/import/samples/generate';
 import { SAMPLE_CITIES } from '@/import/samples/sample-cities';
 import { withNodes } from '../import/osm-files';
 
@@ -17,7 +17,7 @@ export const TOWN_CENTRE = BERLIN.centre;
 
 /** The sample map's generator, with houses on every block. */
 export function inventTown(seed: number, reachM: number): OsmBatch {
-  const venues = generateSamplePlaces().filter((one) => metresBetween(one, TOWN_CENTRE) < reachM);
+  const venues = generateSampleVenues().filter((one) => metresBetween(one, TOWN_CENTRE) < reachM);
   const { elements, bounds } = planTown(BERLIN, { seed, reachM, housesWithinM: Infinity, venues });
   return { elements: withNodes(elements), bounds };
 }
