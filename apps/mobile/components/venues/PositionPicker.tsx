@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppMap } from '@/components/map/AppMap';
 import { Glyph } from '@/components/ui/Glyph';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { Notice } from '@/components/ui/Notice';
-import { canDrawMap } from '@/lib/map/can-draw-map';
 
 const PIN_SIZE = 40;
 const VIEW_RADIUS_M = 250;
@@ -20,7 +18,6 @@ export function PositionPicker({
   onPick: (position: LatLon) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  if (!canDrawMap()) return <Notice glyph="map-outline" message={t('map.noKey.picker')} />;
   return (
     <ListGroup
       title={t('venues.page.suggest.position')}

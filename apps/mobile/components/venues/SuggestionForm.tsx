@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { ProblemText } from '@/components/ui/ProblemText';
 import { SelectField } from '@/components/ui/SelectField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
@@ -38,10 +39,34 @@ const LEAST_MOVE_M = 2;
 interface SuggestionFormProps {
   name: string;
   near: LatLon;
+  /** `near` is where the device is now, and not a city's centre or a chosen location. */
+  isHere: boolean;
   onSent: () => void;
 }
 
-export function SuggestionForm({ name, near, onSent }: SuggestionFormProps): ReactNode {
+interface HereChoiceProps {
+  here: LatLon | undefined;
+  pin: LatLon | undefined;
+  onPick: (pin: LatLon | undefined) => void;
+}
+
+/** In a build with no map, the only position that a member can give is their own. */
+function HereChoice({ here, pin, onPick }: HereChoiceProps): ReactNode {
+  const { t } = useTranslation(undefined, { keyPrefix: 'reports.suggest' });
+  if (!here) return <Notice glyph="map-outline" message={t('needsLocation')} />;
+  return (
+    <ListGroup>
+      <ListRow
+        label={t('here')}
+        detail={t('hereDetail')}
+        isChosen={pin !== undefined}
+        onPress={() => onPick(pin ? undefined : here)}
+      />
+    </ListGroup>
+  );
+}
+
+export function SuggestionForm({ name, near, isHere, onSent }: SuggestionFormProps): ReactNode {
   const { t } = useTranslation();
   // One id for every attempt, so that a lost reply does not make two suggestions.
   const [id] = useState(newId);
@@ -54,7 +79,7 @@ export function SuggestionForm({ name, near, onSent }: SuggestionFormProps): Rea
     await suggestVenue({ ...fields, id, lat: pin.lat, lon: pin.lon, openingHours: '' });
     onSent();
   });
-  useDiscardGuard(form.isDirty && !form.isSubmitting);
+  useDiscardGuard((form.isDirty || pin !== undefined) && !form.isSubmitting);
   const { control } = form;
   const categories = VENUE_CATEGORIES.map((value) => ({
     value,
@@ -112,14 +137,7 @@ export function SuggestionForm({ name, near, onSent }: SuggestionFormProps): Rea
           }
         />
       ) : (
-        <ListGroup>
-          <ListRow
-            label={t('reports.suggest.here')}
-            detail={t('reports.suggest.hereDetail')}
-            isChosen={pin !== undefined}
-            onPress={() => setPin(pin ? undefined : start)}
-          />
-        </ListGroup>
+        <HereChoice here={pin ?? (isHere ? near : undefined)} pin={pin} onPick={setPin} />
       )}
       {wasPinMissing && !pin && (
         <ProblemText

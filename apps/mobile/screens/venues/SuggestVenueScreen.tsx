@@ -12,7 +12,7 @@ import { showToast } from '@/stores/toast-store';
 export function SuggestVenueScreen({ route }: WithParams<VenueParams['SuggestPlace']>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { position } = useOrigin();
+  const { position, name: originName, isOutdated } = useOrigin();
   if (!position)
     return (
       <EmptyView
@@ -28,7 +28,12 @@ export function SuggestVenueScreen({ route }: WithParams<VenueParams['SuggestPla
 
   return (
     <ScrollPage>
-      <SuggestionForm name={route.params?.name ?? ''} near={position} onSent={finish} />
+      <SuggestionForm
+        name={route.params?.name ?? ''}
+        near={position}
+        isHere={originName === null && !isOutdated}
+        onSent={finish}
+      />
     </ScrollPage>
   );
 }

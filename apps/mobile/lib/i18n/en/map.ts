@@ -46,7 +46,6 @@ export const map = {
     places:
       'On Android the map needs a Google Maps key, and this app was built without one. Every place is in Discover.',
     route: 'There is no map behind the route, since this app was built without a Google Maps key.',
-    picker: 'This build has no map to mark the place on, so give its exact address.',
     toDiscover: 'Open Discover',
   },
 };

@@ -47,6 +47,8 @@ export const reports = {
   suggest: {
     needsPin: 'Place the pin first: move the map until it is on the place.',
     needsHere: 'Without a map, you can suggest a place only while you are there.',
+    needsLocation:
+      'This build has no map. To suggest a place, search near your own position while you are there.',
     here: 'I am at this place',
     hereDetail: 'Moderators will see your present position beside your username.',
   },
