@@ -87,6 +87,13 @@ const verdict = z.discriminatedUnion('action', [
 ]);
 export type Verdict = z.output<typeof verdict>;
 
+/** The verdicts that suit a kind of report. Suspending also needs an author who is still a member. */
+export function verdictsOn(targetType: Report['targetType']): Verdict['action'][] {
+  if (targetType === 'suggested_place') return ['dismiss', 'add_venue'];
+  if (targetType === 'venue') return ['dismiss', 'correct_venue', 'close_venue'];
+  return targetType === 'member' ? ['dismiss', 'suspend'] : ['dismiss', 'remove', 'suspend'];
+}
+
 export const castVote = z.object({
   fact: z.enum(DOG_FACTS),
   value: z.enum([...new Set(Object.values(DOG_FACT_VALUES).flat())]),

@@ -1,4 +1,4 @@
-import type { Verdict } from '@pet-friends/contracts/reports';
+import { verdictsOn, type Verdict } from '@pet-friends/contracts/reports';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,19 +18,11 @@ import { VenueEditor } from './VenueEditor';
 
 type Action = Verdict['action'];
 
-function canRemove({ targetType, contentNow }: Matter): boolean {
-  return targetType !== 'member' && contentNow !== 'gone';
-}
-
-function actionsFor(matter: Matter): Action[] {
-  const { targetType, author, authorSuspended } = matter;
-  if (targetType === 'suggested_place') return ['dismiss', 'add_venue'];
-  if (targetType === 'venue') return ['dismiss', 'correct_venue', 'close_venue'];
-  return [
-    'dismiss',
-    ...(canRemove(matter) ? ['remove' as const] : []),
-    ...(author && !authorSuspended ? ['suspend' as const] : []),
-  ];
+function actionsFor({ targetType, contentNow, author, authorSuspended }: Matter): Action[] {
+  return verdictsOn(targetType).filter((action) => {
+    if (action === 'remove') return contentNow !== 'gone';
+    return action !== 'suspend' || (author && !authorSuspended);
+  });
 }
 
 export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
@@ -61,6 +53,7 @@ export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
   }
 
   const venue = matter.content?.place;
+  const actions = actionsFor(matter);
   const [vote] = matter.votes;
   return (
     <View style={styles.row}>
@@ -74,7 +67,7 @@ export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
           style={styles.button}
         />
       )}
-      {actionsFor(matter).map((action) => (
+      {actions.map((action) => (
         <ActionButton
           key={action}
           isCompact
@@ -89,7 +82,7 @@ export function VerdictButtons({ matter }: { matter: Matter }): ReactNode {
       {open === 'suspend' && (
         <MenuSheet
           title={t('reports.suspend.title', { username: matter.author?.username })}
-          items={(canRemove(matter) ? [true, false] : [false]).map((removeContent) => ({
+          items={(actions.includes('remove') ? [true, false] : [false]).map((removeContent) => ({
             label: t(removeContent ? 'reports.suspend.andRemove' : 'reports.suspend.only'),
             tone: 'red',
             onPress: () => decision.mutate({ action: 'suspend', removeContent }),

@@ -1,4 +1,4 @@
-import type { Report, Verdict } from '@pet-friends/contracts/reports';
+import { verdictsOn, type Report, type Verdict } from '@pet-friends/contracts/reports';
 import { AppError, fieldError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { reviewPost, reviewPostsReportedBy } from './hiding';
@@ -12,16 +12,6 @@ import { refuseOwnSuspension, setSuspended } from './suspensions';
 export interface Undo extends VenueUndo {
   removed?: Removed;
   suspendedId?: string;
-}
-
-function actionsFor({ targetType, authorId }: ReportRow): Verdict['action'][] {
-  if (targetType === 'suggested_place') return ['dismiss', 'add_venue'];
-  if (targetType === 'venue') return ['dismiss', 'correct_venue', 'close_venue'];
-  return [
-    'dismiss',
-    ...(isRemovable(targetType) ? (['remove'] as const) : []),
-    ...(authorId ? (['suspend'] as const) : []),
-  ];
 }
 
 async function decideOnContent(
@@ -51,7 +41,7 @@ export async function decideReport(
   const report = await requireReport(context.db, id);
   const { matter, authorId } = report;
   const { action } = verdict;
-  if (!actionsFor(report).includes(action)) {
+  if (!verdictsOn(report.targetType).includes(action) || (action === 'suspend' && !authorId)) {
     throw fieldError('action', 'This action does not apply to this report.');
   }
   if (action === 'suspend') refuseOwnSuspension(moderatorId, authorId);
