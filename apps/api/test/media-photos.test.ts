@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { download, filesOnDisk, uploadedKey } from './support/media';
-import { samplePhoto } from './support/samples';
+import { photoWithOddScanHeader, samplePhoto } from './support/samples';
 import { startTestServer } from './support/test-server';
 
 async function start() {
@@ -72,18 +72,9 @@ test('a photo is judged by its content, whatever it is called', async () => {
   expect(headers.get('content-type')).toBe('image/jpeg');
 });
 
-/** Some phones end the scan header with zeros, where the standard has 0, 63, 0. */
-async function withOddScanHeader() {
-  const photo = await samplePhoto(2000, 2000);
-  const scanHeader = photo.indexOf(Uint8Array.of(0xff, 0xda));
-  const end = scanHeader + 2 + photo.readUInt16BE(scanHeader + 2);
-  expect([...photo.subarray(end - 3, end)]).toEqual([0, 63, 0]);
-  return photo.fill(0, end - 3, end);
-}
-
 test('a whole JPEG with an odd scan header is accepted, and one that is cut off is not', async () => {
   const { ada } = await start();
-  const photo = await withOddScanHeader();
+  const photo = await photoWithOddScanHeader();
   expect((await ada.upload(photo)).status).toBe(200);
   expect((await ada.upload(photo.subarray(0, photo.length * 0.9))).status).toBe(415);
 });

@@ -1,7 +1,8 @@
 import { feedEndpoints } from '@pet-friends/contracts/feed';
 import sharp from 'sharp';
 import { publish } from '../../../api/test/support/posts';
-import { photoFile, pickFiles, test } from '../../support/feed';
+import { photoWithOddScanHeader } from '../../../api/test/support/samples';
+import { photoFile, pickFiles, sharePost, test } from '../../support/feed';
 import { button, expect } from '../../support/fixtures';
 
 test('bad files are named while the good ones stay, a clear PNG lies on white, and a tall photo opens whole', async ({
@@ -32,6 +33,20 @@ test('bad files are named while the good ones stay, a clear PNG lies on white, a
   const { posts } = await ben.call(feedEndpoints.list, { query: {} });
   const served = await (await request.get(`/media/${posts[0]!.mediaKeys[1]}`)).body();
   expect((await sharp(served).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
+test('a JPEG with an odd scan header reaches another member', async ({ join }) => {
+  const [ada, ben] = [await join('ada'), await join('ben')];
+  const file = {
+    name: 'phone.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await photoWithOddScanHeader(),
+  };
+  await sharePost(await ada.open('feed'), [file], 'From my phone');
+  const reader = await ben.open('feed');
+  await button(reader, 'Open photo 1').click();
+  const whole = reader.getByRole('dialog').getByRole('img', { name: 'Photo 1 of 1' });
+  await expect(whole).not.toHaveJSProperty('naturalHeight', 0);
 });
 
 test('a clip whose picture the browser cannot decode says why', async ({ join }) => {

@@ -81,3 +81,19 @@ test('a member blocked on their profile leaves the Feed', async ({ join, open })
     { member: { id: bob.id } },
   ]);
 });
+
+test("a blocker's dog leaves an open Match and an open list of admirers", async ({
+  join,
+  open,
+}) => {
+  const [ada, bob] = [await join('Rex'), await join('Luna')];
+  await ada.call(billingEndpoints.purchase, { body: { tier: 'premium' } });
+  await bob.like(ada);
+  const [match, admirers] = [await open(ada, 'match'), await open(ada, `dogs/${ada.dog.id}/likes`)];
+  await expect(match.getByText('Luna').first()).toBeVisible();
+  await expect(button(admirers, 'Like Luna')).toBeVisible();
+
+  await bob.call(matchEndpoints.block, { params: { id: ada.id } });
+  await expect(match.getByText('No more dogs nearby')).toBeVisible();
+  await expect(admirers.getByText('Dogs that like yours wait here')).toBeVisible();
+});

@@ -7,7 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useServerEvent } from '@/hooks/use-server-event';
+import { useCatchUp, useServerEvent } from '@/hooks/use-server-event';
 import { byCursor } from '@/lib/api/by-cursor';
 import { callApi } from '@/lib/api/call-api';
 import { refresh } from '@/lib/api/refresh';
@@ -41,5 +41,9 @@ export function useBlockUpdates(): void {
     if (!goneAuthorId) return;
     void refresh(['member', goneAuthorId]);
     dropCardsOf(goneAuthorId);
+  });
+  useCatchUp(() => {
+    void refresh(['member']);
+    void refresh(['match']);
   });
 }
