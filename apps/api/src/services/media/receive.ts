@@ -4,18 +4,9 @@ import { pipeline } from 'node:stream/promises';
 import { isDiskFull, requireRoom } from '@/disk-space';
 import { AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
+import { Inflow } from './inflow';
 import { readQuotas } from './quotas';
 import { brokenUpload } from './refusals';
-
-/** By member: what has arrived of the uploads that are not yet stored. */
-const bytesInProgress = new Map<string, number>();
-
-function addInProgress(memberId: string, bytes: number): number {
-  const total = (bytesInProgress.get(memberId) ?? 0) + bytes;
-  if (total > 0) bytesInProgress.set(memberId, total);
-  else bytesInProgress.delete(memberId);
-  return total;
-}
 
 /**
  * Writes an upload to `path`, and then runs `store`. The member's quotas and the disk's reserve are
@@ -27,18 +18,21 @@ export async function receiveThen<Result>(
   store: () => Promise<Result>,
 ): Promise<Result> {
   const requireQuota = await readQuotas(db, settings, memberId);
+  const inflow = Inflow.join(memberId);
   let received = 0;
   const meter = new Transform({
     transform(chunk: Buffer, _encoding, pass) {
       received += chunk.length;
+      const waitMs = inflow.take(chunk.length, performance.now());
       try {
-        requireQuota(addInProgress(memberId, chunk.length));
+        requireQuota(inflow.bytes);
         // Its cleaned copy will need as much again.
         requireRoom(settings, received);
       } catch (error) {
         return pass(error as Error);
       }
-      pass(null, chunk);
+      if (waitMs > 0) setTimeout(pass, waitMs, null, chunk);
+      else pass(null, chunk);
     },
   });
   try {
@@ -48,6 +42,6 @@ export async function receiveThen<Result>(
     });
     return await store();
   } finally {
-    addInProgress(memberId, -received);
+    inflow.leave(received);
   }
 }
