@@ -126,6 +126,11 @@ test('a moderator edits every field of a place, closes it and reopens it', async
 
   await mia.call(desk.editVenue, { params, body: { isClosed: true } });
   expect(await search()).toEqual([]);
+  await mia.call(desk.editVenue, { params, body: { isClosed: true } });
+  const { reports } = await mia.call(reportEndpoints.listOpen, { query: { status: 'decided' } });
+  expect(reports).toMatchObject([
+    { content: { venueId: id }, decision: { action: 'close_venue' } },
+  ]);
   await mia.call(desk.editVenue, { params, body: { isClosed: false } });
   expect(await search()).toMatchObject([{ name: 'Dr Wolf' }]);
 });

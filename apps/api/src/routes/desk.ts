@@ -15,7 +15,9 @@ export function deskRoutes(bind: Bind, context: Context): void {
   bind(deskEndpoints.overview, () => readOverview(context));
   bind(deskEndpoints.readMember, ({ params }) => readMemberRecord(context, params.id));
   bind(deskEndpoints.readVenue, ({ params }) => readEditedVenue(context, params.id));
-  bind(deskEndpoints.editVenue, ({ params, body }) => editVenue(context, params.id, body));
+  bind(deskEndpoints.editVenue, ({ caller, params, body }) =>
+    editVenue(context, caller.id, params.id, body),
+  );
   bind(deskEndpoints.mergeVenues, ({ params, body }) =>
     mergeDuplicate(context, params.id, body.duplicateId),
   );

@@ -109,3 +109,25 @@ test('votes for "no dogs" lead to the voter, whose suspension takes them back', 
   await button(page, 'Back').click();
   await expect(page.getByText('No open reports')).toBeVisible();
 });
+
+test('a tip is judged as it was reported, and its author is told of the removal', async ({
+  join,
+  server,
+}) => {
+  const [ben, mia] = [await join('ben'), await join('mia', { moderator: true })];
+  const params = { id: (await importPlaces(server, ben))('Wasserturm') };
+  const writeTip = (tip: string) =>
+    ben.call(venueEndpoints.rate, { params, body: { stars: 1, tip } });
+  await writeTip('Crooks');
+  const { tips } = await mia.call(venueEndpoints.read, { params, query: {} });
+  await mia.call(reportEndpoints.create, {
+    body: { targetType: 'tip', targetId: tips[0]!.id, reason: 'Rude' },
+  });
+  await writeTip('Lovely');
+
+  const [author, page] = [await ben.open('feed'), await mia.open('moderation')];
+  await expect(page.getByRole('article')).toContainText(/Edited since.*Crooks/);
+  await button(page, 'Remove').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+  await expect(author.getByRole('dialog')).toContainText('A moderator removed your tip');
+});

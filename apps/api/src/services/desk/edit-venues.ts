@@ -3,9 +3,11 @@ import type { EditableFields } from '@pet-friends/contracts/venue-edits';
 import { sql } from 'kysely';
 import { weekHoursOf } from '@/search/hours/venue-hours';
 import type { Context } from '@/services/context';
+import { fileReport } from '@/services/reports/file-report';
 import { moderate } from '@/services/reports/moderate';
 import { checkedHours, toEditableFields } from '@/services/reports/editable-fields';
 import { applyChanges, lockVenues } from '@/services/reports/venue-verdicts';
+import { decideReport } from '@/services/reports/verdicts';
 import { disputeMatter, isAgainstCorrection } from '@/services/venues/disputes';
 import { localeAt } from '@/services/venues/locale';
 import { mergeVenues } from '@/services/venues/merge-venues';
@@ -19,8 +21,22 @@ export async function readEditedVenue({ db }: Context, id: string): Promise<Edit
   return { id: venue.id, isClosed: venue.status === 'closed', fields: toEditableFields(venue) };
 }
 
+/** A closed venue leaves search, so the decided reports are the way back to it. */
+async function closeByVerdict(context: Context, moderatorId: string, id: string): Promise<void> {
+  const venue = await requireVenue(context.db, id);
+  if (venue.status === 'closed') return;
+  const report = await fileReport(context, moderatorId, {
+    targetType: 'venue',
+    targetId: venue.id,
+    venueProblem: 'closed_down',
+    reason: '',
+  });
+  await decideReport(context, moderatorId, report.id, { action: 'close_venue' });
+}
+
 export async function editVenue(
   context: Context,
+  moderatorId: string,
   id: string,
   { isClosed, ...changes }: Partial<EditableFields & { isClosed: boolean }>,
 ): Promise<void> {
@@ -29,9 +45,10 @@ export async function editVenue(
     await lockVenues(trx);
     const { id: venueId } = await requireVenue(trx, id);
     await applyChanges(moderation, venueId, changes);
-    if (isClosed !== undefined) await closeVenue(trx, venueId, isClosed);
+    if (isClosed === false) await closeVenue(trx, venueId, false);
     await recountVenues(trx, [{ venueId }]);
   });
+  if (isClosed) await closeByVerdict(context, moderatorId, id);
   await context.venueSearch.catchUp();
 }
 
