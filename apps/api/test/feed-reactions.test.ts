@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { Readable } from 'node:stream';
 import { feedEndpoints } from '@pet-friends/contracts/feed';
 import { expect, test } from 'vitest';
 import { feedData } from '@/services/feed/member-data';
@@ -24,7 +25,13 @@ async function start() {
     return comments.map((comment) => comment.body);
   }
   const read = (member: TestMember) => member.call(feedEndpoints.read, { params });
-  return { server, ada, ben, cem, params, say, commentsSeenBy, read };
+  async function exported({ id }: TestMember) {
+    const { posts, comments, likedPostIds } = await feedData.export(server.context, id);
+    const all = async (pages: Iterable<unknown> | AsyncIterable<unknown>) =>
+      (await Readable.from(pages).toArray()).flat();
+    return { posts: await all(posts), comments: await all(comments), likedPostIds };
+  }
+  return { server, ada, ben, cem, params, say, commentsSeenBy, read, exported };
 }
 
 test('each member counts once, however many likes arrive at a time', async () => {
@@ -53,14 +60,14 @@ test('comments run oldest first in pages, and the post shows the latest', async 
 });
 
 test('a late replay does not bring a removed comment back', async () => {
-  const { server, ada, ben, say, commentsSeenBy, read } = await start();
+  const { server, ada, ben, say, commentsSeenBy, read, exported } = await start();
   const [kept, removed] = [await say(ada, 'Welcome'), await say(ben, 'Rude')];
   await ben.call(feedEndpoints.removeComment, { params: { id: removed.id } });
 
   expect(await say(ben, 'Rude', removed.id)).toEqual(removed);
   expect(await commentsSeenBy(ada)).toEqual(['Welcome']);
-  expect((await feedData.export(server.context, ben.id)).comments).toEqual([]);
-  await server.db.transaction().execute((trx) => feedData.erase(trx, ben.id, server.clock.now));
+  expect((await exported(ben)).comments).toEqual([]);
+  await server.deleteAccount(ben);
   expect(await read(ada)).toMatchObject({ commentCount: 1, latestComment: kept });
 });
 
@@ -102,17 +109,17 @@ test("a block hides both members' posts and comments from each other, until lift
 });
 
 test("erasing a member takes their posts, and their share of others' counts", async () => {
-  const { server, ada, ben, cem, params, say, read } = await start();
+  const { server, ada, ben, cem, params, say, read, exported } = await start();
   for (const member of [ben, cem]) await member.call(feedEndpoints.like, { params });
   for (const member of [cem, ben, ben]) await say(member, 'Nice');
   await ada.call(feedEndpoints.like, { params: await publish(ben, { caption: "Ben's" }) });
-  expect(await feedData.export(server.context, ben.id)).toMatchObject({
+  expect(await exported(ben)).toMatchObject({
     posts: [{ caption: "Ben's" }],
     comments: [{ body: 'Nice' }, { body: 'Nice' }],
     likedPostIds: [params.id],
   });
 
-  await server.db.transaction().execute((trx) => feedData.erase(trx, ben.id, server.clock.now));
+  await server.deleteAccount(ben);
   expect(await captionsSeenBy(ada)).toEqual(["Ada's"]);
   expect(await read(ada)).toMatchObject({ likeCount: 1, commentCount: 1 });
 });

@@ -7,7 +7,6 @@ import { reportEndpoints } from '@pet-friends/contracts/reports';
 import { DAY_MS, HOUR_MS } from '@pet-friends/core/time';
 import { expect, test } from 'vitest';
 import { finaliseVerdicts } from '@/services/reports/undo';
-import { reportData } from '@/services/reports/member-data';
 import { makeFriends, say, swipe } from './support/friends';
 import { download, filesOnDisk } from './support/media';
 import { captionsSeenBy, publish } from './support/posts';
@@ -106,7 +105,7 @@ test('reporters who delete their accounts hide nothing, though their reports sta
   const { server, ben, cem, dan, reportByThree, queue } = await startWithPost();
   await reportByThree();
   for (const { id } of [ben, cem, dan]) {
-    await server.db.transaction().execute((trx) => reportData.erase(trx, id, server.clock.now));
+    await server.deleteAccount({ id });
   }
   expect(await queue()).toMatchObject(
     Array(3).fill({ reporter: null, reason: '', content: { hidden: false } }),

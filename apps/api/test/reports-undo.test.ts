@@ -7,7 +7,6 @@ import { noticeEndpoints } from '@pet-friends/contracts/notices';
 import { reportEndpoints } from '@pet-friends/contracts/reports';
 import { venueEndpoints } from '@pet-friends/contracts/venues';
 import { expect, test } from 'vitest';
-import { reportData } from '@/services/reports/member-data';
 import { makeFriends, say, TOWN } from './support/friends';
 import { download, sampleKey } from './support/media';
 import { publish } from './support/posts';
@@ -114,7 +113,7 @@ test("a tip is shown as it was reported, until its author's account is deleted",
     { content: { text: 'Lovely' }, contentNow: 'same' },
   ]);
 
-  await server.db.transaction().execute((trx) => reportData.erase(trx, ada.id, server.clock.now));
+  await server.deleteAccount(ada);
   expect(await server.db.selectFrom('reports').selectAll().execute()).toEqual([]);
 });
 

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { createLog } from '@/log';
 import { assembleServer } from '@/server';
+import { closeAccount, eraseClosedAccount } from '@/services/account/delete-account';
 import { readSettings } from '@/settings';
 import { serveTestDatabase } from './test-database';
 import { createVisitors } from './visitors';
@@ -40,6 +41,13 @@ export async function launchTestServer(environment: Record<string, string> = {})
   }
 
   const { context, app, metricsApp } = server;
+
+  /** For members who have no password to delete their account with. */
+  async function deleteAccount({ id }: { id: string }) {
+    await context.db.transaction().execute((trx) => closeAccount(trx, id));
+    await eraseClosedAccount(context, id);
+  }
+
   return {
     url,
     app,
@@ -51,6 +59,7 @@ export async function launchTestServer(environment: Record<string, string> = {})
     clock,
     logLines,
     ...visitors,
+    deleteAccount,
     close,
   };
 }
