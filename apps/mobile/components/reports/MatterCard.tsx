@@ -73,7 +73,9 @@ export function MatterCard({ matter, isInView }: { matter: Matter; isInView: boo
     <Panel role="article">
       <View style={styles.head}>
         <AppText variant="sectionLabel" tone="secondary" style={styles.kind}>
-          {author?.username ? t('reports.queue.by', { kind, username: author.username }) : kind}
+          {author?.username && matter.targetType !== 'member'
+            ? t('reports.queue.by', { kind, username: author.username })
+            : kind}
         </AppText>
         <AppText variant="footnote" tone="secondary">
           {momentText(matter.createdAt)}
