@@ -33,23 +33,22 @@ async function describe(db: Db, memberId: string, ids: string[]): Promise<Friend
     .where('chats.friendshipId', 'in', ids)
     .execute();
   if (rows.length === 0) return [];
-  const dogs = await db
+  const dogQuery = db
     .selectFrom('dogs')
     .selectAll()
     .where(
       'id',
       'in',
       rows.flatMap((row) => [row.firstDogId ?? '', row.secondDogId ?? '']),
-    )
-    .execute();
-  const lastMessages = await db
+    );
+  const lastMessageQuery = db
     .selectFrom('friendships')
     .innerJoin('messages', (join) =>
       join.onRef('friendshipId', '=', 'friendships.id').onRef('seq', '=', 'lastSeq'),
     )
     .selectAll('messages')
-    .where('friendships.id', 'in', ids)
-    .execute();
+    .where('friendships.id', 'in', ids);
+  const [dogs, lastMessages] = await Promise.all([dogQuery.execute(), lastMessageQuery.execute()]);
 
   const dogsById = new Map<string | null, MatchedDog>(
     dogs.map((dog) => [dog.id, toPublicDog(dog)]),
@@ -86,11 +85,14 @@ export async function listFriendships(
 ): Promise<FriendshipPage> {
   const query = openChats(db, memberId).select('friendshipId');
   const { rows, nextCursor } = await readPage(query, ['activeAt', 'friendshipId'], 'desc', page);
-  const { unread } = await openChats(db, memberId)
+  const unreadQuery = openChats(db, memberId)
     .select((eb) => eb.fn.sum<number | null>('unread').as('unread'))
     // A literal, since a parameter would not match the partial index.
-    .where('unread', '>', sql.lit(0))
-    .executeTakeFirstOrThrow();
+    .where('unread', '>', sql.lit(0));
   const ids = rows.map((row) => row.friendshipId);
-  return { friendships: await describe(db, memberId, ids), unread: unread ?? 0, nextCursor };
+  const [friendships, { unread }] = await Promise.all([
+    describe(db, memberId, ids),
+    unreadQuery.executeTakeFirstOrThrow(),
+  ]);
+  return { friendships, unread: unread ?? 0, nextCursor };
 }
