@@ -42,7 +42,7 @@ export async function importVenues(files: string[], flags: ImportFlags = {}): Pr
         sources.push({ ...openSource(path, columns), name, sourceName: source ?? fileName });
       }
       const now = Date.now();
-      if (!dryRun) await refreshLocales(db);
+      if (!dryRun) await refreshLocales(db, progress);
       // Before a first `serve` too, so that the samples end up the same whichever runs first.
       if (!dryRun || disk.dataDir === folder) await loadSampleVenues(db, now);
       return runImport(db, sources, { now, progress, dryRun, disk });

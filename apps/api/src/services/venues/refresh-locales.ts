@@ -41,13 +41,17 @@ async function refreshMovedVenues(trx: Trx): Promise<void> {
  * Works out the zone, country and region of stored venues again, if a migration has asked for it.
  * Run it before search loads them. It goes on from where it was stopped.
  */
-export async function refreshLocales(db: Db): Promise<void> {
+export async function refreshLocales(
+  db: Db,
+  progress?: (step: string, left: string) => void,
+): Promise<void> {
   for (;;) {
     const { staleLocales } = await db
       .selectFrom('venueState')
       .select('staleLocales')
       .executeTakeFirstOrThrow();
     if (staleLocales === 0) return;
+    progress?.('Upgrading the stored places', `${staleLocales.toLocaleString('en')} to go`);
     const left = Math.max(0, staleLocales - VENUE_PAGE_SIZE);
     await db.transaction().execute(async (trx) => {
       await trx.updateTable('venueState').set({ staleLocales: left }).execute();
