@@ -137,6 +137,7 @@ test.each([
   ['{"elements": [], "remark": "runtime error: Query timed out"}', 'Overpass did not finish'],
   ['<osm><remark>runtime error: out of memory</remark></osm>', 'Overpass did not finish'],
   ['{"elements": [{"type": "node", "id": 1, "lat": "x"}]}', 'element 1 has no valid lat'],
+  ['{"elements": [{"type": "Node", "id": 1}]}', 'element 1 has no valid type'],
   ['<html><body>Too many requests</body></html>', 'not OpenStreetMap XML'],
   ['{"venues": []}', 'neither Overpass JSON nor GeoJSON'],
   ['PK\x03\x04\0\0', 'unpack an archive'],

@@ -10,7 +10,7 @@ const member = point
   .partial()
   .extend({ type: z.string(), ref: z.number(), role: z.string().optional(), geometry });
 const element = point.partial().extend({
-  type: z.string(),
+  type: z.string().regex(/^[a-z_]+$/),
   id: z.number(),
   tags: z.record(z.string(), z.unknown()).optional(),
   nodes: z.array(z.number()).optional(),
