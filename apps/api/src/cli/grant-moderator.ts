@@ -1,4 +1,4 @@
-import { makeModerator } from '@/services/members/roles';
+import { makeModerator } from '@/services/members/write-members';
 import { withDatabase } from './with-database';
 
 export function grantModerator(username: string): Promise<void> {

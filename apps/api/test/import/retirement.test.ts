@@ -2,8 +2,7 @@ import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { describeReport } from '@/import/report';
-import { readLastImport } from '@/services/venues/last-import';
-import { requireVenue } from '@/services/venues/read-venues';
+import { readLastImport, requireVenue } from '@/services/venues/read-venues';
 import { startTestServer } from '../support/test-server';
 import { createImporter, csv, osmNodes, startImporter } from './support';
 

@@ -9,7 +9,7 @@ import { makeBackup } from '@/backup/make-backup';
 import { restoreBackup } from '@/backup/restore-backup';
 import { openDatabase } from '@/db/database';
 import { SQLITE_FILE_NAME } from '@/db/sqlite';
-import { createMember } from '@/services/members/create-member';
+import { createMember } from '@/services/members/write-members';
 import { temporaryFolder } from '../import/support';
 import { createClient } from '../support/client';
 import { sampleDog, samplePhoto } from '../support/samples';

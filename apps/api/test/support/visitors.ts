@@ -3,7 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import { sessionIdOf } from '@/services/auth/sessions';
-import { createMember } from '@/services/members/create-member';
+import { createMember } from '@/services/members/write-members';
 import { createClient } from './client';
 
 const END_OF_TIME = Date.parse('9999-01-01T00:00:00Z');

@@ -1,6 +1,6 @@
 import type { Db } from '@/db/database';
 import { isDiskFull, requireRoom, type DataDisk } from '@/disk-space';
-import type { LastImport } from '@/services/venues/last-import';
+import type { LastImport } from '@/services/venues/read-venues';
 import type { ImportedVenue } from '@/services/venues/stored-venue';
 import { toColumns } from '@/services/venues/venue-columns';
 import { nextRevision, reserveNumbers } from '@/services/venues/write-venues';

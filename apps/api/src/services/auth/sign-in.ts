@@ -3,7 +3,7 @@ import type { Trx } from '@/db/database';
 import { AppError } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
-import { createMember } from '@/services/members/create-member';
+import { createMember } from '@/services/members/write-members';
 import { readOwnProfile } from '@/services/members/profiles';
 import { isKnownClient, rememberClient } from './clients';
 import { addCredentials, findSecrets } from './credentials';

@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import { notFound } from '@/services/app-error';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 
 /** A member's sides of the friendships that have not ended and that no block hides. */
 export function openChats(db: Db, memberId: string): SelectQueryBuilder<Tables, 'chats', object> {

@@ -1,7 +1,7 @@
 import type { Overview } from '@pet-friends/contracts/desk';
 import { DAY_MS, toIsoOrNull } from '@pet-friends/core/time';
 import type { Context } from '@/services/context';
-import { readLastImport } from '@/services/venues/last-import';
+import { readLastImport } from '@/services/venues/read-venues';
 
 const WEEK_MS = 7 * DAY_MS;
 

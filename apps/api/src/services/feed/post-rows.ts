@@ -3,7 +3,7 @@ import { toIso } from '@pet-friends/core/time';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
-import { acrossABlock, notBlocked } from '@/services/not-blocked';
+import { acrossABlock, notBlocked } from '@/services/member-filters';
 import { selectComments, toComment } from './read-comments';
 import { isStanding } from './visibility';
 

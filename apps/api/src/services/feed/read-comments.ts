@@ -5,7 +5,7 @@ import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 import { readPage } from '@/services/paging';
 import { isStanding, postVisibleTo } from './visibility';
 

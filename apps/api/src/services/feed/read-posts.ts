@@ -3,7 +3,7 @@ import type { PageQuery } from '@pet-friends/contracts/fields';
 import type { Db } from '@/db/database';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 import { readPage } from '@/services/paging';
 import { selectPosts, toPosts, type PostQuery } from './post-rows';
 import { postVisibleTo } from './visibility';

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Trx } from '@/db/database';
 import { notFound } from '@/services/app-error';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 
 /** A query condition: published with no block between, or hidden and the viewer's to see. */
 export function postVisibleTo(viewerId: string): RawBuilder<SqlBool> {

@@ -4,7 +4,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import { toPublicDog, type DogRow } from '@/services/dogs/read-dogs';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 
 export type CandidateRow = DogRow & { username: string | null };
 type Candidates = SelectQueryBuilder<Tables, 'users' | 'dogs', CandidateRow>;

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { MemberData } from '@/services/account/member-data';
 import { endFriendship } from '@/services/chat/write-friendships';
 import { readDogRows } from '@/services/dogs/read-dogs';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 import { everyPage } from '@/services/paging';
 import { blocksBy, toBlock } from './blocks';
 

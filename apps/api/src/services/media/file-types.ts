@@ -1,9 +1,16 @@
-import type { MediaType } from '@pet-friends/contracts/media';
+import type { MediaType, PhotoSize } from '@pet-friends/contracts/media';
 import { fileTypeFromFile } from 'file-type';
 import { AppError } from '@/services/app-error';
 
 const PHOTO_FORMATS = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 const VIDEO_FORMATS = ['mp4', 'm4v', 'mov', '3gp', 'webm', 'mkv'];
+
+/** What is kept of an upload: new files, which hold none of its metadata. */
+export interface CleanedMedia {
+  /** Width over height, as it is shown. */
+  aspectRatio: number;
+  files: { path: string; size?: PhotoSize }[];
+}
 
 /** Judges a file by its content alone. */
 export async function mediaTypeOf(path: string): Promise<MediaType> {

@@ -3,7 +3,7 @@ import { PHOTO_SIZES } from '@pet-friends/contracts/media';
 import { LIMITS } from '@pet-friends/core/limits';
 import sharp, { type OutputInfo } from 'sharp';
 import { AppError } from '@/services/app-error';
-import type { CleanedMedia } from './cleaned-media';
+import type { CleanedMedia } from './file-types';
 import { FairQueue, type Requester } from './fair-queue';
 import { SMALLER_SIZES } from './paths';
 

@@ -8,7 +8,7 @@ import type { Caller } from '@/services/auth/access';
 import { findCity } from '@/services/cities/city-list';
 import type { Context } from '@/services/context';
 import { listDogs } from '@/services/dogs/read-dogs';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 import { SUBSCRIPTION_COLUMNS, subscriptionOf } from './subscription';
 import { requireUsableUsername, usernameTaken } from './usernames';
 

@@ -5,7 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import type { Context } from '@/services/context';
-import { notSuspended } from '@/services/not-suspended';
+import { notSuspended } from '@/services/member-filters';
 import { readPage } from '@/services/paging';
 import { disputeMatter, isDisputing } from '@/services/venues/disputes';
 import { readVenues } from '@/services/venues/read-venues';

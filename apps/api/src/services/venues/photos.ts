@@ -8,7 +8,7 @@ import { AppError, notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holdMedia, releaseMedia } from '@/services/media/uses';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 import { readPage } from '@/services/paging';
 import { requireVenue } from '@/services/venues/read-venues';
 import { contribute } from './contribute';

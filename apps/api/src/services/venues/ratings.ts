@@ -6,7 +6,7 @@ import type { Selectable } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
 import type { Context } from '@/services/context';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 import { readPage } from '@/services/paging';
 import { requireVenue } from '@/services/venues/read-venues';
 import { contribute } from './contribute';

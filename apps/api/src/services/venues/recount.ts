@@ -1,6 +1,6 @@
 import { DOG_FACTS, leadingTally, type LeadingFacts } from '@pet-friends/core/votes';
 import type { Trx } from '@/db/database';
-import { notSuspended } from '@/services/not-suspended';
+import { notSuspended } from '@/services/member-filters';
 import { isOutranked, reportDispute } from './disputes';
 import { readVenues } from './read-venues';
 import type { StoredVenue } from './stored-venue';

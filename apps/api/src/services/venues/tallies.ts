@@ -3,7 +3,7 @@ import type { DogFact } from '@pet-friends/core/venue-kinds';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/db/database';
 import type { Tables } from '@/db/schema';
-import { notSuspended } from '@/services/not-suspended';
+import { notSuspended } from '@/services/member-filters';
 
 export interface TallyRow extends Tally {
   venueId: string;

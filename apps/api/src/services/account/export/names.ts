@@ -1,5 +1,5 @@
 import type { Db } from '@/db/database';
-import { notBlocked } from '@/services/not-blocked';
+import { notBlocked } from '@/services/member-filters';
 import { readVenues } from '@/services/venues/read-venues';
 
 type LookUp = (

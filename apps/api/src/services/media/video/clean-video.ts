@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { LIMITS } from '@pet-friends/core/limits';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { AppError, storageFull } from '@/services/app-error';
-import type { CleanedMedia } from '../cleaned-media';
+import type { CleanedMedia } from '../file-types';
 import { FairQueue, type Requester } from '../fair-queue';
 import type { CopyOutcome, VideoProblem } from './outcome';
 

@@ -13,3 +13,9 @@ export function acrossABlock(viewerId: string): RawBuilder<string> {
 export function notBlocked(viewerId: string, memberColumn: string): RawBuilder<SqlBool> {
   return sql`${sql.ref(memberColumn)} not in ${acrossABlock(viewerId)}`;
 }
+
+/** A query condition: `memberColumn` names nobody who is suspended. It may be null. */
+export function notSuspended(memberColumn: string): RawBuilder<SqlBool> {
+  return sql`not exists (select 1 from users as barred
+    where barred.id = ${sql.ref(memberColumn)} and barred.status = 'suspended')`;
+}
