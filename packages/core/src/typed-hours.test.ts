@@ -18,6 +18,8 @@ test.each([
   ['Fri noon - midnight', 'Fr 12:00-24:00'],
   ['Fri 18-2', 'Fr 18:00-02:00'],
   ['Fri 6pm till late', 'Fr 18:00+'],
+  ['Mon-Fri 8-6; 12-1 closed', 'Mo-Fr 08:00-18:00; 12:00-13:00 off'],
+  ['24/7; We 12-13 off', '00:00-24:00; We 12:00-13:00 off'],
   ['open 24 hours', '00:00-24:00'],
 ])('"%s" is read as %s', (typed, written) => {
   expect(readTypedHours(typed)).toBe(written);
@@ -34,10 +36,14 @@ test.each([
   expect(readTypedHours(written)).toBe(written);
 });
 
-test.each(['ask the owner', 'Mo-Fr 9-5 in summer', 'weekdays', 'Mon 9', 'not Sundays'])(
-  '"%s" is refused',
-  (typed) => expect(readTypedHours(typed)).toBeUndefined(),
-);
+test.each([
+  'ask the owner',
+  'Mo-Fr 9-5 in summer',
+  'weekdays',
+  'Mon 9',
+  'not Sundays',
+  'Mon-Fri 9-5, 12-1 closed',
+])('"%s" is refused', (typed) => expect(readTypedHours(typed)).toBeUndefined());
 
 test('a day of up to twelve hours, typed on a 12-hour clock, never runs past midnight', () => {
   fc.assert(

@@ -79,6 +79,10 @@ function writeRanges(typed: string[]): string[] {
   });
 }
 
+function writeRule({ days, times }: Rule): string {
+  return `${days.join(',')} ${writeRanges(times).join(',')}`.trim();
+}
+
 /** Days may stand before their times or after them. */
 function groupRules(tokens: RegExpExecArray[]): Rule[] {
   const rules: Rule[] = [];
@@ -103,6 +107,16 @@ function groupRules(tokens: RegExpExecArray[]): Rule[] {
   return rules;
 }
 
+/** A clause such as `12-13 off` or `We 12-13 off`, which takes times out of those before it. */
+function writeBreak(clause: string): string | undefined {
+  const tokens = [...clause.matchAll(TOKEN)];
+  const [rule, ...others] = tokens.pop()?.[0] === 'off' ? groupRules(tokens) : [];
+  if (!rule || others.length > 0 || rule.times.length === 0) return undefined;
+  // In "Mo 9-5, 12-1 off", only the last range is meant.
+  if (rule.days.length > 0 && rule.times.length > 1) return undefined;
+  return `${writeRule(rule)} off`;
+}
+
 function translate(typed: string): string | undefined {
   const plain = PHRASES.reduce(
     (text, [form, word]) => text.replace(form, word),
@@ -111,11 +125,14 @@ function translate(typed: string): string | undefined {
   const closings = [...plain.matchAll(EXCEPTION)].map(([, days]) => `; off ${days}`);
   const text = plain.replace(EXCEPTION, '') + closings.join('');
   if (text.replace(TOKEN, '').trim() !== '') return undefined;
-  const rules = groupRules([...text.matchAll(TOKEN)]);
+  const [first, ...clauses] = text.split(';');
+  const breaks = clauses.flatMap((clause) => writeBreak(clause) ?? []);
+  const opening = [first, ...clauses.filter((clause) => !writeBreak(clause))].join(';');
+  const rules = groupRules([...opening.matchAll(TOKEN)]);
   if (rules.length === 0 || rules.some(({ times }) => times.length === 0)) return undefined;
-  return rules
-    .map(({ days, times }) => `${days.join(',')} ${writeRanges(times).join(',')}`.trim())
-    .join('; ');
+  const written = rules.map(writeRule);
+  // After other rules, an "off" that names no day would close them all.
+  return written.includes('off', 1) ? undefined : [...written, ...breaks].join('; ');
 }
 
 /** Undefined for text that is not understood. The result still has to pass the hours' parser. */

@@ -22,8 +22,6 @@ const ROUNDED_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
 
 const DAY_NAME_OR_BARE_HOUR =
   /\b(mon|tue|wed|thu|fri|sat|sun(day)?\b)|(?<![\d:.])\d\d? ?([-–]|to) ?\d/i;
-/** As in `12-13 off`, which only the notation can say. */
-const CLOSED_RANGE = /\d ?(off\b|closed ?(;|$))/i;
 
 /** Countries that write the house number before the street. */
 const NUMBER_FIRST = new Set('US CA GB IE FR LU AU NZ ZA IN SG MY PH TH VN IL'.split(' '));
@@ -89,8 +87,7 @@ function phoneOf(tags: Tags, keys: string[]): string | null {
 function hoursOf(tags: Tags): string | null {
   const given = textOf(tags, 'opening_hours');
   if (!given) return null;
-  const isPlain = DAY_NAME_OR_BARE_HOUR.test(given) && !CLOSED_RANGE.test(given);
-  return (isPlain ? readTypedHours(given) : undefined) ?? given;
+  return (DAY_NAME_OR_BARE_HOUR.test(given) ? readTypedHours(given) : undefined) ?? given;
 }
 
 function ratingOf(tags: Tags): number | null {

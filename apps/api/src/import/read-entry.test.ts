@@ -185,19 +185,18 @@ test.each([
 test.each([
   ['Mon-Fri 9-5, Sat 10-2', 'Mo-Fr 09:00-17:00; Sa 10:00-14:00'],
   ['Monday to Friday 8:30-5:30', 'Mo-Fr 08:30-17:30'],
+  ['Mo-Fr 8-18; 12-13 off', 'Mo-Fr 08:00-18:00; 12:00-13:00 off'],
   ['Fr 18-2', 'Fr 18:00-02:00'],
 ])('the plain hours "%s" are %s', (opening_hours, expected) => {
   expect(cafe({ opening_hours })).toHaveProperty('openingHours', expected);
 });
 
-test.each([
-  'Mo-Su 10:00-2:00',
-  'Mo-Fr 8-18; 12-13 off',
-  'Dec 24-26 10:00-12:00',
-  'Mondays, if dry',
-])('the hours "%s" are kept as written', (opening_hours) => {
-  expect(cafe({ opening_hours })).toHaveProperty('openingHours', opening_hours);
-});
+test.each(['Mo-Su 10:00-2:00', 'Dec 24-26 10:00-12:00', 'Mondays, if dry'])(
+  'the hours "%s" are kept as written',
+  (opening_hours) => {
+    expect(cafe({ opening_hours })).toHaveProperty('openingHours', opening_hours);
+  },
+);
 
 test.each([
   [{ emergency: 'TRUE' }, { emergency: true }],
