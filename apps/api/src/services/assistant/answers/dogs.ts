@@ -80,7 +80,7 @@ function dogsMeant(visit: Visit): PublicDog[] {
   return dogs.filter((dog) => {
     const isPuppy = monthsOf(dog, visit) < 12;
     const isOtherAge = mentions(
-      isPuppy ? 'adult, senior, older dog, old dog' : 'puppy, week old',
+      isPuppy ? 'adult, senior, older dog, old dog, year old' : 'puppy, week old, month old',
       words,
     );
     return (
@@ -98,7 +98,7 @@ export function answerFromGuide(visit: Visit, entry: GuideEntry): Answer {
   const arePuppies =
     dogs.length > 0
       ? dogs.map((dog) => monthsOf(dog, visit) < 12)
-      : [mentions('puppy, week old', visit.question.words)];
+      : [mentions('puppy, week old, month old', visit.question.words)];
   const texts = arePuppies.map((isPuppy) => (isPuppy && entry.forPuppy) || entry.answer);
   const text = [...new Set(texts)].join('\n\n');
   if (!entry.isHealth) return { text };

@@ -25,7 +25,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
       says: [
         'breathe, breath, breathing',
         `${FAILING}, fast, rapid, shallow, heavy, hard, laboured, labored, weird,
-        funny, noisy, loud, slow, strange, odd, short, catch, rattle, quick, weak, raspy`,
+        funny, noisy, loud, slow, strange, odd, short, catch, rattle, quick, weak, raspy, minute, belly`,
       ],
       unless: 'smell, stink, stinky, smelly, bad breath',
     },
@@ -35,11 +35,16 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
         'blue, bluish, purple, grey, gray, white, pale, dark, bright red, brick red, yellow',
       ],
     },
-    { says: ['stuck, lodged, wedged, caught, jammed', 'throat, mouth, jaw, gullet, nose, eye'] },
+    {
+      says: [
+        'stuck, lodged, wedged, caught, jammed',
+        'throat, mouth, jaw, gullet, nose, eye, chest, neck, belly, side',
+      ],
+    },
     {
       says: [
         'gag, cough',
-        'paw at, not stop, nonstop, non stop, constantly, foam, froth, pink, blood',
+        'paw at, not stop, nonstop, non stop, constantly, foam, froth, pink, red, clot',
       ],
     },
   ],
@@ -47,8 +52,8 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         `collapse, unconscious, unresponsive, faint, pass out, passed out, keel over, black out, lifeless, floppy,
-        gone limp, went limp, limp and, coma, dying, die, dead, no pulse, no heartbeat, knocked out, out cold,
-        in shock, motionless, comatose, slumped, barely conscious`,
+      gone limp, went limp, limp and, coma, dying, die, dead, no pulse, no heartbeat, knocked out, out cold,
+      in shock, motionless, comatose, slumped, barely conscious, rag doll, ragdoll, loll`,
       ],
     },
     {
@@ -65,7 +70,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
       says: [
         'not get up, not stand, not get back up, not sit up, struggle to stand, barely stand, hardly stand, barely walk, not stay up',
       ],
-      unless: `${TRAINING}, stand still`,
+      unless: TRAINING,
     },
     { says: ['heart', 'race, pound, stop, slow, fast, irregular, attack'] },
   ],
@@ -107,7 +112,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         'belly',
-        'swell, swollen, hard, tight, huge, big, balloon, drum, blown up, blow up, twist, puff, rock, massive, bigger, solid',
+        'swell, swollen, hard, tight, huge, big, balloon, drum, blown up, blow up, twist, puff, rock, massive, bigger, solid, flip',
       ],
     },
     { says: ['vomit', 'try, nothing, not'] },
@@ -139,7 +144,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
       ],
     },
     {
-      says: ['temperature, temp, fever', '40, 41, 42, 104, 105, 106, 107'],
+      says: ['temperature, temp, fever, thermometer', '40, 41, 42, 104, 105, 106, 107'],
       unless: 'outside, weather',
     },
   ],
@@ -163,10 +168,13 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Accidents and wounds': [
     {
       says: [
-        `ran over, run over, ran him over, ran dog over, knocked down, knocked over by, got hit, hit by, hit and run, struck, crush, trample, impale, stab,
-        shot by, got shot, gash, slice, slash, laceration, puncture, maul, savage, fracture, electrocute, electric shock, scald, burnt, burned, on fire,
-        smoke inhalation, house fire, inhale, arrow, barbed wire, snare, fish hook, fishhook, fishing hook, porcupine, quill,
-        sticking out, poking out, hanging out, hanging off, popped out, prolapse, intestine, car accident, car crash, road accident, ripped open, torn open, split open, cut open`,
+        `ran over, run over, ran him over, ran dog over, knocked down, knocked over by, got hit, hit by, hit and run,
+      struck, crush, trample, impale, stab, shot by, got shot, gash, slash, laceration, puncture, maul, savage,
+      fracture, electrocute, electric shock, scald, burnt, burned, on fire, smoke inhalation, house fire, arrow,
+      barbed wire, snare, fish hook, fishhook, fishing hook, porcupine, quill, sticking out, poking out,
+      hanging out, hanging off, popped out, prolapse, intestine, car accident, car crash, road accident,
+      ripped open, torn open, split open, cut open, inhaled, went off in, hit head, banged head, sliced open,
+      reversed over, backed over, campfire, skin peeling, inhaling smoke, gored`,
       ],
     },
     {
@@ -189,7 +197,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: [
-        'cut, wound, hole, torn, ripped, tear, burn',
+        'cut, wound, hole, torn, ripped, tear, burn, sliced',
         `${BODY}, deep, open, glass, bone, big, bad, huge`,
       ],
       unless: 'dig, hair, fur, nail, stain, pavement, toy, sofa, bed, garden, yard',
@@ -204,13 +212,13 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         'boiling, hot oil, acid, hot water, hot tea, hot coffee',
-        'spill, spilt, pour, splash, fell on, tipped',
+        'spill, spilt, pour, splash, fell on, tipped, over, knock',
       ],
     },
     {
       says: [
         'eye, eyeball',
-        'bulge, pop, come out, came out, out socket, poke, scratch, injure, injury, stick, thorn, shut, not open, swollen, chemical, spray, cloudy',
+        'bulge, pop, come out, came out, out socket, poke, scratch, injure, injury, stick, thorn, shut, not open, swollen, chemical, spray, cloudy, clawed, leak, pierce',
       ],
     },
     {
@@ -278,8 +286,10 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
         'in labour, in labor, water broke, waters broke, waters broken, contraction, giving birth, gave birth, given birth, whelp, birth canal, placenta, stillborn, eclampsia, pyometra',
       ],
     },
-    { says: ['puppy', 'stuck, half out, halfway out, pushing'] },
+    { says: ['puppy', 'stuck, half out, halfway out'] },
+    { says: ['pushing', 'puppy, hour, minute, nothing'] },
     { says: ['discharge, fluid, pus', 'green, black, smelly, foul, vulva, season'] },
+    { says: ['pregnant', 'green, black, coming out, push, pant, shake, overdue'] },
     { says: ['newborn', 'cold, not, limp, weak'] },
   ],
   'Repeated vomiting or diarrhoea': [
@@ -309,6 +319,12 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
         'poisoned, poisoning, overdose, overdosed, double dose, wrong dose, hypo, hypoglycemia, hypoglycaemia, low blood sugar',
       ],
     },
+    {
+      says: [
+        'insulin, dose, pill, tablet, medication, medicine, meds',
+        'mistake, accident, accidentally, twice, wrong, double',
+      ],
+    },
   ],
   'The owner says so': [
     {
@@ -319,11 +335,12 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'In other languages': [
     {
       says: [
-        `notfall, vergiftet, giftkoder, atmet nicht, atemnot, blutet, krampft, krampfanfall, bewusstlos, angefahren, uberfahren,
-        hitzschlag, erstickt, magendrehung, verschluckt, zusammengebrochen, gebissen, urgence, empoisonne, saigne, etouffe, convulsions, renverse,
-        evanoui, avale, respire, emergencia, urgencia, urgente, envenenado, veneno, sangra, sangre, respira, respirar, convulsiones, convulsionando,
-        atropellado, atropellaron, desmayo, ahoga, trago, emergenza, avvelenato, sanguina, investito, ingoiato, atropelado, engoliu, spoed,
-        vergiftigd, bloedt, aangereden, ingeslikt, myrkytys, hengita`,
+        `notfall, vergiftet, giftkoder, atmet nicht, atemnot, blutet, krampft, krampfanfall, bewusstlos, angefahren,
+      uberfahren, hitzschlag, erstickt, magendrehung, verschluckt, zusammengebrochen, gebissen, urgence, empoisonne,
+      saigne, etouffe, convulsions, renverse, evanoui, avale, respire, emergencia, urgencia, urgente, envenenado,
+      veneno, sangra, sangre, respira, respirar, convulsiones, convulsionando, atropellado, atropellaron, desmayo,
+      ahoga, trago, emergenza, avvelenato, sanguina, investito, ingoiato, atropelado, engoliu, spoed, vergiftigd,
+      bloedt, aangereden, ingeslikt, myrkytys, hengita, ingestort, reageert niet, gonfle`,
       ],
     },
   ],

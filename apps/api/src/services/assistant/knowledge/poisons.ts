@@ -50,8 +50,9 @@ export const OWNERS_DRINKS: Phrases =
   'coffee, espresso, latte, cappuccino, tea, beer, wine, lager, cider, cocktail, gin';
 
 /** These forms, exactly as written, say that it has happened. */
-export const HAS_EATEN = `ate, eaten, gulped, wolfed, scoffed, scarfed, gobbled, devoured, consumed, drank, drunk, lapped,
-  munched, demolished, snaffled, hoovered, downed, gefressen, gegessen, getrunken, comio, comido, mange, mangiato, comeu, gegeten`;
+export const HAS_EATEN = `ate, eaten, gulped, wolfed, scoffed, scarfed, gobbled, devoured, consumed, drank, drunk, lapped, munched,
+      demolished, snaffled, hoovered, downed, gefressen, gegessen, getrunken, comio, comido, mange, mangiato, comeu,
+      gegeten, crunched, guzzled, scranned`;
 
 /** These, with a poison, say so too. */
 export const HAS_TOUCHED = `chewed, licked, stole, stolen, chewing, licking, nicked, pinched, snatched, grabbed, got, gotten, gave, given, fed, had, found,
@@ -62,8 +63,10 @@ export const ASKS_IF_SAFE: Phrases = `can dog, can puppy, can she, can he, can t
   bad for, good for, toxic, dangerous, harmful, why not, what food, which food, what plant, which plant, what about`;
 
 /** Dangerous to chew, as well as to swallow. */
-export const HAZARDS: Phrases = `pill, tablet, capsule, medication, medicine, meds, prescription, vitamin, supplement, gummies, needle, pin, razor, blade,
-  glass, magnet, skewer, toothpick, live wire, electric, electrical, power cord, power cable, plugged in, bottle, tube, packet`;
+export const HAZARDS: Phrases = `pill, tablet, capsule, medication, medicine, meds, prescription, vitamin, supplement, gummies, needle, pin,
+      razor, blade, glass, magnet, skewer, toothpick, live wire, electric, electrical, power cord, power cable,
+      plugged in, bottle, tube, packet, wormer, powder, cleaner, unblocker, liquid, cream, ointment, gel, spray,
+      pellets, granules`;
 
 /** Eating these raises no alarm. */
 export const HARMLESS_TO_EAT: Phrases = `food, kibble, dinner, breakfast, lunch, supper, meal, treat, biscuit, snack, dental stick, bowl, portion, grass, poo,

@@ -1,13 +1,17 @@
 import type { Phrases, Rule } from './shapes';
 
 /** What makes a sentence a question or a request. */
-export const ASKING: Phrases = `how, what, when, where, which, why, who, should, can, could, would, will, may, tip, advice, advise, idea, suggest, suggestion, recommend,
-  recommendation, fancy, there, best, good, need, want, looking for, way to, tell me, okay, safe, normal, worth, allowed, thoughts, guide, or, vs, teach, train, training, schedule, checklist,
-  hate, not let, not like, do i, do dog, do you, assist, ate`;
+export const ASKING: Phrases = `how, what, when, where, which, why, who, should, can, could, would, will, may, tip, advice, advise, idea,
+      suggest, suggestion, recommend, recommendation, fancy, there, best, good, need, want, looking for, way to,
+      tell me, okay, safe, normal, worth, allowed, thoughts, guide, or, vs, teach, train, training, schedule,
+      checklist, hate, not let, not like, do i, do dog, do you, assist, ate, not use, not go, not sit, not stay,
+      anyone, whens, lets, plan, show, find, help with, recs, make me, give me, get me`;
 
 /** Asks for advice, even where a kind of place is named. */
-export const ASKING_HOW: Phrases = `how often, how long, how much, how many, how to, why, tip, advice, etiquette, teach, train him, train her, train dog,
-  train puppy, what age, when can, when should, should i, behave, prepare, what should, what to, safe for, okay for, okay to, bad for`;
+export const ASKING_HOW: Phrases = `how often, how long, how much, how many, how to, why, tip, advice, etiquette, teach, train him, train her,
+      train dog, train puppy, what age, when can, when should, should i, behave, prepare, what should, what to,
+      safe for, okay for, okay to, bad for, do i need, do i have to, is it okay, where should dog sleep,
+      where should puppy, worth, good for them, good idea, good for dog or, where should i put, where do i put, pros`;
 
 const WALKED: Phrases =
   'walk, walked, walkies, km, kilometre, kilometer, mile, distance, minute, step, stats';
@@ -19,7 +23,7 @@ export const OWN_DATA = {
     {
       says: ['how old, what age, birthday, born, dog age, how many month old', DOG],
       unless:
-        'should, can, before, start, stop, senior, considered, human, to, for, when they, party, treat',
+        'should, can, before, start, stop, senior, considered, human, to, for, when they, party, treat, do dog, do puppy, do they, get',
     },
     { says: ['when', 'birthday, born'] },
   ],
@@ -32,7 +36,7 @@ export const OWN_DATA = {
   traits: [
     {
       says: [
-        'what size dog, how big dog, dog size, energy level, dog name, dog called, about dog, dog profile, how many dog',
+        'what size dog, how big dog, dog size, energy level, dog name, dog called, about dog, dog profile, how many dog, which dog on, what dog on, know about dog',
       ],
       unless: 'crate, harness, collar, bed, coat, will, get, should, change, edit, add, teach',
     },
@@ -40,7 +44,7 @@ export const OWN_DATA = {
   lastWalk: [
     {
       says: [
-        'last walk, last walked, latest walk, recent walk, previous walk, last go out, last went, last time we, last time i, walk last, walked last, last go for, last out',
+        'last walk, last walked, latest walk, recent walk, previous walk, last go out, last went, last time we, last time i, walk last, walked last, last go for, last out, this morning walk, how long we out, been out today, had walk today',
       ],
       unless: 'last week, last month, should',
     },
@@ -49,7 +53,7 @@ export const OWN_DATA = {
     { says: ['goal, target'], unless: 'plan, route, change, set, edit, suggest' },
     {
       says: [
-        'how much more, how far left, how many more, left today, left to walk, walked enough, enough today, have to walk today, to go today, how much further, how much longer',
+        'how much more, how far left, how many more, left today, left to walk, walked enough, enough today, enough exercise today, have to walk today, to go today, how much further, how much longer',
       ],
       unless: 'food, feed, eat',
     },
@@ -59,13 +63,13 @@ export const OWN_DATA = {
       says: [
         'how far, how much, how many, how long, total, what, show, have i, have we, we, summary, longest, average',
         WALKED,
-        'today, yesterday, this week, last week, this month, last month, so far, past week, weekly, 7 day, 30 day, lately, recently, longest, average',
+        'today, yesterday, this week, last week, this month, last month, so far, this year, in total, past week, weekly, 7 day, 30 day, lately, recently, longest, average',
       ],
       unless: 'should, need, good, idea, suggest, plan, where, can, hot, cold, rain',
     },
     {
       says: [
-        'how far we walked, how far i walked, how far have, how many walk have, walk stats, walk history, walking stats',
+        'how far we walked, how far i walked, how far have, how many walk have, walk stats, walk history, walking stats, recent walks, past walks, enough exercise this, walked enough this, streak, longest walk, average walk, walking more, walking less, walk more this, walk less this, usual walk, do we walk, do we usually',
       ],
     },
   ],
@@ -76,25 +80,26 @@ export const OWN_DATA = {
     },
     {
       says: [
-        'plan, suggest, route, loop, idea, where, recommend, time for, give me, take us, lets, fancy, want, need, find, somewhere, good, nice',
-        'walk, walkies, stroll, route, loop, hike',
+        'plan, suggest, route, loop, idea, where, recommend, time for, give me, take us, lets, fancy, want, need, find, somewhere, good, nice, quick, short, easy, new, flat, shady, minute, km, mile, map, avoid, ends, past, along, through, make, k',
+        'walk, walkies, stroll, route, loop, hike, circular',
       ],
       unless:
-        'how much, how many, how often, how long, walker, harness, lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack',
+        'how much, how many, how often, how long, walker, harness, lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack, enough, okay, per day, puppy, on walk, after walk, before walk, or one, or two',
     },
   ],
 } satisfies Record<string, Rule[]>;
 
 /** Each key is what is typed into Discover's search for the phrases beside it. */
 export const PLACE_WORDS: Record<string, Phrases> = {
-  'dog park': 'dog park, dog run, dog field, dog area, play with other dog, meet other dog',
+  'dog park':
+    'dog park, dog run, dog field, dog area, play with other dog, meet other dog, paddock, secure field, enclosed field',
   'ice cream': 'ice cream, icecream, gelato',
-  'pet shop':
-    'pet shop, pet store, petshop, pet supplies, pet supply, get new, buy, sells, shop, store',
+  'pet shop': `pet shop, pet store, petshop, pet supplies, pet supply, get new, buy, sells, shop, store, dog bakery,
+      sells dog, sells pet, buy dog, get dog food, harness fitted`,
   cafe: 'cafe, coffee, coffee shop, latte, espresso, cappuccino, tea, cake, brunch, breakfast, bakery, puppuccino',
   pub: 'pub, bar, beer, pint, beer garden, brewery, wine, cocktail, drink, cider',
   restaurant:
-    'restaurant, lunch, dinner, eat, hungry, food place, meal out, snack, bistro, diner, grab food, get food',
+    'restaurant, lunch, dinner, eat, hungry, food place, meal out, snack, bistro, diner, grab food, get food, sunday roast, fish and chips',
   park: 'park, green space, woods, field, run around, run free, somewhere to run, place to run, picnic',
   beach: 'beach, swim, lake',
   groomer:
@@ -122,16 +127,22 @@ export const CUISINES: Phrases =
   'pizza, burger, sushi, italian, indian, chinese, thai, mexican, japanese, vietnamese, greek, french, turkish, korean, spanish, vegan, vegetarian, kebab, ramen, tapas, steak, seafood';
 
 /** Shows that a place is wanted, and not advice. */
-export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, close by, close to, around here, round here, around me, somewhere, anywhere, place, spot, open,
-  show me, within, in town, in area, walking distance, km, mile`;
+export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, close by, close to, around here, round here, around me,
+      somewhere, anywhere, place, spot, open, show me, within, in town, in area, walking distance, km, mile,
+      day out, day trip, hire, somewhere for`;
 
 /** Kinds that are a request even without those words, unless the guide has more to say. */
-export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant, park, beach, groomer, hotel, kennels, daycare, trainer, vet, off lead area, dog friendly,
-  brunch, pizza, fancy coffee, fancy beer, grab coffee, get coffee, grab lunch, get lunch, grab dinner`;
+export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant, park, beach, groomer,
+      hotel, kennels, daycare, trainer, vet, off lead area, dog friendly, brunch, pizza, fancy coffee, fancy beer,
+      grab coffee, get coffee, grab lunch, get lunch, grab dinner, paddock, secure field, brewery, campsite,
+      boarding, puppy class, training class, dog wash, dog field, ice cream place, dog run, let dog in,
+      that allow dog, coffee stop, pub stop, shops, sunday roast, ice cream shop`;
 
 /** Asks for a place of any kind. */
-export const ANY_PLACE: Phrases =
-  'where can we sit, where can i take, where can we go, where to go, where to take, where can i bring, somewhere to go, places, what open, anything open, anywhere, somewhere';
+export const ANY_PLACE: Phrases = `where can we sit, where can i take, where can we go, where to go, where to take, where can i bring,
+      somewhere to go, places, what open, anything open, anywhere, somewhere, dog friendly spot, dog friendly place,
+      spots, day out, day trip, things to do near, lets dog in, let dog in, allow dog, take dog to any,
+      where do people, where do dog, where do other`;
 
 /** After one of these, words that mean nothing else name a location. */
 export const BEFORE_LOCATION: Phrases =

@@ -21,6 +21,8 @@ export interface GuideEntry {
   also?: Phrases;
   /** Owners tell of it without asking anything: "She barks at the postman." */
   isHabit?: true;
+  /** It is often only the setting of a question, so any other subject comes first. */
+  isSetting?: true;
   /** The answer is free, and links the vets nearby. */
   isHealth?: true;
   answer: string;

@@ -24,6 +24,8 @@ export const READ_AS: Record<string, Phrases> = {
   poo: 'poop, poops, pooping, pooped, poos, pooing, pooed, stool, stools, faeces, feces, defecate',
   vomit: `throw up, throws up, throwing up, threw up, thrown up, puke, puked, puking, being sick,
     been sick, be sick, was sick, barf, spew, spewing, sicked up, chucking up`,
+  tooth: 'teeth',
+  toilet: 'loo',
   lead: 'leash, leashes',
   vet: 'vets, veterinarian, veterinary, animal hospital, animal clinic',
   toxic: 'poisonous',
@@ -66,5 +68,9 @@ export const READ_AS: Record<string, Phrases> = {
     having accidents, has accidents, accidents inside, accidents indoors`,
   trim: 'cut her nails, cut his nails, cut nails, cut the nails, cut my dogs nails, cutting nails, cut his claws, cut her claws',
   haircut: 'hair cut, cut her hair, cut his hair, cut her fur, cut his fur, puppy cut',
+  behave: 'stand still, sit still, keep still, stay still, hold still',
+  gobble: 'inhales',
+  piece: 'slices, slice of',
+  bags: 'poo bag, poo bags, poop bag, poop bags',
   reduce: 'cut down, cut back',
 };

@@ -8,8 +8,13 @@ import {
 import type { GuideEntry } from '@/services/assistant/knowledge/shapes';
 import { findInGuide } from './guide-search';
 import { holds, mentions } from './phrases';
-import { namesKindOutright, readPlaceRequest, type PlaceRequest } from './place-request';
-import type { Question } from './question';
+import {
+  namesKindOutright,
+  opensWithKind,
+  readPlaceRequest,
+  type PlaceRequest,
+} from './place-request';
+import { namesTopicOnly, type Question } from './question';
 import { splitWords } from './words';
 
 export type OwnData = keyof typeof OWN_DATA;
@@ -34,7 +39,7 @@ export function readIntent(question: Question): Intent | undefined {
   const subject = keysOf(OWN_DATA).find((key) => OWN_DATA[key].some((rule) => holds(rule, words)));
   const request = readPlaceRequest(question);
   const entry = findInGuide(words);
-  const isAsked = isShort || question.isAsked;
+  const isAsked = isShort || question.isAsked || namesTopicOnly(question) || opensWithKind(words);
   const mayWantPlace = !mentions(ASKING_HOW, words);
 
   const isSeeking = mayWantPlace && request.sort !== undefined && mentions(SEEKING, words);

@@ -104,3 +104,8 @@ export function namesKindOutright(words: Word[], entry: GuideEntry | undefined):
     nouns.some((noun) => noun.from <= from && to <= noun.to);
   return nouns.length > 0 && subjects.every(isNoun);
 }
+
+/** "Quiet pub with a garden" asks for one, though it has no word of asking. */
+export function opensWithKind(words: Word[]): boolean {
+  return mentions(PLACE_NOUNS, words.slice(0, 3));
+}

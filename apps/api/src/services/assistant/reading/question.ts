@@ -21,6 +21,15 @@ const BEFORE_NO_NAME = new Set(
   ),
 );
 
+/** Without one of these, a text names a topic, as one would for a search, and tells of nothing. */
+const TELLING = 'he, she, him, it, they, not, i, we, me, now, just, since, keeps';
+
+export function namesTopicOnly({ words }: Question): boolean {
+  const isAboutDog = mentions('dog, puppy', words.slice(0, 2));
+  const isInThePast = words.some(({ written }) => written.endsWith('ed'));
+  return !(isAboutDog || isInThePast || mentions(TELLING, words));
+}
+
 /** Reads each name of this dog as "dog". */
 function withoutName(words: Word[], { name }: PublicDog): Word[] {
   const parts = splitWords(name).map(({ written }) => written);

@@ -103,7 +103,9 @@ export function triage(question: Question): Verdict {
 
   const symptoms = new Set(spansOf(SYMPTOMS, words).map(({ to }) => to)).size;
   const isInDistress = mentions(DISTRESS, words);
-  const isSevere = symptoms > 1 || (symptoms > 0 && (isInDistress || mentions(SEVERITY, words)));
+  const hasMoreToIt = !question.isAsked && unusualWords(words).length > 2;
+  const isSevere =
+    symptoms > 1 || (symptoms > 0 && (isInDistress || hasMoreToIt || mentions(SEVERITY, words)));
   const withSigns = [words, ...clausesOf(words)].filter((part) =>
     SIGNS.some((sign) => holds(sign, part)),
   );
@@ -120,13 +122,14 @@ export function triage(question: Question): Verdict {
   }
   if (grave.length > 0 || symptoms > 0 || mentions(MEDICAL_MATTERS, words))
     return verdict('health');
-  if (!intent) {
-    // Who tells of trouble and asks nothing is rarely making conversation.
-    const isAlarming = worryingWords(words).length >= (question.isAsked ? 2 : 1);
-    return verdict(isAlarming || (isInDistress && words.length > 1) ? 'urgent' : 'unknown');
-  }
 
-  const suitsDistress = intent.kind === 'guide' && intent.entry.isHabit;
-  const isEveryday = explainsAll(intent, words) && (!isInDistress || suitsDistress);
-  return isEveryday ? { level: 'everyday', intent } : verdict('unknown');
+  const suitsDistress = intent?.kind === 'guide' && intent.entry.isHabit;
+  if (intent && explainsAll(intent, words) && (!isInDistress || suitsDistress))
+    return { level: 'everyday', intent };
+
+  // Who tells of trouble and asks nothing is rarely making conversation.
+  const isAlarming = worryingWords(forDog).length >= (question.isAsked ? 2 : 1);
+  return verdict(
+    isAlarming || (!intent && isInDistress && words.length > 1) ? 'urgent' : 'unknown',
+  );
 }

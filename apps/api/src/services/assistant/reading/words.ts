@@ -14,8 +14,13 @@ export interface Word {
   opensClause: boolean;
 }
 
+/** The stemmer would make "on" of "one", and "at" of "ate". */
+export function stemOf(word: string): string {
+  return /^(one|ate)s?$/.test(word) ? word.slice(0, 3) : stemmer(word);
+}
+
 export function wordOf(written: string, from: Pick<Word, 'typed' | 'opensClause'>): Word {
-  return { ...from, written, text: written, stem: stemmer(written) };
+  return { ...from, written, text: written, stem: stemOf(written) };
 }
 
 /** Numbers stand apart from their units, and "can't" is "cant". */
@@ -55,7 +60,7 @@ export function simplify(words: Word[]): Word[] {
       ' ',
     )) {
       if (LITTLE.has(text)) continue;
-      simple.push({ ...word, text, stem: stemmer(text), opensClause });
+      simple.push({ ...word, text, stem: stemOf(text), opensClause });
       opensClause = false;
     }
   }

@@ -15,8 +15,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       'First check for a need: the toilet, water, company or rest. If it is only for attention, look away and reward the first quiet moment, every time. If the whining is new or you cannot see why, consult a veterinarian.',
   },
   'Being left alone': {
-    about:
-      'alone, separation, when i leave, when we leave, when i go out, at work, by himself, by herself, full time, clingy, follow me, lonely, leave dog, leave puppy, leave him, while i work',
+    about: `alone, separation, when i leave, when we leave, when i go out, at work, by himself, by herself, full time,
+      clingy, follow me, lonely, leave dog, leave puppy, leave him`,
     also: 'home, hour, long, anxiety, bark, howl, cry, left, leave',
     isHabit: true,
     answer:
@@ -32,7 +32,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       'Dogs need to chew, so put shoes and cables out of reach and keep a few safe chews on offer. Swap calmly, and praise chewing the right thing. More company and sniffing games help a bored dog. If a piece may have been swallowed, phone a vet.',
   },
   'Play biting': {
-    about: 'bite, nip, mouthing, mouthy, nibble, play biting',
+    about:
+      'bite, nip, mouthing, mouthy, nibble, play biting, bitey, land shark, bite lead, grab lead',
     also: 'hand, leg, face, ankle, feet, finger, puppy, play, stop, sleeve, kid',
     isHabit: true,
     answer:
@@ -53,7 +54,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       'Give the digging a place: a sandpit with toys buried in it. Fence off the beds, lead your dog to the pit when it starts elsewhere, and do not leave it bored in the garden. In summer, offer a cool spot to lie in.',
   },
   'Begging and counter surfing': {
-    about: 'beg, counter, worktop, steal food, from table, off table, bin, trash',
+    about:
+      'beg, counter, worktop, steal food, from table, off table, bin, trash, counter surf, stares while we eat, while we eat, food off',
     also: 'dinner, food, kitchen, eat',
     isHabit: true,
     answer:
@@ -101,16 +103,17 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       'Walk before dark, close windows and curtains, put some music on, and let your dog hide in a den or stay by you. Comforting does no harm. In quiet months, play recordings softly with treats. For strong fear, consult a veterinarian well ahead.',
   },
   'Fear and shyness': {
-    about:
-      'scared, afraid, fear, fearful, nervous, shy, timid, anxious, anxiety, frightened, confidence, vacuum, hoover, terrified',
+    about: `scared, afraid, fear, fearful, nervous, shy, timid, anxious, anxiety, frightened, confidence, vacuum, hoover,
+      terrified, at hoover, at vacuum, attack hoover, attack vacuum`,
     also: 'stranger, men, people, traffic',
     isHabit: true,
     answer:
       'Let your dog choose its distance, and never force a meeting. Pair the frightening thing, far off or switched off, with good food, and come closer over days. If the fear is sudden or rules daily life, consult a veterinarian.',
   },
   'Boredom and games': {
-    about:
-      'bored, boredom, game, enrichment, stimulation, entertain, occupy, keep busy, puzzle, kong, tire, indoor activity, play with, activity, snuffle, things to do',
+    about: `bored, boredom, game, enrichment, stimulation, entertain, occupy, keep busy, puzzle, kong, tire,
+      indoor activity, play with, activity, snuffle, things to do, tug of war, play tug, lick mat, licki mat, scent,
+      nose work, brain, hide and seek, flirt pole, puzzle toy, puzzle feeder, work from home`,
     also: 'indoors, rain, inside, mental, brain, idea, flat',
     isHabit: true,
     answer:
@@ -138,21 +141,27 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       'Either rule is fine, if everyone keeps to it. Give your dog a washable bed, big enough to stretch out in, in a quiet place near you, and reward using it. Teach “off” by tossing a treat to the floor.',
   },
   'Body language': {
-    about:
-      'body language, wag, yawn, lick me, lick face, licks, stare, lean, dog happy, love me, roll in, rolling in, play bow, sigh',
+    about: `body language, wag, yawn, lick me, lick face, licks, stare, lean, dog happy, love me, roll in, rolling in,
+      play bow, sigh, zoomies after, tilt head when, kick back, kicks grass, circle before, sits on my feet,
+      sit on feet, chase tail, chasing tail, brings me toy, sniff bum, sniff butt, dream, paw at me, lick feet,
+      lick hand, howl at, siren`,
     also: 'why, mean, tail, face, poo',
     answer:
       'Read the whole dog. A loose body, a soft face and a bow mean ease; stiffness, a tucked tail, lip licking or turning away ask for space. Licking, leaning and watching you mostly seek contact, and rolling in smells is just being a dog. For any sudden change, consult a veterinarian.',
   },
   'Meeting other dogs': {
-    about:
-      'introduce, second dog, another dog, with other dog, meet other dog, meet dog, new dog meet, playdate, play date, make friend, get along, dog park etiquette, dog park, play rough',
-    also: 'meet, first, play',
+    about: `second dog, another dog, with other dog, meet other dog, meet dog, new dog meet, playdate, play date,
+      make friend, get along, dog park etiquette, dog park, play rough, introduce dog, introduce puppy,
+      introduce new, introduce two, two dog, playing or fighting, rough play, say hello to, resident dog,
+      get puppy when, puppy and old, puppy and older, puppy with older, puppy with old, pester, companion,
+      leave older dog alone, greet other dog, greet dog, squabble, share toy, sharing`,
+    also: 'meet, first, play, introduce',
     answer:
       'Meet on neutral ground, and walk side by side at a distance before a short sniff on loose leads. Good play is bouncy, with pauses and changes of role; call a break when one dog keeps trying to leave. At home, feed apart and put prized toys away at first.',
   },
   Cats: {
-    about: 'cat, kitten',
+    about:
+      'cat, kitten, to cat, with cat, new cat, to kitten, chase cat, litter box, litter tray, cat food',
     also: 'introduce, chase, meet',
     answer:
       'Swap bedding first, then let them see each other through a gate while you reward calm. Keep the dog on a lead until it can ignore the cat. The cat needs high places, and its food and tray out of the dog’s reach.',

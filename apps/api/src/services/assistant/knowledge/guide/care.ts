@@ -2,10 +2,11 @@ import type { GuideEntry } from '../shapes';
 
 export const CARE: Record<string, GuideEntry> = {
   Brushing: {
-    about: 'brush, comb, groom, matted, mats, matting, tangle, knot, haircut, detangle',
+    about:
+      'brush, comb, groom, matted, mats, matting, tangle, knot, haircut, detangle, groomer, slicker, first groom, burr, hand strip',
     also: 'coat, fur, often, hair',
     answer:
-      'Brush a short coat weekly, a double coat two or three times a week, and a long or curly one daily, down to the skin. Keep it short and pay in treats. Curly coats need a clip every six to eight weeks. Leave tight mats to a groomer, since scissors catch skin.',
+      'Brush a short coat weekly, a double coat two or three times a week, and a long or curly one daily, down to the skin. Keep it short and pay in treats. Curly coats need a clip every six to eight weeks. Leave tight mats to a groomer, since scissors catch skin. A puppy can first visit one at about four months, just for a wash and a tidy. A rubber brush suits short hair, and a slicker and a comb long hair.',
   },
   Shedding: {
     about: 'shed, moult, molt, dog hair, fur everywhere, hair everywhere, shave, undercoat',
@@ -14,14 +15,14 @@ export const CARE: Record<string, GuideEntry> = {
       'Brush daily while the coat changes in spring and autumn, with an undercoat rake for a double coat, which should not be shaved. A damp rubber glove lifts hair from furniture. For bare patches, consult a veterinarian.',
   },
   Bathing: {
-    about:
-      'bath, bathe, wash, shampoo, shower, smelly, stink, muddy, mud, fox poo, skunk, blow dry, dog smell',
+    about: `bath, bathe, wash, shampoo, shower, smelly, stink, muddy, mud, fox poo, skunk, blow dry, dog smell, dryer,
+      hairdryer, rinse, dry him, dry her, dry dog, dry off, wet dog, conditioner, wipes, dirty`,
     also: 'often, hate, human, paw, poo',
     answer:
-      'Bathe when your dog is dirty or smelly; every month or three suits most. Use lukewarm water, a non-slip mat and a shampoo made for dogs, keep it out of eyes and ears, and rinse and dry well. Plain water does for mud. A smear of food on the tiles helps a reluctant dog.',
+      'Bathe when your dog is dirty or smelly; every month or three suits most. Use lukewarm water, a non-slip mat and a shampoo made for dogs, keep it out of eyes and ears, and rinse and dry well. Plain water does for mud. A smear of food on the tiles helps a reluctant dog. Bring in a dryer on its coolest setting, from a distance, with treats.',
   },
   Nails: {
-    about: 'nail, claws, trim, dewclaw, clipper',
+    about: 'nail, claws, trim, dewclaw, clipper, grinder, dremel, nail file',
     also: 'paw',
     answer:
       'Trim about every three or four weeks, or when the nails click on the floor. Take only the tip, well short of the quick, and thin slivers from dark nails. Start with touching paws for treats, then do one nail a day. A groomer can show you.',
@@ -40,15 +41,15 @@ export const CARE: Record<string, GuideEntry> = {
       'Look weekly, and wipe only what you can see with damp cotton wool; put nothing down the ear. Wipe skin folds daily and dry them well. For redness, a smell or discharge, consult a veterinarian.',
   },
   'Hot weather': {
-    about:
-      'hot, heat, heatwave, summer, keep cool, cool down, warm weather, pavement, sunscreen, sunny, degree, temperature, cooling',
+    about: `hot, heat, heatwave, summer, keep cool, cool down, warm weather, pavement, sunscreen, sunny, degree,
+      temperature, cooling, paddling pool, air con, fan, sun cream, suncream, sunburn, humid, asphalt, tarmac`,
     also: 'walk, weather, day, paw',
     answer:
       'If your dog is panting hard, drooling or unsteady now, pour cool water over it and phone a vet at once. On warm days, walk early or late, in shade and with water. Above about 20 °C (68 °F), flat-faced, old, young and heavy dogs are at risk, and above 25 °C (77 °F) any dog is. Ground too hot for your hand burns paws. Never leave a dog in a car.',
   },
   'Cold weather': {
-    about:
-      'cold, winter, snow, freezing, frost, icy, need coat, wear coat, jacket, jumper, sweater, boots, booties, grit, paw balm, minus, road salt',
+    about: `cold, winter, snow, freezing, frost, icy, need coat, wear coat, jacket, jumper, sweater, boots, booties, grit,
+      paw balm, minus, road salt, coat in winter, blanket, heating, gritted, salted, clothes, fleece, snowball`,
     also: 'walk, weather, paw, degree',
     answer:
       'Small, thin-coated, young and old dogs need a coat below about 7 °C (45 °F), and shorter walks in frost. Rinse grit off the paws and dry them; balm or boots help. Keep off frozen water, and away from spilled antifreeze, which is poisonous.',
@@ -65,26 +66,29 @@ export const CARE: Record<string, GuideEntry> = {
       'Use a light on the collar and something reflective on you both, keep to routes that you know, and keep the lead on.',
   },
   'By car': {
-    about: 'car, road trip, drive, driving, seat belt, seatbelt, journey',
+    about:
+      'car, road trip, drive, driving, seat belt, seatbelt, journey, car seat, car ride, in car, on drive, long drive',
     also: 'travel, long, safe, trip, ride',
     answer:
       'Secure your dog in a crate or a crash-tested harness, away from airbags. Start with short trips to nice places, feed a few hours before, and stop every two hours for water and a stroll. Never leave a dog in a parked car, even for minutes: it heats up fast enough to kill.',
   },
   'By train or bus': {
-    about:
-      'on train, by train, take train, train ride, train journey, train trip, bus, tram, tube, subway, metro, public transport, underground, ferry, taxi, uber',
+    about: `on train, by train, take train, train ride, train journey, train trip, bus, tram, tube, subway, metro,
+      public transport, underground, ferry, taxi, uber, buses, on bus`,
     answer:
       'Rules differ, so check with the operator: small dogs in a carrier often ride free, and larger ones may need a ticket or a muzzle. Practise on a short, quiet trip, keep the lead short, and avoid escalators.',
   },
   'Flying and borders': {
-    about:
-      'fly, flight, plane, airline, abroad, passport, border crossing, another country, cabin, overseas, europe, eu, international',
+    about: `fly, flight, plane, airline, abroad, passport, border crossing, another country, cabin, overseas, europe, eu,
+      international, to france, to spain, to ireland, to canada, to mexico, to italy, to germany, to uk, eurotunnel,
+      eurostar, health certificate`,
     answer:
       'Start months ahead. Most borders ask for a microchip, a rabies vaccination and papers from your vet; read the official rules for both directions. Airlines take only small dogs in the cabin, and many refuse flat-faced breeds in the hold.',
   },
   Holidays: {
-    about:
-      'holiday, vacation, travel, trip, pack, camping, going away, sitter, kennels, boarding, daycare, day care, walker, hotel, weekend away',
+    about: `holiday, vacation, travel, trip, pack, camping, going away, sitter, kennels, boarding, daycare, day care,
+      walker, hotel, weekend away, camp, tent, airbnb, caravan, campervan, cottage, staying with, on holiday,
+      away for, hotel room`,
     answer:
       'Pack the usual food, bowls, bed, lead, bags, a towel and the vaccination record, and look up a vet where you are going. If your dog stays behind, visit the sitter, walker or kennels first, ask about insurance, and try one day or night before a longer stay.',
   },
@@ -102,8 +106,10 @@ export const CARE: Record<string, GuideEntry> = {
       'Wait with runs, jumps and long hikes until the joints have grown: about a year for a small dog, and eighteen months or more for a large one. Until then, keep to short walks and free play. Flat-faced breeds should not run distances at any age.',
   },
   Exercise: {
-    about:
-      'exercise, how much walk, how long walk, how often walk, how many walk, how far walk, how far can, how far should, walk a day, walk per day, enough walk, walk enough, long should walk, often should i walk, long should i walk, one walk, best time to walk, walk before, walk after, skip walk, need walk',
+    about: `exercise, how much walk, how long walk, how often walk, how many walk, how far walk, how far can,
+      how far should, walk a day, walk per day, enough walk, walk enough, long should walk, often should i walk,
+      long should i walk, one walk, best time to walk, walk before, walk after, skip walk, need walk,
+      short walks or, one long, long walk or`,
     also: 'need, day, daily, much, long, minute, walk',
     answer:
       'Most adult dogs need one to two hours a day, over two or more outings with time to sniff; working breeds need more, and flat-faced ones less. Leave an hour or more between a meal and hard exercise.',
@@ -111,35 +117,40 @@ export const CARE: Record<string, GuideEntry> = {
       'A puppy needs short, gentle outings at its own pace: as a rough guide, five minutes for each month of age, once or twice a day, with free play and plenty of sleep. No runs, long hikes or repeated jumps until it is grown.',
   },
   Sleep: {
-    about: 'sleep, nap, at night, through night, wake up, wakes me, bedtime, first night',
+    about: `sleep, nap, at night, through night, wake up, wakes me, bedtime, first night, wakes up, waking, lie in,
+      clocks, wakes us, wake me, up at night, up early, wakes me at, wakes us at`,
     also: 'hour, much, cry, whine, early',
+    isHabit: true,
     answer:
       'Adult dogs rest for twelve to fourteen hours a day. A last trip outside, a steady bedtime and a dark, quiet place help with nights and early mornings. If your dog’s sleep changes, consult a veterinarian.',
     forPuppy:
       'Puppies sleep for eighteen to twenty hours a day, and need quiet naps. For the first nights, keep the bed beside yours, and make toilet trips brief and dull. Most sleep through by about four months.',
   },
   'A new puppy or rescue': {
-    about:
-      'new puppy, getting puppy, bring home, bringing home, first week, first day, puppy proof, rescue, adopt, settle in, new dog, first dog, checklist, coming home, first time owner',
+    about: `new puppy, getting puppy, bring home, bringing home, first week, first day, puppy proof, rescue, adopt,
+      new dog, first dog, checklist, coming home, first time owner, settling in`,
     also: 'need, buy, prepare',
+    isSetting: true,
     answer:
       'Have a bed, bowls, the food that it knows, a harness, a tag, chews and a gate ready, and put cables, medicine and plants out of reach. Keep the first weeks quiet and regular, and let the dog come to you; a rescue may take months to settle. Register with a vet in the first days.',
   },
   Socialising: {
-    about:
-      'socialise, socialize, socialisation, socialization, first walk, puppy go outside, take puppy out, puppy outside, puppy class, start walking, puppy meet',
+    about: `socialise, socialize, socialisation, socialization, first walk, puppy go outside, take puppy out,
+      puppy outside, puppy class, start walking, puppy meet`,
     answer:
-      'The weeks up to about four months count most: let your puppy meet people, sounds, surfaces and calm, vaccinated dogs, briefly and with treats. Until your vet says that the vaccinations allow walks, carry it about. With an older dog, go the same way, more slowly.',
+      'The weeks up to about four months count most: let your puppy meet people, sounds, surfaces and calm, vaccinated dogs, briefly and with treats. Until your vet says that the vaccinations allow walks, carry it about. With an older dog, go the same way, more slowly. A small class that trains with rewards is well worth it.',
   },
   'Teething and growing up': {
-    about:
-      'teething, baby teeth, puppy teeth, stop growing, fully grown, full grown, full size, adolescent, adolescence, teenage, how big will, grow',
+    about: `teething, baby teeth, puppy teeth, stop growing, fully grown, full grown, full size, adolescent, adolescence,
+      teenage, how big will, grow, puppy calm down, when calm down, dog calm down, mature, puppy stage, puppy phase`,
     answer:
       'Adult teeth come in from three to seven months, when a chilled rubber toy is welcome. Small dogs are grown at about a year, and large ones at up to two. In between comes an adolescence in which lessons seem forgotten: stay patient and keep rewarding.',
   },
   'Old dogs': {
-    about:
-      'senior, old dog, older dog, elderly, ageing, aging, getting old, getting older, old age, old boy, old girl, lifespan, life expectancy, human year, dog year, how long live, ramp',
+    about: `senior, old dog, older dog, elderly, ageing, aging, getting old, getting older, old age, old boy, old girl,
+      lifespan, life expectancy, human year, dog year, how long live, slowing down, considered senior,
+      how long do live, life span`,
+    isSetting: true,
     answer:
       'Large dogs count as old from about seven and mostly live to between eight and twelve; small ones from about ten, and often reach fifteen. Keep walks shorter but regular, lay rugs on slippery floors, and add a soft bed, a ramp and gentle nose games. Have a check-up twice a year, since slowing down can be pain.',
   },
@@ -174,5 +185,45 @@ export const CARE: Record<string, GuideEntry> = {
       'app, cancel, username, subscription, account, upload, profile, premium, password, change goal, set goal, edit goal, record walk, track walk',
     answer:
       'Profile, at the top of every tab, holds your dogs, username, plan, settings and account. Walk records walks and sets the daily goal, Discover and Map find places, Match finds friends, and the plus in Feed shares a photo.',
+  },
+  Paws: {
+    about:
+      'paw care, paw pad, paw wax, clean paw, wash paw, wipe paw, muddy paw, between pads, between toes, paw fur, nose balm',
+    also: 'paw, nose, walk, grit, gritted',
+    answer:
+      'Rinse paws in plain lukewarm water after mud, sand or road salt, and dry between the toes. Keep the fur between the pads level with them, and use a balm made for dogs in frost. Pay each paw with a treat.',
+  },
+  'A home for an old dog': {
+    about: `ramp, dog steps, pet steps, slippery, laminate, hardwood, wood floor, wooden floor, stroller, pram, buggy,
+      orthopaedic, orthopedic, memory foam, going deaf, deaf dog, hand signal, bed for old, bed for older,
+      bed for senior`,
+    also: 'old, senior, older',
+    answer:
+      'Lay runners on slippery floors, keep nails short, and give a thick, low bed out of draughts. A ramp with grip is kinder than steps for the car or sofa; lay it flat first and lead over it with treats. A stroller lengthens outings, and hand signals serve when hearing fades.',
+  },
+  'Choosing a dog': {
+    about:
+      'best breed, good breed, which breed, what breed, breeder, rescue or, boy or girl, male or female, family dog',
+    answer:
+      'Choose by the exercise, grooming and company that you can give every day, not by looks. Meet the mother and ask for the parents’ health tests, or let a shelter match you with an adult whose nature is known. A puppy should stay with its litter until eight weeks.',
+  },
+  'A puppy’s day': {
+    about:
+      'puppy schedule, puppy routine, daily routine, daily schedule, routine for, schedule for, puppy blues, enforced nap, overtired',
+    also: 'puppy, week',
+    answer:
+      'Repeat one round all day: toilet, then a meal, a game or a short lesson, toilet again, and an hour or two of sleep somewhere quiet. A young puppy manages about an hour awake. The first weeks tire everyone, and it does get easier.',
+  },
+  'A clean home': {
+    about:
+      'wash bed, wash dog bed, wash bedding, wash toy, clean toy, house smell, smell of dog, hair off, hair out, fur off, fur out, stain',
+    also: 'sofa, car, carpet, clothes',
+    answer:
+      'Wash bedding and soft toys weekly, hot and with an unscented detergent, and dry them fully. A damp rubber glove lifts hair from fabric. Use an enzyme cleaner on accidents, since others leave a scent that a dog still finds.',
+  },
+  Carriers: {
+    about: 'carrier, backpack, sling, travel bag, bike trailer, bike basket',
+    answer:
+      'Choose one that is firm underneath, airy, and roomy enough to turn and lie down in. Leave it open at home with treats inside, then carry your dog for a minute at a time before a real trip. It gets warm inside, so take breaks.',
   },
 };
