@@ -52,7 +52,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         `collapse, unconscious, unresponsive, faint, pass out, passed out, keel over, black out, lifeless, floppy,
-      gone limp, went limp, limp and, coma, dying, die, dead, no pulse, no heartbeat, knocked out, out cold,
+      gone limp, went limp, limp and, coma, dying, die, dead, no pulse, heartbeat, knocked out, out cold,
       in shock, motionless, comatose, slumped, barely conscious, rag doll, ragdoll, loll`,
       ],
     },
@@ -120,7 +120,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   Heatstroke: [
     {
       says: [
-        'heatstroke, heat stroke, sunstroke, sun stroke, overheat, over heat, heat exhaustion, hyperthermia, burning up',
+        'heatstroke, heat stroke, sunstroke, sun stroke, overheat, over heat, heat exhaustion, hyperthermia, burning up, locked in car, shut in car',
       ],
     },
     {
@@ -151,7 +151,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Cold and water': [
     {
       says: [
-        'hypothermia, hypothermic, frostbite, through ice, ice cold, cold to touch, under water, underwater, went under, swept',
+        'hypothermia, hypothermic, dog cold and, puppy cold and, frostbite, through ice, ice cold, cold to touch, under water, underwater, went under, swept',
       ],
     },
     {
@@ -162,7 +162,11 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
   ],
   Bleeding: [
-    { says: ['bleed, blood, bloody, bled, haemorrhage, hemorrhage, gush, spurt, artery'] },
+    {
+      says: [
+        'bleed, blood, bloody, bled, haemorrhage, hemorrhage, gush, spurt, artery, tourniquet',
+      ],
+    },
     { says: ['black, tarry, tar, red', 'poo, diarrhoea, diarrhea, vomit, pee'], unless: 'bag' },
   ],
   'Accidents and wounds': [
@@ -304,7 +308,8 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     { says: ['parvo, not drink'], unless: 'bowl' },
   ],
   'Something swallowed': [
-    { says: ['swallow, ingest'] },
+    { says: ['swallow, ingest, get bone out, get ball out, get stick out'] },
+    { says: ['squeaker, piece, stuffing, sock, half, chunk', 'missing'] },
     {
       says: [
         'eat',

@@ -19,7 +19,7 @@ export const WORRYING_WORDS: Phrases = `abuse, affect, alive, awake, balance, be
       impair, incoherent, knee, knife, leak, lethal, mangle, mercury, miserable, mole, nerve, oddly, oxygen,
       painfully, panic, powder, premature, punch, pupil, rabid, reflex, rot, rotten, screw, shaky, shaken, sicken,
       sideways, skull, spike, substance, suspicious, syndrome, tack, thirst, unbalanced, uncomfortable, unstable,
-      vein, violence, voltage, wrist`;
+      vein, violence, voltage, wrist, hoarse`;
 
 /** A question that names one of these is everyday only if its answer is about that very thing. */
 export const BODY_WORDS: Phrases =

@@ -30,7 +30,7 @@ export const POISONS: Record<string, Phrases> = {
     'rock salt, table salt, salt lamp, playdough, play doh, ate salt, eat salt, sea water, seawater, salt water, soy sauce',
   'Medicine for people can be poisonous to dogs.': MEDICINE_FOR_PEOPLE,
   'Cannabis, nicotine and other drugs are poisonous to dogs.': `cannabis, marijuana, weed, thc, edibles, pot brownie, hash, cocaine, ecstasy, mdma, meth, heroin, fentanyl,
-    nicotine, tobacco, cigarette, cigar, vape, snus`,
+    nicotine, tobacco, cigarette, cigar, vape, snus, zyn`,
   'Antifreeze is poisonous to dogs.':
     'antifreeze, anti freeze, coolant, ethylene glycol, screenwash, screen wash, de icer, deicer, brake fluid, frostschutz',
   'Baits and garden chemicals are poisonous to dogs.': `poison, rodenticide, warfarin, bait, slug pellet, snail pellet, blue pellet, green pellet, metaldehyde,

@@ -7,6 +7,10 @@ export const ASKING: Phrases = `how, what, when, where, which, why, who, should,
       checklist, hate, not let, not like, do i, do dog, do you, assist, ate, not use, not go, not sit, not stay,
       anyone, whens, lets, plan, show, find, help with, recs, make me, give me, get me`;
 
+/** These forms, exactly as written, make a sentence a report. */
+export const TELLING = `he, she, hes, shes, him, his, her, it, its, they, i, we, me, is, are, was, were, has, have, got, gone, went,
+      looks, seems, feels, keeps, not, cant, cannot, wont, isnt, doesnt, now, just, since, after, very, still, all`;
+
 /** Asks for advice, even where a kind of place is named. */
 export const ASKING_HOW: Phrases = `how often, how long, how much, how many, how to, why, tip, advice, etiquette, teach, train him, train her,
       train dog, train puppy, what age, when can, when should, should i, behave, prepare, what should, what to,
@@ -23,7 +27,7 @@ export const OWN_DATA = {
     {
       says: ['how old, what age, birthday, born, dog age, how many month old', DOG],
       unless:
-        'should, can, before, start, stop, senior, considered, human, to, for, when they, party, treat, do dog, do puppy, do they, get',
+        'should, can, before, start, stop, senior, considered, human, to, for, when they, party, treat, do dog, do puppy, do they, get, dog year',
     },
     { says: ['when', 'birthday, born'] },
   ],
@@ -36,7 +40,7 @@ export const OWN_DATA = {
   traits: [
     {
       says: [
-        'what size dog, how big dog, dog size, energy level, dog name, dog called, about dog, dog profile, how many dog, which dog on, what dog on, know about dog',
+        'what size dog, how big dog, dog size, energy level, dog name, dog called, about dog, dog profile, how many dog, which dog on, what dog on, know about dog, count as small, count as medium, count as large',
       ],
       unless: 'crate, harness, collar, bed, coat, will, get, should, change, edit, add, teach',
     },
@@ -61,7 +65,7 @@ export const OWN_DATA = {
   walked: [
     {
       says: [
-        'how far, how much, how many, how long, total, what, show, have i, have we, we, summary, longest, average',
+        'how far, how much, how many, how long, total, what, show, have i, have we, i, we, summary, longest, average',
         WALKED,
         'today, yesterday, this week, last week, this month, last month, so far, this year, in total, past week, weekly, 7 day, 30 day, lately, recently, longest, average',
       ],
@@ -69,7 +73,7 @@ export const OWN_DATA = {
     },
     {
       says: [
-        'how far we walked, how far i walked, how far have, how many walk have, walk stats, walk history, walking stats, recent walks, past walks, enough exercise this, walked enough this, streak, longest walk, average walk, walking more, walking less, walk more this, walk less this, usual walk, do we walk, do we usually',
+        'how far we walked, how far i walked, how far have, how many walk have, walk stats, walk history, walking stats, recent walks, past walks, enough exercise this, walked enough this, streak, longest walk, average walk, walking more, walking less, walk more this, walk less this, usual walk, total miles, total km, total distance, do we walk, do we usually',
       ],
     },
   ],
@@ -80,11 +84,11 @@ export const OWN_DATA = {
     },
     {
       says: [
-        'plan, suggest, route, loop, idea, where, recommend, time for, give me, take us, lets, fancy, want, need, find, somewhere, good, nice, quick, short, easy, new, flat, shady, minute, km, mile, map, avoid, ends, past, along, through, make, k',
+        'plan, suggest, route, loop, idea, where, recommend, time for, give me, take us, lets, fancy, want, need, find, somewhere, good, nice, quick, short, easy, new, flat, shady, minute, km, mile, map, avoid, ends, past, along, through, make, k, stays, keeps, hour, off lead',
         'walk, walkies, stroll, route, loop, hike, circular',
       ],
       unless:
-        'how much, how many, how often, how long, walker, harness, lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack, enough, okay, per day, puppy, on walk, after walk, before walk, or one, or two',
+        'how much, how many, how often, how long, walker, harness, on lead, which lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack, enough, okay, per day, puppy, on walk, after walk, before walk, or one, or two',
     },
   ],
 } satisfies Record<string, Rule[]>;
@@ -92,20 +96,20 @@ export const OWN_DATA = {
 /** Each key is what is typed into Discover's search for the phrases beside it. */
 export const PLACE_WORDS: Record<string, Phrases> = {
   'dog park':
-    'dog park, dog run, dog field, dog area, play with other dog, meet other dog, paddock, secure field, enclosed field',
+    'dog park, dog run, dog field, dog area, play with other dog, meet other dog, paddock, secure field, enclosed field, meet other',
   'ice cream': 'ice cream, icecream, gelato',
   'pet shop': `pet shop, pet store, petshop, pet supplies, pet supply, get new, buy, sells, shop, store, dog bakery,
       sells dog, sells pet, buy dog, get dog food, harness fitted`,
-  cafe: 'cafe, coffee, coffee shop, latte, espresso, cappuccino, tea, cake, brunch, breakfast, bakery, puppuccino',
+  cafe: 'cafe, coffee, coffee shop, latte, espresso, cappuccino, tea, cake, brunch, breakfast, bakery, puppuccino, pup cup',
   pub: 'pub, bar, beer, pint, beer garden, brewery, wine, cocktail, drink, cider',
   restaurant:
     'restaurant, lunch, dinner, eat, hungry, food place, meal out, snack, bistro, diner, grab food, get food, sunday roast, fish and chips',
-  park: 'park, green space, woods, field, run around, run free, somewhere to run, place to run, picnic',
+  park: 'park, green space, woods, field, run around, run free, somewhere to run, place to run, picnic, hiking trail, trails, nature reserve',
   beach: 'beach, swim, lake',
   groomer:
     'groomer, grooming salon, grooming place, dog salon, dog wash, groomed, haircut, nails clipped, nails trimmed, nails done',
   hotel:
-    'hotel, hostel, guest house, bnb, campsite, camp site, accommodation, place to stay, somewhere to stay, stay overnight',
+    'hotel, hostel, guest house, bnb, campsite, camp site, accommodation, place to stay, somewhere to stay, stay overnight, cottage, holiday let, motel',
   boarding: 'boarding, kennels, daycare, day care, dog hotel',
   training:
     'trainer, training class, puppy class, dog school, puppy school, obedience class, training school',
@@ -129,7 +133,8 @@ export const CUISINES: Phrases =
 /** Shows that a place is wanted, and not advice. */
 export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, close by, close to, around here, round here, around me,
       somewhere, anywhere, place, spot, open, show me, within, in town, in area, walking distance, km, mile,
-      day out, day trip, hire, somewhere for`;
+      day out, day trip, hire, somewhere for, local, where does, that take dog, that allow dog, pets allowed,
+      we can take, i can take, i can bring, we can bring`;
 
 /** Kinds that are a request even without those words, unless the guide has more to say. */
 export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant, park, beach, groomer,
@@ -142,7 +147,7 @@ export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee
 export const ANY_PLACE: Phrases = `where can we sit, where can i take, where can we go, where to go, where to take, where can i bring,
       somewhere to go, places, what open, anything open, anywhere, somewhere, dog friendly spot, dog friendly place,
       spots, day out, day trip, things to do near, lets dog in, let dog in, allow dog, take dog to any,
-      where do people, where do dog, where do other`;
+      where do people, where do dog, where do other, we can take, i can take, i can bring, we can bring`;
 
 /** After one of these, words that mean nothing else name a location. */
 export const BEFORE_LOCATION: Phrases =

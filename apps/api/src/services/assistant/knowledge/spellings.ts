@@ -66,7 +66,7 @@ export const READ_AS: Record<string, Phrases> = {
     housebreaking, house breaking, potty train, potty training, potty trained, toilet train,
     toilet training, toilet trained, housetrain, housetrained, accidents in, accidents on, accidents at,
     having accidents, has accidents, accidents inside, accidents indoors`,
-  trim: 'cut her nails, cut his nails, cut nails, cut the nails, cut my dogs nails, cutting nails, cut his claws, cut her claws',
+  trim: 'cut her nails, cut his nails, cut nails, cut the nails, cut my dogs nails, cutting nails, cut his claws, cut her claws, cut black nails, cut dark nails',
   haircut: 'hair cut, cut her hair, cut his hair, cut her fur, cut his fur, puppy cut',
   behave: 'stand still, sit still, keep still, stay still, hold still',
   gobble: 'inhales',

@@ -39,8 +39,9 @@ export function readIntent(question: Question): Intent | undefined {
   const subject = keysOf(OWN_DATA).find((key) => OWN_DATA[key].some((rule) => holds(rule, words)));
   const request = readPlaceRequest(question);
   const entry = findInGuide(words);
-  const isAsked = isShort || question.isAsked || namesTopicOnly(question) || opensWithKind(words);
-  const mayWantPlace = !mentions(ASKING_HOW, words);
+  const isAsked = isShort || question.isAsked || namesTopicOnly(question);
+  const isYesOrNo = /^\W*(is|are|would|should)\b(?! (there|any))/i.test(text);
+  const mayWantPlace = !mentions(ASKING_HOW, words) && !(isYesOrNo && entry);
 
   const isSeeking = mayWantPlace && request.sort !== undefined && mentions(SEEKING, words);
   const wantsWalk = subject === 'plan' && !request.location && (request.sort ?? '').length === 0;
@@ -50,10 +51,8 @@ export function readIntent(question: Question): Intent | undefined {
     words.length <= FEW_WORDS + 2
       ? keysOf(FOLLOW_UPS).find((key) => mentions(FOLLOW_UPS[key], words))
       : undefined;
-  if (
-    isSeeking ||
-    (mayWantPlace && isAsked && request.sort !== undefined && namesKindOutright(words, entry))
-  )
+  const namesKind = (isAsked && namesKindOutright(words, entry)) || describesKind(words);
+  if (isSeeking || (mayWantPlace && request.sort !== undefined && namesKind))
     return { ...request, kind: 'places', followUp };
   if (entry && (isAsked || entry.isHabit)) return { kind: 'guide', entry };
   if (words.length <= FEW_WORDS + 1 && mentions(SMALL_TALK, words)) return { kind: 'smallTalk' };

@@ -1,6 +1,6 @@
 import type { PublicDog } from '@pet-friends/contracts/dogs';
 import { HAS_EATEN } from '@/services/assistant/knowledge/poisons';
-import { ASKING } from '@/services/assistant/knowledge/requests';
+import { ASKING, TELLING } from '@/services/assistant/knowledge/requests';
 import { mentions } from './phrases';
 import { mendTypo } from './vocabulary';
 import { simplify, splitWords, wordOf, type Word } from './words';
@@ -21,13 +21,14 @@ const BEFORE_NO_NAME = new Set(
   ),
 );
 
-/** Without one of these, a text names a topic, as one would for a search, and tells of nothing. */
-const TELLING = 'he, she, him, it, they, not, i, we, me, now, just, since, keeps';
+const TELLS = new Set(splitWords(TELLING).map(({ written }) => written));
 
-export function namesTopicOnly({ words }: Question): boolean {
-  const isAboutDog = mentions('dog, puppy', words.slice(0, 2));
-  const isInThePast = words.some(({ written }) => written.endsWith('ed'));
-  return !(isAboutDog || isInThePast || mentions(TELLING, words));
+/** It names a topic, as one would for a search, and tells of nothing. */
+export function namesTopicOnly({ text, words }: Question): boolean {
+  const tells = splitWords(text).some(
+    ({ written }) => TELLS.has(written) || written.endsWith('ed'),
+  );
+  return !tells && !mentions('dog, puppy', words.slice(0, 2));
 }
 
 /** Reads each name of this dog as "dog". */

@@ -144,7 +144,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
     about: `body language, wag, yawn, lick me, lick face, licks, stare, lean, dog happy, love me, roll in, rolling in,
       play bow, sigh, zoomies after, tilt head when, kick back, kicks grass, circle before, sits on my feet,
       sit on feet, chase tail, chasing tail, brings me toy, sniff bum, sniff butt, dream, paw at me, lick feet,
-      lick hand, howl at, siren`,
+      lick hand, howl at, siren, spin round, before lying down, before lie down, cock head`,
     also: 'why, mean, tail, face, poo',
     answer:
       'Read the whole dog. A loose body, a soft face and a bow mean ease; stiffness, a tucked tail, lip licking or turning away ask for space. Licking, leaning and watching you mostly seek contact, and rolling in smells is just being a dog. For any sudden change, consult a veterinarian.',
@@ -154,7 +154,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       make friend, get along, dog park etiquette, dog park, play rough, introduce dog, introduce puppy,
       introduce new, introduce two, two dog, playing or fighting, rough play, say hello to, resident dog,
       get puppy when, puppy and old, puppy and older, puppy with older, puppy with old, pester, companion,
-      leave older dog alone, greet other dog, greet dog, squabble, share toy, sharing`,
+      leave older dog alone, greet other dog, greet dog, squabble, share toy, sharing, dog playing, dog play nicely`,
     also: 'meet, first, play, introduce',
     answer:
       'Meet on neutral ground, and walk side by side at a distance before a short sniff on loose leads. Good play is bouncy, with pauses and changes of role; call a break when one dog keeps trying to leave. At home, feed apart and put prized toys away at first.',

@@ -16,7 +16,8 @@ export const CARE: Record<string, GuideEntry> = {
   },
   Bathing: {
     about: `bath, bathe, wash, shampoo, shower, smelly, stink, muddy, mud, fox poo, skunk, blow dry, dog smell, dryer,
-      hairdryer, rinse, dry him, dry her, dry dog, dry off, wet dog, conditioner, wipes, dirty`,
+      hairdryer, rinse, dry him, dry her, dry dog, dry off, wet dog, conditioner, wipes, dirty, smelling nice,
+      smelling fresh, smell nice, smell better`,
     also: 'often, hate, human, paw, poo',
     answer:
       'Bathe when your dog is dirty or smelly; every month or three suits most. Use lukewarm water, a non-slip mat and a shampoo made for dogs, keep it out of eyes and ears, and rinse and dry well. Plain water does for mud. A smear of food on the tiles helps a reluctant dog. Bring in a dryer on its coolest setting, from a distance, with treats.',
@@ -52,7 +53,7 @@ export const CARE: Record<string, GuideEntry> = {
       paw balm, minus, road salt, coat in winter, blanket, heating, gritted, salted, clothes, fleece, snowball`,
     also: 'walk, weather, paw, degree',
     answer:
-      'Small, thin-coated, young and old dogs need a coat below about 7 °C (45 °F), and shorter walks in frost. Rinse grit off the paws and dry them; balm or boots help. Keep off frozen water, and away from spilled antifreeze, which is poisonous.',
+      'If your dog is shivering, stiff or drowsy now, wrap it up warm and phone a vet at once. Small, thin-coated, young and old dogs need a coat below about 7 °C (45 °F), and shorter walks in frost. Rinse grit off the paws and dry them; balm or boots help. Keep off frozen water, and away from spilled antifreeze, which is poisonous.',
   },
   Rain: {
     about: 'rain, rainy, raincoat, wet weather, pouring',
@@ -81,7 +82,7 @@ export const CARE: Record<string, GuideEntry> = {
   'Flying and borders': {
     about: `fly, flight, plane, airline, abroad, passport, border crossing, another country, cabin, overseas, europe, eu,
       international, to france, to spain, to ireland, to canada, to mexico, to italy, to germany, to uk, eurotunnel,
-      eurostar, health certificate`,
+      eurostar, health certificate, paperwork, documents`,
     answer:
       'Start months ahead. Most borders ask for a microchip, a rabies vaccination and papers from your vet; read the official rules for both directions. Airlines take only small dogs in the cabin, and many refuse flat-faced breeds in the hold.',
   },
@@ -128,7 +129,8 @@ export const CARE: Record<string, GuideEntry> = {
   },
   'A new puppy or rescue': {
     about: `new puppy, getting puppy, bring home, bringing home, first week, first day, puppy proof, rescue, adopt,
-      new dog, first dog, checklist, coming home, first time owner, settling in`,
+      new dog, first dog, checklist, coming home, first time owner, settling in, puppy home, dog home,
+      bring him home, bringing him home, picking up puppy`,
     also: 'need, buy, prepare',
     isSetting: true,
     answer:
@@ -177,6 +179,7 @@ export const CARE: Record<string, GuideEntry> = {
   'Flats and moving house': {
     about:
       'apartment, small flat, in flat, moving house, move house, new house, new home, new flat, no garden',
+    isSetting: true,
     answer:
       'Regular outings and something to do matter more than floor space. When you move, keep the same bed, food and times, set up a quiet corner first, use the lead until the area is familiar, and update the tag and the chip.',
   },

@@ -37,8 +37,9 @@ export const FEEDING: Record<string, GuideEntry> = {
       'Small pieces of apple, pear, banana, berries, melon, mango, pineapple, orange, carrot, cucumber, courgette, celery, leafy greens, peas, green beans, broccoli, or cooked pumpkin and sweet potato make good treats. Remove cores, pips, stones and rind. Never give grapes, raisins, onions or garlic.',
   },
   'Food from your own kitchen': {
-    about:
-      'chicken, turkey, beef, lamb, meat, fish, salmon, tuna, sardine, egg, rice, pasta, oat, oatmeal, porridge, bread, toast, popcorn, human food, people food, leftovers, scraps',
+    about: `chicken, turkey, beef, lamb, meat, fish, salmon, tuna, sardine, egg, rice, pasta, oat, oatmeal, porridge,
+      bread, toast, popcorn, human food, people food, leftovers, scraps, roast dinner, christmas dinner,
+      thanksgiving, bits roast`,
     answer:
       'A little plain cooked meat, fish or egg, without bones, skin or seasoning, is a good treat, and so are plain rice, pasta, oats, bread and popcorn. Keep all extras under a tenth of the day’s food, and leave out anything fatty, salty or made with onion or garlic.',
   },
@@ -54,7 +55,8 @@ export const FEEDING: Record<string, GuideEntry> = {
   },
   'Foods to keep away': {
     about: `food to avoid, foods avoid, toxic, dangerous food, bad for dog, not give, not feed, unsafe, dog not have,
-      dog not eat, foods not, off limits, which plants, houseplant`,
+      dog not eat, foods not, off limits, which plants, houseplant, keep away from dog, food keep away,
+      should i keep away, should i avoid`,
     isHealth: true,
     answer:
       'These are poisonous to dogs: chocolate, grapes and raisins, xylitol, onions and garlic, macadamia nuts, alcohol, caffeine, raw dough, mouldy food and medicine for people, and plants such as yew, oleander, foxglove, sago palm and spring bulbs. If your dog has had any, consult a veterinarian at once.',
@@ -68,8 +70,8 @@ export const FEEDING: Record<string, GuideEntry> = {
       'Keep treats pea-sized, and under a tenth of the day’s food. Part of the daily kibble does for easy tasks; save plain cooked chicken or a crumb of cheese for hard ones. On warm days or birthdays, freeze mashed banana or soaked kibble in a toy.',
   },
   'Bones, chews and toys': {
-    about:
-      'bone, rawhide, antler, bully stick, toy, chew toy, best chew, safe chew, good chew, long lasting, chewer, tennis ball, sticks',
+    about: `bone, rawhide, antler, bully stick, toy, chew toy, best chew, safe chew, good chew, long lasting, chewer,
+      tennis ball, sticks, chicken bone, turkey bone, lamb bone, beef bone, cooked bone, marrow bone`,
     answer:
       'Choose rubber toys and chews that are too big to swallow and that give a little under your thumbnail, stay nearby, and replace them when pieces come off. Cooked bones and sticks splinter, antlers break teeth, and rawhide can get stuck.',
   },
@@ -87,14 +89,14 @@ export const FEEDING: Record<string, GuideEntry> = {
       'Use a slow-feeder bowl, a puzzle toy or a scatter over the floor, and split the food into more meals. Feed dogs apart, and let yours rest for an hour afterwards.',
   },
   'A fussy eater': {
-    about: 'fussy, picky, bored with food, bored food',
+    about: 'fussy, picky, bored with food, bored food, fussiness, holds out, hand fed, hand feed',
     isHabit: true,
     answer:
       'Serve at set times, take the bowl away after a quarter of an hour, and cut back on treats. A little warm water brings out the smell. If your dog skips meals that it used to eat, consult a veterinarian.',
   },
   Weight: {
     about:
-      'overweight, fat, chubby, chunky, lose weight, ideal weight, healthy weight, weigh, on diet, slim, obese',
+      'overweight, fat, chubby, chunky, lose weight, ideal weight, healthy weight, weigh, on diet, slim, obese, good weight, right weight, what weight',
     isHealth: true,
     answer:
       'At a good weight you can feel the ribs without pressing, and see a waist from above. Weigh the food, cut treats first, and add walking gradually. For a target and a safe pace, consult a veterinarian. The app keeps no weights, so use the scales at the practice.',
@@ -107,7 +109,7 @@ export const FEEDING: Record<string, GuideEntry> = {
   },
   'Storing food': {
     about: `store food, store kibble, store dog food, storing, open bag, opened, go off, go stale, in fridge, left out,
-      leave food out, leave food down, free feed, airtight, shelf life`,
+      leave food out, leave food down, free feed, airtight, shelf life, sit in bowl, sit out`,
     also: 'kibble, food, keep, wet, long',
     answer:
       'Keep dry food in its own bag inside an airtight tub, cool and dry, and use it within about six weeks of opening. Opened wet food keeps two or three days in the fridge. Serve meals rather than leaving food down, and clear wet food away after an hour or two.',

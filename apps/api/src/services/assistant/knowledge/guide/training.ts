@@ -41,8 +41,8 @@ export const TRAINING: Record<string, GuideEntry> = {
       'Break a trick into small steps, and mark each right move with a click or a “yes” and a treat. A hand touch, a spin and a paw are easy first ones. For fetch, use two toys, and throw the second as the first comes back. Stop while your dog still wants more.',
   },
   'Learning a name': {
-    about:
-      'learn name, teach name, know name, respond to name, new name, pay attention, focus, distracted',
+    about: `learn name, teach name, know name, respond to name, new name, pay attention, focus, distracted,
+      teach him name, teach dog name, teach puppy name, answer to name`,
     answer:
       'Say the name once, cheerfully, and reward the moment your dog looks at you. Do it a dozen times a day, first at home and then where more is going on. Keep the name out of any telling-off.',
   },
@@ -55,7 +55,8 @@ export const TRAINING: Record<string, GuideEntry> = {
   'House-training': {
     about: `housetraining, pee, poo in, poo inside, poo indoors, poo on, poo outside, toilet, potty, puppy pad, pee pad,
       hold bladder, hold it, bladder, pads, bell, ask to go out, ask out, pee smell, accident, newspaper,
-      need to go out, need to go, hold it through, hold it overnight, hold it night, dry at night, toilet break`,
+      need to go out, need to go, hold it through, hold it overnight, hold it night, dry at night, toilet break,
+      for accident`,
     also: 'poo, house, indoors, inside, carpet, outside, night, rug, floor, puppy',
     isHabit: true,
     answer:
@@ -130,7 +131,8 @@ export const TRAINING: Record<string, GuideEntry> = {
   },
   'A toilet spot': {
     about: `one spot, one area, same spot, one corner, on command, on cue, balcony, grass patch, artificial grass,
-      fake grass, yellow patches, killing grass, burning grass, not poo on walk, not pee on walk, only pee, only poo`,
+      fake grass, yellow patches, killing grass, burning grass, not poo on walk, not pee on walk, only pee,
+      only poo, toilet command, potty command, pee command`,
     also: 'pee, poo, toilet, potty, yard, garden, lawn',
     isHabit: true,
     answer:
