@@ -32,7 +32,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         'gums, gum, tongue, lip',
-        'blue, bluish, purple, grey, gray, white, pale, dark, bright red, brick red, yellow',
+        'blue, bluish, purple, grey, gray, white, pale, dark, bright red, brick red, yellow, colour, color',
       ],
     },
     {
@@ -77,13 +77,13 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Fits and loss of balance': [
     {
       says: [
-        `seizure, seize, convulse, convulsion, fitting, have fit, in fit, another fit, second fit, third fit, epileptic, epilepsy,
+        `seizure, seize, convulse, convulsion, fitting, have fit, in fit, another fit, second fit, third fit, fit stopped, epileptic, epilepsy,
         spasm, tremor, twitch, jerk, foam at, foam from, foaming, froth, stagger, wobble, wobbly, stumble, drunk, disoriented,
         disorientated, stroke, rigid, thrash, uncoordinated, falling over, fall over, fell over, sway, head press, press head`,
       ],
       unless: 'dream, in sleep, stroke him, stroke dog',
     },
-    { says: ['eye', 'roll, flick, dart, glazed, side to side'] },
+    { says: ['eye', 'roll, flick, dart, glazed, side to side, yellow'] },
     {
       says: [
         'shake, tremble, shiver',
@@ -189,7 +189,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: [
-        'fell, fallen, fall from, fall off, dropped, jumped off, jumped out, jumped from, thrown',
+        'fell, fallen, fall from, fall off, dropped, jumped off, jumped out, jumped from, thrown, went off, went over, went through, gone over, slipped off, tumbled',
         `balcony, window, roof, cliff, stairs, height,
         floor, wall, bridge, ladder, ledge, deck, table, arms, head, moving, storey, story, feet, metre, meter`,
       ],
@@ -273,7 +273,11 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
   ],
   'Cannot pass urine': [
-    { says: ['strain, straining, blocked bladder, blockage, obstruction'] },
+    {
+      says: [
+        'strain, straining, blocked bladder, blockage, obstruction, nothing come out, nothing coming out',
+      ],
+    },
     {
       says: ['not pee, no pee, not have pee, not pass pee, not pass water'],
       unless:
@@ -287,7 +291,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Trouble giving birth': [
     {
       says: [
-        'in labour, in labor, water broke, waters broke, waters broken, contraction, giving birth, gave birth, given birth, whelp, birth canal, placenta, stillborn, eclampsia, pyometra',
+        'in labour, in labor, water broke, waters broke, waters broken, contraction, giving birth, gave birth, given birth, whelp, birth canal, bearing down, placenta, stillborn, eclampsia, pyometra',
       ],
     },
     { says: ['puppy', 'stuck, half out, halfway out'] },

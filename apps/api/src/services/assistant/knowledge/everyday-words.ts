@@ -23,7 +23,7 @@ export const WORRYING_WORDS: Phrases = `abuse, affect, alive, awake, balance, be
 
 /** A question that names one of these is everyday only if its answer is about that very thing. */
 export const BODY_WORDS: Phrases =
-  'eye, ear, nose, mouth, tooth, tail, leg, paw, face, skin, belly, body, head, voice, poo, pee';
+  'eye, ear, nose, mouth, tooth, tail, leg, paw, face, skin, belly, body, head, voice, poo, pee, cry';
 
 const GRAMMAR: Phrases = `i, me, we, us, you, he, him, she, it, they, them, this, that, these, those, there, here, mine, ours, hers,
       myself, itself, himself, herself, id, lets, and, or, but, if, then, than, because, as, while, when, whenever,
@@ -43,7 +43,9 @@ const GRAMMAR: Phrases = `i, me, we, us, you, he, him, she, it, they, them, this
       typically, totally, completely, absolutely, somewhat, rather, pretty, super, properly, easily, safely, gently,
       calmly, nicely, slowly, quickly, happily, well, anyway, however, btw, lol, haha, hmm, um, oh, ah, ugh, wow,
       yay, sorry, mate, guys, asap, idk, tbh, rn, ish, x, r, n, ur, abt, b, bout, tho, whens, whos, ill be, im,
-      dunno, lemme, gimme, fave, recs, rec, ppl, pic, pics, mum, kiddo, nr, min, ea`;
+      dunno, lemme, gimme, fave, recs, rec, ppl, pic, pics, mum, kiddo, nr, min, ea, wud, cud, wen, wot, wat, hw,
+      gud, nite, tonite, thru, b4, diy, omw, nvm, lmao, fyi, imo, w, o, ya, yall, kinda, sorta, loadsa, gf, bf, wfh,
+      aircon, ac, rspca, akc`;
 
 const TIME_AND_NUMBER: Phrases = `zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, forty, fifty, sixty, hundred, half, quarter, double, first, second, third, last, single,
   time, minute, hour, day, week, fortnight, month, mo, year, today, todays, tonight, tomorrow, yesterday, morning, noon, midday, lunchtime, afternoon, evening, night, nighttime, midnight, overnight, bedtime, daytime, dinnertime, mealtime,
@@ -119,7 +121,8 @@ const DESCRIBING: Phrases = `good, better, best, great, nice, lovely, fine, okay
       laid back, overtired, grumpy, cranky, fussier, brachycephalic, brachy, fully vaccinated, neutered, spayed,
       newborn baby, safer, safest, kinder, kindest, nicer, nicest, healthiest, gentlest, calmest, coolest, warmest,
       hottest, coldest, softer, softest, tougher, toughest, quicker, shadier, flatter, tastiest, comfiest, busier,
-      ceramic, stainless, silicone, nylon, biodegradable, veggie`;
+      ceramic, stainless, silicone, nylon, biodegradable, veggie, solid stay, solid recall, slippy, pricey,
+      comfortably, reliably, politely, independently, windier, stinkier, pongy, whiffy, itsy, oldie, teeny`;
 
 const THINGS: Phrases = `dog, puppy, pet, animal, boy, girl, breed, mix, cross, crossbreed, mongrel, litter, breeder, shelter, owner,
       name, age, size, weight, energy, personality, behaviour, behavior, habit, manners, routine, schedule, problem,

@@ -65,8 +65,8 @@ export const ASKS_IF_SAFE: Phrases = `can dog, can puppy, can she, can he, can t
 /** Dangerous to chew, as well as to swallow. */
 export const HAZARDS: Phrases = `pill, tablet, capsule, medication, medicine, meds, prescription, vitamin, supplement, gummies, needle, pin,
       razor, blade, glass, magnet, skewer, toothpick, live wire, electric, electrical, power cord, power cable,
-      plugged in, bottle, tube, packet, wormer, powder, cleaner, unblocker, liquid, cream, ointment, gel, spray,
-      pellets, granules`;
+      plugged in, bottle, tube, packet, wormer, powder, cleaner, unblocker, liquid, ointment, gel, spray, pellets,
+      granules`;
 
 /** Eating these raises no alarm. */
 export const HARMLESS_TO_EAT: Phrases = `food, kibble, dinner, breakfast, lunch, supper, meal, treat, biscuit, snack, dental stick, bowl, portion, grass, poo,

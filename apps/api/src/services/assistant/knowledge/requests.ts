@@ -11,11 +11,22 @@ export const ASKING: Phrases = `how, what, when, where, which, why, who, should,
 export const TELLING = `he, she, hes, shes, him, his, her, it, its, they, i, we, me, is, are, was, were, has, have, got, gone, went,
       looks, seems, feels, keeps, not, cant, cannot, wont, isnt, doesnt, now, just, since, after, very, still, all`;
 
+/** A report with one of these tells of an event, and not of a habit. */
+export const RECENTLY: Phrases =
+  'since, now, today, tonight, yesterday, last night, this morning, this afternoon, this evening, earlier, ago, nothing, suddenly';
+
+/** These forms, exactly as written, and all others in "-ed", say what befell a dog. */
+export const BEFELL =
+  'went, gone, came, got, ran, took, flew, slid, sank, leapt, stood, lost, broke, tore, caught';
+export const HARMLESS_STATES = `used, started, obsessed, excited, bored, scared, terrified, frightened, tired, trained, allowed,
+  supposed, interested, learned, need, bed, feed, shed, breed, fed, motivated, cooked, boiled, tinned, canned, mashed, steamed, dried`;
+
 /** Asks for advice, even where a kind of place is named. */
 export const ASKING_HOW: Phrases = `how often, how long, how much, how many, how to, why, tip, advice, etiquette, teach, train him, train her,
       train dog, train puppy, what age, when can, when should, should i, behave, prepare, what should, what to,
       safe for, okay for, okay to, bad for, do i need, do i have to, is it okay, where should dog sleep,
-      where should puppy, worth, good for them, good idea, good for dog or, where should i put, where do i put, pros`;
+      where should puppy, worth, good for them, good idea, good for dog or, where should i put, where do i put,
+      pros, should bring, should pack, should know`;
 
 const WALKED: Phrases =
   'walk, walked, walkies, km, kilometre, kilometer, mile, distance, minute, step, stats';
@@ -48,7 +59,7 @@ export const OWN_DATA = {
   lastWalk: [
     {
       says: [
-        'last walk, last walked, latest walk, recent walk, previous walk, last go out, last went, last time we, last time i, walk last, walked last, last go for, last out, this morning walk, how long we out, been out today, had walk today',
+        'last walk, last walked, latest walk, recent walk, previous walk, last go out, last went, last time we, last time i, walk last, walked last, last go for, last out, this morning walk, how long we out, last take, last took, have dog out today, have she out today, have he out today, had walk today',
       ],
       unless: 'last week, last month, should',
     },
@@ -73,7 +84,7 @@ export const OWN_DATA = {
     },
     {
       says: [
-        'how far we walked, how far i walked, how far have, how many walk have, walk stats, walk history, walking stats, recent walks, past walks, enough exercise this, walked enough this, streak, longest walk, average walk, walking more, walking less, walk more this, walk less this, usual walk, total miles, total km, total distance, do we walk, do we usually',
+        'how far we walked, how far i walked, how far have, how many walk have, walk stats, walk history, walking stats, recent walks, past walks, enough exercise this, walked enough this, streak, longest walk, average walk, walking more, walking less, walk more this, walk less this, usual walk, furthest, farthest, average length, average distance, how far we go, how far i go, walks gone, walks compare, total miles, total km, total distance, do we walk, do we usually',
       ],
     },
   ],
@@ -84,11 +95,11 @@ export const OWN_DATA = {
     },
     {
       says: [
-        'plan, suggest, route, loop, idea, where, recommend, time for, give me, take us, lets, fancy, want, need, find, somewhere, good, nice, quick, short, easy, new, flat, shady, minute, km, mile, map, avoid, ends, past, along, through, make, k, stays, keeps, hour, off lead',
+        'plan, suggest, route, loop, idea, where, recommend, time for, give me, take us, lets, fancy, want, need, find, somewhere, good, nice, quick, short, easy, new, flat, shady, minute, km, mile, map, avoid, ends, past, along, through, make, k, stays, keeps, hour, lit, quiet, tonight, tomorrow, long walk, scenic, off lead',
         'walk, walkies, stroll, route, loop, hike, circular',
       ],
       unless:
-        'how much, how many, how often, how long, walker, harness, on lead, which lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack, enough, okay, per day, puppy, on walk, after walk, before walk, or one, or two',
+        'how much, how many, how often, how long, walker, harness, warm, temperature, on lead, which lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack, enough, okay, per day, puppy, on walk, after walk, before walk, or one, or two',
     },
   ],
 } satisfies Record<string, Rule[]>;
@@ -108,8 +119,8 @@ export const PLACE_WORDS: Record<string, Phrases> = {
   beach: 'beach, swim, lake',
   groomer:
     'groomer, grooming salon, grooming place, dog salon, dog wash, groomed, haircut, nails clipped, nails trimmed, nails done',
-  hotel:
-    'hotel, hostel, guest house, bnb, campsite, camp site, accommodation, place to stay, somewhere to stay, stay overnight, cottage, holiday let, motel',
+  hotel: `hotel, hostel, guest house, bnb, campsite, camp site, accommodation, place to stay, somewhere to stay,
+      stay overnight, cottage, holiday let, motel, pitch tent, campground`,
   boarding: 'boarding, kennels, daycare, day care, dog hotel',
   training:
     'trainer, training class, puppy class, dog school, puppy school, obedience class, training school',
@@ -134,7 +145,7 @@ export const CUISINES: Phrases =
 export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, close by, close to, around here, round here, around me,
       somewhere, anywhere, place, spot, open, show me, within, in town, in area, walking distance, km, mile,
       day out, day trip, hire, somewhere for, local, where does, that take dog, that allow dog, pets allowed,
-      we can take, i can take, i can bring, we can bring`;
+      we can take, i can take, i can bring, we can bring, looking for, that take`;
 
 /** Kinds that are a request even without those words, unless the guide has more to say. */
 export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant, park, beach, groomer,
@@ -147,7 +158,8 @@ export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee
 export const ANY_PLACE: Phrases = `where can we sit, where can i take, where can we go, where to go, where to take, where can i bring,
       somewhere to go, places, what open, anything open, anywhere, somewhere, dog friendly spot, dog friendly place,
       spots, day out, day trip, things to do near, lets dog in, let dog in, allow dog, take dog to any,
-      where do people, where do dog, where do other, we can take, i can take, i can bring, we can bring`;
+      where do people, where do dog, where do other, we can take, i can take, i can bring, we can bring,
+      where should we go, where should i take, where shall we go`;
 
 /** After one of these, words that mean nothing else name a location. */
 export const BEFORE_LOCATION: Phrases =

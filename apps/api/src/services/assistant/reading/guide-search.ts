@@ -26,8 +26,6 @@ const COMMON = new Set([
   'or',
 ]);
 
-const SETTING_WEIGHT = 0.15;
-
 const stemsOf = (words: Word[]): string[] =>
   words.filter(({ text }) => !COMMON.has(text)).map(({ stem }) => stem);
 
@@ -49,8 +47,9 @@ export function findInGuide(words: Word[]): GuideEntry | undefined {
   const weightOf = ({ from, to }: Span): number =>
     (1 + (to - from) / 2) * (1.5 - from / words.length / 2);
   const boostDocument = (id: string): number =>
-    Math.max(0, ...spansOf(GUIDE[id]?.about ?? '', words).map(weightOf)) *
-    (GUIDE[id]?.isSetting ? SETTING_WEIGHT : 1);
-  const [best] = index.search(stemsOf(words).join(' '), { boostDocument });
-  return best && GUIDE[best.id as string];
+    Math.max(0, ...spansOf(GUIDE[id]?.about ?? '', words).map(weightOf));
+  const found = index
+    .search(stemsOf(words).join(' '), { boostDocument })
+    .flatMap(({ id }) => GUIDE[id as string] ?? []);
+  return found.find(({ isSetting }) => !isSetting) ?? found[0];
 }

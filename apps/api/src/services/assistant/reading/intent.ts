@@ -9,8 +9,8 @@ import type { GuideEntry } from '@/services/assistant/knowledge/shapes';
 import { findInGuide } from './guide-search';
 import { holds, mentions } from './phrases';
 import {
+  describesKind,
   namesKindOutright,
-  opensWithKind,
   readPlaceRequest,
   type PlaceRequest,
 } from './place-request';

@@ -106,6 +106,8 @@ export function namesKindOutright(words: Word[], entry: GuideEntry | undefined):
 }
 
 /** "Quiet pub with a garden" asks for one, though it has no word of asking. */
-export function opensWithKind(words: Word[]): boolean {
-  return mentions(PLACE_NOUNS, words.slice(0, 3));
+export function describesKind(words: Word[]): boolean {
+  return spansOf(PLACE_NOUNS, words.slice(0, 3)).some(({ to }) =>
+    mentions('with, without, that', words.slice(to, to + 1)),
+  );
 }

@@ -1,6 +1,6 @@
 import type { PublicDog } from '@pet-friends/contracts/dogs';
 import { HAS_EATEN } from '@/services/assistant/knowledge/poisons';
-import { ASKING, TELLING } from '@/services/assistant/knowledge/requests';
+import { ASKING, PLACE_NOUNS, TELLING } from '@/services/assistant/knowledge/requests';
 import { mentions } from './phrases';
 import { mendTypo } from './vocabulary';
 import { simplify, splitWords, wordOf, type Word } from './words';
@@ -28,7 +28,8 @@ export function namesTopicOnly({ text, words }: Question): boolean {
   const tells = splitWords(text).some(
     ({ written }) => TELLS.has(written) || written.endsWith('ed'),
   );
-  return !tells && !mentions('dog, puppy', words.slice(0, 2));
+  const opening = words.slice(0, 2);
+  return !tells && (!mentions('dog, puppy', opening) || mentions(PLACE_NOUNS, opening));
 }
 
 /** Reads each name of this dog as "dog". */

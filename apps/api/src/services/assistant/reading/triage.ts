@@ -16,7 +16,7 @@ import {
   POISONS,
 } from '@/services/assistant/knowledge/poisons';
 import { BODY_WORDS } from '@/services/assistant/knowledge/everyday-words';
-import { ASKING } from '@/services/assistant/knowledge/requests';
+import { ASKING, BEFELL, HARMLESS_STATES, RECENTLY } from '@/services/assistant/knowledge/requests';
 import { readIntent, type Intent } from './intent';
 import { holds, mentions, spansOf, wordsBeyond, type Span } from './phrases';
 import type { Question } from './question';
@@ -34,6 +34,8 @@ const formsOf = (list: string): Set<string> =>
   new Set(splitWords(list).map(({ written }) => written));
 const EATEN = formsOf(HAS_EATEN);
 const TOUCHED = formsOf(HAS_TOUCHED);
+const PAST_FORMS = formsOf(BEFELL);
+const STATES = formsOf(HARMLESS_STATES);
 const MEAL = `${HARMLESS_TO_EAT}, ${AROUND_A_MEAL}`;
 const SIGNS = Object.values(DANGER_SIGNS).flat();
 
@@ -60,7 +62,7 @@ function wasTouched({ from, to }: Span, words: Word[]): boolean {
 /** Eating counts as harmless only where all that was eaten is known to be. */
 function hasTakenSomething(words: Word[]): boolean {
   return (
-    mealsIn(words).some((meal) => wordsBeyond(MEAL, meal).length > 0) ||
+    mealsIn(words).some((meal) => wordsBeyond(MEAL, meal).length > 0 || mentions(HAZARDS, words)) ||
     spansOf(HAZARDS, words).some((span) => wasTouched(span, words)) ||
     mentions(RAIDS, words)
   );
@@ -75,6 +77,15 @@ function withoutOwnersDrinks(words: Word[]): Word[] {
   return words.filter((_, at) => !drinks.some(({ from }) => from === at));
 }
 
+/** "Went" in "she went off the balcony". */
+function eventsIn(words: Word[]): Word[] {
+  return spansOf('he, she, dog, puppy, he just, she just, dog just, puppy just', words)
+    .flatMap(({ to }) => words[to] ?? [])
+    .filter(
+      ({ written }) => PAST_FORMS.has(written) || (written.endsWith('ed') && !STATES.has(written)),
+    );
+}
+
 function explainsAll(intent: Intent, words: Word[]): boolean {
   const location = intent.kind === 'places' ? intent.locationWords : [];
   const subjects = intent.kind === 'guide' ? [intent.entry.about, intent.entry.also ?? ''] : [];
@@ -84,7 +95,8 @@ function explainsAll(intent: Intent, words: Word[]): boolean {
   );
   return (
     unusualWords(words).every((word) => location.includes(word)) &&
-    !mentions(BODY_WORDS, offSubject)
+    !mentions(BODY_WORDS, offSubject) &&
+    !(intent.kind === 'guide' && eventsIn(words).some((word) => offSubject.includes(word)))
   );
 }
 
@@ -123,8 +135,10 @@ export function triage(question: Question): Verdict {
   if (grave.length > 0 || symptoms > 0 || mentions(MEDICAL_MATTERS, words))
     return verdict('health');
 
-  const suitsDistress = intent?.kind === 'guide' && intent.entry.isHabit;
-  if (intent && explainsAll(intent, words) && (!isInDistress || suitsDistress))
+  // Owners tell of a habit without asking, and in despair. Of anything else, that is a warning.
+  const isHabit = intent?.kind === 'guide' && intent.entry.isHabit && !mentions(RECENTLY, words);
+  const isReport = intent?.kind === 'guide' && !question.isAsked && mentions(RECENTLY, words);
+  if (intent && explainsAll(intent, words) && (isHabit || !(isInDistress || isReport)))
     return { level: 'everyday', intent };
 
   // Who tells of trouble and asks nothing is rarely making conversation.

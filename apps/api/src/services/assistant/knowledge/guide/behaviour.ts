@@ -2,7 +2,7 @@ import type { GuideEntry } from '../shapes';
 
 export const BEHAVIOUR: Record<string, GuideEntry> = {
   Barking: {
-    about: 'bark, yap, woof, doorbell',
+    about: 'bark, yap, woof, doorbell, door goes, knock at door',
     also: 'postman, mailman, window, door, neighbour, noise, quiet, stop, everything',
     isHabit: true,
     answer:
@@ -16,7 +16,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   },
   'Being left alone': {
     about: `alone, separation, when i leave, when we leave, when i go out, at work, by himself, by herself, full time,
-      clingy, follow me, lonely, leave dog, leave puppy, leave him`,
+      clingy, follow me, lonely, leave dog, leave puppy, leave him, left at home, left home, leave at home,
+      leaving him, home all day`,
     also: 'home, hour, long, anxiety, bark, howl, cry, left, leave',
     isHabit: true,
     answer:
@@ -123,6 +124,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
     about:
       'zoomies, hyper, excited, overexcited, calm down, calm him, hyperactive, much energy, witching hour, relax',
     isHabit: true,
+    isSetting: true,
     answer:
       'Give wild moments a safe space, then help your dog wind down with a chew or a sniffing game. Reward lying quietly, and keep greetings low-key. An overexcited dog often needs more sleep rather than more exercise.',
   },
@@ -142,19 +144,19 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   },
   'Body language': {
     about: `body language, wag, yawn, lick me, lick face, licks, stare, lean, dog happy, love me, roll in, rolling in,
-      play bow, sigh, zoomies after, tilt head when, kick back, kicks grass, circle before, sits on my feet,
-      sit on feet, chase tail, chasing tail, brings me toy, sniff bum, sniff butt, dream, paw at me, lick feet,
-      lick hand, howl at, siren, spin round, before lying down, before lie down, cock head`,
+      play bow, sigh, zoomies after, tilt head when, kick back, circle before, sits on my feet, sit on feet,
+      chase tail, chasing tail, brings me toy, sniff bum, sniff butt, dream, paw at me, lick feet, lick hand,
+      howl at, siren, spin round, before lying down, before lie down, cock head, kick grass, kick dirt, kick ground`,
     also: 'why, mean, tail, face, poo',
     answer:
       'Read the whole dog. A loose body, a soft face and a bow mean ease; stiffness, a tucked tail, lip licking or turning away ask for space. Licking, leaning and watching you mostly seek contact, and rolling in smells is just being a dog. For any sudden change, consult a veterinarian.',
   },
   'Meeting other dogs': {
     about: `second dog, another dog, with other dog, meet other dog, meet dog, new dog meet, playdate, play date,
-      make friend, get along, dog park etiquette, dog park, play rough, introduce dog, introduce puppy,
-      introduce new, introduce two, two dog, playing or fighting, rough play, say hello to, resident dog,
-      get puppy when, puppy and old, puppy and older, puppy with older, puppy with old, pester, companion,
-      leave older dog alone, greet other dog, greet dog, squabble, share toy, sharing, dog playing, dog play nicely`,
+      make friend, get along, dog park etiquette, dog park, play rough, introduce puppy, introduce new,
+      introduce two, two dog, playing or fighting, rough play, say hello to, resident dog, get puppy when,
+      puppy and old, puppy and older, puppy with older, puppy with old, pester, companion, leave older dog alone,
+      greet other dog, greet dog, squabble, share toy, sharing, dog playing, dog play nicely`,
     also: 'meet, first, play, introduce',
     answer:
       'Meet on neutral ground, and walk side by side at a distance before a short sniff on loose leads. Good play is bouncy, with pauses and changes of role; call a break when one dog keeps trying to leave. At home, feed apart and put prized toys away at first.',
@@ -169,6 +171,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   'Children and babies': {
     about: 'baby, toddler, kid, child, children',
     also: 'introduce, prepare, new',
+    isSetting: true,
     answer:
       'An adult should always be watching, or the two should be apart. Teach children to leave a dog that eats or sleeps alone, and not to hug or climb on it. Before a baby comes, bring in the new gates and routines early, and give the dog a retreat.',
   },

@@ -4,12 +4,13 @@ export const CARE: Record<string, GuideEntry> = {
   Brushing: {
     about:
       'brush, comb, groom, matted, mats, matting, tangle, knot, haircut, detangle, groomer, slicker, first groom, burr, hand strip',
-    also: 'coat, fur, often, hair',
+    also: 'coat, fur, often, hair, ear, leg, tail, belly',
     answer:
       'Brush a short coat weekly, a double coat two or three times a week, and a long or curly one daily, down to the skin. Keep it short and pay in treats. Curly coats need a clip every six to eight weeks. Leave tight mats to a groomer, since scissors catch skin. A puppy can first visit one at about four months, just for a wash and a tidy. A rubber brush suits short hair, and a slicker and a comb long hair.',
   },
   Shedding: {
-    about: 'shed, moult, molt, dog hair, fur everywhere, hair everywhere, shave, undercoat',
+    about:
+      'shed, moult, molt, dog hair, fur everywhere, hair everywhere, shave, undercoat, clip short, clip husky, double coat',
     isHabit: true,
     answer:
       'Brush daily while the coat changes in spring and autumn, with an undercoat rake for a double coat, which should not be shaved. A damp rubber glove lifts hair from furniture. For bare patches, consult a veterinarian.',
@@ -43,7 +44,8 @@ export const CARE: Record<string, GuideEntry> = {
   },
   'Hot weather': {
     about: `hot, heat, heatwave, summer, keep cool, cool down, warm weather, pavement, sunscreen, sunny, degree,
-      temperature, cooling, paddling pool, air con, fan, sun cream, suncream, sunburn, humid, asphalt, tarmac`,
+      temperature, cooling, paddling pool, air con, fan, sun cream, suncream, sunburn, humid, asphalt, tarmac,
+      warm to walk, warm for`,
     also: 'walk, weather, day, paw',
     answer:
       'If your dog is panting hard, drooling or unsteady now, pour cool water over it and phone a vet at once. On warm days, walk early or late, in shade and with water. Above about 20 °C (68 °F), flat-faced, old, young and heavy dogs are at risk, and above 25 °C (77 °F) any dog is. Ground too hot for your hand burns paws. Never leave a dog in a car.',
@@ -89,12 +91,12 @@ export const CARE: Record<string, GuideEntry> = {
   Holidays: {
     about: `holiday, vacation, travel, trip, pack, camping, going away, sitter, kennels, boarding, daycare, day care,
       walker, hotel, weekend away, camp, tent, airbnb, caravan, campervan, cottage, staying with, on holiday,
-      away for, hotel room`,
+      away for, hotel room, in laws, visiting family, stay with family, take with us`,
     answer:
       'Pack the usual food, bowls, bed, lead, bags, a towel and the vaccination record, and look up a vet where you are going. If your dog stays behind, visit the sitter, walker or kennels first, ask about insurance, and try one day or night before a longer stay.',
   },
   Swimming: {
-    about: 'swim, beach, sea, lake, pool, life jacket, paddle',
+    about: 'swim, beach, sea, lake, pool, life jacket, paddle, beach day',
     answer:
       'Not every dog can swim, and flat-faced and short-legged ones need a life jacket. Let yours wade in by itself where the water is calm, bring drinking water, and rinse and dry afterwards. Keep out of currents, and of any water with a scum on it.',
   },
@@ -110,10 +112,11 @@ export const CARE: Record<string, GuideEntry> = {
     about: `exercise, how much walk, how long walk, how often walk, how many walk, how far walk, how far can,
       how far should, walk a day, walk per day, enough walk, walk enough, long should walk, often should i walk,
       long should i walk, one walk, best time to walk, walk before, walk after, skip walk, need walk,
-      short walks or, one long, long walk or`,
+      short walks or, one long, long walk or, best time to take, what time should, when should i take,
+      when should i walk, minute per month, minute rule`,
     also: 'need, day, daily, much, long, minute, walk',
     answer:
-      'Most adult dogs need one to two hours a day, over two or more outings with time to sniff; working breeds need more, and flat-faced ones less. Leave an hour or more between a meal and hard exercise.',
+      'Most adult dogs need one to two hours a day, over two or more outings with time to sniff; working breeds need more, and flat-faced ones less. Leave an hour or more between a meal and hard exercise. On warm days, go early or late.',
     forPuppy:
       'A puppy needs short, gentle outings at its own pace: as a rough guide, five minutes for each month of age, once or twice a day, with free play and plenty of sleep. No runs, long hikes or repeated jumps until it is grown.',
   },
@@ -138,13 +141,16 @@ export const CARE: Record<string, GuideEntry> = {
   },
   Socialising: {
     about: `socialise, socialize, socialisation, socialization, first walk, puppy go outside, take puppy out,
-      puppy outside, puppy class, start walking, puppy meet`,
+      puppy outside, puppy class, start walking, puppy meet, first proper walk, first outing, first time out,
+      allowed out, before jabs, before vaccinations, go for walks yet`,
     answer:
       'The weeks up to about four months count most: let your puppy meet people, sounds, surfaces and calm, vaccinated dogs, briefly and with treats. Until your vet says that the vaccinations allow walks, carry it about. With an older dog, go the same way, more slowly. A small class that trains with rewards is well worth it.',
   },
   'Teething and growing up': {
     about: `teething, baby teeth, puppy teeth, stop growing, fully grown, full grown, full size, adolescent, adolescence,
-      teenage, how big will, grow, puppy calm down, when calm down, dog calm down, mature, puppy stage, puppy phase`,
+      teenage, how big will, grow, puppy calm down, when calm down, dog calm down, mature, puppy stage, puppy phase,
+      forgotten everything, forgotten training, getting bigger, adult size, regression`,
+    isHabit: true,
     answer:
       'Adult teeth come in from three to seven months, when a chilled rubber toy is welcome. Small dogs are grown at about a year, and large ones at up to two. In between comes an adolescence in which lessons seem forgotten: stay patient and keep rewarding.',
   },
@@ -186,12 +192,13 @@ export const CARE: Record<string, GuideEntry> = {
   'Using this app': {
     about:
       'app, cancel, username, subscription, account, upload, profile, premium, password, change goal, set goal, edit goal, record walk, track walk',
+    isSetting: true,
     answer:
       'Profile, at the top of every tab, holds your dogs, username, plan, settings and account. Walk records walks and sets the daily goal, Discover and Map find places, Match finds friends, and the plus in Feed shares a photo.',
   },
   Paws: {
-    about:
-      'paw care, paw pad, paw wax, clean paw, wash paw, wipe paw, muddy paw, between pads, between toes, paw fur, nose balm',
+    about: `paw care, paw pad, paw wax, clean paw, wash paw, wipe paw, muddy paw, between pads, between toes, paw fur,
+      nose balm, rinse feet, rinse paw, wash feet, wipe feet, clean feet`,
     also: 'paw, nose, walk, grit, gritted',
     answer:
       'Rinse paws in plain lukewarm water after mud, sand or road salt, and dry between the toes. Keep the fur between the pads level with them, and use a balm made for dogs in frost. Pay each paw with a treat.',
@@ -199,7 +206,7 @@ export const CARE: Record<string, GuideEntry> = {
   'A home for an old dog': {
     about: `ramp, dog steps, pet steps, slippery, laminate, hardwood, wood floor, wooden floor, stroller, pram, buggy,
       orthopaedic, orthopedic, memory foam, going deaf, deaf dog, hand signal, bed for old, bed for older,
-      bed for senior`,
+      bed for senior, bed for elderly, comfy bed`,
     also: 'old, senior, older',
     answer:
       'Lay runners on slippery floors, keep nails short, and give a thick, low bed out of draughts. A ramp with grip is kinder than steps for the car or sofa; lay it flat first and lead over it with treats. A stroller lengthens outings, and hand signals serve when hearing fades.',

@@ -14,12 +14,14 @@ export const FEEDING: Record<string, GuideEntry> = {
     about: `best food, which food, what food, good food, dry food, wet food, kibble, grain free, brand, wet or dry,
       dry or wet, what to feed, what should i feed, puppy food, topper, broth, gravy, fresh food, cold pressed,
       mix wet, tinned food, canned food`,
+    isSetting: true,
     answer:
       'Choose a food labelled “complete” for your dog’s age and size, from a maker that meets FEDIAF or AAFCO standards. Dry, wet or a mix can all be good, and grain-free is not better in itself. Keep it sealed, cool and dry.',
   },
   'A new food': {
     about: `new food, change food, switch, transition, changing food, adult food, swap food, different food, new kibble,
-      change diet, senior food, senior diet, senior kibble, onto adult, off puppy food`,
+      change diet, senior food, senior diet, senior kibble, onto adult, off puppy food, swap, new brand,
+      different brand, change brand, move over to, change over`,
     also: 'food, kibble, brand',
     answer:
       'Change over about a week, mixing in a little more of the new food each day. Puppies move to adult food when they are grown: at about ten to twelve months if small, and at up to two years if very large. A senior food suits an old dog that gains weight as it slows down.',
@@ -39,12 +41,14 @@ export const FEEDING: Record<string, GuideEntry> = {
   'Food from your own kitchen': {
     about: `chicken, turkey, beef, lamb, meat, fish, salmon, tuna, sardine, egg, rice, pasta, oat, oatmeal, porridge,
       bread, toast, popcorn, human food, people food, leftovers, scraps, roast dinner, christmas dinner,
-      thanksgiving, bits roast`,
+      thanksgiving, bits roast, ham, sausage, pork, mackerel, prawn, shrimp, potato, mince, steak, liver treat,
+      tinned sardine, thanksgiving dinner`,
     answer:
       'A little plain cooked meat, fish or egg, without bones, skin or seasoning, is a good treat, and so are plain rice, pasta, oats, bread and popcorn. Keep all extras under a tenth of the day’s food, and leave out anything fatty, salty or made with onion or garlic.',
   },
   Dairy: {
-    about: 'cheese, milk, yoghurt, yogurt, dairy, ice cream, cream',
+    about:
+      'cheese, milk, yoghurt, yogurt, dairy, ice cream, cream, cheddar, mozzarella, kefir, cottage cheese, butter',
     answer:
       'Many dogs digest milk badly, so keep to a small piece of mild cheese or a spoon of plain, unsweetened yoghurt. Skip blue cheese, ice cream and anything sugar-free.',
   },
@@ -64,7 +68,7 @@ export const FEEDING: Record<string, GuideEntry> = {
   Treats: {
     about: `treat, snack, biscuit, reward, frozen treat, pupsicle, popsicle, ice lolly, homemade treat, birthday cake,
       pup cup, puppuccino, training treat, high value, low calorie, biscuit recipe, treat recipe,
-      homemade dog biscuit, homemade dog treat, bake`,
+      homemade dog biscuit, homemade dog treat, bake, freeze for, can i freeze`,
     also: 'training, many, healthy, best, good',
     answer:
       'Keep treats pea-sized, and under a tenth of the day’s food. Part of the daily kibble does for easy tasks; save plain cooked chicken or a crumb of cheese for hard ones. On warm days or birthdays, freeze mashed banana or soaked kibble in a toy.',

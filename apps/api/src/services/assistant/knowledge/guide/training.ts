@@ -19,7 +19,8 @@ export const TRAINING: Record<string, GuideEntry> = {
   },
   'Sit, down and stay': {
     about: `sit, stay, lie down, lay down, basic command, command, obedience, wait, start training, basic training,
-      first thing, train older, train old, train adult, old to train, old to learn, late to train`,
+      first thing, train older, train old, train adult, old to train, old to learn, late to train, dog learn new,
+      dog learn, teach old`,
     also: 'teach, train, learn',
     answer:
       'For sit, lift a treat slowly over the nose and reward as the bottom lands; for down, lower it between the front paws. Add the word once the movement is reliable. Build stay a second and a step at a time, with a release word. A few minutes, several times a day, is plenty. Dogs learn at any age.',
@@ -98,8 +99,9 @@ export const TRAINING: Record<string, GuideEntry> = {
       'Teach lying on a mat at home, rewarding calm, then take the mat along. Walk first, choose a quiet corner at a quiet hour, and bring water and a chew. Keep the first visits short.',
   },
   'Stopping on walks': {
-    about:
-      'not walk, not want to walk, not go for walk, sits down on walk, lies down on walk, stops on walk, not move on walk, sniff',
+    about: `not walk, not want to walk, not go for walk, sits down on walk, lies down on walk, stops on walk,
+      not move on walk, sniff, sits down on lead, sits down and, plonks, plants himself, plants herself, get moving,
+      keep moving`,
     also: 'walk, lead, stubborn, stop',
     isHabit: true,
     answer:
@@ -130,9 +132,9 @@ export const TRAINING: Record<string, GuideEntry> = {
       'Ask for a sit at every door and kerb, and let going on be the reward. For a flap, prop it open and call your dog through for food, then lower it bit by bit. Teach stairs from the bottom step, with treats; carry a young puppy, and a very small or long-backed dog.',
   },
   'A toilet spot': {
-    about: `one spot, one area, same spot, one corner, on command, on cue, balcony, grass patch, artificial grass,
-      fake grass, yellow patches, killing grass, burning grass, not poo on walk, not pee on walk, only pee,
-      only poo, toilet command, potty command, pee command`,
+    about: `one spot, one area, same spot, one corner, on command, on cue, grass patch, artificial grass, fake grass,
+      yellow patches, killing grass, burning grass, not poo on walk, not pee on walk, only pee, only poo,
+      toilet command, potty command, pee command, balcony toilet, pee on balcony`,
     also: 'pee, poo, toilet, potty, yard, garden, lawn',
     isHabit: true,
     answer:
