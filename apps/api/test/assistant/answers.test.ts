@@ -154,3 +154,11 @@ test('history pages from newest to oldest, with its cards, for its owner alone',
   const ben = await server.member('ben');
   expect((await ben.call(history, { query: {} })).messages).toEqual([]);
 });
+
+test('a report that asks nothing meets the vet first, and then the advice for the habit', async () => {
+  const { textFor } = await setUp();
+  expect(await textFor('she barks at the postman')).toMatch(
+    /^If your dog is hurt.*consult a veterinarian.*what sets the barking off/s,
+  );
+  expect(await textFor('she barks at the postman, any tips')).toMatch(/^Find what sets/);
+});

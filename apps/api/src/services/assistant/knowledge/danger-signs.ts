@@ -32,7 +32,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         'gums, gum, tongue, lip',
-        'blue, bluish, purple, grey, gray, white, pale, dark, bright red, brick red, yellow, colour, color',
+        'blue, bluish, dusky, purple, grey, gray, white, pale, dark, bright red, brick red, yellow, colour, color',
       ],
     },
     {
@@ -77,9 +77,9 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Fits and loss of balance': [
     {
       says: [
-        `seizure, seize, convulse, convulsion, fitting, have fit, in fit, another fit, second fit, third fit, fit stopped, epileptic, epilepsy,
+        `seizure, seize, convulse, convulsion, fitting, have fit, in fit, another fit, second fit, third fit, fit stopped, fit after, one fit, epileptic, epilepsy,
         spasm, tremor, twitch, jerk, foam at, foam from, foaming, froth, stagger, wobble, wobbly, stumble, drunk, disoriented,
-        disorientated, stroke, rigid, thrash, uncoordinated, falling over, fall over, fell over, sway, head press, press head`,
+        disorientated, stroke, rigid, gone stiff, went stiff, thrash, uncoordinated, falling over, fall over, fell over, sway, head press, press head`,
       ],
       unless: 'dream, in sleep, stroke him, stroke dog',
     },
@@ -176,7 +176,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
       struck, crush, trample, impale, stab, shot by, got shot, gash, slash, laceration, puncture, maul, savage,
       fracture, electrocute, electric shock, scald, burnt, burned, on fire, smoke inhalation, house fire, arrow,
       barbed wire, snare, fish hook, fishhook, fishing hook, porcupine, quill, sticking out, poking out,
-      hanging out, hanging off, popped out, prolapse, intestine, car accident, car crash, road accident,
+      hanging out, hanging off, popped out, prolapse, intestine, insides, see bone, bone showing, car accident, car crash, road accident,
       ripped open, torn open, split open, cut open, inhaled, went off in, hit head, banged head, sliced open,
       reversed over, backed over, campfire, skin peeling, inhaling smoke, gored`,
       ],
@@ -184,7 +184,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         VEHICLE,
-        'hit, ran into, run into, clipped, knock, crash, reverse over, backed over, went over, drove over, smash, kick, collide, under wheel',
+        'hit, ran into, run into, clipped, knock, crash, reverse over, backed over, went over, right over, drove over, smash, kick, collide, under wheel',
       ],
     },
     {
@@ -331,7 +331,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         'insulin, dose, pill, tablet, medication, medicine, meds',
-        'mistake, accident, accidentally, twice, wrong, double',
+        'mistake, accident, accidentally, twice, wrong, double, empty, organiser, organizer',
       ],
     },
   ],

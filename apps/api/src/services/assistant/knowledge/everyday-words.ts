@@ -45,7 +45,7 @@ const GRAMMAR: Phrases = `i, me, we, us, you, he, him, she, it, they, them, this
       yay, sorry, mate, guys, asap, idk, tbh, rn, ish, x, r, n, ur, abt, b, bout, tho, whens, whos, ill be, im,
       dunno, lemme, gimme, fave, recs, rec, ppl, pic, pics, mum, kiddo, nr, min, ea, wud, cud, wen, wot, wat, hw,
       gud, nite, tonite, thru, b4, diy, omw, nvm, lmao, fyi, imo, w, o, ya, yall, kinda, sorta, loadsa, gf, bf, wfh,
-      aircon, ac, rspca, akc`;
+      aircon, ac, rspca, akc, til, grr, argh`;
 
 const TIME_AND_NUMBER: Phrases = `zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, forty, fifty, sixty, hundred, half, quarter, double, first, second, third, last, single,
   time, minute, hour, day, week, fortnight, month, mo, year, today, todays, tonight, tomorrow, yesterday, morning, noon, midday, lunchtime, afternoon, evening, night, nighttime, midnight, overnight, bedtime, daytime, dinnertime, mealtime,

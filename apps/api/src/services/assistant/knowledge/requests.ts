@@ -7,6 +7,12 @@ export const ASKING: Phrases = `how, what, when, where, which, why, who, should,
       checklist, hate, not let, not like, do i, do dog, do you, assist, ate, not use, not go, not sit, not stay,
       anyone, whens, lets, plan, show, find, help with, recs, make me, give me, get me`;
 
+/** Without one of these, a sentence may only tell what happened. A meal is judged by what was eaten. */
+export const ASKING_OUTRIGHT: Phrases = `how, what, why, which, tip, advice, idea, recommend, suggest, best, better, worth, vs, teach, train, training,
+      should, do i, do we, do dog, do puppy, do you, can i, can we, can he, can she, can they, can dog, can puppy,
+      can you, when can, when do, when to, where, okay to, okay for, it okay, safe, normal, ate, way to, that okay,
+      before or after, recipe, games for`;
+
 /** These forms, exactly as written, make a sentence a report. */
 export const TELLING = `he, she, hes, shes, him, his, her, it, its, they, i, we, me, is, are, was, were, has, have, got, gone, went,
       looks, seems, feels, keeps, not, cant, cannot, wont, isnt, doesnt, now, just, since, after, very, still, all`;
@@ -38,7 +44,7 @@ export const OWN_DATA = {
     {
       says: ['how old, what age, birthday, born, dog age, how many month old', DOG],
       unless:
-        'should, can, before, start, stop, senior, considered, human, to, for, when they, party, treat, do dog, do puppy, do they, get, dog year',
+        'should, can, before, start, stop, senior, considered, human, to, for, when they, party, cake, idea, present, treat, do dog, do puppy, do they, get, dog year',
     },
     { says: ['when', 'birthday, born'] },
   ],
@@ -152,7 +158,7 @@ export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee
       hotel, kennels, daycare, trainer, vet, off lead area, dog friendly, brunch, pizza, fancy coffee, fancy beer,
       grab coffee, get coffee, grab lunch, get lunch, grab dinner, paddock, secure field, brewery, campsite,
       boarding, puppy class, training class, dog wash, dog field, ice cream place, dog run, let dog in,
-      that allow dog, coffee stop, pub stop, shops, sunday roast, ice cream shop`;
+      that allow dog, coffee stop, pub stop, shops, sunday roast, ice cream shop, tea room, lakes`;
 
 /** Asks for a place of any kind. */
 export const ANY_PLACE: Phrases = `where can we sit, where can i take, where can we go, where to go, where to take, where can i bring,

@@ -1,9 +1,14 @@
 import type { PublicDog } from '@pet-friends/contracts/dogs';
 import { HAS_EATEN } from '@/services/assistant/knowledge/poisons';
-import { ASKING, PLACE_NOUNS, TELLING } from '@/services/assistant/knowledge/requests';
+import {
+  ASKING,
+  ASKING_OUTRIGHT,
+  PLACE_NOUNS,
+  TELLING,
+} from '@/services/assistant/knowledge/requests';
 import { mentions } from './phrases';
 import { mendTypo } from './vocabulary';
-import { simplify, splitWords, wordOf, type Word } from './words';
+import { formsOf, simplify, splitWords, wordOf, type Word } from './words';
 
 export interface Question {
   text: string;
@@ -21,7 +26,8 @@ const BEFORE_NO_NAME = new Set(
   ),
 );
 
-const TELLS = new Set(splitWords(TELLING).map(({ written }) => written));
+const TELLS = formsOf(TELLING);
+const QUESTION_FORM = /\?|^\W*(is|are|does|do|did|has|have|any|can|would|when)\b/i;
 
 /** It names a topic, as one would for a search, and tells of nothing. */
 export function namesTopicOnly({ text, words }: Question): boolean {
@@ -30,6 +36,11 @@ export function namesTopicOnly({ text, words }: Question): boolean {
   );
   const opening = words.slice(0, 2);
   return !tells && (!mentions('dog, puppy', opening) || mentions(PLACE_NOUNS, opening));
+}
+
+export function asksOutright(question: Question): boolean {
+  const { text, words } = question;
+  return QUESTION_FORM.test(text) || mentions(ASKING_OUTRIGHT, words) || namesTopicOnly(question);
 }
 
 /** Reads each name of this dog as "dog". */
@@ -54,7 +65,7 @@ export function readQuestion(text: string, dogs: PublicDog[]): Question {
   return {
     text,
     words,
-    isAsked: /\?|^\W*(is|are|does|do|did|has|have|any)\b/i.test(text) || mentions(ASKING, words),
+    isAsked: QUESTION_FORM.test(text) || mentions(ASKING, words),
     dogs: named.length > 0 ? named : dogs,
   };
 }

@@ -15,27 +15,26 @@ import {
   OWNERS_DRINKS,
   POISONS,
 } from '@/services/assistant/knowledge/poisons';
-import { BODY_WORDS } from '@/services/assistant/knowledge/everyday-words';
-import { ASKING, BEFELL, HARMLESS_STATES, RECENTLY } from '@/services/assistant/knowledge/requests';
+import { ASKING, RECENTLY } from '@/services/assistant/knowledge/requests';
+import type { GuideEntry } from '@/services/assistant/knowledge/shapes';
 import { readIntent, type Intent } from './intent';
 import { holds, mentions, spansOf, wordsBeyond, type Span } from './phrases';
-import type { Question } from './question';
+import { asksOutright, type Question } from './question';
+import { explainsAll } from './understanding';
 import { unusualWords, worryingWords } from './vocabulary';
-import { splitWords, type Word } from './words';
+import { formsOf, type Word } from './words';
 
 export interface Concern {
   level: 'urgent' | 'health' | 'unknown';
   /** What to say of each poison that was named. */
   warnings: string[];
+  /** The advice that would fit, if the member tells of a mere habit. */
+  ifHabit?: GuideEntry;
 }
 export type Verdict = Concern | { level: 'everyday'; intent: Intent };
 
-const formsOf = (list: string): Set<string> =>
-  new Set(splitWords(list).map(({ written }) => written));
 const EATEN = formsOf(HAS_EATEN);
 const TOUCHED = formsOf(HAS_TOUCHED);
-const PAST_FORMS = formsOf(BEFELL);
-const STATES = formsOf(HARMLESS_STATES);
 const MEAL = `${HARMLESS_TO_EAT}, ${AROUND_A_MEAL}`;
 const SIGNS = Object.values(DANGER_SIGNS).flat();
 
@@ -77,29 +76,6 @@ function withoutOwnersDrinks(words: Word[]): Word[] {
   return words.filter((_, at) => !drinks.some(({ from }) => from === at));
 }
 
-/** "Went" in "she went off the balcony". */
-function eventsIn(words: Word[]): Word[] {
-  return spansOf('he, she, dog, puppy, he just, she just, dog just, puppy just', words)
-    .flatMap(({ to }) => words[to] ?? [])
-    .filter(
-      ({ written }) => PAST_FORMS.has(written) || (written.endsWith('ed') && !STATES.has(written)),
-    );
-}
-
-function explainsAll(intent: Intent, words: Word[]): boolean {
-  const location = intent.kind === 'places' ? intent.locationWords : [];
-  const subjects = intent.kind === 'guide' ? [intent.entry.about, intent.entry.also ?? ''] : [];
-  const offSubject = subjects.reduce(
-    (rest, list) => rest.filter((word) => wordsBeyond(list, words).includes(word)),
-    words,
-  );
-  return (
-    unusualWords(words).every((word) => location.includes(word)) &&
-    !mentions(BODY_WORDS, offSubject) &&
-    !(intent.kind === 'guide' && eventsIn(words).some((word) => offSubject.includes(word)))
-  );
-}
-
 /**
  * Harm is looked for first. An everyday answer then needs a request that is understood, and every
  * word to be known as harmless, so that an emergency in words that no list holds still meets a vet.
@@ -135,11 +111,13 @@ export function triage(question: Question): Verdict {
   if (grave.length > 0 || symptoms > 0 || mentions(MEDICAL_MATTERS, words))
     return verdict('health');
 
-  // Owners tell of a habit without asking, and in despair. Of anything else, that is a warning.
-  const isHabit = intent?.kind === 'guide' && intent.entry.isHabit && !mentions(RECENTLY, words);
-  const isReport = intent?.kind === 'guide' && !question.isAsked && mentions(RECENTLY, words);
-  if (intent && explainsAll(intent, words) && (isHabit || !(isInDistress || isReport)))
-    return { level: 'everyday', intent };
+  if (intent && explainsAll(intent, words)) {
+    const isReport = intent.kind === 'guide' && !asksOutright(question);
+    if (!isInDistress && !isReport) return { level: 'everyday', intent };
+    // Plain words can tell of a habit or of an emergency, so a report meets the vet first.
+    if (intent.kind === 'guide' && !mentions(RECENTLY, words))
+      return { ...verdict('unknown'), ifHabit: intent.entry };
+  }
 
   // Who tells of trouble and asks nothing is rarely making conversation.
   const isAlarming = worryingWords(forDog).length >= (question.isAsked ? 2 : 1);

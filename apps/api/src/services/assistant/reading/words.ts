@@ -14,9 +14,9 @@ export interface Word {
   opensClause: boolean;
 }
 
-/** The stemmer would make "on" of "one", and "at" of "ate". */
+/** The stemmer would make "on" of "one", "at" of "ate" and "pi" of "pies". */
 export function stemOf(word: string): string {
-  return /^(one|ate)s?$/.test(word) ? word.slice(0, 3) : stemmer(word);
+  return /^(one|ate|pie)s?$/.test(word) ? word.slice(0, 3) : stemmer(word);
 }
 
 export function wordOf(written: string, from: Pick<Word, 'typed' | 'opensClause'>): Word {
@@ -34,6 +34,11 @@ export function splitWords(text: string): Word[] {
       opensClause: index === 0 || stop !== undefined,
     }),
   );
+}
+
+/** For a list whose words count only exactly as written. */
+export function formsOf(list: string): Set<string> {
+  return new Set(splitWords(list).map(({ written }) => written));
 }
 
 const keyOf = (words: Word[]): string => words.map(({ written }) => written).join(' ');

@@ -162,8 +162,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       'Meet on neutral ground, and walk side by side at a distance before a short sniff on loose leads. Good play is bouncy, with pauses and changes of role; call a break when one dog keeps trying to leave. At home, feed apart and put prized toys away at first.',
   },
   Cats: {
-    about:
-      'cat, kitten, to cat, with cat, new cat, to kitten, chase cat, litter box, litter tray, cat food',
+    about: `cat, kitten, to cat, with cat, new cat, to kitten, chase cat, litter box, litter tray, cat food,
+      introduce new puppy to cat, introduce to cat, introduce cat`,
     also: 'introduce, chase, meet',
     answer:
       'Swap bedding first, then let them see each other through a gate while you reward calm. Keep the dog on a lead until it can ignore the cat. The cat needs high places, and its food and tray out of the dog’s reach.',

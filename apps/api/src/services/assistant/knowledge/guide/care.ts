@@ -17,8 +17,8 @@ export const CARE: Record<string, GuideEntry> = {
   },
   Bathing: {
     about: `bath, bathe, wash, shampoo, shower, smelly, stink, muddy, mud, fox poo, skunk, blow dry, dog smell, dryer,
-      hairdryer, rinse, dry him, dry her, dry dog, dry off, wet dog, conditioner, wipes, dirty, smelling nice,
-      smelling fresh, smell nice, smell better`,
+      hairdryer, rinse, dry him, dry dog, dry off, wet dog, conditioner, wipes, dirty, smelling nice,
+      smelling fresh, smell nice, smell better, rinse off`,
     also: 'often, hate, human, paw, poo',
     answer:
       'Bathe when your dog is dirty or smelly; every month or three suits most. Use lukewarm water, a non-slip mat and a shampoo made for dogs, keep it out of eyes and ears, and rinse and dry well. Plain water does for mud. A smear of food on the tiles helps a reluctant dog. Bring in a dryer on its coolest setting, from a distance, with treats.',
@@ -45,20 +45,21 @@ export const CARE: Record<string, GuideEntry> = {
   'Hot weather': {
     about: `hot, heat, heatwave, summer, keep cool, cool down, warm weather, pavement, sunscreen, sunny, degree,
       temperature, cooling, paddling pool, air con, fan, sun cream, suncream, sunburn, humid, asphalt, tarmac,
-      warm to walk, warm for`,
+      warm to walk, warm for, cool`,
     also: 'walk, weather, day, paw',
     answer:
       'If your dog is panting hard, drooling or unsteady now, pour cool water over it and phone a vet at once. On warm days, walk early or late, in shade and with water. Above about 20 °C (68 °F), flat-faced, old, young and heavy dogs are at risk, and above 25 °C (77 °F) any dog is. Ground too hot for your hand burns paws. Never leave a dog in a car.',
   },
   'Cold weather': {
     about: `cold, winter, snow, freezing, frost, icy, need coat, wear coat, jacket, jumper, sweater, boots, booties, grit,
-      paw balm, minus, road salt, coat in winter, blanket, heating, gritted, salted, clothes, fleece, snowball`,
+      paw balm, minus, road salt, coat in winter, blanket, heating, gritted, salted, clothes, fleece, snowball,
+      pyjamas, pajamas`,
     also: 'walk, weather, paw, degree',
     answer:
       'If your dog is shivering, stiff or drowsy now, wrap it up warm and phone a vet at once. Small, thin-coated, young and old dogs need a coat below about 7 °C (45 °F), and shorter walks in frost. Rinse grit off the paws and dry them; balm or boots help. Keep off frozen water, and away from spilled antifreeze, which is poisonous.',
   },
   Rain: {
-    about: 'rain, rainy, raincoat, wet weather, pouring',
+    about: 'rain, rainy, raincoat, wet weather, pouring, in rain',
     also: 'walk, hate, out',
     answer:
       'A short outing is enough on a wet day, with a raincoat if your dog minds the rain, and a good towel afterwards. Reward going out. Make up the rest with sniffing games indoors.',
@@ -113,7 +114,7 @@ export const CARE: Record<string, GuideEntry> = {
       how far should, walk a day, walk per day, enough walk, walk enough, long should walk, often should i walk,
       long should i walk, one walk, best time to walk, walk before, walk after, skip walk, need walk,
       short walks or, one long, long walk or, best time to take, what time should, when should i take,
-      when should i walk, minute per month, minute rule`,
+      when should i walk, minute per month, minute rule, long walk for, mile long, far for`,
     also: 'need, day, daily, much, long, minute, walk',
     answer:
       'Most adult dogs need one to two hours a day, over two or more outings with time to sniff; working breeds need more, and flat-faced ones less. Leave an hour or more between a meal and hard exercise. On warm days, go early or late.',
@@ -133,7 +134,7 @@ export const CARE: Record<string, GuideEntry> = {
   'A new puppy or rescue': {
     about: `new puppy, getting puppy, bring home, bringing home, first week, first day, puppy proof, rescue, adopt,
       new dog, first dog, checklist, coming home, first time owner, settling in, puppy home, dog home,
-      bring him home, bringing him home, picking up puppy`,
+      bring him home, bringing him home, picking up puppy, pick up puppy, collect puppy`,
     also: 'need, buy, prepare',
     isSetting: true,
     answer:
@@ -149,7 +150,7 @@ export const CARE: Record<string, GuideEntry> = {
   'Teething and growing up': {
     about: `teething, baby teeth, puppy teeth, stop growing, fully grown, full grown, full size, adolescent, adolescence,
       teenage, how big will, grow, puppy calm down, when calm down, dog calm down, mature, puppy stage, puppy phase,
-      forgotten everything, forgotten training, getting bigger, adult size, regression`,
+      forgotten everything, forgotten training, getting bigger, adult size, regression, chill out, mellow`,
     isHabit: true,
     answer:
       'Adult teeth come in from three to seven months, when a chilled rubber toy is welcome. Small dogs are grown at about a year, and large ones at up to two. In between comes an adolescence in which lessons seem forgotten: stay patient and keep rewarding.',
@@ -218,15 +219,15 @@ export const CARE: Record<string, GuideEntry> = {
       'Choose by the exercise, grooming and company that you can give every day, not by looks. Meet the mother and ask for the parents’ health tests, or let a shelter match you with an adult whose nature is known. A puppy should stay with its litter until eight weeks.',
   },
   'A puppy’s day': {
-    about:
-      'puppy schedule, puppy routine, daily routine, daily schedule, routine for, schedule for, puppy blues, enforced nap, overtired',
+    about: `puppy schedule, puppy routine, daily routine, daily schedule, routine for, schedule for, puppy blues,
+      enforced nap, overtired, day schedule, schedule for puppy`,
     also: 'puppy, week',
     answer:
       'Repeat one round all day: toilet, then a meal, a game or a short lesson, toilet again, and an hour or two of sleep somewhere quiet. A young puppy manages about an hour awake. The first weeks tire everyone, and it does get easier.',
   },
   'A clean home': {
-    about:
-      'wash bed, wash dog bed, wash bedding, wash toy, clean toy, house smell, smell of dog, hair off, hair out, fur off, fur out, stain',
+    about: `wash bed, wash dog bed, wash bedding, wash toy, clean toy, house smell, smell of dog, hair off, hair out,
+      fur off, fur out, stain, hair on sofa, hair on couch, hair on clothes`,
     also: 'sofa, car, carpet, clothes',
     answer:
       'Wash bedding and soft toys weekly, hot and with an unscented detergent, and dry them fully. A damp rubber glove lifts hair from fabric. Use an enzyme cleaner on accidents, since others leave a scent that a dog still finds.',

@@ -28,7 +28,7 @@ export const FEEDING: Record<string, GuideEntry> = {
   },
   'Raw and home-made food': {
     about:
-      'raw, barf diet, homemade, home cooked, home made, cook for, vegan diet, vegetarian diet',
+      'raw, barf diet, homemade, home cooked, home made, cook for, vegan diet, vegetarian diet, raw food, raw diet, raw feeding',
     answer:
       'Home-made diets easily lack nutrients, and raw meat can carry germs to the dog and the household. If you want either, have a veterinary nutritionist write the recipe, and handle it as you would raw meat for yourself.',
   },
@@ -75,7 +75,8 @@ export const FEEDING: Record<string, GuideEntry> = {
   },
   'Bones, chews and toys': {
     about: `bone, rawhide, antler, bully stick, toy, chew toy, best chew, safe chew, good chew, long lasting, chewer,
-      tennis ball, sticks, chicken bone, turkey bone, lamb bone, beef bone, cooked bone, marrow bone`,
+      tennis ball, sticks, chicken bone, turkey bone, lamb bone, beef bone, cooked bone, marrow bone, power chewer,
+      yak`,
     answer:
       'Choose rubber toys and chews that are too big to swallow and that give a little under your thumbnail, stay nearby, and replace them when pieces come off. Cooked bones and sticks splinter, antlers break teeth, and rawhide can get stuck.',
   },
@@ -87,7 +88,7 @@ export const FEEDING: Record<string, GuideEntry> = {
   },
   'Eating too fast': {
     about: `eat fast, ate fast, eat quickly, gulp, slow feeder, slow down eating, inhales food, wolfs, hoovers food,
-      in seconds, scoffs, slow him down eating, eating fast, gobble`,
+      in seconds, scoffs, slow him down eating, eating fast, gobble, eat slower, eat more slowly`,
     isHabit: true,
     answer:
       'Use a slow-feeder bowl, a puzzle toy or a scatter over the floor, and split the food into more meals. Feed dogs apart, and let yours rest for an hour afterwards.',

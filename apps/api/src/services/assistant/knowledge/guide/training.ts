@@ -27,7 +27,7 @@ export const TRAINING: Record<string, GuideEntry> = {
   },
   'Leave it and drop it': {
     about: `leave it, drop it, drop, let go, give back, steal, scavenge, pick up everything, picking things up, picks up,
-      eats everything, steal shoe, steal sock, run off with, keeps stealing, keep away`,
+      eats everything, steal shoe, steal sock, run off with, keeps stealing, keep away, nick sock`,
     also: 'teach, mouth, sock, ground, street, ball',
     isHabit: true,
     answer:
@@ -48,8 +48,8 @@ export const TRAINING: Record<string, GuideEntry> = {
       'Say the name once, cheerfully, and reward the moment your dog looks at you. Do it a dozen times a day, first at home and then where more is going on. Keep the name out of any telling-off.',
   },
   'Rewards and telling off': {
-    about:
-      'punish, tell off, telling off, discipline, scold, positive reinforcement, stubborn, training session, how long train, how often train, dominance, alpha, naughty, shout',
+    about: `punish, tell off, telling off, discipline, scold, positive reinforcement, stubborn, training session,
+      how long train, how often train, dominance, alpha, naughty, shout, minute at time`,
     answer:
       'Reward what you want, and arrange things so that the rest cannot happen or does not pay. Punishment tends to bring fear, and a dog cannot link it to something done earlier. Keep sessions to about five minutes, and make the task easier whenever it fails twice.',
   },
@@ -67,7 +67,7 @@ export const TRAINING: Record<string, GuideEntry> = {
   },
   Marking: {
     about:
-      'marking, mark territory, lift leg, cock leg, lifting leg, excited pee, pee when excited',
+      'marking, mark territory, lift leg, cock leg, lifting leg, excited pee, pee when excited, marks',
     isHabit: true,
     answer:
       'Clean marked spots with an enzyme cleaner, keep your dog in sight indoors, and reward going outside. For puddles of excitement, keep greetings calm and outdoors. If this is new, consult a veterinarian first.',
@@ -93,7 +93,7 @@ export const TRAINING: Record<string, GuideEntry> = {
   },
   'Settling in public': {
     about:
-      'settle, behave in, behave at, lie under table, calm in cafe, calm at, take to cafe, take to pub, take to restaurant, to office, to work',
+      'settle, behave in, behave at, lie under table, calm in cafe, calm at, take to cafe, take to pub, take to restaurant, to office, to work, under table',
     also: 'cafe, pub, restaurant, public, table, mat',
     answer:
       'Teach lying on a mat at home, rewarding calm, then take the mat along. Walk first, choose a quiet corner at a quiet hour, and bring water and a chew. Keep the first visits short.',
@@ -110,7 +110,7 @@ export const TRAINING: Record<string, GuideEntry> = {
   'Listening without treats': {
     about: `only listen, only when i have treat, only for treat, only if i have, without treat, off treat,
       phase out treat, fade treat, food motivated, not interested in treat, only at home, not outside,
-      selective hearing, bribe`,
+      selective hearing, bribe, stop using treat, fewer treat`,
     also: 'treat, listen, train',
     isHabit: true,
     answer:
