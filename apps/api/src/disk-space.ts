@@ -29,9 +29,11 @@ export function measureDisk({ dataDir, diskReserveBytes }: DataDisk): {
 export function requireRoom(disk: DataDisk, neededBytes = 0): void {
   const { freeBytes, reserveBytes } = measureDisk(disk);
   if (freeBytes - neededBytes >= reserveBytes) return;
-  const [free, reserve] = [freeBytes, reserveBytes].map((bytes) => Math.round(bytes / 2 ** 20));
+  const [free, needed, reserve] = [freeBytes, neededBytes, reserveBytes].map((bytes) =>
+    Math.round(bytes / 2 ** 20),
+  );
   throw new DiskFull(
-    `The disk is full: ${disk.dataDir} has ${free} MB free, and ${reserve} MB are kept in reserve`,
+    `The disk is full: ${disk.dataDir} has ${free} MB free, ${needed} MB are needed, and ${reserve} MB are kept in reserve`,
   );
 }
 

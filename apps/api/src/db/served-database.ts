@@ -5,6 +5,7 @@ import { lockDataFolder, prepareDataFolder } from './data-folder';
 import { dbOn, openDatabase, type Db, type Store } from './database';
 import { failFast } from './fail-fast';
 import { openPool, SERVER_TIME_OUTS } from './postgres';
+import { makeShrinkable } from './shrink';
 import { dialectOn, SQLITE_FILE_NAME } from './sqlite';
 import { ThreadedSqliteDriver } from './threads/driver';
 
@@ -20,7 +21,10 @@ export interface ServedDatabase {
 
 /** Migrations may take long, so they run on a connection that has no time-outs. */
 async function upgrade(store: Store): Promise<void> {
-  await (await openDatabase(store)).db.destroy();
+  const { db } = await openDatabase(store);
+  // The server works without it, and the next start tries again.
+  if (!store.databaseUrl) await makeShrinkable(db, store).catch(() => undefined);
+  await db.destroy();
 }
 
 async function servePostgres(store: Store, databaseUrl: string): Promise<ServedDatabase> {

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Db } from '@/db/database';
 import { isPostgres } from '@/db/dialect';
-import { measureDisk, type DataDisk } from '@/disk-space';
+import { shrinkSqlite } from '@/db/shrink';
+import type { DataDisk } from '@/disk-space';
 import type { ImportLease } from './lease';
 
 const BATCH_SIZE = 500;
@@ -45,27 +46,6 @@ export function discardReplaced(lease: ImportLease): Promise<void> {
 
 /** Hands the space of deleted rows back to the disk. Both databases would keep it for later. */
 export async function shrinkDatabase(db: Db, lease: ImportLease, disk?: DataDisk): Promise<void> {
-  if (isPostgres(db)) return void (await sql`vacuum venue_versions`.execute(db));
-  const emptyLog = sql`pragma wal_checkpoint(truncate)`;
-  await emptyLog.execute(db);
-  const { rows } = await sql<{ used: number; unused: number; isStepwise: number }>`
-    select (page_count - freelist_count) * page_size as used, freelist_count as unused,
-      auto_vacuum as is_stepwise
-    from pragma_page_count, pragma_freelist_count, pragma_page_size, pragma_auto_vacuum`.execute(
-    db,
-  );
-  const { used = 0, unused = 0, isStepwise } = rows[0] ?? {};
-  if (isStepwise) {
-    for (let left = unused; left > 0; left -= BATCH_SIZE) {
-      await lease.write(async (trx) => {
-        for (let page = 0; page < BATCH_SIZE; page += 1)
-          await sql`pragma incremental_vacuum(1)`.execute(trx);
-      });
-    }
-  } else if (unused > 0 && (!disk || measureDisk(disk).freeBytes >= 2 * used)) {
-    // An earlier release's file is rewritten whole, this once: in a temporary file and in its log.
-    await sql`pragma auto_vacuum = incremental`.execute(db);
-    await sql`vacuum`.execute(db);
-  }
-  await emptyLog.execute(db);
+  if (isPostgres(db)) await sql`vacuum venue_versions`.execute(db);
+  else await shrinkSqlite(db, lease.write, disk);
 }

@@ -13,6 +13,8 @@ export const STAGE_BATCH_SIZE = 500;
 
 /** About what a venue takes in the database, with its indexes. */
 const VENUE_BYTES = 300;
+/** Deleting takes room too: with none left, SQLite can neither empty its log nor write again. */
+const UNDOING_BYTES = 12 * 2 ** 20;
 
 export interface Version {
   number: number;
@@ -90,7 +92,8 @@ export async function stageImport(
   work: (stage: Stage) => Promise<void>,
   { onWait = () => undefined, onLive, disk }: StageOptions = {},
 ): Promise<void> {
-  const needRoom = (venues: number): void => disk && requireRoom(disk, venues * VENUE_BYTES);
+  const needRoom = (venues: number): void =>
+    disk && requireRoom(disk, venues * VENUE_BYTES + UNDOING_BYTES);
   const lease = await acquireImportLease(db, onWait);
   // Tidying that fails is done by the next import.
   const ignore = (): void => undefined;
