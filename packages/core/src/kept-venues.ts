@@ -4,8 +4,8 @@ import { inSeason, type Seasonal } from './in-season';
 import { openStateAt, openStatusAt, type OpenStatus, type WeekHours } from './hours';
 import type { KindWords } from './kind-words';
 import { metresTo, type Outlined } from './outline';
-import { parseSearch } from './parse-search';
-import { attempt, locateByVenues, understand, type Understood } from './run-search';
+import { attempt, understand, type Understood } from './run-search';
+import { chooseLocation, parseAmong } from './search-location';
 import type { VenueQuery, VenueTraits } from './venue-filters';
 import { FOUND, matchText, wordlistOf, type VenueText } from './venue-text';
 
@@ -68,9 +68,9 @@ export function searchKept<Venue extends SearchableVenue>(
   kindWords?: KindWords,
 ): KeptAnswer<Venue> {
   const finder = finderOf(kept);
-  const parsed = parseSearch(query.q ?? '', kindWords);
-  const location = locateByVenues(finder, query, parsed);
-  const search = understand(finder, query, { parsed, kindWords, location });
+  const text = parseAmong(finder, query, kindWords);
+  const location = chooseLocation(finder, query, text);
+  const search = understand(finder, query, { ...text, location });
   let venues: Sighted<Venue>[] = [];
   const { closeMatches, furtherOff } = attempt(finder, search, (criteria) => {
     venues = finder.nearest(criteria, Infinity);

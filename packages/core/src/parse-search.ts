@@ -1,7 +1,7 @@
 import { keysOf, vocabularyOf, type KindWords, type Vocabulary } from './kind-words';
+import { meaningOf, type Meaning } from './search-phrases';
 import { withoutGivens } from './search-words';
 import type { VenueFilters } from './venue-filters';
-import { VENUE_CATEGORIES, type VenueKind } from './venue-kinds';
 
 /** Words that were taken for more than text. The app shows each such part as a chip. */
 export interface SearchPart {
@@ -18,51 +18,21 @@ export interface ParsedSearch {
   filters: VenueFilters;
   /** "Alexanderplatz" in "cafe near Alexanderplatz". It may turn out to name nothing. */
   location?: string;
-  /** After "in" or "at", which many names hold, only a location's exact name will do. */
-  isLocationInDoubt?: boolean;
+  /** What marks it as a location. Many names hold an "in" or an "at", so those are less sure. */
+  preposition?: 'near' | 'in';
   parts: SearchPart[];
+  /** Every word sets a filter, as in "open cafe", so the whole is hardly meant as a name. */
+  isAllFilters?: boolean;
 }
 
-const FILTER_PHRASES: [phrases: string, filters: VenueFilters][] = [
-  ['open, open now, open right now, now open, still open, currently open', { openNow: true }],
-  ['fenced, fenced in, fence, enclosed', { fenced: true }],
-  ['off leash, off the leash, off lead, unleashed, leash free, no leash', { offLeash: true }],
-  ['outdoor seating, outside seating, outdoor tables, terrace, patio', { outdoorSeating: true }],
-  ['water bowl, water bowls, dog bowl', { waterBowl: true }],
-  ['dogs inside, dog inside, dogs indoors, inside, indoors', { dogs: 'inside' }],
-  ['small dog, small dogs', { dogSize: 'small' }],
-  ['medium dog, medium dogs', { dogSize: 'medium' }],
-  ['large dog, large dogs, big dog, big dogs', { dogSize: 'large' }],
-];
-const listOf = (phrases: string): string[] => phrases.split(',').flatMap(keysOf);
-const FILTERS = new Map(
-  FILTER_PHRASES.flatMap(([phrases, filters]) => listOf(phrases).map((key) => [key, filters])),
-);
-const NEAR = new Set(listOf('near, near to, around, close to, next to, in der Nähe von, près de'));
-const IN = new Set(listOf('in, at, by, bei, beim, nahe, am'));
-/** Dropped from a text of which something was understood. */
-const FILLERS = new Set(listOf('a, an, the, my, and, or, with, for, that, is, are, mit, und'));
 const MOST_PHRASE_WORDS = 4;
-
-type Meaning = VenueFilters | 'near' | 'in';
+const ARTICLE = /^(a|an|the|der|dem) /i;
 
 /** Words `from` up to `to` of the text. Plain text has no meaning. */
 interface Run {
   from: number;
   to: number;
   meaning?: Meaning;
-}
-
-function filtersOfKind(kind: VenueKind): VenueFilters {
-  const category = VENUE_CATEGORIES.find((one) => one === kind);
-  return category ? { category: [category] } : { kind: [kind] };
-}
-
-function meaningOf(key: string, vocabulary: Vocabulary): Meaning | undefined {
-  if (NEAR.has(key)) return 'near';
-  if (IN.has(key)) return 'in';
-  const kind = vocabulary.kindCalled(key);
-  return FILTERS.get(key) ?? (kind && filtersOfKind(kind));
 }
 
 /** From left to right, the longest phrase that means something. */
@@ -83,15 +53,36 @@ function filtersOf({ meaning }: Run): VenueFilters | undefined {
   return typeof meaning === 'object' ? meaning : undefined;
 }
 
+function isText({ meaning }: Run): boolean {
+  return meaning === undefined;
+}
+
+/** Its name is the words from `nameFrom` on. */
+interface LocationRun extends Run {
+  nameFrom: number;
+  meaning?: ParsedSearch['preposition'];
+}
+
 /** A location goes on to the end, but for filters there. Kinds belong to it: "near Hyde Park". */
-function locationIn(runs: Run[]): { preposition: Run; last: Run } | undefined {
-  const at = runs.findIndex(({ meaning }) => typeof meaning === 'string');
-  const named = runs.slice(at + 1).filter((run) => {
-    const filters = filtersOf(run);
-    return !filters || filters.kind || filters.category;
-  });
-  const [preposition, last] = [runs[at], named.at(-1)];
-  return preposition && last && { preposition, last };
+function afterPreposition(runs: Run[]): LocationRun | undefined {
+  const last = runs
+    .filter((run) => isText(run) || filtersOf(run)?.kind || filtersOf(run)?.category)
+    .at(-1);
+  for (const { from, to, meaning } of runs) {
+    if (last && to < last.to && (meaning === 'near' || meaning === 'in'))
+      return { from, nameFrom: to, to: last.to, meaning };
+  }
+  return undefined;
+}
+
+/** The plain text, if it stands together beside some filter: "vet Prenzlauer Berg". */
+function besideFilters(runs: Run[]): LocationRun | undefined {
+  const texts = runs.filter(isText);
+  const [from, to] = [texts[0]?.from, texts.at(-1)?.to];
+  if (from === undefined || to === undefined) return undefined;
+  const filters = runs.filter(filtersOf);
+  const isApart = filters.length > 0 && filters.every((run) => run.from < from || run.from >= to);
+  return isApart ? { from, nameFrom: from, to } : undefined;
 }
 
 function merge(all: VenueFilters, more: VenueFilters): VenueFilters {
@@ -103,13 +94,13 @@ function merge(all: VenueFilters, more: VenueFilters): VenueFilters {
   };
 }
 
-/** Turns typed text into filters, a location phrase and the remaining text. */
-export function parseSearch(typed: string, kindWords?: KindWords): ParsedSearch {
-  const words = withoutGivens(typed)
-    .split(/[\s,]+/)
-    .filter(Boolean);
-  const keys = words.map((word) => keysOf(word)[0] ?? '');
-  const isFiller = ({ from }: Run): boolean => FILLERS.has(keys[from] as string);
+function parse(
+  typed: string,
+  kindWords: KindWords | undefined,
+  locationIn: (runs: Run[]) => LocationRun | undefined,
+): ParsedSearch {
+  const asked = withoutGivens(typed);
+  const words = asked.split(/[\s,]+/).filter(Boolean);
   const textOf = ({ from, to }: Run): string => words.slice(from, to).join(' ');
   const partOf = (run: Run): SearchPart => ({
     typed: textOf(run),
@@ -117,22 +108,30 @@ export function parseSearch(typed: string, kindWords?: KindWords): ParsedSearch 
     filters: filtersOf(run),
   });
 
+  const keys = words.map((word) => keysOf(word)[0] ?? '');
   const all = runsOf(keys, vocabularyOf(kindWords));
-  const found = locationIn(all.filter((run) => run.meaning || !isFiller(run)));
-  const location = found && { from: found.preposition.from, to: found.last.to };
+  const location = locationIn(all);
   const runs = all.filter(({ from }) => !location || from < location.from || from >= location.to);
   const parts = [...runs.filter(filtersOf), ...(location ? [location] : [])].map(partOf);
-  if (parts.length === 0) return { text: words.join(' '), filters: {}, parts };
+  const hasPhrase = parts.length > 0 || asked !== typed || all.length < words.length;
+  // Where nothing else was understood, fillers are words of a name: "The Good Dog".
+  if (!hasPhrase) return { text: typed, filters: {}, parts };
   return {
-    text: runs
-      .filter((run) => !run.meaning && !isFiller(run))
-      .map(textOf)
-      .join(' '),
+    text: runs.filter(isText).map(textOf).join(' '),
     filters: parts.reduce((merged, { filters = {} }) => merge(merged, filters), {}),
-    ...(found && {
-      location: textOf({ from: found.preposition.to, to: found.last.to }),
-      isLocationInDoubt: found.preposition.meaning === 'in',
-    }),
+    location: location && textOf({ ...location, from: location.nameFrom }).replace(ARTICLE, ''),
+    preposition: location?.meaning,
     parts,
+    isAllFilters: all.every(filtersOf),
   };
+}
+
+/** Turns typed text into filters, a location phrase and the remaining text. */
+export function parseSearch(typed: string, kindWords?: KindWords): ParsedSearch {
+  return parse(typed, kindWords, afterPreposition);
+}
+
+/** Takes the remaining text for a location, though no "near" says so. */
+export function parseWithBareLocation(typed: string, kindWords?: KindWords): ParsedSearch {
+  return parse(typed, kindWords, besideFilters);
 }

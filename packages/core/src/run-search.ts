@@ -5,7 +5,7 @@ import type { ParsedSearch, SearchPart } from './parse-search';
 import {
   asTyped,
   byExactName,
-  byWholeWords,
+  withoutHalfTypedPhrase,
   withSlipsForgiven,
   withSpacesPutBack,
   type Search,
@@ -15,11 +15,15 @@ import type { VenueQuery } from './venue-filters';
 // The steps of a search, which are the same on the server and on a phone that is offline.
 
 /** Across a large city. From further away, a slip is likelier than that venue being meant. */
-const FURTHER_OFF_M = 25_000;
+export const FURTHER_OFF_M = 25_000;
 const MOST_FURTHER_OFF = 5;
 
+export interface NamedSpot extends LatLon {
+  name: string;
+}
+
 export interface Understood extends SearchPart {
-  location?: LatLon & { name: string };
+  location?: NamedSpot;
 }
 
 export interface UnderstoodSearch extends Search {
@@ -30,23 +34,7 @@ export interface UnderstoodSearch extends Search {
 export interface ReadText {
   parsed: ParsedSearch;
   kindWords?: KindWords;
-  location?: Understood['location'];
-}
-
-/** Where no map knows a location: the nearest park of that name, or else a venue at that address. */
-export function locateByVenues(
-  finder: VenueFinder<LatLon>,
-  { lat, lon, at }: VenueQuery,
-  { location: text = '', isLocationInDoubt }: ParsedSearch,
-): Understood['location'] {
-  const query = { lat, lon, at, radius: FURTHER_OFF_M };
-  const search = { query, text, vocabulary: vocabularyOf() };
-  const park = byExactName({ ...search, query: { ...query, category: ['park'] } });
-  for (const criteria of [park, !isLocationInDoubt && byWholeWords(search)]) {
-    const [venue] = criteria ? finder.nearest(criteria, 1) : [];
-    if (venue) return { name: text, lat: venue.lat, lon: venue.lon };
-  }
-  return undefined;
+  location?: NamedSpot;
 }
 
 /** Takes the text for what it means, unless a venue within reach is really called that. */
@@ -57,16 +45,16 @@ export function understand(
 ): UnderstoodSearch {
   const vocabulary = vocabularyOf(kindWords);
   const literal = { query, text: query.q ?? '', vocabulary, understood: [] };
+  if (parsed.text === literal.text) return literal;
   const understood = parsed.parts.flatMap((part): Understood[] => {
     if (part.filters) return [part];
     return location ? [{ ...part, location }] : [];
   });
-  if (parsed.parts.length === 0) return literal;
-  const named = (parsed.text || parsed.location) && byExactName(literal);
+  const named = !parsed.isAllFilters && byExactName(literal);
   if (named && finder.nearest(named, 1).length > 0) return literal;
   return {
     query: location ? { ...query, lat: location.lat, lon: location.lon } : query,
-    meant: parsed.filters,
+    meant: parsed.parts.length > 0 ? parsed.filters : undefined,
     text: location ? parsed.text : `${parsed.text} ${parsed.location ?? ''}`.trim(),
     vocabulary,
     understood,
@@ -90,7 +78,7 @@ export function attempt<Hit>(
   search: Search,
   findsAny = (criteria: Criteria): boolean => finder.nearest(criteria, 1).length > 0,
 ): Outcome<Hit> {
-  for (const read of [asTyped, withSpacesPutBack]) {
+  for (const read of [asTyped, withSpacesPutBack, withoutHalfTypedPhrase]) {
     const criteria = read(search);
     if (criteria && findsAny(criteria)) return { criteria, closeMatches: false, furtherOff: [] };
   }

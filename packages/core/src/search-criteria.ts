@@ -1,5 +1,6 @@
 import type { Criteria } from './criteria';
-import type { Vocabulary } from './kind-words';
+import { keysOf, type Vocabulary } from './kind-words';
+import { startsAPhrase } from './search-phrases';
 import { asksThatDogsAreWelcome, readingsOf } from './search-words';
 import { canForgive } from './slips';
 import {
@@ -100,6 +101,13 @@ export function withSpacesPutBack(search: Search): Criteria | undefined {
     search,
     splits.map((terms) => plain(terms, {})),
   );
+}
+
+/** The list stays while "vet" grows into "vet open now". */
+export function withoutHalfTypedPhrase(search: Search): Criteria | undefined {
+  const { query, meant, text } = search;
+  const isLast = meant && text && query.q?.trimEnd().endsWith(text);
+  return isLast && keysOf(text).some(startsAPhrase) ? criteriaOf(search, []) : undefined;
 }
 
 export function withSlipsForgiven(search: Search): Criteria | undefined {

@@ -15,8 +15,10 @@ const SEPARATORS = /[\s,;/]+/g;
 const PIECE_LENGTH = 10;
 const CONJUNCTIONS = ['and', 'und'];
 // What every search here means anyway.
-const DOGS_WELCOME = /\b(dog|pet)s?([\s-]*friendly| allowed| welcome)\b/gi;
-const NEARBY = /\b((near|around|close to) (me|here)|nearby|nearest|closest)\b/gi;
+const DOGS_WELCOME =
+  /\b((dog|pet)s?([\s-]*friendly|( are)? (allowed|welcome))|hundefreundlich\w*|hunde erlaubt)\b/gi;
+const NEARBY =
+  /\b((near|around|close to) (me|us|here|home|my location)|in my area|near ?by|close by|nearest|closest|in der nähe(?! vo))\b/gi;
 
 /** Cuts a text into words in each way that its punctuation allows: "l osteria", "losteria". */
 function cuttingsOf(spelling: string): string[][] {

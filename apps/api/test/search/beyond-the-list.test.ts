@@ -87,13 +87,18 @@ test('each way out of an empty list has the count that taking it gives', async (
   ]);
 });
 
-test('someone far from any place is offered the nearest covered city, not a stray', async () => {
+test('someone far from any place is offered the nearest covered city, not a stray or samples', async () => {
   const berlin = { lat: 52.52, lon: 13.4 };
   const { server, member } = await startSearching(
     ['A', 'B', 'C', 'D', 'E'].map((name) => cafe(name)),
     berlin,
   );
   await importVenues(server, [{ lat: 50.11, lon: 8.68, tags: cafe('Stray') }]);
+  const london = { lat: 51.51, lon: -0.13 };
+  await importSamples(
+    server,
+    [...'ABCDE'].map((name) => ({ ...london, tags: cafe(name) })),
+  );
   const { nearestCity } = await member.call(venueSearchEndpoints.waysOut, {
     query: { lat: 48.85, lon: 2.35 },
   });

@@ -1,6 +1,6 @@
 import { searchKept } from '@pet-friends/core/kept-venues';
-import { parseSearch } from '@pet-friends/core/parse-search';
 import { attempt, understand } from '@pet-friends/core/run-search';
+import { parseAmong } from '@pet-friends/core/search-location';
 import { CATEGORY_OF_KIND, VENUE_CATEGORIES, VENUE_KINDS } from '@pet-friends/core/venue-kinds';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -136,7 +136,7 @@ test.each(Object.entries(REGIONS))('search equals a scan of every venue %s', asy
     fc.property(filters, fc.integer({ min: 30, max: 200 }), (chosen, pageSize) => {
       const query = { ...spot(), ...chosen };
       const expected = searchKept(kept, query);
-      const search = understand(index, query, { parsed: parseSearch(query.q ?? '') });
+      const search = understand(index, query, parseAmong(index, query));
       const { criteria, closeMatches, furtherOff } = attempt(index, search);
       const hits = [];
       for (let isMore = criteria; isMore;) {

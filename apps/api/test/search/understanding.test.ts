@@ -1,7 +1,6 @@
-import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { expect, test } from 'vitest';
 import { importVenues } from '../support/venues';
-import { cafe, HERE, north, startSearching, vet } from './searching';
+import { cafe, north, startSearching, vet } from './searching';
 
 const OPEN = { opening_hours: '24/7' };
 const SHUT = { opening_hours: '20:00-23:00' };
@@ -60,34 +59,36 @@ test('a venue that is really called so is still found', async () => {
   expect(await names({ q: 'park lane' })).toEqual(['Ames']);
 });
 
-test('"near" moves the search to a location, or is text where there is none such', async () => {
-  const { server, member, search, names } = await startSearching([
-    cafe('Home Cup', { 'addr:street': 'Quillgasse' }),
-    cafe('Other Cup'),
+test('the words of a sentence, and a phrase that is half typed, empty no list', async () => {
+  const { names } = await startSearching([
+    cafe('Amber', OPEN),
+    cafe('Basil', SHUT),
+    vet('Cedar', OPEN),
+    vet('Dune', SHUT),
+    { leisure: 'dog_park', name: 'Elm', barrier: 'fence' },
+    { amenity: 'restaurant', name: 'The Good Dog' },
+    { amenity: 'restaurant', name: 'Best Food' },
   ]);
-  const potsdam = { lat: 52.399, lon: 13.066 };
-  await importVenues(server, [
-    { ...potsdam, tags: cafe('Far Cup', OPEN) },
-    { ...north(50, potsdam), tags: vet('Far Vet', OPEN) },
-  ]);
-  const q = 'cafe near Potsdam open now';
-  const { venues, understood } = await search({ q });
-  expect(venues).toMatchObject([{ name: 'Far Cup' }]);
-  expect(venues[0].distanceM).toBeLessThan(500);
-  expect(understood.at(-1)).toMatchObject({
-    typed: 'near Potsdam',
-    textWithout: 'cafe open now',
-    location: { name: 'Potsdam' },
-  });
-  expect(await member.call(venueSearchEndpoints.count, { query: { ...HERE, q } })).toEqual({
-    total: 1,
-  });
-  expect(await search({ q: 'cafe near Quillgasse' })).toMatchObject({
-    venues: [{ name: 'Home Cup', distanceM: 0 }, { name: 'Other Cup' }],
-    understood: [{}, { location: { name: 'Quillgasse' } }],
-  });
-  expect(await names({ q: 'cafe near quillg' })).toEqual(['Home Cup']);
-  expect((await search({ q: 'cafe near quillg' })).understood).toHaveLength(1);
+  for (const [q, ...expected] of [
+    ['where can I get coffee?', 'Amber', 'Basil'],
+    ['cafe with my dog', 'Amber', 'Basil'],
+    ['hundefreundliches Café in der Nähe', 'Amber', 'Basil'],
+    ['cafe open on Sunday', 'Amber', 'Basil'],
+    ['find a vet near home', 'Cedar', 'Dune'],
+    ['vet ope', 'Cedar', 'Dune'],
+    ['vet open n', 'Cedar'],
+    ['24h vet', 'Cedar'],
+    ['Tierarzt geöffnet', 'Cedar'],
+    ['off-leash area', 'Elm'],
+    ['eingezäunter Hundeauslauf', 'Elm'],
+    ['somewhere to eat', 'The Good Dog', 'Best Food'],
+    ['good dog', 'The Good Dog'],
+    ['best food', 'Best Food'],
+    ['vet xq'],
+  ]) {
+    expect.soft(await names({ q }), q).toEqual(expected);
+  }
+  expect(await names({ q: 'dog friendly places near me' })).toHaveLength(7);
 });
 
 test("words for kinds work in the country's languages and in the member's own", async () => {

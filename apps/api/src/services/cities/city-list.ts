@@ -6,6 +6,7 @@ import {
   RADIANS_PER_DEGREE,
   type LatLon,
 } from '@pet-friends/core/distance';
+import { foldedForms } from '@pet-friends/core/fold-text';
 import Sqlite from 'better-sqlite3';
 
 // The build writes this file. It is the same on every server, and no part of the operator's data.
@@ -14,6 +15,9 @@ const list = new Sqlite(createRequire(import.meta.url).resolve('#city-list'), { 
 const CITY = 'id, name, region, country, lat, lon, timeZone';
 /** Sorts after every character of a name. */
 const LAST_CHARACTER = '\u{10ffff}';
+const NO_LIMIT = -1;
+/** A map may put a city's centre elsewhere than the list does. */
+const SAME_CITY_M = 6000;
 
 export interface NamedCity extends City {
   /** Such as `US.IL`. */
@@ -75,4 +79,13 @@ export function citiesNamed(foldedText: string, limit: number): NamedCity[] {
     }
   }
   return [...ranks].slice(0, limit).map(cityAt);
+}
+
+/** Whether the city at a position has this whole name, in any language. */
+export function isCityCalled(position: LatLon, name: string): boolean {
+  const [folded = ''] = foldedForms(name);
+  return [0, 1]
+    .flatMap((isAlternate) => ranksByName.all(isAlternate, folded, folded, NO_LIMIT))
+    .map(cityAt)
+    .some((city) => metresBetween(city, position) <= SAME_CITY_M);
 }

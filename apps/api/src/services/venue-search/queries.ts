@@ -1,25 +1,25 @@
 import type { VenueSearchInput } from '@pet-friends/contracts/venue-search';
 import type { Criteria } from '@pet-friends/core/criteria';
-import { metresBetween, type LatLon } from '@pet-friends/core/distance';
-import { foldedForms } from '@pet-friends/core/fold-text';
-import { keysOf } from '@pet-friends/core/kind-words';
-import { parseSearch, type ParsedSearch } from '@pet-friends/core/parse-search';
+import { parseSearch } from '@pet-friends/core/parse-search';
 import {
-  locateByVenues,
   understand,
+  type NamedSpot,
   type ReadText,
   type UnderstoodSearch,
 } from '@pet-friends/core/run-search';
+import { chooseLocation, parseAmong } from '@pet-friends/core/search-location';
 import { DAY_MS } from '@pet-friends/core/time';
 import { MAX_RADIUS_M, type VenueQuery } from '@pet-friends/core/venue-filters';
 import { YEAR_DAYS } from '@/search/hours/venue-hours';
 import { fieldError } from '@/services/app-error';
-import { citiesNamed } from '@/services/cities/city-list';
+import { isCityCalled } from '@/services/cities/city-list';
 import type { Context } from '@/services/context';
 import { kindWordsFor } from './kind-words';
 
 /** `lang` is the member's language. */
 export type Query = VenueQuery & { lang?: string };
+
+const LOCATIONS_TRIED = 10;
 
 export const NO_TEXT: ReadText = { parsed: parseSearch('') };
 
@@ -53,32 +53,29 @@ export function toQuery(input: VenueSearchInput, now: number): Query {
   } satisfies Record<keyof VenueSearchInput, unknown>;
 }
 
-async function locate(
-  { venueSearch: { index } }: Context,
-  query: Query,
-  parsed: ParsedSearch,
-): Promise<ReadText['location']> {
-  const { location: q = '', isLocationInDoubt } = parsed;
-  const [found] = citiesNamed(foldedForms(q)[0] ?? '', 1);
-  if (found) {
-    const isExact = keysOf(found.name).some((key) => keysOf(q).includes(key));
-    // Half a name fits some town somewhere in the world.
-    const isLikely = !isLocationInDoubt && metresBetween(query, found) <= MAX_RADIUS_M;
-    if (isExact || isLikely) return { name: found.name, lat: found.lat, lon: found.lon };
-  }
-  const nearest = (criteria: Criteria, limit: number): LatLon[] =>
-    index.listed(index.nearest(criteria, limit), query.at);
-  return locateByVenues({ nearest }, query, parsed);
-}
-
 /** Parses a query's text in the languages that apply, and looks up the location that it names. */
-export async function readText(context: Context, query: Query): Promise<ReadText> {
+export async function readText(
+  { venueSearch: { index }, cityMap }: Context,
+  query: Query,
+): Promise<ReadText> {
   if (!query.q) return NO_TEXT;
-  const country = context.venueSearch.index.countryAround(query, MAX_RADIUS_M);
-  const kindWords = kindWordsFor(country, query.lang);
-  const parsed = parseSearch(query.q, kindWords);
-  const location = parsed.location ? await locate(context, query, parsed) : undefined;
-  return { parsed, kindWords, location };
+  const { lat, lon, lang } = query;
+  const text = parseAmong(
+    index,
+    query,
+    kindWordsFor(index.countryAround(query, MAX_RADIUS_M), lang),
+  );
+  const { location: q } = text.parsed;
+  if (!q) return text;
+
+  const found = await cityMap.findLocations({ q, lat, lon, limit: LOCATIONS_TRIED });
+  const suggested = found.map((one) => ({
+    ...one,
+    isNamedCity: one.kind === 'city' && isCityCalled(one, q),
+  }));
+  const nearest = (criteria: Criteria, limit: number): NamedSpot[] =>
+    index.listed(index.nearest(criteria, limit), query.at);
+  return { ...text, location: chooseLocation({ nearest }, query, text, suggested) };
 }
 
 export async function readSearch(context: Context, query: Query): Promise<UnderstoodSearch> {

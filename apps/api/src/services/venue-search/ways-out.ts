@@ -23,12 +23,22 @@ function nearestCoveredCity(
   from: LatLon,
   at: number,
 ): (City & { distanceM: number }) | null {
-  const nearest = (centre: LatLon, radius: number, limit: number): Hit[] =>
+  // Once there are real venues, nobody is sent abroad to look at samples.
+  const hasOnlySamples = index.census().venues === 0;
+  const nearest = (
+    centre: LatLon,
+    radius: number,
+    limit: number,
+    withSamples = hasOnlySamples,
+  ): Hit[] =>
     index.nearest(
-      venuesWhere({ from: centre, radius, at }, ({ dogPolicy }) => dogPolicy !== 'no'),
+      venuesWhere(
+        { from: centre, radius, at },
+        ({ dogPolicy, sample }) => dogPolicy !== 'no' && (withSamples || !sample),
+      ),
       limit,
     );
-  if (nearest(from, MAX_RADIUS_M, 1).length > 0) return null;
+  if (nearest(from, MAX_RADIUS_M, 1, true).length > 0) return null;
 
   const venues = index.listed(nearest(from, Infinity, VENUES_TRIED), at);
   const inCompany = venues.filter(

@@ -34,6 +34,18 @@ const KIND_OF_PRESET: Record<string, VenueKind> = {
   'tourism/camp_site': 'stay',
   'amenity/animal_boarding': 'boarding',
 };
+/** What owners type, and iD lacks. */
+const FURTHER_WORDS: Record<string, [words: string, kind: VenueKind][]> = {
+  de: [
+    ['Hundeauslauf, Hundeauslaufgebiet, Hundefreilauf, Hundeplatz, Hundespielplatz', 'dog_park'],
+    ['Hundestrand, Hundebadestelle', 'beach'],
+    ['Tierbedarf, Tierfutter, Hundefutter', 'pet_shop'],
+    ['Hundeschule, Hundetrainer', 'training'],
+    ['Hundepension', 'boarding'],
+  ],
+  fi: [['koira-aitaus', 'dog_park']],
+  fr: [['glacier', 'ice_cream']],
+};
 /** Their terms are dishes, drinks and the names of parks: "Pizzeria" must not list every restaurant. */
 const LOOSE_TERMS: VenueKind[] = ['restaurant', 'pub', 'park', 'boarding'];
 /** So short a term is more often "cat" or "tea" than a kind of venue. */
@@ -79,7 +91,14 @@ function readLocale(locale: string): [word: string, kind: VenueKind][] {
   const all = [...listed('names'), ...listed('telling')];
   const isPartOfAnother = ([term, kind]: [string, VenueKind]): boolean =>
     all.some(([word, other]) => other !== kind && word.includes(term));
-  return [...listed('telling').filter((one) => !isPartOfAnother(one)), ...listed('names')];
+  const further = (FURTHER_WORDS[locale] ?? []).flatMap(([words, kind]) =>
+    keysIn(words).map((word): [string, VenueKind] => [word, kind]),
+  );
+  return [
+    ...listed('telling').filter((one) => !isPartOfAnother(one)),
+    ...listed('names'),
+    ...further,
+  ];
 }
 
 const kindsByLanguage = new Map<string, Map<string, VenueKind>>();
