@@ -12,6 +12,8 @@ export interface Criteria {
   readings?: Reading[];
   /** The flags of `matchText`, any of which lets in a venue of these traits. With 0, none does. */
   needs(traits: VenueTraits): number;
+  /** Criteria with one key have the same `needs`, whose answers may therefore be kept. */
+  needsKey?: string;
   /** Asked last, being the dearest test. */
   hoursPass?: (state: OpenState, traits: VenueTraits, flags: number) => boolean;
 }
@@ -24,8 +26,9 @@ export interface VenueFinder<Hit> {
 
 /** Every venue around a position whose traits pass a test. */
 export function venuesWhere(
-  around: Pick<Criteria, 'from' | 'radius' | 'at'>,
-  passes: (traits: VenueTraits) => boolean = () => true,
+  { from, radius, at }: Pick<Criteria, 'from' | 'radius' | 'at'>,
+  passes?: (traits: VenueTraits) => boolean,
 ): Criteria {
-  return { ...around, needs: (traits) => (passes(traits) ? FOUND : 0) };
+  const needs: Criteria['needs'] = (traits) => (passes?.(traits) === false ? 0 : FOUND);
+  return { from, radius, at, needs, needsKey: passes ? undefined : 'all' };
 }

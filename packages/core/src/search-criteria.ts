@@ -5,6 +5,7 @@ import { asksThatDogsAreWelcome, readingsOf } from './search-words';
 import { canForgive } from './slips';
 import {
   countsAsOpen,
+  keyOfFilters,
   traitsPass,
   type VenueFilters,
   type VenueQuery,
@@ -78,6 +79,7 @@ function criteriaOf(search: Search, readings: Reading[]): Criteria {
     at: query.at,
     readings: readings.length > 0 ? readings : undefined,
     needs,
+    needsKey: `${keyOfFilters(query)} ${meant && keyOfFilters(meant)} ${hidesEveryBan} ${within}`,
     hoursPass: query.openNow || meant?.openNow ? hoursPass : undefined,
   };
 }

@@ -75,6 +75,17 @@ export function traitsPass(filters: VenueFilters, venue: VenueTraits): boolean {
   return (!fenced || dogFacts.fenced === 'yes') && (!offLeash || dogFacts.leash === 'off_leash');
 }
 
+/** The same for filters that `traitsPass` cannot tell apart. The type checker asks for each new one. */
+export function keyOfFilters(filters: VenueFilters): string {
+  const { category, kind, minRating, dogs, dogSize, outdoorSeating, waterBowl, fenced, offLeash } =
+    filters;
+  // prettier-ignore
+  const judged: Record<Exclude<keyof VenueFilters, 'openNow' | 'unknownHours'>, unknown> = {
+    category, kind, minRating, dogs, dogSize, outdoorSeating, waterBowl, fenced, offLeash,
+  };
+  return Object.values(judged).join(';');
+}
+
 /** Whether a venue in this state passes `openNow`. */
 export function countsAsOpen(
   state: OpenState,

@@ -1,51 +1,14 @@
-import { EXTENT, Rows, type RowRef } from './rows';
-import type { Shelf } from './shelf';
+import type { RowRef } from './rows';
+import type { TextStore } from './text-store';
 import { widened, type Point } from './sphere';
-import { WordIndex } from './word-index';
+import { halve, Tile, type Axis } from './tile';
 
 const TILE_CAPACITY = 512;
-
-/** A searchable set of neighbouring venues. */
-export class Tile {
-  /** The most that an outline here reaches from its venue's point. */
-  readonly extentM: number = 0;
-  private wordIndex: WordIndex | undefined = undefined;
-
-  constructor(readonly rows: Rows) {
-    for (let row = 0; row < rows.count; row += 1) {
-      this.extentM = Math.max(this.extentM, rows.get(row, EXTENT));
-    }
-  }
-
-  /** Built at the first call. */
-  words(): WordIndex {
-    return (this.wordIndex ??= new WordIndex(this.rows));
-  }
-}
 
 export interface TileVisitor {
   /** The squared chord beyond which nothing is wanted. It may shrink as the visit goes on. */
   readonly reach: number;
   visit(tile: Tile): void;
-}
-
-type Axis = 0 | 1 | 2;
-
-/** Through the venues' mean, across the axis along which they spread most. */
-function cutThrough(refs: RowRef[]): { axis: Axis; middle: number } {
-  let best = { axis: 0 as Axis, middle: 0, spread: -1 };
-  for (const axis of [0, 1, 2] as const) {
-    let [sum, least, most] = [0, Infinity, -Infinity];
-    for (const { rows, row } of refs) {
-      const value = rows.coordinate(row, axis);
-      sum += value;
-      least = Math.min(least, value);
-      most = Math.max(most, value);
-    }
-    if (most - least > best.spread)
-      best = { axis, middle: sum / refs.length, spread: most - least };
-  }
-  return best;
 }
 
 /** A node of a k-d tree: a box that holds one tile of venues or, if they are too many, two halves. */
@@ -59,21 +22,18 @@ export class Cell {
   private extentM = 0;
 
   /** Takes copies of these venues. It yields each leaf as that is done, so the caller can pause. */
-  *fill(refs: RowRef[], shelf: Shelf): Generator<Cell> {
-    if (refs.length > TILE_CAPACITY) {
-      const { axis, middle } = cutThrough(refs);
-      const [low, high]: [RowRef[], RowRef[]] = [[], []];
-      for (const ref of refs) (ref.rows.coordinate(ref.row, axis) < middle ? low : high).push(ref);
-      // Venues on one spot cannot be parted, so their tile grows instead.
-      if (low.length > 0 && high.length > 0) {
-        [this.axis, this.middle, this.low, this.high] = [axis, middle, new Cell(), new Cell()];
-        yield* this.low.fill(low, shelf);
-        yield* this.high.fill(high, shelf);
-        this.extentM = Math.max(this.low.extentM, this.high.extentM);
-        return;
-      }
+  *fill(refs: RowRef[], texts: TextStore): Generator<Cell> {
+    // Venues on one spot cannot be parted, so their tile grows instead.
+    const halves = refs.length > TILE_CAPACITY && halve(refs);
+    if (halves) {
+      [this.axis, this.middle] = [halves.axis, halves.middle];
+      [this.low, this.high] = [new Cell(), new Cell()];
+      yield* this.low.fill(halves.low, texts);
+      yield* this.high.fill(halves.high, texts);
+      this.extentM = Math.max(this.low.extentM, this.high.extentM);
+      return;
     }
-    this.tile = new Tile(Rows.gather(refs, shelf));
+    this.tile = new Tile(refs, texts);
     this.extentM = this.tile.extentM;
     yield this;
   }

@@ -1,15 +1,18 @@
+import { LRUCache } from 'lru-cache';
 import { MOST_SCHEDULES } from '../hours/venue-hours';
 import type { GoneVenue, IndexedVenue } from '../indexed-venue';
 import { takeBreaks } from './breaks';
-import { Cell, type Tile } from './cell';
+import { Cell } from './cell';
 import { Census } from './census';
 import { entryOf } from './entries';
 import { Globe } from './globe';
 import { CHAIN, GONE, NUMBER, Rows, TRAITS, type Entry, type RowRef } from './rows';
 import { Pool, type Pools, type SharedHours, type SharedTraits } from './shared-parts';
-import { Shelf } from './shelf';
+import { TextStore } from './text-store';
+import type { Tile } from './tile';
 
 const MOST_BATCH_ROWS = 1024;
+const MOST_NOTED_FILTERS = 1000;
 
 /** The new venues of some leaves, gathered out of sight of searches. */
 interface Update {
@@ -24,10 +27,10 @@ function growTo<Value>(list: Value[], index: number, filler: Value): void {
 }
 
 /** Batches grow, so that a village wastes little room and a city needs few of them. */
-function addTo(batches: Rows[], entry: Entry, shelf: Shelf): void {
+function addTo(batches: Rows[], entry: Entry, texts: TextStore): void {
   let batch = batches.at(-1);
   if (!batch || batch.isFull) {
-    batch = new Rows(Math.min(MOST_BATCH_ROWS, 16 * (batches.length + 1)), shelf);
+    batch = new Rows(Math.min(MOST_BATCH_ROWS, 16 * (batches.length + 1)), texts);
     batches.push(batch);
   }
   batch.add(entry);
@@ -49,9 +52,19 @@ export class Holdings implements Pools {
   private readonly newTiles: Tile[] = [];
   private preparedHours = 0;
   private isPreparing = false;
-  private readonly shelf = new Shelf();
+  private readonly texts = new TextStore();
   /** By venue number. */
   private readonly homes: (Cell | undefined)[] = [];
+  private readonly notes = new LRUCache<string, Uint8Array>({ max: MOST_NOTED_FILTERS });
+
+  /** A byte for each traits id, which starts at 0 and is kept for later callers with the same key. */
+  notesByTraits(key: string | undefined): Uint8Array {
+    const kept = key === undefined ? undefined : this.notes.get(key);
+    if (kept && kept.length > this.traits.lastId) return kept;
+    const fresh = new Uint8Array(this.traits.lastId + 1);
+    if (key !== undefined) this.notes.set(key, fresh);
+    return fresh;
+  }
 
   async update(pages: AsyncIterable<Iterable<IndexedVenue | GoneVenue>>): Promise<void> {
     const update: Update = { arrivals: new Map(), isTaken: [] };
@@ -104,7 +117,7 @@ export class Holdings implements Pools {
     isTaken[number] = true;
     let batches = arrivals.get(leaf);
     if (!batches) arrivals.set(leaf, (batches = []));
-    addTo(batches, entry, this.shelf);
+    addTo(batches, entry, this.texts);
   }
 
   private count({ rows, row }: RowRef, count: 1 | -1): void {
@@ -124,7 +137,7 @@ export class Holdings implements Pools {
       }
     }
     const draft = new Cell();
-    for (const part of draft.fill(refs, this.shelf)) {
+    for (const part of draft.fill(refs, this.texts)) {
       const rows = part.tile?.rows;
       if (part.tile) this.newTiles.push(part.tile);
       const home = part === draft ? leaf : part;

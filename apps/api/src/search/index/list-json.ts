@@ -2,9 +2,9 @@ import type { Hit } from './collectors';
 import type { Holdings } from './holdings';
 import { CHAIN, HOURS, LABEL_BYTES, RATING_COUNT, TRAITS } from './rows';
 
-const RATING_COUNT_KEY = Buffer.from(',"ratingCount":');
 const BRANCHES_KEY = Buffer.from(',"welcomingBranches":');
 const COMMA = 0x2c;
+const CLOSING_BRACE = 0x7d;
 const ZERO = 0x30;
 /** More than the keys and numbers of one list item take. */
 const ITEM_ROOM = 80;
@@ -12,6 +12,7 @@ const SLAB_BYTES = 1024 * 1024;
 
 // Replies are cut one after another from a slab, which saves allocating each.
 let slab = Buffer.alloc(0);
+let view: DataView = new DataView(slab.buffer);
 let start = 0;
 let end = 0;
 
@@ -19,6 +20,7 @@ function makeRoom(bytes: number): void {
   if (end + bytes <= slab.length) return;
   const written = slab.subarray(start, end);
   slab = Buffer.allocUnsafeSlow(Math.max(2 * (written.length + bytes), SLAB_BYTES));
+  view = new DataView(slab.buffer);
   [start, end] = [0, written.copy(slab)];
 }
 
@@ -48,6 +50,8 @@ export function listJson(
 ): Buffer {
   start = end;
   writeText(`${before}[`);
+  // Labels lie all over memory. Asked for in one short loop, they are fetched side by side.
+  for (const { rows, row } of hits) rows.prefetchLabel(row);
   for (const hit of hits) {
     const { rows, row } = hit;
     const { traits, json } = holdings.traits.get(rows.get(row, TRAITS)).at(at);
@@ -55,16 +59,16 @@ export function listJson(
     const branches = holdings.census.hintFor(rows.get(row, CHAIN), traits);
     makeRoom(rows.get(row, LABEL_BYTES) + json.length + hoursJson.length + ITEM_ROOM);
     if (hit !== hits[0]) slab[end++] = COMMA;
-    end += rows.copyLabel(row, slab, end);
-    writeBytes(RATING_COUNT_KEY);
+    end += rows.copyLabel(row, view, end);
+    writeBytes(json);
+    writeWholeNumber(Math.round(hit.millimetres / 1000));
+    writeBytes(hoursJson);
     writeWholeNumber(rows.get(row, RATING_COUNT));
     if (branches) {
       writeBytes(BRANCHES_KEY);
       writeWholeNumber(branches);
     }
-    writeBytes(json);
-    writeWholeNumber(Math.round(hit.millimetres / 1000));
-    writeBytes(hoursJson);
+    slab[end++] = CLOSING_BRACE;
   }
   writeText(`]${after}`);
   return slab.subarray(start, end);

@@ -1,6 +1,6 @@
 import type { Outline } from '@pet-friends/core/outline';
 import type { Extras, Label } from '../indexed-venue';
-import type { Shelf } from './shelf';
+import type { TextStore } from './text-store';
 import type { Point } from './sphere';
 
 /** A venue as the index takes it in. */
@@ -41,12 +41,12 @@ export interface RowRef {
 /** Venues packed into flat arrays, which cost the garbage collector nothing and scan quickly. */
 export class Rows {
   count = 0;
-  readonly points: Float64Array;
+  private readonly points: Float64Array;
   private readonly fields: Uint32Array;
 
   constructor(
     private readonly capacity: number,
-    private readonly shelf: Shelf,
+    private readonly texts: TextStore,
   ) {
     const fieldsAt = capacity * 3 * Float64Array.BYTES_PER_ELEMENT;
     const memory = new ArrayBuffer(
@@ -56,22 +56,16 @@ export class Rows {
     this.fields = new Uint32Array(memory, fieldsAt);
   }
 
-  static gather(refs: RowRef[], shelf: Shelf): Rows {
-    const gathered = new Rows(refs.length, shelf);
-    for (const ref of refs) gathered.append(ref);
-    return gathered;
-  }
-
   get isFull(): boolean {
     return this.count === this.capacity;
   }
 
   get(row: number, field: number): number {
-    return this.fields[row * FIELD_COUNT + field] as number;
+    return this.fields[field * this.capacity + row] as number;
   }
 
   set(row: number, field: number, value: number): void {
-    this.fields[row * FIELD_COUNT + field] = value;
+    this.fields[field * this.capacity + row] = value;
   }
 
   coordinate(row: number, axis: number): number {
@@ -82,13 +76,24 @@ export class Rows {
     return [this.coordinate(row, 0), this.coordinate(row, 1), this.coordinate(row, 2)];
   }
 
+  squaredChord(row: number, to: Point): number {
+    const dx = this.coordinate(row, 0) - to[0];
+    const dy = this.coordinate(row, 1) - to[1];
+    const dz = this.coordinate(row, 2) - to[2];
+    return dx * dx + dy * dy + dz * dz;
+  }
+
   isGone(row: number): boolean {
     return this.get(row, TRAITS) === GONE;
   }
 
+  prefetchLabel(row: number): void {
+    this.texts.prefetch(this.get(row, ADDRESS), this.get(row, LABEL_BYTES));
+  }
+
   /** Returns the number of bytes copied. */
-  copyLabel(row: number, target: Buffer, at: number): number {
-    return this.shelf.copy(this.get(row, ADDRESS), this.get(row, LABEL_BYTES), target, at);
+  copyLabel(row: number, target: DataView, at: number): number {
+    return this.texts.copy(this.get(row, ADDRESS), this.get(row, LABEL_BYTES), target, at);
   }
 
   labelAt(row: number): Label {
@@ -102,7 +107,7 @@ export class Rows {
   }
 
   outlineAt(row: number): Outline {
-    const { outlines } = this.shelf;
+    const { outlines } = this.texts;
     const address = this.get(row, ADDRESS);
     let outline = outlines.get(address);
     if (!outline) outlines.set(address, (outline = this.extrasAt(row).outline as Outline));
@@ -118,12 +123,22 @@ export class Rows {
 
   add(entry: Entry): void {
     const row = this.count++;
-    const [address, labelBytes, extrasBytes] = this.shelf.put(entry.label, entry.extras);
+    const [address, labelBytes, extrasBytes] = this.texts.put(entry.label, entry.extras);
     this.set(row, ADDRESS, address);
     this.set(row, LABEL_BYTES, labelBytes);
     this.set(row, EXTRAS_BYTES, extrasBytes);
     this.points.set(entry.point, row * 3);
     this.setNumbers(row, entry);
+  }
+
+  /** Copies another's row, and returns its own. */
+  append({ rows, row }: RowRef): number {
+    const own = this.count++;
+    for (let axis = 0; axis < 3; axis += 1) {
+      this.points[own * 3 + axis] = rows.coordinate(row, axis);
+    }
+    for (let field = 0; field < FIELD_COUNT; field += 1) this.set(own, field, rows.get(row, field));
+    return own;
   }
 
   /** Overwrites a row if only its numbers differ, as after a rating, and says whether it did. */
@@ -135,12 +150,12 @@ export class Rows {
   }
 
   private labelText(row: number): string {
-    return this.shelf.read(this.get(row, ADDRESS), 0, this.get(row, LABEL_BYTES));
+    return this.texts.read(this.get(row, ADDRESS), 0, this.get(row, LABEL_BYTES));
   }
 
   private extrasText(row: number): string {
     const bytes = this.get(row, EXTRAS_BYTES);
-    return this.shelf.read(this.get(row, ADDRESS), this.get(row, LABEL_BYTES), bytes);
+    return this.texts.read(this.get(row, ADDRESS), this.get(row, LABEL_BYTES), bytes);
   }
 
   private setNumbers(row: number, entry: Entry): void {
@@ -150,13 +165,5 @@ export class Rows {
     this.set(row, RATING_COUNT, entry.ratingCount);
     this.set(row, CHAIN, entry.chain);
     this.set(row, EXTENT, entry.extentM);
-  }
-
-  private append({ rows, row }: RowRef): void {
-    const own = this.count++;
-    for (let axis = 0; axis < 3; axis += 1) {
-      this.points[own * 3 + axis] = rows.coordinate(row, axis);
-    }
-    for (let field = 0; field < FIELD_COUNT; field += 1) this.set(own, field, rows.get(row, field));
   }
 }

@@ -2,18 +2,20 @@ import type { Criteria } from '@pet-friends/core/criteria';
 import { metresTo } from '@pet-friends/core/outline';
 import type { VenueKind } from '@pet-friends/core/venue-kinds';
 import { FOUND, matchText, type Wordlist } from '@pet-friends/core/venue-text';
-import type { Tile, TileVisitor } from './cell';
+import type { TileVisitor } from './cell';
 import type { Collector } from './collectors';
 import type { Holdings } from './holdings';
 import { EXTENT, GONE, HOURS, TRAITS, type Rows } from './rows';
 import type { Pools } from './shared-parts';
 import { millimetresOf, pointOf, positionOf, reachOf, widened, type Point } from './sphere';
+import type { Tile } from './tile';
 
 /** Marks an answer of `Criteria.needs`, above all its flags. */
 const ASKED = 128;
 
-// By traits id; 0 until asked. A search never waits, so all of them can share it.
-let knownNeeds = new Uint8Array(0);
+// A tile's blocks within reach, nearest first. A search never waits, so all of them can share these.
+const blockOrder: number[] = [];
+const blockGaps: number[] = [];
 
 class TileWords implements Wordlist {
   readonly count: number;
@@ -38,61 +40,90 @@ class TileWords implements Wordlist {
 class Scan implements TileVisitor {
   reach: number;
   readonly origin: Point;
+  /** By traits id; 0 until asked. */
+  private readonly knownNeeds: Uint8Array;
 
   constructor(
-    private readonly pools: Pools,
+    private readonly pools: Holdings,
     private readonly criteria: Criteria,
     private readonly collector: Collector,
   ) {
     this.origin = pointOf(criteria.from);
     this.reach = reachOf(criteria.radius * 1000);
-    if (knownNeeds.length <= pools.traits.lastId) {
-      knownNeeds = new Uint8Array(pools.traits.lastId + 1);
-    }
-    knownNeeds.fill(0)[GONE] = ASKED;
+    this.knownNeeds = pools.notesByTraits(criteria.needsKey);
+    this.knownNeeds[GONE] = ASKED;
   }
 
   visit(tile: Tile): void {
     const { readings } = this.criteria;
     const matches = readings && matchText(new TileWords(tile, this.pools), readings);
     if (readings && !matches) return;
+    const count = this.orderBlocks(tile);
+    for (let at = 0; at < count && (blockGaps[at] as number) <= Math.sqrt(this.reach); at += 1) {
+      this.visitBlock(tile, blockOrder[at] as number, matches);
+    }
+  }
+
+  /** Returns how many are within reach. */
+  private orderBlocks(tile: Tile): number {
+    const mostGap = Math.sqrt(this.reach);
+    let count = 0;
+    for (let block = 0; block < tile.blockCount; block += 1) {
+      const gap = tile.gapTo(block, this.origin);
+      if (gap > mostGap) continue;
+      let at = count++;
+      for (; at > 0 && (blockGaps[at - 1] as number) > gap; at -= 1) {
+        blockGaps[at] = blockGaps[at - 1] as number;
+        blockOrder[at] = blockOrder[at - 1] as number;
+      }
+      blockGaps[at] = gap;
+      blockOrder[at] = block;
+    }
+    return count;
+  }
+
+  private visitBlock(tile: Tile, block: number, matches: Uint8Array | undefined): void {
     const { rows, extentM } = tile;
-    const { points, count } = rows;
-    const [x, y, z] = this.origin;
-    for (let row = 0; row < count; row += 1) {
+    const { origin, knownNeeds } = this;
+    for (let row = tile.startOf(block), end = tile.startOf(block + 1); row < end; row += 1) {
       const match = matches ? (matches[row] as number) : FOUND;
       if (match === 0) continue;
-      const dx = (points[row * 3] as number) - x;
-      const dy = (points[row * 3 + 1] as number) - y;
-      const dz = (points[row * 3 + 2] as number) - z;
-      const squaredChord = dx * dx + dy * dy + dz * dz;
-      if (squaredChord > widened(this.reach, extentM && rows.get(row, EXTENT))) continue;
-      const flags = match & this.needs(rows.get(row, TRAITS));
-      if (flags !== 0) this.offer(rows, row, squaredChord, flags);
+      const traitsId = rows.get(row, TRAITS);
+      const flags = match & (knownNeeds[traitsId] || this.askNeeds(traitsId));
+      if (flags === 0) continue;
+      const squaredChord = rows.squaredChord(row, origin);
+      const ownExtentM = extentM && rows.get(row, EXTENT);
+      if (squaredChord > widened(this.reach, ownExtentM) || !this.hoursPass(rows, row, flags))
+        continue;
+      this.offer(rows, row, ownExtentM ? this.toEdge(rows, row) : millimetresOf(squaredChord));
     }
   }
 
-  private needs(traitsId: number): number {
+  private askNeeds(traitsId: number): number {
     const { criteria, pools } = this;
-    return (knownNeeds[traitsId] ||=
-      ASKED | criteria.needs(pools.traits.get(traitsId).at(criteria.at).traits));
+    const { traits } = pools.traits.get(traitsId).at(criteria.at);
+    const needs = criteria.needs(traits);
+    // The next search may be for another season.
+    if (!traits.dogSeasons) this.knownNeeds[traitsId] = ASKED | needs;
+    return needs;
   }
 
-  /** The dear tests, for a venue that has passed the cheap ones. */
-  private offer(rows: Rows, row: number, squaredChord: number, flags: number): void {
-    const { collector, pools } = this;
-    const { from, radius, at, hoursPass } = this.criteria;
-    if (hoursPass) {
-      const state = pools.hours.get(rows.get(row, HOURS)).stateAt(at);
-      if (!hoursPass(state, pools.traits.get(rows.get(row, TRAITS)).traits, flags)) return;
-    }
-    const millimetres =
-      rows.get(row, EXTENT) === 0
-        ? millimetresOf(squaredChord)
-        : Math.round(
-            1000 *
-              metresTo({ ...positionOf(rows.pointAt(row)), outline: rows.outlineAt(row) }, from),
-          );
+  private hoursPass(rows: Rows, row: number, flags: number): boolean {
+    const { at, hoursPass } = this.criteria;
+    if (!hoursPass) return true;
+    const state = this.pools.hours.get(rows.get(row, HOURS)).stateAt(at);
+    return hoursPass(state, this.pools.traits.get(rows.get(row, TRAITS)).traits, flags);
+  }
+
+  /** In millimetres. */
+  private toEdge(rows: Rows, row: number): number {
+    const venue = { ...positionOf(rows.pointAt(row)), outline: rows.outlineAt(row) };
+    return Math.round(1000 * metresTo(venue, this.criteria.from));
+  }
+
+  private offer(rows: Rows, row: number, millimetres: number): void {
+    const { collector } = this;
+    const { radius } = this.criteria;
     if (millimetres > radius * 1000) return;
     collector.take(rows, row, millimetres);
     if (collector.farthest < radius * 1000) this.reach = reachOf(collector.farthest);

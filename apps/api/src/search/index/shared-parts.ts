@@ -72,14 +72,15 @@ export class SharedHours {
     return this.state;
   }
 
-  /** Closes a list item. It holds until the next change. */
+  /** Ends with `"ratingCount":`. It holds until the next change. */
   jsonAt(instant: number): Buffer {
     const minute = Math.floor(instant / MINUTE_MS);
     if (minute >= this.jsonSince && minute < this.jsonUntil) return this.json;
     const { hours } = this;
     const open = allowStatus.parse(hours.statusAt(instant));
     this.jsonState = open.state;
-    this.json = verdicts.memo(`,${JSON.stringify({ timeZone: hours.timeZone, open }).slice(1)}`);
+    const fields = JSON.stringify({ timeZone: hours.timeZone, open }).slice(1, -1);
+    this.json = verdicts.memo(`,${fields},"ratingCount":`);
     const schedule = hours.schedule();
     // With no change in sight, one may still come into sight tomorrow.
     const until = open.until ? Date.parse(open.until) : instant + DAY_MS;

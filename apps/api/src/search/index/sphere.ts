@@ -31,7 +31,12 @@ export function reachOf(millimetres: number): number {
   return ((2 * (millimetres + 1)) / EARTH_DIAMETER_MM) ** 2;
 }
 
+/** A chord that surely covers so many metres. */
+export function chordOf(metres: number): number {
+  return (1.01 * metres) / EARTH_RADIUS_M;
+}
+
 /** A reach made longer by some metres, for venues that lie nearer than their points. */
 export function widened(reach: number, metres: number): number {
-  return metres === 0 ? reach : (Math.sqrt(reach) + (1.01 * metres) / EARTH_RADIUS_M) ** 2;
+  return metres === 0 ? reach : (Math.sqrt(reach) + chordOf(metres)) ** 2;
 }

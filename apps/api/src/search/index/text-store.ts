@@ -9,13 +9,16 @@ const MOST_READ_CORNERS = 300_000;
  * Text as UTF-8 in large pages, outside the JavaScript heap. Nothing is ever moved, which would
  * take twice the memory, so the old text of a renamed venue stays until the server restarts.
  */
-export class Shelf {
+export class TextStore {
   /** Those that were read lately, by address. */
   readonly outlines = new LRUCache<number, Outline>({
     maxSize: MOST_READ_CORNERS,
     sizeCalculation: (outline) => outline.reduce((sum, ring) => sum + ring.length, 1),
   });
+  /** Only there so that the compiler keeps the reads of `prefetch`. */
+  prefetched = 0;
   private readonly pages: Buffer[] = [];
+  private readonly views: DataView[] = [];
   private used = PAGE_BYTES;
 
   /** Stores two texts, one straight after the other. */
@@ -23,7 +26,9 @@ export class Shelf {
     // A UTF-16 unit takes at most three bytes.
     const mostBytes = 3 * (first.length + second.length);
     if (this.used + mostBytes >= PAGE_BYTES) {
-      this.pages.push(Buffer.allocUnsafeSlow(Math.max(PAGE_BYTES, mostBytes)));
+      const page = Buffer.allocUnsafeSlow(Math.max(PAGE_BYTES, mostBytes));
+      this.pages.push(page);
+      this.views.push(new DataView(page.buffer));
       this.used = 0;
     }
     const address = (this.pages.length - 1) * PAGE_BYTES + this.used;
@@ -39,9 +44,23 @@ export class Shelf {
     return this.pageAt(address).toString('utf8', start, start + bytes);
   }
 
-  copy(address: number, bytes: number, target: Buffer, at: number): number {
+  /** Has the processor load a text that will soon be copied. */
+  prefetch(address: number, bytes: number): void {
+    const [page, start] = [this.pageAt(address), address % PAGE_BYTES];
+    this.prefetched =
+      (page[start] as number) |
+      (page[start + (bytes >> 1)] as number) |
+      (page[start + bytes] as number);
+  }
+
+  /** Four bytes at a time, and so up to three too many: `Buffer.copy` costs more than a label does. */
+  copy(address: number, bytes: number, target: DataView, at: number): number {
+    const page = this.views[Math.floor(address / PAGE_BYTES)] as DataView;
     const start = address % PAGE_BYTES;
-    return this.pageAt(address).copy(target, at, start, start + bytes);
+    for (let done = 0; done < bytes; done += 4) {
+      target.setInt32(at + done, page.getInt32(start + done, true), true);
+    }
+    return bytes;
   }
 
   private pageAt(address: number): Buffer {
