@@ -3,6 +3,7 @@ import { defineConfig } from 'tsdown';
 export default defineConfig({
   entry: {
     cli: 'src/cli/main.ts',
+    'draft-thread': 'src/import/map/draft-thread.ts',
     'map-thread': 'src/city-map/map-thread.ts',
     'sqlite-thread': 'src/db/threads/sqlite-thread.mjs',
     'video-copier': 'src/services/media/video/video-copier.ts',

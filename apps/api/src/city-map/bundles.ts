@@ -1,6 +1,6 @@
 import type { Bounds, TileProperties } from '@pet-friends/core/map-tiles';
 import Pbf from 'pbf';
-import { overlaps, UNITS_PER_DEGREE, type Line, type Polygon } from './geometry';
+import { overlaps, toUnits, UNITS_PER_DEGREE, type Line, type Polygon } from './geometry';
 
 // A bundle holds neighbouring features of one layer. One R-tree row for each feature would take
 // longer to write than all the rest of an import.
@@ -14,8 +14,6 @@ export interface MapFeature extends TileProperties {
 }
 
 const LEVELS = [undefined, 'bridge', 'tunnel'] as const;
-
-const toUnits = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE);
 
 function writeFeature({ bounds, kind, name, level, rank, parts }: MapFeature, out: Pbf): void {
   for (const edge of bounds) out.writeSFixed32(toUnits(edge));

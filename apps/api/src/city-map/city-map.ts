@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import type { Amenity, MapCoverage, NamedLocation } from '@pet-friends/contracts/city-map';
 import type { Bounds } from '@pet-friends/core/map-tiles';
 import { HOUR_MS, MINUTE_MS } from '@pet-friends/core/time';
@@ -29,6 +30,7 @@ export interface CityMap {
   close(): Promise<void>;
 }
 
+const PROGRAM = join(import.meta.dirname, 'map-thread');
 const TILE_CACHE_BYTES = 64 * 2 ** 20;
 const CACHE_ENTRY_BYTES = 300;
 
@@ -36,8 +38,11 @@ export async function openCityMap(db: Db, dataDir: string, log: Logger): Promise
   const liveMap = await watchLiveMap(db, dataDir, log);
   // Apart, so that what a member types never waits behind a screenful of tiles.
   const halfTheCores = Math.ceil(availableParallelism() / 2);
-  const cutters = createThreads('map-thread', Math.min(4, halfTheCores), 10 * MINUTE_MS);
-  const finders = createThreads('map-thread', 1, 24 * HOUR_MS);
+  const cutters = createThreads(PROGRAM, {
+    maxThreads: Math.min(4, halfTheCores),
+    idleTimeout: 10 * MINUTE_MS,
+  });
+  const finders = createThreads(PROGRAM, { maxThreads: 1, idleTimeout: 24 * HOUR_MS });
 
   function run<Name extends keyof Jobs>(
     threads: Piscina,

@@ -10,6 +10,7 @@ export type Polygon = Line[];
 export const UNITS_PER_DEGREE = 1e7;
 const MAX_MERCATOR_LATITUDE = 85.0511;
 
+export const toUnits = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE);
 export const firstOf = (line: Line): Point => line[0] as Point;
 export const lastOf = (line: Line): Point => line[line.length - 1] as Point;
 export const isSamePoint = (a: Point, b: Point): boolean => a[0] === b[0] && a[1] === b[1];
@@ -76,17 +77,14 @@ export function signedAreaOf(ring: Line): number {
   return sum;
 }
 
-/** Whether an edge crosses the line that runs east from the point. */
-export function passesEastOf([x, y]: Point, from: Point, to: Point): boolean {
-  const crosses = from[1] > y !== to[1] > y;
-  return crosses && x < from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]);
-}
-
-export function isInRing(point: Point, ring: Line): boolean {
+export function isInRing([x, y]: Point, ring: Line): boolean {
   let isInside = false;
   let from = lastOf(ring);
   for (const to of ring) {
-    if (passesEastOf(point, from, to)) isInside = !isInside;
+    const crosses = from[1] > y !== to[1] > y;
+    if (crosses && x < from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1])) {
+      isInside = !isInside;
+    }
     from = to;
   }
   return isInside;

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Bounds, TileLayer } from '@pet-friends/core/map-tiles';
+import { MINUTE_MS } from '@pet-friends/core/time';
 import Sqlite from 'better-sqlite3';
 import { readBundle, type MapFeature } from './bundles';
 
@@ -35,7 +36,6 @@ export interface ExtractInfo {
   /** Where it has streets. A list of amenities has none. */
   streets?: Bounds;
   isSample: boolean;
-  counts: { locations: number; addresses: number; amenities: number };
 }
 
 export interface Extract extends ExtractInfo {
@@ -56,8 +56,9 @@ export function mapFilesIn(folder: string, suffix = MAP_FILE_SUFFIX): string[] {
     .map((name) => join(folder, name));
 }
 
+/** Only a draft is ever locked, while its locations are saved. */
 export function openMapFile(path: string): MapFile {
-  return new Sqlite(path, { readonly: true });
+  return new Sqlite(path, { readonly: true, timeout: MINUTE_MS });
 }
 
 function readExtract(path: string): Extract {

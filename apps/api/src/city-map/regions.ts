@@ -4,7 +4,7 @@ import {
   boundsAround,
   boundsOf,
   extentOf,
-  passesEastOf,
+  isInRing,
   toLatLon,
   type Line,
   type Point,
@@ -22,33 +22,18 @@ export interface Region {
 
 export type RegionsAt = (point: Point) => Partial<Record<Region['tier'], string>>;
 
-type Edge = [Point, Point];
-
-const EDGES_PER_BAND = 8;
-
-/** A boundary has thousands of edges, of which only the few at a point's latitude matter. */
-function insideTestOf(rings: Line[], [, south, , north]: Bounds): (point: Point) => boolean {
-  const edges = rings.flatMap((ring) => ring.slice(1).map((to, at) => [ring[at], to] as Edge));
-  const bandOf = ([, lat]: Point): number =>
-    Math.floor(((lat - south) / (north - south)) * (edges.length / EDGES_PER_BAND));
-  const bands: Edge[][] = [];
-  for (const edge of edges) {
-    const ends = edge.map(bandOf);
-    for (let band = Math.min(...ends); band <= Math.max(...ends); band++) {
-      (bands[band] ??= []).push(edge);
-    }
-  }
-  return (point) =>
-    (bands[bandOf(point)] ?? []).filter((edge) => passesEastOf(point, ...edge)).length % 2 === 1;
-}
-
 /** A boundary beats any point, and a small boundary a large one. Lower is better. */
 function claimsOf({ rings, seat }: Region, bounds: Bounds): (point: Point) => number {
   if (!rings) {
     const [across, up] = [bounds[2] - seat[0], bounds[3] - seat[1]];
-    return ([lon, lat]) => ((lon - seat[0]) / across) ** 2 + ((lat - seat[1]) / up) ** 2;
+    return (point) => {
+      const east = (point[0] - seat[0]) / across;
+      const north = (point[1] - seat[1]) / up;
+      return east * east + north * north;
+    };
   }
-  const isInside = insideTestOf(rings, bounds);
+  const isInside = (point: Point): boolean =>
+    rings.filter((ring) => isInRing(point, ring)).length % 2 === 1;
   return (point) => (isInside(point) ? -1 / extentOf(bounds) : Infinity);
 }
 
@@ -61,7 +46,7 @@ export function readRegions(file: MapFile): RegionsAt {
     const { rings, seat, reachM } = region;
     const bounds = rings ? boundsOf(rings) : boundsAround(toLatLon(seat), reachM);
     index.add(...bounds);
-    return { region, claimAt: claimsOf(region, bounds) };
+    return { name: region.name, tier: region.tier, claimAt: claimsOf(region, bounds) };
   });
   index.finish();
 
@@ -69,11 +54,11 @@ export function readRegions(file: MapFile): RegionsAt {
     const names: ReturnType<RegionsAt> = {};
     const best = { town: 1, district: 1 };
     for (const at of index.search(...point, ...point)) {
-      const { region, claimAt } = regions[at] as (typeof regions)[number];
+      const { name, tier, claimAt } = regions[at] as (typeof regions)[number];
       const claim = claimAt(point);
-      if (claim >= best[region.tier]) continue;
-      best[region.tier] = claim;
-      names[region.tier] = region.name;
+      if (claim >= best[tier]) continue;
+      best[tier] = claim;
+      names[tier] = name;
     }
     return names;
   };

@@ -11,14 +11,16 @@ function sourceLoader(): string[] {
   return ['--import', `data:text/javascript,${encodeURIComponent(program)}`];
 }
 
-/** Threads that start when first needed. The build puts their program beside this module. */
-export function createThreads(program: string, maxThreads: number, idleTimeout: number): Piscina {
+/** Threads that start when first needed. `program` has no extension, and is an entry of the build. */
+export function createThreads(
+  program: string,
+  limits: { maxThreads: number; idleTimeout: number },
+): Piscina {
   return new Piscina({
-    filename: join(import.meta.dirname, program + EXTENSION),
+    filename: program + EXTENSION,
     execArgv: EXTENSION === '.ts' ? sourceLoader() : [],
     minThreads: 0,
-    maxThreads,
-    idleTimeout,
+    ...limits,
     recordTiming: false,
   });
 }

@@ -19,13 +19,20 @@ export interface Entry {
   cells?: Tags;
 }
 
+/** The map's side of reading an OpenStreetMap file. */
+export interface ShapeTaker {
+  addShapes(batch: ShapeBatch): void;
+  /** The file's entries, if the taker would rather read it itself. */
+  takeOverPbf?(path: string): AsyncIterable<Entry> | undefined;
+}
+
 export interface Source {
   /** The file's path or address, as the operator gave it. */
   name: string;
   /** The list that it updates, if that is not named after the file. */
   sourceName?: string;
-  /** An OpenStreetMap file also hands all of its elements to `onShapes`, for the map. */
-  read(onShapes: (batch: ShapeBatch) => void): AsyncIterable<Entry> | Iterable<Entry>;
+  /** An OpenStreetMap file also hands all of its elements to the map. */
+  read(map?: ShapeTaker): AsyncIterable<Entry> | Iterable<Entry>;
   /** The end of a refusal, which tells how to supply a field that no row had. */
   advise?(field: string): string;
   /** Once it is read, the rows that a filter kept back, if any. */

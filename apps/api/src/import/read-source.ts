@@ -42,7 +42,7 @@ export async function readSource(source: Source, destination: Destination): Prom
   let hasGoodRow = false;
   let firstFault: { text: string; field: string } | undefined;
 
-  for await (const entry of source.read((batch) => map?.addShapes(batch))) {
+  for await (const entry of source.read(map)) {
     if (map?.takeAmenity(entry)) {
       hasGoodRow = true;
       continue;
@@ -77,6 +77,5 @@ export async function readSource(source: Source, destination: Destination): Prom
     const advice = source.advise?.(firstFault.field) ?? '';
     throw new Error(`it holds no usable place: ${firstFault.text}${advice}`);
   }
-  const extract = await map?.finish();
-  if (extract) report.maps.push(extract);
+  await map?.end();
 }

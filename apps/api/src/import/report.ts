@@ -1,4 +1,4 @@
-import type { ExtractInfo } from '@/city-map/map-file';
+import type { MapSummary } from './map/map-import';
 
 /** Why an entry was skipped. */
 export const SKIP_REASONS = {
@@ -45,7 +45,7 @@ export interface ImportReport {
   /** The sources whose file was no update of the earlier one of its name. */
   otherLists: string[];
   /** What each file has put on the map. */
-  maps: ExtractInfo[];
+  maps: MapSummary[];
   skipped: Tallies<SkipReason>;
   warnings: Tallies<Warning>;
 }
@@ -93,7 +93,7 @@ function linesOf<Cause extends string>(
   });
 }
 
-function describeMap({ source, streets, counts }: ExtractInfo): string[] {
+function describeMap({ source, streets, counts }: MapSummary): string[] {
   const counted = Object.entries(counts).map(([things, count]) => count && `${things} (${count})`);
   const parts = [streets && 'streets', ...counted].filter(Boolean);
   return parts.length > 0 ? [`On the map from ${source}: ${parts.join(', ')}`] : [];

@@ -115,6 +115,7 @@ export async function runImport(
     const run = { db, now, progress, report, known, intake, stage, map };
     await readSources(run, sources);
     await stageChanges(run, (position) => map?.nearOf(position) ?? null);
+    report.maps = (await map?.finish()) ?? [];
   }
 
   try {

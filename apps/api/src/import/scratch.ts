@@ -1,15 +1,13 @@
 import Sqlite from 'better-sqlite3';
 
-const CACHE_KB = 96 * 1024;
-
 /**
  * The import's working memory, on disk so that a file of any size fits. SQLite removes the
  * nameless file when the process ends, however it ends.
  */
-export function openScratch(): Sqlite.Database {
+export function openScratch(cacheMb = 96): Sqlite.Database {
   const scratch = new Sqlite('');
   scratch.pragma('journal_mode = OFF');
-  scratch.pragma(`cache_size = -${CACHE_KB}`);
+  scratch.pragma(`cache_size = -${cacheMb * 1024}`);
   // One transaction that is never committed: pages are written only when the cache is full.
   scratch.exec('begin');
   return scratch;

@@ -1,11 +1,13 @@
+import { randomBytes } from 'node:crypto';
 import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { mapFilesIn, mapFolder } from '@/city-map/map-file';
+import { WORTH_A_THREAD_BYTES } from '@/import/map/map-import';
 import { openSource } from '@/import/readers/open-source';
 import { describeReport } from '@/import/report';
 import { runImport } from '@/import/run-import';
-import { at, extract, startCity, street } from './support';
+import { at, extract, node, startCity, street } from './support';
 
 const townOf = (name: string, east = 0) => extract([street(name, `${east} 0, ${east + 400} 300`)]);
 const HERE = at(100, 75);
@@ -56,6 +58,25 @@ test('a failed import, a full disk and a dry run leave the old map whole, and no
 
   expect(await state()).toEqual(before);
   expect(await streetsAt(HERE)).toEqual(['Old Vennel']);
+});
+
+test('a large PBF, which another thread reads, gives the same and fails as cleanly', async () => {
+  const { server, importFiles, streetsAt, find, venues } = await startCity();
+  const large = extract([
+    node(0, 0, { note: randomBytes(WORTH_A_THREAD_BYTES).toString('base64') }),
+    ...Array.from({ length: 450 }, (_, at) =>
+      node(at / 2, 50, { amenity: 'cafe', name: `Café ${at}` }),
+    ),
+    street('Old Vennel', '0 0, 400 300'),
+  ]);
+  expect(await importFiles({ large })).toMatchObject({ added: 450, maps: [{ source: 'large' }] });
+  await expect(importFiles({ large: large.subarray(0, -9) })).rejects.toThrow(
+    /large: it is cut off/,
+  );
+  expect(await readdir(mapFolder(server.dataDir))).toHaveLength(1);
+  expect(await streetsAt(HERE)).toEqual(['Old Vennel']);
+  expect(await find('Old Vennel')).toHaveLength(1);
+  expect((await venues()).at(-1)).toMatchObject({ name: 'Café 449', near: 'Old Vennel' });
 });
 
 test('a damaged map file is logged, and the others are still served', async () => {

@@ -1,5 +1,6 @@
 import type { AmenityKind } from '@pet-friends/contracts/city-map';
 import polylabel from 'polylabel';
+import simplify from 'simplify-js';
 import {
   boundsOf,
   extentOf,
@@ -28,6 +29,8 @@ export interface MapParts {
 
 /** A building or a statue is labelled only if it is at least this well known. */
 const FAMOUS = 0.5;
+/** About ten metres. */
+const BOUNDARY_TOLERANCE_DEGREES = 1e-4;
 
 export function isAreaRelation(tags: Tags): boolean {
   return tags.type === 'multipolygon' || tierOfBoundary(tags) !== undefined;
@@ -61,13 +64,19 @@ function draw(drawing: Drawing, shape: Shape, name?: string): Polygon[] | undefi
   return polygons;
 }
 
+/** Every location is tested against the boundaries around it, which have thousands of points. */
+function coarsened(ring: Line): Line {
+  const points = ring.map(([x, y]) => ({ x, y }));
+  return simplify(points, BOUNDARY_TOLERANCE_DEGREES, true).map(({ x, y }) => [x, y]);
+}
+
 function addBoundary({ gazetteer }: MapParts, shape: Shape, name: string): void {
   const tier = tierOfBoundary(shape.tags);
   // A boundary that is cut off would be closed in the wrong place.
   const polygons = tier && shape.isWhole ? polygonsOf(shape) : [];
   if (!tier || polygons.length === 0) return;
   const seat = heartOf(polygons);
-  gazetteer.addRegion({ name, tier, seat, reachM: 0, rings: polygons.flat() });
+  gazetteer.addRegion({ name, tier, seat, reachM: 0, rings: polygons.flat().map(coarsened) });
   const kind = tier === 'town' ? 'city' : 'district';
   gazetteer.addMention({ name, kind, weight: 1.4, points: [seat] });
 }

@@ -17,7 +17,7 @@ interface OpenBundle {
   features: Pbf;
 }
 
-const MAX_OPEN_BYTES = 48 * 2 ** 20;
+const MAX_OPEN_BYTES = 32 * 2 ** 20;
 /** What an open bundle costs beside its features. */
 const BUNDLE_BYTES = 600;
 

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { mkdirSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 import type { Bounds } from '@pet-friends/core/map-tiles';
 import Sqlite from 'better-sqlite3';
 import { unionOf } from '@/city-map/geometry';
-import { MAP_SCHEMA, type Extract, type ExtractInfo, type MapFile } from '@/city-map/map-file';
+import { MAP_SCHEMA, type Extract, type MapFile } from '@/city-map/map-file';
+import { requireRoom, type DataDisk } from '@/disk-space';
 import type { ShapeBatch } from '../readers/osm-shapes';
 import { openScratch } from '../scratch';
 import { addShape, type MapParts } from './add-shape';
@@ -12,40 +11,50 @@ import { createDrawing } from './drawing';
 import { createGazetteer } from './gazetteer';
 import { writeLocations } from './write-locations';
 
-export const DRAFT_SUFFIX = '.draft';
+export interface DraftPlan extends Pick<Extract, 'id' | 'path' | 'source' | 'isSample'> {
+  /** The disk to stop short of filling. */
+  disk?: DataDisk;
+}
+
+export type MapCounts = Record<'locations' | 'addresses' | 'amenities', number>;
 
 /** One file's part of the map, while it is being written. No server looks at it. */
 export interface Draft {
-  add(batch: ShapeBatch): void;
-  /** Undefined if the file held nothing for the map. */
-  finish(): Promise<Extract | undefined>;
+  /** All but its locations can be read from then on. Undefined if it holds nothing. */
+  endDrawing(): Promise<Extract | undefined>;
+  /** Adds the locations. */
+  finish(): Promise<MapCounts>;
   /** Removes what is left of it. */
   discard(): void;
 }
 
-function boundsOfContent(file: MapFile): Bounds | undefined {
-  const edges = 'min(west), min(south), max(east), max(north)';
-  return ['bundle_boxes', 'amenities', 'locations']
-    .map((table) => file.prepare(`select ${edges} from ${table}`).raw().get() as Bounds | null[])
-    .filter((bounds): bounds is Bounds => bounds[0] !== null)
-    .reduce<Bounds | undefined>(unionOf, undefined);
+export interface LocalDraft extends Draft {
+  add(batch: ShapeBatch): void;
 }
 
-function countsOf(file: MapFile): ExtractInfo['counts'] {
+const SHAPES_BETWEEN_DISK_CHECKS = 10_000;
+const NAMES_CACHE_MB = 32;
+
+function boundsOfContent(file: MapFile, named: Bounds | undefined): Bounds | undefined {
+  const edges = 'min(west), min(south), max(east), max(north)';
+  return ['bundle_boxes', 'amenities']
+    .map((table) => file.prepare(`select ${edges} from ${table}`).raw().get() as Bounds | null[])
+    .filter((bounds): bounds is Bounds => bounds[0] !== null)
+    .reduce<Bounds | undefined>(unionOf, named);
+}
+
+function countsOf(file: MapFile): MapCounts {
   const counts = ['locations', 'addresses', 'amenities'].map(
     (table) => `(select count(*) from ${table}) as ${table}`,
   );
-  return file.prepare(`select ${counts.join()}`).get() as ExtractInfo['counts'];
+  return file.prepare(`select ${counts.join()}`).get() as MapCounts;
 }
 
-export function startDraft(folder: string, about: Pick<ExtractInfo, 'source' | 'isSample'>): Draft {
-  mkdirSync(folder, { recursive: true });
-  const id = randomUUID();
-  const path = join(folder, id + DRAFT_SUFFIX);
+export function startDraft({ path, disk, ...about }: DraftPlan): LocalDraft {
   const file = new Sqlite(path);
-  // An unfinished draft is thrown away, so it needs no journal on disk. The commit is synced.
+  // An unfinished draft is thrown away, so it needs no journal on disk. Commits are synced.
   file.exec(`pragma journal_mode = memory; pragma synchronous = full; begin; ${MAP_SCHEMA}`);
-  const names = openScratch();
+  const names = openScratch(NAMES_CACHE_MB);
   const insertAmenity = file.prepare('insert into amenities values (null, ?, ?, ?, ?, ?, ?, ?)');
   const parts: MapParts = {
     drawing: createDrawing(file),
@@ -53,6 +62,7 @@ export function startDraft(folder: string, about: Pick<ExtractInfo, 'source' | '
     addAmenity: (kind, [lon, lat]) => insertAmenity.run(lon, lon, lat, lat, kind, lon, lat),
   };
   let stated: Bounds | undefined;
+  let unchecked = 0;
   // The names cannot be closed while they are being read, which an interruption would try.
   let isFinishing = false;
 
@@ -60,20 +70,26 @@ export function startDraft(folder: string, about: Pick<ExtractInfo, 'source' | '
     add({ shapes, bounds }) {
       if (bounds) stated = unionOf(stated, bounds);
       for (const shape of shapes) addShape(parts, shape);
+      if (!disk || (unchecked += shapes.length) < SHAPES_BETWEEN_DISK_CHECKS) return;
+      requireRoom(disk);
+      unchecked = 0;
+    },
+    async endDrawing() {
+      const streets = parts.drawing.finish(stated);
+      const bounds = boundsOfContent(file, parts.gazetteer.finish());
+      if (!bounds) return undefined;
+      const info = { ...about, bounds, streets };
+      file.prepare('insert into extract values (?)').run(JSON.stringify(info));
+      // Pages written before the next commit would lock readers out until then.
+      file.exec('commit; pragma cache_spill = off; begin');
+      return { ...info, path };
     },
     async finish() {
-      const streets = parts.drawing.finish(stated);
       isFinishing = true;
       await writeLocations(file, names).finally(() => names.close());
-      const bounds = boundsOfContent(file);
       const counts = countsOf(file);
-      const info: ExtractInfo | undefined = bounds && { id, ...about, bounds, streets, counts };
-      if (info) {
-        file.prepare('insert into extract values (?)').run(JSON.stringify(info));
-        file.exec('commit');
-      }
-      file.close();
-      return info && { ...info, path };
+      file.exec('commit').close();
+      return counts;
     },
     discard() {
       file.close();

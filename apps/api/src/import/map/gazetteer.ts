@@ -1,9 +1,10 @@
+import type { Bounds } from '@pet-friends/core/map-tiles';
 import type Sqlite from 'better-sqlite3';
-import type { Point } from '@/city-map/geometry';
+import { boundsOf, unionOf, type Point } from '@/city-map/geometry';
 import type { MapFile } from '@/city-map/map-file';
 import type { Region } from '@/city-map/regions';
 import type { Tags } from '../tags';
-import { MENTIONS_SCHEMA, type Mention } from './mentions';
+import { MENTIONS_SCHEMA, packMention, type Mention } from './mentions';
 import { nameIn } from './named-kinds';
 
 /** Gathers the names that locations are made from. */
@@ -11,6 +12,8 @@ export interface Gazetteer {
   addMention(mention: Mention): void;
   addRegion(region: Region): void;
   addAddress(tags: Tags, number: string, at: Point): void;
+  /** Returns the bounds of all that was mentioned. */
+  finish(): Bounds | undefined;
 }
 
 /** Houses repeat their street, postcode and district. Once in a square of this size is enough. */
@@ -23,6 +26,7 @@ export function createGazetteer(file: MapFile, names: Sqlite.Database): Gazettee
   const insertMention = names.prepare('insert into mentions values (?, ?)');
   const insertAddress = file.prepare('insert into addresses values (?, ?, ?, ?)');
   const insertRegion = file.prepare('insert into regions values (?)');
+  let bounds: Bounds | undefined;
   const seen = new Set<string>();
 
   function isNews(key: string, [lon, lat]: Point): boolean {
@@ -33,13 +37,15 @@ export function createGazetteer(file: MapFile, names: Sqlite.Database): Gazettee
 
   const addRegion = (region: Region): void => void insertRegion.run(JSON.stringify(region));
 
-  function addMention({ name, ...rest }: Mention): void {
-    insertMention.run(name, JSON.stringify(rest));
+  function addMention(mention: Mention): void {
+    bounds = unionOf(bounds, boundsOf([mention.points]));
+    insertMention.run(mention.name, packMention(mention));
   }
 
   return {
     addMention,
     addRegion,
+    finish: () => bounds,
     addAddress(tags, numbers, at) {
       const street = nameIn(tags, 'addr:street') ?? nameIn(tags, 'addr:place');
       const postcode = nameIn(tags, 'addr:postcode');

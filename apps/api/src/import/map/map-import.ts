@@ -1,4 +1,5 @@
-import { renameSync, rmSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { LatLon } from '@pet-friends/core/distance';
@@ -9,23 +10,26 @@ import {
   readExtracts,
   type Extract,
 } from '@/city-map/map-file';
-import { requireRoom, type DataDisk } from '@/disk-space';
-import type { Entry } from '../entry';
+import type { DataDisk } from '@/disk-space';
+import type { Entry, ShapeTaker } from '../entry';
 import { kindOfCategory, kindOfTags } from '../kinds';
 import { positionOf } from '../read-entry';
 import { shapeAt, type ShapeBatch } from '../readers/osm-shapes';
 import { amenityKindsOf } from './amenity-kinds';
-import { DRAFT_SUFFIX, startDraft, type Draft } from './draft';
+import { startDraft, type Draft, type DraftPlan, type LocalDraft, type MapCounts } from './draft';
+import { startDraftApart } from './draft-apart';
 import { openSurroundings, type Surroundings } from './near';
 import { updates } from './updates';
 
 /** Takes what one file holds for the map. */
-export interface MapIntake {
-  addShapes(batch: ShapeBatch): void;
+export interface MapIntake extends ShapeTaker {
   /** True if the row is an amenity and no venue, and so needs no more reading. */
   takeAmenity(entry: Entry): boolean;
-  /** Undefined if the file held nothing for the map. */
-  finish(): Promise<Extract | undefined>;
+  end(): Promise<void>;
+}
+
+export interface MapSummary extends Extract {
+  counts: MapCounts;
 }
 
 /** The map's part of one import, under its lease. Servers see none of it before `goLive`. */
@@ -33,38 +37,49 @@ export interface MapImport {
   begin(source: string): MapIntake;
   /** Once every file is read: "Torstraße, Mitte", from the map as it is about to be. */
   nearOf(position: LatLon): string | null;
+  finish(): Promise<MapSummary[]>;
   goLive(): void;
   close(): void;
 }
 
+const DRAFT_SUFFIX = '.draft';
+export const WORTH_A_THREAD_BYTES = 2 ** 20;
+
 export function beginMapImport(disk: DataDisk, { dryRun }: { dryRun?: boolean }): MapImport {
   const folder = mapFolder(disk.dataDir);
   const drafts: Draft[] = [];
-  const finished: Extract[] = [];
+  const drawn: Extract[] = [];
+  const summaries: Promise<MapSummary>[] = [];
   let surroundings: Surroundings | undefined;
 
-  function newDraft(source: string): Draft {
-    if (!dryRun && drafts.length === 0) {
-      // Left by imports that were killed.
-      for (const path of mapFilesIn(folder, DRAFT_SUFFIX)) rmSync(path, { force: true });
-    }
-    const draft = startDraft(dryRun ? tmpdir() : folder, { source, isSample: false });
-    drafts.push(draft);
-    return draft;
+  function planDraft(source: string): DraftPlan {
+    const about = { id: randomUUID(), source, isSample: false };
+    if (dryRun) return { ...about, path: join(tmpdir(), about.id + DRAFT_SUFFIX) };
+    mkdirSync(folder, { recursive: true });
+    // Left by imports that were killed.
+    const leftovers = drafts.length === 0 ? mapFilesIn(folder, DRAFT_SUFFIX) : [];
+    for (const path of leftovers) rmSync(path, { force: true });
+    return { ...about, path: join(folder, about.id + DRAFT_SUFFIX), disk };
   }
 
   function begin(source: string): MapIntake {
-    let draft: Draft | undefined;
+    let local: LocalDraft | undefined;
+    let apart: ReturnType<typeof startDraftApart> | undefined;
     let hasShapes = false;
     function add(batch: ShapeBatch): void {
-      draft ??= newDraft(source);
-      if (!dryRun) requireRoom(disk);
-      draft.add(batch);
+      if (!local) drafts.push((local = startDraft(planDraft(source))));
+      local.add(batch);
     }
     return {
       addShapes(batch) {
         hasShapes = true;
         add(batch);
+      },
+      takeOverPbf(path) {
+        if (statSync(path).size < WORTH_A_THREAD_BYTES) return undefined;
+        hasShapes = true;
+        drafts.push((apart = startDraftApart(planDraft(source), path)));
+        return apart.entries;
       },
       takeAmenity(entry) {
         const { tags } = entry;
@@ -73,10 +88,15 @@ export function beginMapImport(disk: DataDisk, { dryRun }: { dryRun?: boolean })
         add({ shapes: [shapeAt(position, tags)] });
         return !kindOfTags(tags) && !kindOfCategory(tags);
       },
-      async finish() {
-        const extract = await draft?.finish();
-        if (extract) finished.push(extract);
-        return extract;
+      async end() {
+        const draft = apart ?? local;
+        const extract = await draft?.endDrawing();
+        if (!draft || !extract) return;
+        drawn.push(extract);
+        // It goes on while the venues are stored, and `finish` tells of a failure.
+        const summary = draft.finish().then((counts) => ({ ...extract, counts }));
+        summary.catch(() => undefined);
+        summaries.push(summary);
       },
     };
   }
@@ -92,16 +112,17 @@ export function beginMapImport(disk: DataDisk, { dryRun }: { dryRun?: boolean })
   return {
     begin,
     close,
+    finish: () => Promise.all(summaries),
     nearOf(position) {
       surroundings ??= openSurroundings([
-        ...finished,
-        ...readExtracts(folder).filter((live) => !finished.some((next) => updates(next, live))),
+        ...drawn,
+        ...readExtracts(folder).filter((live) => !drawn.some((next) => updates(next, live))),
       ]);
       return surroundings.nearOf(position);
     },
     goLive() {
       surroundings?.close();
-      for (const next of finished) {
+      for (const next of drawn) {
         const [own, ...others] = readExtracts(folder).filter((live) => updates(next, live));
         // One rename, so that a server sees the old extract or the new one, and never both or neither.
         renameSync(next.path, own?.path ?? join(folder, next.id + MAP_FILE_SUFFIX));

@@ -1,7 +1,7 @@
 import type { LocationKind } from '@pet-friends/contracts/city-map';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@pet-friends/core/distance';
 import type Sqlite from 'better-sqlite3';
-import { firstOf, type Point } from '@/city-map/geometry';
+import { firstOf, toUnits, UNITS_PER_DEGREE, type Point } from '@/city-map/geometry';
 import { FAMILIES } from '@/city-map/location-index';
 
 /** One element's use of a name. A street is mentioned by each of its ways, and by its houses. */
@@ -16,6 +16,40 @@ export interface Mention {
 }
 
 export const MENTIONS_SCHEMA = 'create table mentions (name text, json text)';
+
+/** In whole numbers, which JSON writes and reads many times faster than fractions. */
+type Packed = [
+  kind: LocationKind,
+  weight: number,
+  points: Point[],
+  otherNames: string[],
+  postcode: string,
+];
+
+export function packMention({
+  kind,
+  weight,
+  points,
+  otherNames = [],
+  postcode = '',
+}: Mention): string {
+  const whole = points.map((point): Point => [toUnits(point[0]), toUnits(point[1])]);
+  return JSON.stringify([
+    kind,
+    Math.round(weight * 100),
+    whole,
+    otherNames,
+    postcode,
+  ] satisfies Packed);
+}
+
+function unpackMention(name: string, [kind, weight, whole, otherNames, postcode]: Packed): Mention {
+  const points = whole.map((point): Point => [
+    point[0] / UNITS_PER_DEGREE,
+    point[1] / UNITS_PER_DEGREE,
+  ]);
+  return { name, kind, weight: weight / 100, points, otherNames, postcode };
+}
 
 /** Mentions this near each other are of one thing. Up to twice as far apart, they may be. */
 const GAPS_M = { spot: 400, station: 400, region: 3000, postcode: 5000 };
@@ -64,8 +98,7 @@ export function* readNamedThings(names: Sqlite.Database): Generator<Mention[]> {
     .prepare<[], [string, string]>('select name, group_concat(json) from mentions group by name')
     .raw();
   for (const [name, list] of byName.iterate()) {
-    const mentions = JSON.parse(`[${list}]`) as Mention[];
-    for (const mention of mentions) mention.name = name;
-    yield* thingsAmong(mentions);
+    const packed = JSON.parse(`[${list}]`) as Packed[];
+    yield* thingsAmong(packed.map((one) => unpackMention(name, one)));
   }
 }

@@ -1,12 +1,11 @@
 import { open, stat } from 'node:fs/promises';
 import { Columns } from '../columns';
-import type { Entry, Source } from '../entry';
+import type { Entry, ShapeTaker, Source } from '../entry';
 import { readCsv } from './csv';
 import { readGeoJson } from './geojson';
 import { readJsonSequence, readJsonValues, RECORD_SEPARATOR } from './json';
 import { readOsm } from './osm';
 import { scanPbf } from './osm-pbf';
-import type { ShapeBatch } from './osm-shapes';
 import { scanXml } from './osm-xml';
 import { scanOverpass } from './overpass';
 
@@ -32,23 +31,23 @@ export function isPbf(head: string): boolean {
 async function* readEntries(
   path: string,
   columns: Columns,
-  onShapes: (batch: ShapeBatch) => void,
+  map?: ShapeTaker,
 ): AsyncGenerator<Entry> {
   const head = await readHead(path);
   if (head === '') throw new Error('it is empty');
-  if (isPbf(head)) return yield* readOsm(scanPbf(path), onShapes);
+  if (isPbf(head)) return yield* map?.takeOverPbf?.(path) ?? readOsm(scanPbf(path), map?.addShapes);
   if (head.slice(0, 20).includes('\0')) {
     throw new Error(
       'it is neither PBF nor UTF-8 text (unpack an archive, save a spreadsheet as CSV, or try --encoding utf-16le)',
     );
   }
-  if (head.startsWith('<')) return yield* readOsm(scanXml(path), onShapes);
+  if (head.startsWith('<')) return yield* readOsm(scanXml(path), map?.addShapes);
   if (head.startsWith(RECORD_SEPARATOR)) return yield* readGeoJson(readJsonSequence(path), columns);
   if (!/^(\{|\[\s*[{\]])/.test(head)) return yield* readCsv(path, columns);
   // Whichever comes first tells a collection from a sequence of features.
   const sign = head.startsWith('{') && JSON_SIGN.exec(head);
   if (!sign) throw new Error('it is neither Overpass JSON nor GeoJSON features');
-  if (sign[1] === 'elements') return yield* readOsm(scanOverpass(path), onShapes);
+  if (sign[1] === 'elements') return yield* readOsm(scanOverpass(path), map?.addShapes);
   const features = sign[1] ? readJsonValues(path, /^features\.\d+$/) : readJsonSequence(path);
   yield* readGeoJson(features, columns);
 }
@@ -56,7 +55,7 @@ async function* readEntries(
 export function openSource(path: string, columns = new Columns()): Source {
   return {
     name: path,
-    read: (onShapes) => columns.apply(readEntries(path, columns, onShapes)),
+    read: (map) => columns.apply(readEntries(path, columns, map)),
     advise: (field) => columns.advise(field),
     describeLeftOut: () => columns.describeLeftOut(),
   };

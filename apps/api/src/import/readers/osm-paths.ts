@@ -1,6 +1,6 @@
 import type Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
-import { UNITS_PER_DEGREE, type Point } from '@/city-map/geometry';
+import { toUnits, UNITS_PER_DEGREE, type Point } from '@/city-map/geometry';
 import type { Path } from './osm-element';
 
 /** Where a file's nodes or ways are, by id. It is on disk, so that a file of any size fits. */
@@ -100,12 +100,7 @@ export function createPathStore(
       highestId = id;
       for (const point of path) {
         if (!point) open.coordinates.push(GAP, GAP);
-        else {
-          open.coordinates.push(
-            Math.round(point[0] * UNITS_PER_DEGREE),
-            Math.round(point[1] * UNITS_PER_DEGREE),
-          );
-        }
+        else open.coordinates.push(toUnits(point[0]), toUnits(point[1]));
       }
       open.starts.push(open.coordinates.length);
       if (open.ids.push(id) < PAGE_SIZE) return;

@@ -8,6 +8,9 @@ import type { OsmBatch } from './osm-element';
 import { polygonsOf } from './osm-rings';
 import { readShapes, type Shape, type ShapeBatch } from './osm-shapes';
 
+/** Positions have a cache of their own. */
+const SCRATCH_CACHE_MB = 16;
+
 function toEntry(shape: Shape): Entry {
   const { type, id, tags, position, lines, holes, points } = shape;
   const where = `${type}/${id}`;
@@ -24,13 +27,13 @@ function toEntry(shape: Shape): Entry {
 /** The elements that are, or once were, venues. The same reading gives every element to the map. */
 export async function* readOsm(
   batches: AsyncIterable<OsmBatch>,
-  onShapes: (batch: ShapeBatch) => void,
+  onShapes?: (batch: ShapeBatch) => void,
 ): AsyncGenerator<Entry> {
-  const scratch = openScratch();
+  const scratch = openScratch(SCRATCH_CACHE_MB);
   try {
     const isWanted = (tags: Entry['tags']): boolean => isAreaRelation(tags) || isVenue(tags);
     for await (const batch of readShapes(batches, scratch, isWanted)) {
-      onShapes(batch);
+      onShapes?.(batch);
       for (const shape of batch.shapes) if (isVenue(shape.tags)) yield toEntry(shape);
     }
   } finally {

@@ -1,4 +1,5 @@
-import { renameSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { metresBetween } from '@pet-friends/core/distance';
 import { MAP_FILE_SUFFIX } from '@/city-map/map-file';
@@ -17,6 +18,7 @@ const REACH_M = 10_000;
 const HOUSES_WITHIN_M = 1500;
 
 const [folder = ''] = process.argv.slice(2);
+mkdirSync(folder, { recursive: true });
 const samples = generateSampleVenues();
 for (const [number, city] of SAMPLE_CITIES.entries()) {
   const plan = planTown(city, {
@@ -25,8 +27,9 @@ for (const [number, city] of SAMPLE_CITIES.entries()) {
     housesWithinM: HOUSES_WITHIN_M,
     venues: samples.filter((venue) => metresBetween(venue, city.centre) < REACH_M),
   });
-  const draft = startDraft(folder, { source: city.name, isSample: true });
+  const path = join(folder, number + MAP_FILE_SUFFIX);
+  const draft = startDraft({ id: randomUUID(), path, source: city.name, isSample: true });
   for await (const batch of readShapes([plan], openScratch(), isAreaRelation)) draft.add(batch);
-  const extract = await draft.finish();
-  if (extract) renameSync(extract.path, join(folder, number + MAP_FILE_SUFFIX));
+  await draft.endDrawing();
+  await draft.finish();
 }
