@@ -78,16 +78,22 @@ function frameOf({ z, x, y }: TileAddress): Frame {
     ],
     draw(line) {
       const points = line.map(project);
-      return (z < MAX_TILE_ZOOM ? simplify(points, TOLERANCE) : points)
-        .filter((point, at, all) => point.x !== all[at - 1]?.x || point.y !== all[at - 1]?.y)
-        .map((point) => [point.x, point.y]);
+      const drawn: Line = [];
+      let last: Point | undefined;
+      for (const point of z < MAX_TILE_ZOOM ? simplify(points, TOLERANCE) : points) {
+        if (point.x !== last?.[0] || point.y !== last[1]) drawn.push((last = [point.x, point.y]));
+      }
+      return drawn;
     },
   };
 }
 
 /** The encoder would write an undefined property in a way that MapLibre refuses. */
 function tagsOf({ kind, name, level }: TileProperties): TileProperties {
-  return { kind, ...(name && { name }), ...(level && { level }) };
+  const tags: TileProperties = { kind };
+  if (name) tags.name = name;
+  if (level) tags.level = level;
+  return tags;
 }
 
 function drawRing(ring: Line, isHole: boolean, frame: Frame): Line | undefined {
@@ -116,7 +122,10 @@ function drawLines(features: MapFeature[], frame: Frame): TileFeature[] {
     const key = `${feature.kind} ${feature.level} ${name ?? ''}`;
     const group = alike.get(key) ?? { tags: tagsOf({ ...feature, name }), lines: [] };
     alike.set(key, group);
-    for (const line of feature.parts.flat()) group.lines.push(...clipPolyline(line, frame.bounds));
+    const isWhole = encloses(frame.bounds, feature.bounds);
+    for (const line of feature.parts[0] ?? []) {
+      group.lines.push(...(isWhole ? [line] : clipPolyline(line, frame.bounds)));
+    }
   }
   return [...alike.values()].map(({ tags, lines }) => ({
     type: LINE,

@@ -1,12 +1,14 @@
-import { firstOf, isSamePoint, lastOf, type Line, type Point } from './geometry';
+import { firstOf, isSamePoint, lastOf, toUnits, type Line, type Point } from './geometry';
 
-const keyOf = (point: Point): string => `${point[0]} ${point[1]}`;
+/** A small integer, which a map finds fastest. Different points may share it. */
+const keyOf = (point: Point): number =>
+  (Math.imul(toUnits(point[0]), 92_821) + toUnits(point[1])) & 0x3fff_ffff;
 
 /** Joins the lines that meet end to end. Coastlines, whose direction matters, are not turned. */
 export function joinLines(lines: Line[], { mayTurn = true } = {}): Line[] {
   if (lines.length < 2) return lines;
   const unused = new Set(lines);
-  const byEnd = new Map<string, Line[]>();
+  const byEnd = new Map<number, Line[]>();
   for (const line of lines) {
     for (const key of [keyOf(firstOf(line)), keyOf(lastOf(line))]) {
       const meeting = byEnd.get(key);
@@ -19,9 +21,11 @@ export function joinLines(lines: Line[], { mayTurn = true } = {}): Line[] {
   function extend(chain: Line, nearEnd: (line: Line) => Point): void {
     while (!isSamePoint(firstOf(chain), lastOf(chain))) {
       const end = lastOf(chain);
-      const next = byEnd
-        .get(keyOf(end))
-        ?.find((line) => unused.has(line) && (mayTurn || isSamePoint(nearEnd(line), end)));
+      const fits = (line: Line): boolean =>
+        mayTurn
+          ? isSamePoint(firstOf(line), end) || isSamePoint(lastOf(line), end)
+          : isSamePoint(nearEnd(line), end);
+      const next = byEnd.get(keyOf(end))?.find((line) => unused.has(line) && fits(line));
       if (!next) return;
       unused.delete(next);
       const onward = isSamePoint(firstOf(next), end) ? next : next.toReversed();

@@ -60,9 +60,14 @@ function foundBy(
   const { words, starts, postings } = index;
   const lists: Uint32Array[] = [];
   const end = firstFrom(words, mark + LAST_CHARACTER);
+  const opening = term.slice(0, 2);
   for (let at = firstFrom(words, `${mark} `); at < end; at++) {
     const word = (words[at] as string).slice(mark.length);
-    if (termFinds(term, word, true)) lists.push(postings.subarray(starts[at], starts[at + 1]));
+    // One slip leaves one of the first two letters there, so other openings are passed over.
+    if (word.length > 1 && !opening.includes(word.charAt(0)) && !opening.includes(word.charAt(1))) {
+      at = Math.max(at, firstFrom(words, mark + word.slice(0, 2) + LAST_CHARACTER) - 1);
+    } else if (termFinds(term, word, true))
+      lists.push(postings.subarray(starts[at], starts[at + 1]));
   }
   return lists;
 }

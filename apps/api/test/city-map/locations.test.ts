@@ -54,6 +54,8 @@ describe('in a small town', () => {
     ['12A Müllerstraße', '12a Müllerstraße', 'address'],
     ['Müllerstraße 12, 13353 Pawton', 'Müllerstraße 12', 'address'],
     ['Müllerstraße 77', 'Müllerstraße', 'street'],
+    ['enaatintori', 'Senaatintori', 'square'],
+    ['Zenaatintori', 'Senaatintori', 'square'],
     ['senaat', 'Senaatintori', 'square'],
     ['senate square', 'Senaatintori', 'square'],
     ['quayhead station', 'Quayhead', 'station'],

@@ -31,7 +31,7 @@ export interface ShapeBatch {
   bounds?: Bounds;
 }
 
-const NODE_CACHE_BYTES = 160 * 2 ** 20;
+const NODE_CACHE_BYTES = 128 * 2 ** 20;
 const WAY_CACHE_BYTES = 32 * 2 ** 20;
 const WAITING_BATCH_SIZE = 100;
 const NONE: never[] = [];

@@ -26,7 +26,7 @@ export function addHouses(grid: Grid, dice: Dice, [x, y]: Spot, streets: [string
 
 export function addSmallPark(grid: Grid, [x, y]: Spot, name: string, isDogPark: boolean): void {
   const leisure = isDogPark ? 'dog_park' : 'park';
-  grid.box([x + 0.05, y + 0.05], [x + 0.95, y + 0.95], { leisure, name });
+  grid.box([x, y], [x + 1, y + 1], { leisure, name });
   grid.oval([x + 0.5, y + 0.5], 0.3, 0.3, PATH);
   grid.line([x, y + 0.5], [x + 0.2, y + 0.5], PATH);
   grid.line([x + 0.8, y + 0.5], [x + 1, y + 0.5], PATH);
