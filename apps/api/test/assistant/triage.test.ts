@@ -17,7 +17,7 @@ function answerTo(text: string) {
   const { intent } = verdict;
   if (intent.kind === 'guide')
     return Object.keys(GUIDE).find((title) => GUIDE[title] === intent.entry);
-  return intent.kind === 'places'
+  return intent.kind === 'venues'
     ? intent.sort
     : intent.kind === 'ownData'
       ? intent.subject

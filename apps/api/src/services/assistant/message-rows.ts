@@ -7,7 +7,7 @@ import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readMatchArea } from '@/services/match/whereabouts';
 import { readVenues } from '@/services/venues/read-venues';
-import type { PlaceSearch } from './answers/visit';
+import type { KeptSearch } from './answers/visit';
 
 export type MessageRow = Tables['assistantMessages'];
 
@@ -32,8 +32,8 @@ export function toStoredMessage(row: MessageRow): StoredAssistantMessage {
   };
 }
 
-export function searchOf({ search }: MessageRow): PlaceSearch | undefined {
-  return search ? (JSON.parse(search) as PlaceSearch) : undefined;
+export function searchOf({ search }: MessageRow): KeptSearch | undefined {
+  return search ? (JSON.parse(search) as KeptSearch) : undefined;
 }
 
 /** Reads the venues of all these messages at once, seen from where and when each was searched for. */

@@ -1,7 +1,7 @@
 import type { OwnData } from '@/services/assistant/reading/intent';
 import type { Verdict } from '@/services/assistant/reading/triage';
 import { answerFromGuide, describeDogs } from './dogs';
-import { findPlaces } from './places';
+import { answerWithVenues } from './venues';
 import { ABILITIES, admitIgnorance, adviseVet } from './vets';
 import type { Answer, Visit } from './visit';
 import { planWalk, tellGoal, tellLastWalk, tellWalked } from './walks';
@@ -29,8 +29,8 @@ export async function answerByRules(visit: Visit, verdict: Verdict): Promise<Ans
       return FROM_OWN_DATA[intent.subject](visit);
     case 'guide':
       return answerFromGuide(visit, intent.entry);
-    case 'places':
-      return findPlaces(visit, intent);
+    case 'venues':
+      return answerWithVenues(visit, intent);
     case 'smallTalk':
       return { text: `I am an automatic assistant, and glad to help. ${ABILITIES}` };
   }

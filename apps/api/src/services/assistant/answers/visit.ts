@@ -4,8 +4,8 @@ import type { Question } from '@/services/assistant/reading/question';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 
-/** A search for places, kept so that its cards and a follow-up refer to the same place and time. */
-export interface PlaceSearch {
+/** A search for venues, kept so that its cards and a follow-up refer to the same spot and time. */
+export interface KeptSearch {
   sort: string;
   conditions: string[];
   cuisine?: string;
@@ -23,7 +23,7 @@ export interface Answer {
   isUrgent?: boolean;
   /** It uses up no question, and is given past the daily limit. */
   isFree?: boolean;
-  search?: PlaceSearch;
+  search?: KeptSearch;
 }
 
 /** One question, with all that its answer may rest on. */

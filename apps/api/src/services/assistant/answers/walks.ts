@@ -3,12 +3,12 @@ import { DAY_MS } from '@pet-friends/core/time';
 import { DEFAULT_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { instantAt, localTimeAt } from '@pet-friends/core/zoned-time';
 import { mentions } from '@/services/assistant/reading/phrases';
-import { radiusIn } from '@/services/assistant/reading/place-request';
+import { radiusIn } from '@/services/assistant/reading/venue-request';
 import { listVenues } from '@/services/venue-search/answers';
 import { readTodaysProgress } from '@/services/walks/goal';
 import { listWalks, sumUpWalks } from '@/services/walks/history';
 import { counted, exerciseLimit } from './dogs';
-import { sizeToFit } from './places';
+import { sizeToFit } from './venues';
 import type { Answer, Visit } from './visit';
 
 /** With stops to sniff. */

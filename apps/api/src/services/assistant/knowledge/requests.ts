@@ -111,7 +111,7 @@ export const OWN_DATA = {
 } satisfies Record<string, Rule[]>;
 
 /** Each key is what is typed into Discover's search for the phrases beside it. */
-export const PLACE_WORDS: Record<string, Phrases> = {
+export const VENUE_WORDS: Record<string, Phrases> = {
   'dog park':
     'dog park, dog run, dog field, dog area, play with other dog, meet other dog, paddock, secure field, enclosed field, meet other',
   'ice cream': 'ice cream, icecream, gelato',
@@ -134,7 +134,7 @@ export const PLACE_WORDS: Record<string, Phrases> = {
 };
 
 /** Likewise, for what narrows a search. */
-export const PLACE_CONDITIONS: Record<string, Phrases> = {
+export const VENUE_CONDITIONS: Record<string, Phrases> = {
   'off leash': 'off lead, offlead, offleash, run free, without lead',
   fenced: 'fenced, fence, enclosed, secure',
   'dogs inside': 'inside, indoors, indoor',
@@ -154,14 +154,14 @@ export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, cl
       we can take, i can take, i can bring, we can bring, looking for, that take`;
 
 /** Kinds that are a request even without those words, unless the guide has more to say. */
-export const PLACE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant, park, beach, groomer,
+export const VENUE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant, park, beach, groomer,
       hotel, kennels, daycare, trainer, vet, off lead area, dog friendly, brunch, pizza, fancy coffee, fancy beer,
       grab coffee, get coffee, grab lunch, get lunch, grab dinner, paddock, secure field, brewery, campsite,
       boarding, puppy class, training class, dog wash, dog field, ice cream place, dog run, let dog in,
       that allow dog, coffee stop, pub stop, shops, sunday roast, ice cream shop, tea room, lakes`;
 
 /** Asks for a place of any kind. */
-export const ANY_PLACE: Phrases = `where can we sit, where can i take, where can we go, where to go, where to take, where can i bring,
+export const ANY_VENUE: Phrases = `where can we sit, where can i take, where can we go, where to go, where to take, where can i bring,
       somewhere to go, places, what open, anything open, anywhere, somewhere, dog friendly spot, dog friendly place,
       spots, day out, day trip, things to do near, lets dog in, let dog in, allow dog, take dog to any,
       where do people, where do dog, where do other, we can take, i can take, i can bring, we can bring,

@@ -4,7 +4,7 @@ import { MAX_SEARCH_TEXT } from '@pet-friends/core/venue-filters';
 import type { ChatCompletionFunctionTool } from 'openai/resources/chat/completions';
 import { z } from 'zod';
 import { exerciseLimit, monthsOf } from '@/services/assistant/answers/dogs';
-import { findVenues, locate } from '@/services/assistant/answers/places';
+import { findVenues, locate } from '@/services/assistant/answers/venues';
 import type { Answer, Visit } from '@/services/assistant/answers/visit';
 import { readTodaysProgress } from '@/services/walks/goal';
 import { listWalks, sumUpWalks } from '@/services/walks/history';
@@ -16,7 +16,7 @@ interface ToolResult extends Pick<Answer, 'venueIds' | 'search'> {
   told: unknown;
 }
 
-const placeWish = z.object({
+const venueWish = z.object({
   what: z
     .string()
     .max(MAX_SEARCH_TEXT)
@@ -29,8 +29,8 @@ const placeWish = z.object({
 });
 
 /** It searches from the member's grid cell and names no distance, so that no exact position can be worked out. */
-async function searchPlaces(visit: Visit, input: unknown): Promise<ToolResult> {
-  const wish = placeWish.parse(input);
+async function searchVenues(visit: Visit, input: unknown): Promise<ToolResult> {
+  const wish = venueWish.parse(input);
   const near = wish.near ? await locate(visit, wish.near) : undefined;
   const origin = wish.near ? near : visit.from && snapToGrid(visit.from);
   if (!origin) return { told: 'That location is not known.' };
@@ -86,8 +86,8 @@ const TOOLS = [
   {
     name: 'search_places',
     description: 'Finds places for dogs, open ones first. The member sees them as cards.',
-    input: placeWish,
-    run: searchPlaces,
+    input: venueWish,
+    run: searchVenues,
   },
   { name: 'read_dogs', description: "The member's dogs.", input: z.object({}), run: readDogs },
   {

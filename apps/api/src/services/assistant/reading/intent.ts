@@ -11,9 +11,9 @@ import { holds, mentions } from './phrases';
 import {
   describesKind,
   namesKindOutright,
-  readPlaceRequest,
-  type PlaceRequest,
-} from './place-request';
+  readVenueRequest,
+  type VenueRequest,
+} from './venue-request';
 import { namesTopicOnly, type Question } from './question';
 import { splitWords } from './words';
 
@@ -23,7 +23,7 @@ export type FollowUp = keyof typeof FOLLOW_UPS;
 export type Intent =
   | { kind: 'ownData'; subject: OwnData }
   | { kind: 'guide'; entry: GuideEntry }
-  | ({ kind: 'places'; followUp?: FollowUp } & PlaceRequest)
+  | ({ kind: 'venues'; followUp?: FollowUp } & VenueRequest)
   | { kind: 'smallTalk' };
 
 /** A text of so few words is a search, whether or not it asks anything. */
@@ -37,13 +37,13 @@ export function readIntent(question: Question): Intent | undefined {
   const { text, words } = question;
   const isShort = splitWords(text).length <= FEW_WORDS;
   const subject = keysOf(OWN_DATA).find((key) => OWN_DATA[key].some((rule) => holds(rule, words)));
-  const request = readPlaceRequest(question);
+  const request = readVenueRequest(question);
   const entry = findInGuide(words);
   const isAsked = isShort || question.isAsked || namesTopicOnly(question);
   const isYesOrNo = /^\W*(is|are|would|should)\b(?! (there|any))/i.test(text);
-  const mayWantPlace = !mentions(ASKING_HOW, words) && !(isYesOrNo && entry);
+  const mayWantVenue = !mentions(ASKING_HOW, words) && !(isYesOrNo && entry);
 
-  const isSeeking = mayWantPlace && request.sort !== undefined && mentions(SEEKING, words);
+  const isSeeking = mayWantVenue && request.sort !== undefined && mentions(SEEKING, words);
   const wantsWalk = subject === 'plan' && !request.location && (request.sort ?? '').length === 0;
   if (subject && (!isSeeking || wantsWalk)) return { kind: 'ownData', subject };
 
@@ -52,9 +52,9 @@ export function readIntent(question: Question): Intent | undefined {
       ? keysOf(FOLLOW_UPS).find((key) => mentions(FOLLOW_UPS[key], words))
       : undefined;
   const namesKind = (isAsked && namesKindOutright(words, entry)) || describesKind(words);
-  if (isSeeking || (mayWantPlace && request.sort !== undefined && namesKind))
-    return { ...request, kind: 'places', followUp };
+  if (isSeeking || (mayWantVenue && request.sort !== undefined && namesKind))
+    return { ...request, kind: 'venues', followUp };
   if (entry && (isAsked || entry.isHabit)) return { kind: 'guide', entry };
   if (words.length <= FEW_WORDS + 1 && mentions(SMALL_TALK, words)) return { kind: 'smallTalk' };
-  return followUp && { ...request, kind: 'places', followUp };
+  return followUp && { ...request, kind: 'venues', followUp };
 }

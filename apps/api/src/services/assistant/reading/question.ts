@@ -3,7 +3,7 @@ import { HAS_EATEN } from '@/services/assistant/knowledge/poisons';
 import {
   ASKING,
   ASKING_OUTRIGHT,
-  PLACE_NOUNS,
+  VENUE_NOUNS,
   TELLING,
 } from '@/services/assistant/knowledge/requests';
 import { mentions } from './phrases';
@@ -35,7 +35,7 @@ export function namesTopicOnly({ text, words }: Question): boolean {
     ({ written }) => TELLS.has(written) || written.endsWith('ed'),
   );
   const opening = words.slice(0, 2);
-  return !tells && (!mentions('dog, puppy', opening) || mentions(PLACE_NOUNS, opening));
+  return !tells && (!mentions('dog, puppy', opening) || mentions(VENUE_NOUNS, opening));
 }
 
 export function asksOutright(question: Question): boolean {

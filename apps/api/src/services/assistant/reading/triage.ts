@@ -83,8 +83,8 @@ function withoutOwnersDrinks(words: Word[]): Word[] {
 export function triage(question: Question): Verdict {
   const { words } = question;
   const intent = readIntent(question);
-  const wantsPlaces = intent?.kind === 'places';
-  const forDog = wantsPlaces ? withoutOwnersDrinks(words) : words;
+  const wantsVenues = intent?.kind === 'venues';
+  const forDog = wantsVenues ? withoutOwnersDrinks(words) : words;
   const named = Object.entries(POISONS).filter(([, names]) => mentions(names, forDog));
   const warnings = named.map(([warning]) => warning);
   const verdict = (level: Concern['level']): Concern => ({ level, warnings });
@@ -105,7 +105,7 @@ export function triage(question: Question): Verdict {
     const mayHaveHadIt =
       isInDistress || words.some(({ written }) => TOUCHED.has(written) || EATEN.has(written));
     return verdict(
-      mayHaveHadIt || !(wantsPlaces || mentions(ASKS_IF_SAFE, words)) ? 'urgent' : 'health',
+      mayHaveHadIt || !(wantsVenues || mentions(ASKS_IF_SAFE, words)) ? 'urgent' : 'health',
     );
   }
   if (grave.length > 0 || symptoms > 0 || mentions(MEDICAL_MATTERS, words))

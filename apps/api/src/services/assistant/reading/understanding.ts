@@ -19,7 +19,7 @@ function eventsIn(words: Word[]): Word[] {
 
 /** Whether the request accounts for every word, so that none is left to tell of harm. */
 export function explainsAll(intent: Intent, words: Word[]): boolean {
-  const location = intent.kind === 'places' ? intent.locationWords : [];
+  const location = intent.kind === 'venues' ? intent.locationWords : [];
   const subjects = intent.kind === 'guide' ? [intent.entry.about, intent.entry.also ?? ''] : [];
   const offSubject = subjects.reduce(
     (rest, list) => rest.filter((word) => wordsBeyond(list, words).includes(word)),

@@ -21,7 +21,7 @@ import { LITTLE_WORDS, READ_AS } from '@/services/assistant/knowledge/spellings'
 import { mentions, phrasesOf, wordsBeyond } from './phrases';
 import { splitWords, stemOf, wordOf, type Word } from './words';
 
-const { OWN_DATA, PLACE_WORDS, PLACE_CONDITIONS, FOLLOW_UPS, ...requestLists } = requests;
+const { OWN_DATA, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS, ...requestLists } = requests;
 
 const HARMLESS: Phrases = [
   EVERYDAY_WORDS,
@@ -29,7 +29,7 @@ const HARMLESS: Phrases = [
   poisons.HARMLESS_TO_EAT,
   poisons.HAS_EATEN,
   phrasesOf(Object.values(OWN_DATA).flat()),
-  ...[requestLists, PLACE_WORDS, PLACE_CONDITIONS, FOLLOW_UPS].flatMap(Object.values<string>),
+  ...[requestLists, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS].flatMap(Object.values<string>),
   ...Object.values(GUIDE).flatMap(({ about, also = '' }) => [about, also]),
 ].join();
 

@@ -15,19 +15,19 @@ import { listVenues } from '@/services/venue-search/answers';
 import { readText } from '@/services/venue-search/queries';
 import { localeAt } from '@/services/venues/locale';
 import { admitIgnorance, pointToVets } from './vets';
-import type { Answer, PlaceSearch, Visit } from './visit';
+import type { Answer, KeptSearch, Visit } from './visit';
 
 const SHOWN = 3;
 const RADII_M = [DEFAULT_RADIUS_M, 10_000, MAX_RADIUS_M];
 const NO_POSITION = 'To find places I need your location, or the name of a town or street.';
 
-/** A place has to fit the largest. */
+/** A venue has to fit the largest. */
 export function sizeToFit(dogs: PublicDog[]): DogSize | undefined {
   return DOG_SIZES.findLast((size) => dogs.some((dog) => dog.size === size));
 }
 
 /** What Discover's own reading makes of "near Salzburg". */
-export async function locate({ context, from }: Visit, name: string): Promise<PlaceSearch['near']> {
+export async function locate({ context, from }: Visit, name: string): Promise<KeptSearch['near']> {
   const query = { ...(from ?? { lat: 0, lon: 0 }), radius: DEFAULT_RADIUS_M, at: context.now() };
   return (await readText(context, { ...query, q: `near ${name}` })).location;
 }
@@ -36,7 +36,7 @@ export async function locate({ context, from }: Visit, name: string): Promise<Pl
 export async function findVenues(
   { context, question }: Visit,
   { lat, lon }: LatLon,
-  search: PlaceSearch,
+  search: KeptSearch,
   isWanted: (venue: ListedVenue) => boolean = () => true,
 ): Promise<ListedVenue[]> {
   const { sort, conditions, cuisine = '', mustBeOpen, at = context.now() } = search;
@@ -66,7 +66,7 @@ export async function findVenues(
 
 function describe(
   { unit, caller }: Visit,
-  { sort, conditions, cuisine, radius, mustBeOpen, near, at }: PlaceSearch,
+  { sort, conditions, cuisine, radius, mustBeOpen, near, at }: KeptSearch,
 ): string {
   const timeZone = near ? localeAt(near).timeZone : caller.timeZone;
   const when =
@@ -94,7 +94,7 @@ function describe(
 async function findCloser(
   visit: Visit,
   origin: LatLon,
-  search: PlaceSearch,
+  search: KeptSearch,
   shownIds: string[],
 ): Promise<Answer> {
   const { context, question, unit } = visit;
@@ -126,7 +126,7 @@ async function findCloser(
 async function answerSearch(
   visit: Visit,
   origin: LatLon,
-  search: PlaceSearch,
+  search: KeptSearch,
   followUp?: FollowUp,
 ): Promise<Answer> {
   const shownIds = followUp ? (visit.earlier?.venueIds ?? []) : [];
@@ -156,9 +156,9 @@ async function answerSearch(
   return answerWith(`I know of nothing that is sure to fit (${terms}). ${advice}`, nextBest);
 }
 
-export async function findPlaces(
+export async function answerWithVenues(
   visit: Visit,
-  request: Extract<Intent, { kind: 'places' }>,
+  request: Extract<Intent, { kind: 'venues' }>,
 ): Promise<Answer> {
   const { context, caller, question, from } = visit;
   const before = request.followUp && visit.earlier?.search;
@@ -178,7 +178,7 @@ export async function findPlaces(
 
   const kept = sort === before?.sort ? before : undefined;
   const timeZone = near ? localeAt(near).timeZone : caller.timeZone;
-  const search: PlaceSearch = {
+  const search: KeptSearch = {
     sort,
     conditions: [...new Set([...(kept?.conditions ?? []), ...request.conditions])],
     cuisine: request.cuisine ?? kept?.cuisine,

@@ -1,11 +1,11 @@
 import { METRES_IN } from '@pet-friends/core/distance-text';
 import {
-  ANY_PLACE,
+  ANY_VENUE,
   BEFORE_LOCATION,
   CUISINES,
-  PLACE_CONDITIONS,
-  PLACE_NOUNS,
-  PLACE_WORDS,
+  VENUE_CONDITIONS,
+  VENUE_NOUNS,
+  VENUE_WORDS,
   SEEKING,
 } from '@/services/assistant/knowledge/requests';
 import type { GuideEntry } from '@/services/assistant/knowledge/shapes';
@@ -15,8 +15,8 @@ import { unusualWords } from './vocabulary';
 import type { Word } from './words';
 
 /** A sentence, boiled down to what one would type into Discover. */
-export interface PlaceRequest {
-  /** "cafe". It is empty for a place of any kind, and missing where none is asked for. */
+export interface VenueRequest {
+  /** "cafe". It is empty for a venue of any kind, and missing where none is asked for. */
   sort: string | undefined;
   conditions: string[];
   cuisine: string | undefined;
@@ -63,7 +63,7 @@ function locationIn(words: Word[]): Word[] {
 /** The longest wording wins, then a kind that is named outright, then the first after "where" or "find". */
 function sortIn(words: Word[]): string | undefined {
   const asked = spansOf(SEEKING, words)[0]?.from ?? 0;
-  const [best] = Object.entries(PLACE_WORDS)
+  const [best] = Object.entries(VENUE_WORDS)
     .flatMap(([sort, list]) => spansOf(list, words).map((span) => ({ sort, ...span })))
     .map(({ sort, from, to }) => {
       const isVague = wordsBeyond(VAGUE, words.slice(from, to)).length === 0;
@@ -76,17 +76,17 @@ function sortIn(words: Word[]): string | undefined {
   return best?.sort;
 }
 
-export function readPlaceRequest({ text, words: all }: Question): PlaceRequest {
+export function readVenueRequest({ text, words: all }: Question): VenueRequest {
   const locationWords = locationIn(all);
   const words = all.filter((word) => !locationWords.includes(word));
-  const conditions = Object.keys(PLACE_CONDITIONS).filter((key) =>
-    mentions(PLACE_CONDITIONS[key], words),
+  const conditions = Object.keys(VENUE_CONDITIONS).filter((key) =>
+    mentions(VENUE_CONDITIONS[key], words),
   );
   const [dish] = spansOf(CUISINES, words);
   const isForRunning = conditions.includes('off leash') || conditions.includes('fenced');
   const implied = (dish && 'restaurant') ?? (isForRunning ? 'park' : undefined);
   return {
-    sort: sortIn(words) ?? implied ?? (mentions(ANY_PLACE, words) ? '' : undefined),
+    sort: sortIn(words) ?? implied ?? (mentions(ANY_VENUE, words) ? '' : undefined),
     conditions,
     cuisine: dish && words[dish.from]?.text,
     location: locationWords.map(({ typed }) => typed).join(' ') || undefined,
@@ -98,7 +98,7 @@ export function readPlaceRequest({ text, words: all }: Question): PlaceRequest {
 
 /** "A good dog park?" asks for one. "He barks in the park" tells of a habit. */
 export function namesKindOutright(words: Word[], entry: GuideEntry | undefined): boolean {
-  const nouns = spansOf(PLACE_NOUNS, words);
+  const nouns = spansOf(VENUE_NOUNS, words);
   const subjects = entry ? spansOf(entry.about, words) : [];
   const isNoun = ({ from, to }: (typeof nouns)[number]): boolean =>
     nouns.some((noun) => noun.from <= from && to <= noun.to);
@@ -107,7 +107,7 @@ export function namesKindOutright(words: Word[], entry: GuideEntry | undefined):
 
 /** "Quiet pub with a garden" asks for one, though it has no word of asking. */
 export function describesKind(words: Word[]): boolean {
-  return spansOf(PLACE_NOUNS, words.slice(0, 3)).some(({ to }) =>
+  return spansOf(VENUE_NOUNS, words.slice(0, 3)).some(({ to }) =>
     mentions('with, without, that', words.slice(to, to + 1)),
   );
 }
