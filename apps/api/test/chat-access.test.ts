@@ -4,16 +4,10 @@ import { chatEndpoints } from '@pet-friends/contracts/chat';
 import { dogEndpoints } from '@pet-friends/contracts/dogs';
 import { matchEndpoints } from '@pet-friends/contracts/match';
 import { expect, test } from 'vitest';
-import { closeAccount, eraseClosedAccount } from '@/services/account/delete-account';
 import { ADA, signedInDevice } from './account/support';
 import { friendsOf, listen, makeFriends, owner, say, startChat, swipe } from './support/friends';
 import { sampleDog } from './support/samples';
-import { startTestServer, type TestServer } from './support/test-server';
-
-async function eraseMember({ db, clock, context }: TestServer, id: string) {
-  await db.transaction().execute((trx) => closeAccount(trx, id, clock.now));
-  await eraseClosedAccount(context, id);
-}
+import { startTestServer } from './support/test-server';
 
 test("a stranger can do nothing with others' friendship", async () => {
   const { server, friendshipId } = await startChat();
@@ -112,19 +106,19 @@ test('a blocked member cannot like, and nobody can block themselves or no one', 
 test("a deleted friend's chat stays readable, and goes once both have left", async () => {
   const { server, ada, bob, friendshipId, historyOf } = await startChat();
   await say(bob, friendshipId, 'Goodbye');
-  await eraseMember(server, bob.id);
+  await server.deleteAccount(bob);
   expect(await friendsOf(ada)).toMatchObject([{ friend: { id: bob.id, username: null } }]);
   expect(await historyOf(ada)).toMatchObject([{ body: 'Goodbye' }]);
   expect((await say(ada, friendshipId, 'Wait')).body.error?.code).toBe('friendship_ended');
 
-  await eraseMember(server, ada.id);
+  await server.deleteAccount(ada);
   expect(await server.db.selectFrom('messages').select('id').execute()).toEqual([]);
 });
 
 test('a blocked friend who deletes their account does not come back', async () => {
   const { server, ada, bob } = await startChat();
   await ada.call(matchEndpoints.block, { params: { id: bob.id } });
-  await eraseMember(server, bob.id);
+  await server.deleteAccount(bob);
   expect(await friendsOf(ada)).toEqual([]);
 });
 
@@ -137,5 +131,5 @@ test('a friend is told at once when an account is deleted', async () => {
   const heard = [listen(socket, 'friendship:changed'), listen(socket, 'feed:changed')];
 
   await ada.call(accountEndpoints.remove, { body: { password: ADA.password } });
-  await expect.poll(() => heard).toEqual([[{ friendshipId }], [{}]]);
+  await expect.poll(() => heard).toEqual([[{ friendshipId }], [{ goneAuthorId: ada.id }]]);
 });

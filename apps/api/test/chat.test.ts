@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chatEndpoints } from '@pet-friends/contracts/chat';
 import { expect, test } from 'vitest';
-import { removeMessage } from '@/services/chat/moderation';
+import { setMessageRemoved } from '@/services/chat/moderation';
 import { friendsOf, listen, makeFriends, owner, say, startChat } from './support/friends';
 
 test('a message reaches the friend live, and reading it reaches the sender', async () => {
@@ -95,7 +95,7 @@ test('a removed message keeps its place and loses its text', async () => {
   const { server, ada, bob, friendshipId } = await startChat();
   const changes = listen(await bob.connect(), 'friendship:changed');
   const { message } = (await say(ada, friendshipId, 'Rude words')).body;
-  (await server.db.transaction().execute((trx) => removeMessage(trx, message.id)))(
+  (await server.db.transaction().execute((trx) => setMessageRemoved(trx, message.id, true)))(
     server.context.live,
   );
 
