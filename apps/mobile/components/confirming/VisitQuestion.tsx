@@ -22,7 +22,7 @@ const FOOT_HEIGHT = 132;
 export function VisitQuestion(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { hairline } = usePalette();
+  const { blue } = usePalette();
   const visit = useDueVisit();
   const isSuspended = useOwnProfile().data?.suspended;
   if (!visit || isSuspended) return null;
@@ -40,7 +40,7 @@ export function VisitQuestion(): ReactNode {
         padded
         role="dialog"
         aria-label={title}
-        style={[styles.card, { bottom: bottom + FOOT_HEIGHT, borderColor: hairline }]}
+        style={[styles.card, { bottom: bottom + FOOT_HEIGHT, borderColor: blue }]}
       >
         <View style={styles.heading}>
           <View style={styles.words}>
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.sm,
     right: space.sm,
-    borderWidth: 1,
+    borderWidth: 2,
     ...floatingShadow,
   },
   heading: { flexDirection: 'row', alignItems: 'flex-start' },

@@ -17,8 +17,7 @@ export function AmenitiesGroup({ venue }: { venue: KnownVenue }): ReactNode {
         <ListRow
           key={kind}
           glyph={AMENITY_GLYPHS[kind]}
-          label={t(`map.amenities.${kind}`)}
-          value={String(count)}
+          label={t(`venues.page.amenityCounts.${kind}`, { count })}
         />
       ))}
     </ListGroup>

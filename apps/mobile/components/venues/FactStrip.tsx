@@ -17,8 +17,8 @@ const STRAIGHT_METRES_PER_MINUTE = 64;
 const LONGEST_WALK_MINUTES = 180;
 
 interface Column {
-  value: string;
-  caption: string;
+  value?: string;
+  caption?: string;
   tone?: Tone;
   glyph?: GlyphName;
 }
@@ -29,60 +29,66 @@ interface FactStripProps {
   plannedAt: number | undefined;
 }
 
-/** Rating, distance and open state, side by side. */
+/** Whichever of rating, distance and open state are known, side by side. */
 export function FactStrip({ venue, now, plannedAt }: FactStripProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { position, name } = useOrigin();
 
-  function rating(): Column {
+  function rating(): Column[] {
+    if (venue.rating === null) return [];
     const caption = t('venues.page.strip.ratings', { count: venue.ratingCount });
-    if (venue.rating !== null) return { value: venue.rating.toFixed(1), glyph: 'star', caption };
-    return { value: t('venues.page.strip.notRated'), tone: 'secondary', caption };
+    return [{ value: venue.rating.toFixed(1), glyph: 'star', caption }];
   }
 
-  function distance(): Column {
-    if (!position)
-      return { value: '–', tone: 'secondary', caption: t('venues.page.strip.noPosition') };
+  function distance(hasRoom: boolean): Column[] {
+    if (!position) return [];
     const metres = metresTo(venue, position);
-    if (metres === 0 && !name) return { value: t('venues.page.strip.here'), caption: '' };
-    const minutes = Math.max(1, Math.round(metres / STRAIGHT_METRES_PER_MINUTE));
-    const walk = minutes <= LONGEST_WALK_MINUTES && t('venues.page.strip.walk', { minutes });
+    if (metres === 0 && !name) return [{ value: t('venues.page.strip.here') }];
+    const value = distanceText(metres);
     const from = name && t('venues.page.strip.from', { name });
-    return {
-      value: distanceText(metres),
-      caption: [walk, from].filter(Boolean).join(' ') || t('venues.page.strip.away'),
+    const alone = { value, caption: from || t('venues.page.strip.away') };
+    const minutes = Math.max(1, Math.round(metres / STRAIGHT_METRES_PER_MINUTE));
+    if (minutes > LONGEST_WALK_MINUTES) return [alone];
+    const walk = {
+      value: t('venues.page.strip.minutes', { minutes }),
+      caption: t('venues.page.strip.walk'),
     };
+    if (hasRoom) return [alone, walk];
+    return [{ value, caption: [walk.value, walk.caption, from].filter(Boolean).join(' ') }];
   }
 
-  function hours(): Column {
-    if (venue.noPostedHours)
-      return { value: '–', tone: 'secondary', caption: t('venues.open.notPosted') };
+  function hours(): Column[] {
+    if (venue.noPostedHours) return [{ caption: t('venues.open.notPosted') }];
     const at = plannedAt ?? now;
     const open = openStatusOfKnown(venue, at);
+    if (open.state === 'unknown') return [];
     const { tone, next } = describeOpen(open, venue.timeZone, at);
-    return {
-      value: t(`venues.page.strip.${open.state}`),
-      tone,
-      caption: next ?? (open.state === 'unknown' ? t('venues.page.strip.hours') : ''),
-    };
+    return [{ value: t(`venues.page.strip.${open.state}`), tone, caption: next ?? undefined }];
   }
 
+  const [first, last] = [rating(), hours()];
+  const columns = [...first, ...distance(first.length + last.length < 2), ...last];
+  if (columns.length === 0) return null;
   return (
     <Panel style={styles.strip}>
-      {[rating(), distance(), hours()].map(({ value, caption, tone, glyph }, index) => (
+      {columns.map(({ value, caption, tone, glyph }, index) => (
         <Fragment key={index}>
           {index > 0 && <View style={[styles.hairline, { backgroundColor: palette.hairline }]} />}
           <View accessible style={styles.column}>
-            <View style={styles.value}>
-              {glyph && <Glyph name={glyph} size={18} tone="orange" />}
-              <AppText variant="headline" tone={tone} centred style={styles.figure}>
-                {value}
+            {value !== undefined && (
+              <View style={styles.value}>
+                {glyph && <Glyph name={glyph} size={18} tone="orange" />}
+                <AppText variant="headline" tone={tone} centred style={styles.figure}>
+                  {value}
+                </AppText>
+              </View>
+            )}
+            {caption !== undefined && (
+              <AppText variant="caption" tone="secondary" centred>
+                {caption}
               </AppText>
-            </View>
-            <AppText variant="caption" tone="secondary" centred>
-              {caption}
-            </AppText>
+            )}
           </View>
         </Fragment>
       ))}
@@ -93,7 +99,13 @@ export function FactStrip({ venue, now, plannedAt }: FactStripProps): ReactNode 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingVertical: space.md },
   hairline: { width: StyleSheet.hairlineWidth },
-  column: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs },
+  column: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.xs,
+  },
   value: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   figure: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

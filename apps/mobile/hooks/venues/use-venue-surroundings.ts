@@ -27,7 +27,7 @@ export function useVenueAmenities({
 
 /**
  * The next stop of an outing: those that admit the member's dog, measured from this venue. Ones
- * that are confirmed and not closed come first, and then the nearest.
+ * that are confirmed and open come first, and then the nearest.
  */
 export function useNearbyVenues(
   venue: KnownVenue,
@@ -43,8 +43,10 @@ export function useNearbyVenues(
     askKept: (kept, query) => ({ ...searchKept(kept.venues, query), nextCursor: null }),
     isSlowOnDevice: true,
   });
-  const doubts = ({ petFriendly, open }: ListedVenue): number =>
-    Number(!petFriendly) + 2 * Number(open.state === 'closed');
+  const doubts = ({ petFriendly, open, noPostedHours }: ListedVenue): number =>
+    4 * Number(open.state === 'closed') +
+    2 * Number(!petFriendly) +
+    Number(open.state !== 'open' && !noPostedHours);
   return venues
     .filter(({ id, dogPolicy }) => id !== venue.id && dogPolicy !== 'no')
     .slice(0, CANDIDATES)
