@@ -6,6 +6,11 @@ import type { Palette } from './tokens';
 
 export interface MapColours {
   ground: string;
+  /** Beyond every extract. */
+  unmapped: string;
+  hatching: string;
+  /** Of the buttons, notes and signs that lie on the map. */
+  paper: string;
   land: Record<TileKind<'land'>, string>;
   water: string;
   building: string;
@@ -29,8 +34,11 @@ export interface MapColours {
 
 const LIGHT_MAP: MapColours = {
   ground: '#f3f2ee',
+  unmapped: '#e9e8e5',
+  hatching: '#d9d7d2',
+  paper: '#ffffff',
   land: {
-    built_up: '#f0eeea',
+    built_up: '#eeece7',
     farmland: '#eef1e0',
     wood: '#b2dba7',
     park: '#c6e7b8',
@@ -42,14 +50,14 @@ const LIGHT_MAP: MapColours = {
     square: '#f8f5ec',
   },
   water: '#a8d5f2',
-  building: '#e4e1da',
-  buildingEdge: '#d3cfc6',
+  building: '#e1ded6',
+  buildingEdge: '#cbc7bd',
   street: '#ffffff',
-  streetEdge: '#dbd8d0',
-  farMainRoad: '#cfccc4',
-  farStreet: '#dedbd3',
+  streetEdge: '#d2cec5',
+  farMainRoad: '#c2beb5',
+  farStreet: '#d6d2c9',
   mainRoad: '#ffffff',
-  mainRoadEdge: '#c9c6bf',
+  mainRoadEdge: '#c0bcb4',
   pedestrian: '#fcf7e8',
   path: '#4c8f50',
   pathBed: '#fbfdf3',
@@ -65,7 +73,7 @@ const LIGHT_MAP: MapColours = {
     town: '#26262b',
     district: '#66666f',
     street: '#55555c',
-    faint: '#7b786f',
+    faint: '#69665e',
     park: '#25692e',
     water: '#2a6a9c',
     station: '#4d5694',
@@ -74,6 +82,9 @@ const LIGHT_MAP: MapColours = {
 
 const DARK_MAP: MapColours = {
   ground: '#191b1f',
+  unmapped: '#101114',
+  hatching: '#22252a',
+  paper: '#2e3036',
   land: {
     built_up: '#1b1d22',
     farmland: '#1c211d',
@@ -89,11 +100,11 @@ const DARK_MAP: MapColours = {
   water: '#122f4d',
   building: '#262930',
   buildingEdge: '#31353d',
-  street: '#383c44',
+  street: '#3f444d',
   streetEdge: '#15171a',
-  farMainRoad: '#41454e',
-  farStreet: '#30333a',
-  mainRoad: '#474c56',
+  farMainRoad: '#4d525c',
+  farStreet: '#363a42',
+  mainRoad: '#4d525d',
   mainRoadEdge: '#15171a',
   pedestrian: '#3b3c39',
   path: '#6fbf7d',

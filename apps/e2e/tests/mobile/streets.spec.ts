@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { systemChromium } from '../../../../scripts/lib/chromium';
+import { cards } from '../../support/discover';
 import { button, expect, test } from '../../support/fixtures';
-import { dragMap, expectCentredOn, mapOf } from '../../support/map';
+import { tab } from '../../support/locators';
+import { dragMap, expectCentredOn, mapOf, pinsOf } from '../../support/map';
 import { openWalkTab } from '../../support/walks';
 
 const PARK_GREEN = { light: '#c6e7b8', dark: '#1b402b' };
@@ -43,6 +45,14 @@ test('a new server draws its sample map, light and dark, and never under a walk'
   await button(page, 'Centre the map again').click();
   await expectCentredOn(page, 'You are here');
 
+  await test.step('a second map, for which MapLibre is already loaded, has its pin too', async () => {
+    await pinsOf(page).first().press('Enter');
+    await cards(page).click();
+    const drawn = page.getByRole('region', { name: /^Map around/ }).locator('[aria-busy=false]');
+    await expect(drawn.getByRole('img', { name: /, / })).toBeVisible();
+    await button(page, 'Back').click();
+  });
+
   const amenities = mapOf(page).getByRole('img', { name: /^(Bin|Drinking water|Bag dispenser)/ });
   await expect(async () => {
     await button(page, 'Zoom in').click();
@@ -56,6 +66,30 @@ test('a new server draws its sample map, light and dark, and never under a walk'
   await expect(page.getByText('No streets here: this service has no map')).toBeVisible();
   await expect(page.getByText('Sample map')).toBeHidden();
   expect(faults).toEqual([]);
+});
+
+test.describe('once installed', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('streets that were seen are drawn without the server, and others are said to be missing', async ({
+    page,
+    server,
+    member: _,
+  }) => {
+    await page.goto('/app/discover');
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await tab(page, 'Map').click();
+    await expect.poll(() => pixelsOf(page, PARK_GREEN.light)).toBeGreaterThan(200);
+    await page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('map-coverage'));
+    await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('packed'));
+
+    await server.stop();
+    await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+    await page.reload();
+    await expect.poll(() => pixelsOf(page, PARK_GREEN.light)).toBeGreaterThan(200);
+    for (let step = 0; step < 3; step += 1) await button(page, 'Zoom out').click();
+    await expect(page.getByText('Some streets are missing')).toBeVisible();
+  });
 });
 
 test.describe('with MAP_TILE_URL', () => {

@@ -112,6 +112,15 @@ test('a walk under way shows the amenities', () => {
   expect(markerLabels()).toContain('Drinking water');
 });
 
+test('the map follows the walker once the route no longer fits a few streets', () => {
+  const here = { lat: 48.22, lon: 16.37 };
+  renderPart(<RouteMap route={ROUTE} live={{ here }} />);
+  expect(layOut().props.initialRegion).toMatchObject({
+    latitude: here.lat,
+    latitudeDelta: expect.closeTo(0.007, 3),
+  });
+});
+
 test.each([
   [/No map in this build/, <AppMap key="map" label="Map" area={AREA} />],
   [/give its exact address/, <PositionPicker key="picker" start={HOME} onPick={() => {}} />],

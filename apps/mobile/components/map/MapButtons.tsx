@@ -4,7 +4,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Panel } from '@/components/ui/Panel';
 import { zoomedTo, type Camera } from '@/lib/map/camera';
+import { mapColours } from '@/theme/map-colours';
 import { corner, floatingShadow, space } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
 import { MapKey } from './MapKey';
 
 interface MapButtonsProps {
@@ -18,11 +20,12 @@ interface MapButtonsProps {
 export function MapButtons({ camera, hasKey, onMove, onRecentre }: MapButtonsProps): ReactNode {
   const { t } = useTranslation();
   const [isKeyOpen, setIsKeyOpen] = useState(false);
+  const group = [styles.group, { backgroundColor: mapColours(usePalette()).paper }];
   const zoomBy = (steps: number): void => onMove(zoomedTo(camera.centre, camera.zoom + steps));
   return (
     <View style={styles.column}>
       {hasKey && (
-        <Panel style={styles.group}>
+        <Panel style={group}>
           <GlyphButton
             glyph="layers-outline"
             label={t('map.key.title')}
@@ -32,13 +35,13 @@ export function MapButtons({ camera, hasKey, onMove, onRecentre }: MapButtonsPro
       )}
       {/* A phone's map can always be pinched. */}
       {Platform.OS === 'web' && (
-        <Panel style={styles.group}>
+        <Panel style={group}>
           <GlyphButton glyph="plus" label={t('map.zoomIn')} onPress={() => zoomBy(1)} />
           <GlyphButton glyph="minus" label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
         </Panel>
       )}
       {onRecentre && (
-        <Panel style={styles.group}>
+        <Panel style={group}>
           <GlyphButton glyph="crosshairs-gps" label={t('map.recentre')} onPress={onRecentre} />
         </Panel>
       )}

@@ -29,7 +29,7 @@ function createHolder(): HTMLElement {
 export function MapCanvas(props: CanvasProps): ReactNode {
   const { view, isStill, marks, coveredBottom, onPressGround, onMove } = props;
   const colours = mapColours(usePalette());
-  const { tiles, inView } = useStreets(view, props.withSample);
+  const { tiles, lack, ...origin } = useStreets(view, props.withSample);
   const [drawing, setDrawing] = useState<'waiting' | 'streets' | 'noWebGl'>('waiting');
   const [hasGaps, setHasGaps] = useState(false);
   const [passing, setPassing] = useState<Camera>();
@@ -37,6 +37,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
   const [holder] = useState(createHolder);
   const ground: GroundProps = { view, isStill, holder, onPassing: setPassing, onMove };
   const hasStreets = tiles !== undefined && drawing === 'streets';
+  const gaps = hasGaps ? 'unreachable' : undefined;
 
   return (
     <div
@@ -63,9 +64,8 @@ export function MapCanvas(props: CanvasProps): ReactNode {
       <GroundNotes
         view={view}
         bottom={coveredBottom}
-        inView={hasGaps && inView !== 'none' ? 'unreachable' : inView}
-        isSample={inView === 'sample'}
-        lacksWebGl={drawing === 'noWebGl'}
+        lack={lack ?? (drawing === 'noWebGl' ? drawing : gaps)}
+        {...origin}
       />
     </div>
   );

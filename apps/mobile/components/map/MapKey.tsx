@@ -15,7 +15,7 @@ import { mapColours } from '@/theme/map-colours';
 import { space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { AMENITY_GLYPHS, DOG_AREA_GLYPHS } from './map-glyphs';
-import { AmenityTile, ClusterDisc, PinDisc } from './MapMarks';
+import { AmenityTile, ClusterPill, PinDisc } from './MapMarks';
 
 const SIDE = 28;
 const DOG_AREAS = ['dog_park', 'off_leash', 'no_dogs'] as const;
@@ -23,7 +23,7 @@ const DOG_AREAS = ['dog_park', 'off_leash', 'no_dogs'] as const;
 function Entry({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <View style={styles.entry}>
-      <View aria-hidden style={styles.sign}>
+      <View aria-hidden style={styles.signColumn}>
         {children}
       </View>
       <AppText variant="detail" style={styles.label}>
@@ -100,7 +100,7 @@ export function MapKey({ onClose }: { onClose: () => void }): ReactNode {
             </Entry>
           ))}
           <Entry label={t('map.key.cluster')}>
-            <ClusterDisc side={SIDE} count={5} colour={palette.category.other} />
+            <ClusterPill count={5} colour={palette.category.cafe} glyph={KIND_GLYPHS.cafe} />
           </Entry>
         </View>
       </ListGroup>
@@ -111,6 +111,7 @@ export function MapKey({ onClose }: { onClose: () => void }): ReactNode {
 const styles = StyleSheet.create({
   entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, padding: space.lg },
   entry: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  signColumn: { width: 38, alignItems: 'center' },
   sign: { width: SIDE, height: SIDE, alignItems: 'center', justifyContent: 'center' },
   label: { flex: 1 },
   area: { borderRadius: 6, borderWidth: 1.5 },

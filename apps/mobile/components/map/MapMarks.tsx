@@ -44,23 +44,25 @@ export function PinDisc({ side, colour, glyph }: DiscProps): ReactNode {
   );
 }
 
-export function ClusterDisc({
-  side,
+const countText = (count: number): string =>
+  count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
+
+export function clusterSize(count: number): Size {
+  return { width: 30 + 8 * countText(count).length, height: 26 };
+}
+
+/** Pale, so that a dense quarter does not outshine its parks. */
+export function ClusterPill({
   colour,
+  glyph,
   count,
-}: Omit<DiscProps, 'glyph'> & { count: number }): ReactNode {
-  const { card } = usePalette();
+}: Omit<DiscProps, 'side'> & { count: number }): ReactNode {
+  const { paper } = mapColours(usePalette());
   return (
-    <View
-      style={[
-        styles.centred,
-        styles.disc,
-        square(side),
-        { backgroundColor: card, borderColor: colour },
-      ]}
-    >
+    <View style={[styles.centred, styles.pill, clusterSize(count), { backgroundColor: paper }]}>
+      <Glyph name={glyph} size={14} colour={colour} />
       <AppText variant="caption" strong allowFontScaling={false}>
-        {count < 10_000 ? count : `${Math.floor(count / 1000)}k`}
+        {countText(count)}
       </AppText>
     </View>
   );
@@ -68,9 +70,9 @@ export function ClusterDisc({
 
 /** Square and pale, so that it is never taken for a venue. */
 export function AmenityTile({ side, colour, glyph }: DiscProps): ReactNode {
-  const { card } = usePalette();
+  const { paper } = mapColours(usePalette());
   return (
-    <View style={[styles.centred, styles.tile, square(side), { backgroundColor: card }]}>
+    <View style={[styles.centred, styles.tile, square(side), { backgroundColor: paper }]}>
       <Glyph name={glyph} size={side * 0.7} colour={colour} />
     </View>
   );
@@ -106,11 +108,14 @@ export function SpotDisc({ colour }: { colour: string }): ReactNode {
   );
 }
 
-const LIFTED: ViewStyle = { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.3)' };
+const LIFTED: ViewStyle = {
+  boxShadow: '0 0 0 0.5px rgba(128, 128, 128, 0.45), 0 1px 3px rgba(0, 0, 0, 0.3)',
+};
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   disc: { borderRadius: corner.round, borderWidth: 2, ...LIFTED },
+  pill: { flexDirection: 'row', gap: 2, borderRadius: corner.round, ...LIFTED },
   tile: { borderRadius: 5, ...LIFTED },
   name: {
     position: 'absolute',

@@ -4,9 +4,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { VenueCard } from '@/components/venues/VenueCard';
+import { useDirections } from '@/hooks/venues/use-directions';
 import { useSearchQuery } from '@/hooks/venues/use-search-query';
 import { corner, floatingShadow, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
@@ -21,6 +24,20 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 function Grabber(): ReactNode {
   const { hairline } = usePalette();
   return <View aria-hidden style={[styles.grabber, { backgroundColor: hairline }]} />;
+}
+
+function DirectionsButton({ venue }: { venue: ListedVenue }): ReactNode {
+  const { t } = useTranslation();
+  const showDirections = useDirections(venue);
+  return (
+    <ActionButton
+      isCompact
+      glyph="directions"
+      label={t('venues.page.actions.directions')}
+      onPress={showDirections}
+      style={styles.directions}
+    />
+  );
 }
 
 const GRABBER_HEIGHT = 20;
@@ -58,6 +75,7 @@ export function PinCard({ venues, onHeight, onClose }: PinCardProps): ReactNode 
             <VenueCard key={venue.id} venue={venue} at={at} plannedAt={plannedAt} />
           ))}
         </ScrollView>
+        {venues.length === 1 && venues[0] && <DirectionsButton venue={venues[0]} />}
       </BottomSheetView>
     </BottomSheet>
   );
@@ -69,6 +87,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corner.sheet,
     pointerEvents: 'none',
   },
+  directions: { marginHorizontal: space.md, marginBottom: space.md },
   grabber: {
     alignSelf: 'center',
     width: 36,

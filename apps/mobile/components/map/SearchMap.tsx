@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KIND_GLYPHS } from '@/components/venues/category-glyphs';
 import { useAreaSearch } from '@/hooks/map/use-area-search';
 import { useMapSearch } from '@/hooks/map/use-map-search';
 import { useSearchSpots } from '@/hooks/map/use-search-spots';
@@ -39,7 +40,8 @@ export function SearchMap({ asked }: { asked: AskedSearch }): ReactNode {
         { lat: box.south, lon: box.west },
         { lat: box.north, lon: box.east },
       ];
-      return { lat, lon, count: count - venues.length, colour: palette.category[category], extent };
+      const look = { colour: palette.category[category], glyph: KIND_GLYPHS[category] };
+      return { lat, lon, count: count - venues.length, extent, ...look };
     })
     .filter(({ count }) => count > 0);
 

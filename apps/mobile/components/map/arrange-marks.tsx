@@ -11,7 +11,8 @@ import { AMENITY_GLYPHS } from './map-glyphs';
 import type { AppMapProps, MapCluster, MapPin, MapSpot } from './map-props';
 import {
   AmenityTile,
-  ClusterDisc,
+  ClusterPill,
+  clusterSize,
   NAME_LINE_HEIGHT,
   PinDisc,
   PinName,
@@ -19,8 +20,9 @@ import {
   square,
 } from './MapMarks';
 
-const LAYER = { amenity: 1, name: 2, pin: 3, spot: 4, chosen: 5 };
-const SIDE = { amenity: 20, pin: 28, chosen: size.target, spot: 30 };
+const LAYER = { amenity: 1, name: 2, spot: 3, pin: 4, chosen: 5 };
+/** A spot's halo is wide enough to show around a pin that stands on it. */
+const SIDE = { amenity: 20, pin: 28, chosen: size.target, spot: 46 };
 const NAME = { widest: 96, letterWidth: 6.6 };
 /** Venues closer together than this are not worth zooming in on. */
 const ONE_SPOT_M = 8;
@@ -50,16 +52,15 @@ function pinMark(pin: MapPin, { chosenId, onPick }: Scene): Mark {
   };
 }
 
-/** It has the colour that most of its venues have. */
+/** It has the sign that most of its venues have. */
 function clusterMark(group: Group<Crowded>, { view, moveTo, onPick }: Scene): Mark {
   const position = at(group[0]);
   const count = countOf(group);
   const share = (one: Crowded): number =>
     countOf(group.filter(({ colour }) => colour === one.colour));
-  const { colour } = group.reduce((most, one) =>
+  const { colour, glyph } = group.reduce((most, one) =>
     one.colour !== most.colour && share(one) > share(most) ? one : most,
   );
-  const side = 26 + 4 * String(count).length;
 
   function open(): void {
     const extent = group.flatMap((item) => item.extent);
@@ -71,13 +72,13 @@ function clusterMark(group: Group<Crowded>, { view, moveTo, onPick }: Scene): Ma
   }
 
   return {
-    key: `cluster ${position.lat} ${position.lon} ${count} ${colour}`,
+    key: `cluster ${position.lat} ${position.lon} ${count} ${colour} ${glyph}`,
     ...position,
-    ...square(side),
+    ...clusterSize(count),
     layer: LAYER.pin,
     label: t('map.cluster', { count }),
     onPress: open,
-    view: <ClusterDisc side={side} count={count} colour={colour} />,
+    view: <ClusterPill count={count} colour={colour} glyph={glyph} />,
   };
 }
 
@@ -134,7 +135,7 @@ export function arrangeMarks(scene: Scene): Mark[] {
   const chosen = pins.filter(({ id }) => id === chosenId);
   const others = pins
     .filter(({ id }) => id !== chosenId)
-    .map((pin): Crowded => ({ ...at(pin), count: 1, colour: pin.colour, extent: [pin], pin }));
+    .map((pin): Crowded => ({ ...pin, count: 1, extent: [pin], pin }));
   const groups = groupCrowded<Crowded>(view, [...clusters, ...others]);
   const isLone = (group: Group<Crowded>): boolean => group.length === 1 && group[0].count === 1;
   const lone = [...chosen, ...groups.filter(isLone).flatMap(([item]) => item.pin ?? [])];

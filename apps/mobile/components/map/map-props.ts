@@ -18,6 +18,7 @@ export interface MapPin extends LatLon {
 export interface MapCluster extends LatLon {
   count: number;
   colour: string;
+  glyph: GlyphName;
   /** Points that they all lie between. */
   extent: LatLon[];
 }

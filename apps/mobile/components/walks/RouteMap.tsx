@@ -13,6 +13,8 @@ import { usePalette } from '@/theme/use-palette';
 import { RouteSketch } from './RouteSketch';
 
 const LEAST_RADIUS_M = 120;
+/** Once a walk outgrows this, the map follows the walker, close enough to show the amenities. */
+const FOLLOWING_RADIUS_M = 250;
 
 interface RouteMapProps {
   route: WalkedRoute;
@@ -44,13 +46,15 @@ export function RouteMap({ route, live }: RouteMapProps): ReactNode {
     );
   }
 
+  const whole = areaAbout(middleOf(points), points, LEAST_RADIUS_M);
+  const walker = whole.radiusM > FOLLOWING_RADIUS_M && live?.here;
   const endMark = live
     ? { label: t('map.you'), colour: palette.blue }
     : { label: t('walks.route.end'), colour: palette.red };
   return (
     <AppMap
       label={t('walks.route.label')}
-      area={areaAbout(middleOf(points), points, LEAST_RADIUS_M)}
+      area={walker ? { centre: walker, radiusM: FOLLOWING_RADIUS_M } : whole}
       hasKey={live !== undefined}
       isStill={!live}
       route={lines}

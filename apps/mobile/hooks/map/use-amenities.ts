@@ -3,11 +3,11 @@ import { HOUR_MS } from '@pet-friends/core/time';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { callApi } from '@/lib/api/call-api';
-import { areaInView, type Viewport } from '@/lib/map/camera';
+import { areaInView, metresPerPoint, type Viewport } from '@/lib/map/camera';
 import { useMapChoices } from '@/stores/map-store';
 
 /** From further away they would only be specks. */
-const LEAST_ZOOM = 14.5;
+const MOST_METRES_PER_POINT = 2.2;
 /** Rounding the position to thousandths of a degree moves it by less than this. */
 const STEP_M = 100;
 
@@ -16,7 +16,8 @@ const rounded = (degrees: number): number => Number(degrees.toFixed(3));
 /** Those in view, if the member wants them. The last ones stay when the connection goes. */
 export function useAmenities(view: Viewport | undefined, withSample: boolean): Amenity[] {
   const isWanted = useMapChoices((choices) => choices.showsAmenities);
-  const area = isWanted && view && view.zoom >= LEAST_ZOOM ? areaInView(view) : undefined;
+  const isClose = view && metresPerPoint(view) <= MOST_METRES_PER_POINT;
+  const area = isWanted && isClose ? areaInView(view) : undefined;
   const query = area && {
     lat: rounded(area.centre.lat),
     lon: rounded(area.centre.lon),

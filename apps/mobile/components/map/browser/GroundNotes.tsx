@@ -7,6 +7,7 @@ import type { Streets } from '@/hooks/map/use-streets';
 import { distanceText, distanceUnit } from '@/lib/format';
 import { metresPerPoint, type Camera } from '@/lib/map/camera';
 import { OSM_COPYRIGHT_URL } from '@/lib/venues/links';
+import { mapColours } from '@/theme/map-colours';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 
@@ -52,30 +53,20 @@ function Scale({ view }: { view: Camera }): ReactNode {
   );
 }
 
-interface GroundNotesProps {
+interface GroundNotesProps extends Pick<Streets, 'showsSample' | 'isAllSample'> {
   view: Camera;
   bottom: number;
-  inView: Streets['inView'];
-  isSample: boolean;
-  lacksWebGl: boolean;
+  lack: Streets['lack'] | 'noWebGl';
 }
 
 /** At the map's foot: why there are no streets, the scale, and whose map it is. */
-export function GroundNotes({
-  view,
-  bottom,
-  inView,
-  isSample,
-  lacksWebGl,
-}: GroundNotesProps): ReactNode {
+export function GroundNotes(props: GroundNotesProps): ReactNode {
+  const { view, bottom, lack, showsSample, isAllSample } = props;
   const { t } = useTranslation();
-  const { card } = usePalette();
-  const paper = [styles.note, { backgroundColor: card }];
-  const isBare = inView === 'none' || inView === 'unreachable';
-  const reason = isBare ? inView : lacksWebGl && 'noWebGl';
+  const paper = [styles.note, { backgroundColor: mapColours(usePalette()).paper }];
   return (
     <View style={[styles.notes, { bottom: bottom + space.sm }]}>
-      {reason && (
+      {lack && (
         <AppText
           role="status"
           variant="caption"
@@ -83,16 +74,17 @@ export function GroundNotes({
           centred
           style={[paper, styles.reason]}
         >
-          {t(`map.noStreets.${reason}`)}
+          {t(`map.noStreets.${lack}`)}
         </AppText>
       )}
       <View style={styles.row}>
         <Scale view={view} />
-        {isSample ? (
+        {showsSample && (
           <AppText variant="caption" tone="orange" strong style={paper}>
             {t('map.sample')}
           </AppText>
-        ) : (
+        )}
+        {!isAllSample && (
           <a href={OSM_COPYRIGHT_URL} target="_blank" rel="noreferrer" style={LINK}>
             <AppText variant="caption" tone="secondary" style={[paper, styles.small]}>
               {t('map.credit')}
@@ -114,10 +106,10 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'none',
   },
-  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'flex-end', gap: space.xs },
   note: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: corner.tile },
   reason: { alignSelf: 'center', paddingHorizontal: space.md, paddingVertical: 6 },
   small: { fontSize: 10 },
-  scale: { marginLeft: space.xs, borderBottomWidth: 1.5 },
+  scale: { marginLeft: space.xs, marginRight: 'auto', borderBottomWidth: 1.5 },
   length: { width: LONGEST_SCALE, maxWidth: LONGEST_SCALE },
 });

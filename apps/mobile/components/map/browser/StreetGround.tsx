@@ -17,13 +17,13 @@ export function StreetGround(props: StreetGroundProps): ReactNode {
   const isOnline = useOnline();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LibreMap>();
+  const [isDrawn, setIsDrawn] = useState(false);
   const isHeld = useRef(false);
 
   const open = useEffectEvent(() => {
     if (!container.current) return;
     const opened = openMap(container.current, view, isStill, t('map.streets'));
     props.onStart(opened ? 'streets' : 'noWebGl');
-    opened?.getCanvasContainer().append(holder);
     setMap(opened);
     return opened;
   });
@@ -35,6 +35,9 @@ export function StreetGround(props: StreetGroundProps): ReactNode {
       pass(undefined);
     };
   }, []);
+
+  // Not while opening: the plain ground may mount in that same pass, and would take the marks back.
+  useEffect(() => map?.getCanvasContainer().append(holder), [map, holder]);
 
   const move = useEffectEvent(props.onMove);
   const noteGaps = useEffectEvent(props.onGaps);
@@ -48,6 +51,7 @@ export function StreetGround(props: StreetGroundProps): ReactNode {
       // Within the same frame, or the pins would trail behind the streets.
       flushSync(() => pass(drawn));
     });
+    map.on('load', () => setIsDrawn(true));
     map.on('move', ({ originalEvent }) => (isHeld.current ||= originalEvent !== undefined));
     map.on('movestart', () => noteGaps(false));
     map.on('moveend', () => {
@@ -65,17 +69,22 @@ export function StreetGround(props: StreetGroundProps): ReactNode {
   useEffect(() => glide(), [map, view.centre.lat, view.centre.lon, view.zoom]);
 
   const [dressings, setDressings] = useState(0);
-  const { format, address } = tiles;
-  useEffect(() => {
-    if (!map) return;
-    noteGaps(false);
-    return dress(map, { format, address }, colours, () => setDressings((count) => count + 1));
-    // Back online, the tiles that failed are asked for again.
-  }, [map, format, address, colours, isOnline]);
+  const restyle = useEffectEvent((opened: LibreMap) => {
+    props.onGaps(false);
+    return dress(opened, tiles, colours, () => setDressings((count) => count + 1));
+  });
+  // The address changes with the extracts. Back online, the tiles that failed are asked for again.
+  useEffect(() => map && restyle(map), [map, tiles.address, colours, isOnline]);
 
   const clear = useEffectEvent(() => map && keepClearOf(map, marks));
   const markKeys = marks.map(({ key }) => key).join();
   useEffect(() => clear(), [markKeys, dressings]);
 
-  return <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'hidden' }} />;
+  return (
+    <div
+      ref={container}
+      aria-busy={!isDrawn}
+      style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}
+    />
+  );
 }

@@ -23,7 +23,8 @@ function stamp(pen: Pen, glyph: GlyphName, colour: string, at: number): void {
 }
 
 /** The pictures that the style names, drawn here so that none is fetched. */
-export function styleImages({ dogAreas, names, ground }: MapColours): Record<string, ImageData> {
+export function styleImages(colours: MapColours): Record<string, ImageData> {
+  const { dogAreas, names, ground } = colours;
   const patterns = Object.entries(DOG_AREA_GLYPHS).map(([kind, glyph]) => [
     kind,
     picture(32, (pen) => {
@@ -37,5 +38,10 @@ export function styleImages({ dogAreas, names, ground }: MapColours): Record<str
     pen.fill();
     stamp(pen, 'train', ground, 7);
   });
-  return { ...Object.fromEntries(patterns), station, blank: picture(1, () => undefined) };
+  const hatching = picture(8, (pen) => {
+    Object.assign(pen, { fillStyle: colours.unmapped, strokeStyle: colours.hatching });
+    pen.fillRect(0, 0, 8, 8);
+    pen.stroke(new Path2D('M-2 6 6-2M2 10 10 2'));
+  });
+  return { ...Object.fromEntries(patterns), station, hatching, blank: picture(1, () => undefined) };
 }

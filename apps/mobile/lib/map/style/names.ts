@@ -8,10 +8,17 @@ export const MAP_FACES = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBo
 const STRONG = { 'text-font': [MAP_FACES.strong] };
 const ALONG_THE_WAY = {
   'symbol-placement': 'line',
-  'symbol-spacing': 320,
+  'symbol-spacing': 220,
   'text-max-angle': 32,
   'text-padding': 3,
 } as const;
+
+/** The name of a large thing steps aside for a pin, where another would be left out. */
+const MAY_SHIFT: NameLayer['layout'] = {
+  'text-variable-anchor': ['center', 'bottom', 'top'],
+  'text-radial-offset': 1.8,
+  'text-padding': 4,
+};
 
 type Naming = [
   id: string,
@@ -63,6 +70,7 @@ const NAMINGS: Naming[] = [
     { ...drawn('labels', ['district', 'neighbourhood', 'village']), maxzoom: 16 },
     {
       ...STRONG,
+      ...MAY_SHIFT,
       'text-size': byZoom({ 11: 10, 15: 12 }),
       'text-transform': 'uppercase',
       'text-letter-spacing': 0.1,
@@ -72,7 +80,7 @@ const NAMINGS: Naming[] = [
     'town',
     'town',
     { ...drawn('labels', ['city', 'town']), maxzoom: 13.5 },
-    { ...STRONG, 'text-size': byZoom({ 6: 12, 12: 18 }) },
+    { ...STRONG, ...MAY_SHIFT, 'text-size': byZoom({ 6: 12, 12: 18 }) },
   ],
 ];
 

@@ -13,7 +13,9 @@ const IS_TUNNEL: Expression = ['==', ['get', 'level'], 'tunnel'];
 /** By zoom, in the order of `ROADS`. */
 const WIDTHS = {
   8: [0, 0, 0, 0, 0.4, 0.7],
-  12: [0, 0.4, 0.4, 1.2, 1.6, 2],
+  11: [0, 0.4, 0.4, 0.9, 1.3, 1.6],
+  12: [0, 0.6, 0.6, 1.3, 1.8, 2.2],
+  13: [0, 1.1, 1.3, 2.3, 2.9, 3.3],
   14: [0.8, 2, 2.4, 3.8, 4.6, 5],
   17: [4.5, 10, 12, 17, 20, 20],
   19: [15, 34, 42, 58, 68, 68],
@@ -21,7 +23,7 @@ const WIDTHS = {
 
 function roadWidth(edge: number): Expression {
   const stops = Object.entries(WIDTHS).map(([zoom, widths]) => {
-    const extra = Number(zoom) >= 14 ? 2 * edge : 0;
+    const extra = Number(zoom) >= 13 ? 2 * edge : 0;
     const cases = widths.flatMap((width, index) => [ROADS[index], width + extra]);
     return [zoom, ['match', ['get', 'kind'], ...cases, 0]];
   });
