@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { systemChromium } from '../../../../scripts/lib/chromium';
-import { cards } from '../../support/discover';
+import { cards, chip } from '../../support/discover';
 import { button, expect, test } from '../../support/fixtures';
 import { tab } from '../../support/locators';
 import { dragMap, expectCentredOn, mapOf, pinsOf } from '../../support/map';
@@ -66,6 +66,22 @@ test('a new server draws its sample map, light and dark, and never under a walk'
   await expect(page.getByText('No streets here: this service has no map')).toBeVisible();
   await expect(page.getByText('Sample map')).toBeHidden();
   expect(faults).toEqual([]);
+});
+
+test('the pins still change while the browser has taken WebGL away', async ({
+  page,
+  member: _,
+}) => {
+  await page.goto('/app/map');
+  await mapOf(page)
+    .locator('[aria-busy=false] canvas')
+    .evaluate(async (canvas: HTMLCanvasElement) => {
+      canvas.getContext('webgl2')!.getExtension('WEBGL_lose_context')!.loseContext();
+      await new Promise((lost) => canvas.addEventListener('webglcontextlost', lost));
+    });
+  await chip(page, 'Vet').filter({ visible: true }).click();
+  await expect(pinsOf(page, /, Café$/)).toHaveCount(0);
+  await expect(pinsOf(page, /, Vet$/).first()).toBeAttached();
 });
 
 test.describe('once installed', () => {

@@ -37,5 +37,5 @@ export function PolicyAnswers({ venue, chosen, onAnswer }: PolicyAnswersProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  answer: { flexGrow: 1 },
+  answer: { flexGrow: 1, paddingHorizontal: 6 },
 });

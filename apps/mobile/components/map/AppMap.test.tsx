@@ -106,6 +106,21 @@ test("only the member's own moves count as moves", () => {
   expect(onView.mock.lastCall).toMatchObject([{ centre: HOME }, false]);
 });
 
+test('a map that only made room for a card still follows its area', () => {
+  const onView = jest.fn();
+  function Changing() {
+    const [area, setArea] = useState(AREA);
+    const chosen = { pins: [pin('A', -2)], chosenId: 'A', coveredBottom: 200 };
+    const widen = () => setArea({ ...AREA, radiusM: 3000 });
+    return <AppMap label="Map" area={area} {...chosen} onPick={widen} onView={onView} />;
+  }
+  renderPart(<Changing />);
+  layOut();
+  expect(onView.mock.lastCall[0].centre.lat).toBeLessThan(HOME.lat);
+  fireEvent.press(screen.getByLabelText('A'));
+  expect(onView.mock.lastCall).toMatchObject([{ centre: HOME }, false]);
+});
+
 test('a walk under way shows the amenities', () => {
   renderPart(<RouteMap route={ROUTE} live={{ here: HOME }} />);
   layOut();

@@ -109,11 +109,17 @@ export function MapKey({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, padding: space.lg },
-  entry: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, padding: space.md },
+  entry: {
+    minWidth: '50%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   signColumn: { width: 38, alignItems: 'center' },
   sign: { width: SIDE, height: SIDE, alignItems: 'center', justifyContent: 'center' },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
   area: { borderRadius: 6, borderWidth: 1.5 },
   path: { width: SIDE, borderTopWidth: 2, borderStyle: 'dashed' },
 });

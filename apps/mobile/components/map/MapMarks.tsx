@@ -78,7 +78,7 @@ export function AmenityTile({ side, colour, glyph }: DiscProps): ReactNode {
   );
 }
 
-function haloOf(colour: string): TextStyle {
+export function haloOf(colour: string): TextStyle {
   return Platform.OS === 'web'
     ? ({ textShadow: Array(6).fill(`0 0 2px ${colour}`).join() } as TextStyle)
     : { textShadowColor: colour, textShadowRadius: 3 };
@@ -109,7 +109,7 @@ export function SpotDisc({ colour }: { colour: string }): ReactNode {
 }
 
 const LIFTED: ViewStyle = {
-  boxShadow: '0 0 0 0.5px rgba(128, 128, 128, 0.45), 0 1px 3px rgba(0, 0, 0, 0.3)',
+  boxShadow: '0 0 0 1px rgba(160, 160, 160, 0.35), 0 1px 3px rgba(0, 0, 0, 0.3)',
 };
 
 const styles = StyleSheet.create({

@@ -11,16 +11,24 @@ interface Steering {
   recentre: () => void;
 }
 
-/** Keeps `area` in view until the member moves the map, and again once `areaKey` changes. */
+/**
+ * Keeps `area` in view until the member moves the map, and again once `areaKey` changes. A move
+ * aside lasts only as long as the area itself.
+ */
 export function useCamera(area: MapArea, size: Size, areaKey = ''): Steering {
-  const [move, setMove] = useState<{ camera: Camera; areaKey: string; isByMember: boolean }>();
-  if (move && move.areaKey !== areaKey) setMove(undefined);
+  const [move, setMove] = useState<{ camera: Camera; key: string; isByMember: boolean }>();
+  const keyOf = (isByMember: boolean): string =>
+    isByMember ? areaKey : JSON.stringify([areaKey, area]);
+  if (move && move.key !== keyOf(move.isByMember)) setMove(undefined);
   const { centre, zoom } = move?.camera ?? cameraOver(area, size);
   const hasMoved = move?.isByMember ?? false;
   return {
     view: { centre, zoom, ...size },
     hasMoved,
-    moveTo: (camera, how) => setMove({ camera, areaKey, isByMember: hasMoved || !how?.isAside }),
+    moveTo(camera, how) {
+      const isByMember = hasMoved || !how?.isAside;
+      setMove({ camera, key: keyOf(isByMember), isByMember });
+    },
     recentre: () => setMove(undefined),
   };
 }

@@ -2,6 +2,7 @@ import { METRES_IN } from '@pet-friends/core/distance-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { haloOf } from '@/components/map/MapMarks';
 import { AppText } from '@/components/ui/AppText';
 import type { Streets } from '@/hooks/map/use-streets';
 import { distanceText, distanceUnit } from '@/lib/format';
@@ -31,7 +32,7 @@ const SCALE_STEPS = {
 };
 
 function Scale({ view }: { view: Camera }): ReactNode {
-  const { secondary } = usePalette();
+  const palette = usePalette();
   const unit = distanceUnit();
   const lengths = SCALE_STEPS[unit].map((step) => step * METRES_IN[unit]);
   const metres = lengths.findLast((each) => each / metresPerPoint(view) <= LONGEST_SCALE);
@@ -39,13 +40,16 @@ function Scale({ view }: { view: Camera }): ReactNode {
   return (
     <View
       aria-hidden
-      style={[styles.scale, { width: metres / metresPerPoint(view), borderColor: secondary }]}
+      style={[
+        styles.scale,
+        { width: metres / metresPerPoint(view), borderColor: palette.secondary },
+      ]}
     >
       <AppText
         variant="caption"
         tone="secondary"
         numberOfLines={1}
-        style={[styles.small, styles.length]}
+        style={[styles.small, styles.length, haloOf(mapColours(palette).ground)]}
       >
         {distanceText(metres)}
       </AppText>

@@ -96,6 +96,8 @@ function toSquares({ lat, lon, width, height, hangsBy }: Mark): Feature[] {
 
 /** Makes the names on the ground give way to the marks. */
 export function keepClearOf(map: LibreMap, marks: Mark[]): void {
+  // It has none until the faces have loaded, nor while the browser has taken its WebGL away.
+  if (!map.style) return;
   const features = marks.flatMap(toSquares);
   void map.getSource<GeoJSONSource>(PINS_SOURCE)?.setData({ type: 'FeatureCollection', features });
 }

@@ -13,7 +13,7 @@ const ALONG_THE_WAY = {
   'text-padding': 3,
 } as const;
 
-/** The name of a large thing steps aside for a pin, where another would be left out. */
+/** A town's name steps aside for a pin, where another would be left out. */
 const MAY_SHIFT: NameLayer['layout'] = {
   'text-variable-anchor': ['center', 'bottom', 'top'],
   'text-radial-offset': 1.8,
@@ -70,7 +70,6 @@ const NAMINGS: Naming[] = [
     { ...drawn('labels', ['district', 'neighbourhood', 'village']), maxzoom: 16 },
     {
       ...STRONG,
-      ...MAY_SHIFT,
       'text-size': byZoom({ 11: 10, 15: 12 }),
       'text-transform': 'uppercase',
       'text-letter-spacing': 0.1,

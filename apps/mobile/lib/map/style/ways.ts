@@ -6,6 +6,7 @@ import { byZoom, drawn, isKind } from './parts';
 type Road = TileKind<'roads'>;
 
 const ROADS: Road[] = ['service', 'pedestrian', 'street', 'secondary', 'primary', 'motorway'];
+const EDGED_FROM_ZOOM = 12;
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const IS_MAIN = isKind<'roads'>('motorway', 'primary', 'secondary');
 const IS_TUNNEL: Expression = ['==', ['get', 'level'], 'tunnel'];
@@ -14,8 +15,8 @@ const IS_TUNNEL: Expression = ['==', ['get', 'level'], 'tunnel'];
 const WIDTHS = {
   8: [0, 0, 0, 0, 0.4, 0.7],
   11: [0, 0.4, 0.4, 0.9, 1.3, 1.6],
-  12: [0, 0.6, 0.6, 1.3, 1.8, 2.2],
-  13: [0, 1.1, 1.3, 2.3, 2.9, 3.3],
+  12: [0, 0.8, 0.8, 1.7, 2.2, 2.6],
+  13: [0, 1.5, 1.5, 2.6, 3.2, 3.6],
   14: [0.8, 2, 2.4, 3.8, 4.6, 5],
   17: [4.5, 10, 12, 17, 20, 20],
   19: [15, 34, 42, 58, 68, 68],
@@ -23,7 +24,7 @@ const WIDTHS = {
 
 function roadWidth(edge: number): Expression {
   const stops = Object.entries(WIDTHS).map(([zoom, widths]) => {
-    const extra = Number(zoom) >= 13 ? 2 * edge : 0;
+    const extra = Number(zoom) >= EDGED_FROM_ZOOM ? 2 * edge : 0;
     const cases = widths.flatMap((width, index) => [ROADS[index], width + extra]);
     return [zoom, ['match', ['get', 'kind'], ...cases, 0]];
   });
@@ -54,11 +55,11 @@ function roadLayers(colours: MapColours): LayerSpecification[] {
       id: 'road-edges',
       type: 'line',
       ...onTheSurface(...ROADS),
-      minzoom: 12,
+      minzoom: EDGED_FROM_ZOOM,
       layout: ROUND,
       paint: {
         'line-color': ['case', IS_MAIN, colours.mainRoadEdge, colours.streetEdge],
-        'line-width': roadWidth(0.7),
+        'line-width': roadWidth(0.6),
       },
     },
     {
@@ -67,10 +68,13 @@ function roadLayers(colours: MapColours): LayerSpecification[] {
       ...onTheSurface(...ROADS),
       layout: { ...ROUND, 'line-sort-key': ['index-of', ['get', 'kind'], ['literal', ROADS]] },
       paint: {
-        'line-color': byZoom({
-          12: ['case', IS_MAIN, colours.farMainRoad, colours.farStreet],
-          13: ['case', IS_MAIN, colours.mainRoad, minor],
-        }),
+        'line-color': [
+          'step',
+          ['zoom'],
+          ['case', IS_MAIN, colours.farMainRoad, colours.farStreet],
+          EDGED_FROM_ZOOM,
+          ['case', IS_MAIN, colours.mainRoad, minor],
+        ],
         'line-width': roadWidth(0),
       },
     },
