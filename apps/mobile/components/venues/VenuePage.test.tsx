@@ -66,7 +66,7 @@ test.each([
   expect(await screen.findByText('1 May to 30 September')).toBeOnTheScreen();
   expect(screen.queryByText('Applies on this day') !== null).toBe(applies);
   expect(screen.queryByText('Dogs outside only') === null).toBe(applies);
-  expect(screen.getByText('Drinking water')).toBeOnTheScreen();
+  expect(screen.getByText('Drinking water in 2 spots')).toBeOnTheScreen();
 });
 
 test('a refused rating says why, and keeps its tip at hand', async () => {

@@ -15,9 +15,9 @@ const ALONG_THE_WAY = {
 
 /** A town's name steps aside for a pin, where another would be left out. */
 const MAY_SHIFT: NameLayer['layout'] = {
-  'text-variable-anchor': ['center', 'bottom', 'top'],
+  'text-variable-anchor': ['center', 'bottom'],
   'text-radial-offset': 1.8,
-  'text-padding': 4,
+  'text-padding': 6,
 };
 
 type Naming = [
