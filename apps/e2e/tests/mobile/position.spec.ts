@@ -23,7 +23,7 @@ function store(page: Page, key: string, state: object) {
 test('the map follows a member who has moved with the app open', async ({ page, member: _ }) => {
   await openDiscover(page);
   await page.context().setGeolocation(MOVED);
-  const search = page.waitForRequest(/\/venues\?.*lat=52\.535.*limit=200/);
+  const search = page.waitForRequest(/\/venues\/map\?.*lat=52\.535/);
   await openMap(page);
   expect(new URL((await search).url()).searchParams.get('lon')).toBe('13.42');
 });
@@ -43,16 +43,13 @@ test('a stored position that cannot be renewed is not called "here"', async ({
   await expect(page.getByText('Showing your last known position')).toBeHidden();
 });
 
-test('the map shows what is open now, whatever time Discover plans for', async ({
-  page,
-  member: _,
-}) => {
+test('the map shows the time that Discover plans for', async ({ page, member: _ }) => {
   const day = Math.floor(Date.now() / DAY_MS) + 3;
   await store(page, 'venue-search', { when: { day, minute: 600 } });
   const planned = page.waitForRequest(/\/venues\?.*\bat=/);
   await openDiscover(page);
-  await planned;
-  const search = page.waitForRequest(/\/venues\?.*limit=200/);
+  const at = new URL((await planned).url()).searchParams.get('at');
+  const search = page.waitForRequest(/\/venues\/map\?/);
   await openMap(page);
-  expect(new URL((await search).url()).searchParams.get('at')).toBeNull();
+  expect(new URL((await search).url()).searchParams.get('at')).toBe(at);
 });

@@ -1,5 +1,5 @@
 import type { Understood } from '@pet-friends/core/run-search';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -18,22 +18,26 @@ import {
   type ChoiceId,
 } from '@/lib/venues/filter-choices';
 import { holdTaps } from '@/stores/tap-store';
-import { changeFilters, NO_FILTERS, setSearchText, useVenueSearchChoices } from '@/stores/venue-search-store';
+import {
+  changeFilters,
+  NO_FILTERS,
+  setSearchText,
+  useVenueSearchChoices,
+} from '@/stores/venue-search-store';
 import { FilterChip } from './FilterChip';
 
+interface FilterChipsProps {
+  understood: readonly Understood[];
+  row: RefObject<ScrollView | null>;
+}
+
 /** What the text was taken to mean, and then the filters that are wanted most. */
-export function FilterChips({ understood }: { understood: readonly Understood[] }): ReactNode {
+export function FilterChips({ understood, row }: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
   const outing = useOuting();
   const filters = useVenueSearchChoices((choices) => choices.filters);
   const { radius, minRating } = filters;
   const [menu, setMenu] = useState<'distance' | 'rating' | null>(null);
-
-  const row = useRef<ScrollView>(null);
-  const meant = understood.map(({ typed }) => typed).join();
-  useEffect(() => {
-    if (meant) row.current?.scrollTo({ x: 0, animated: false });
-  }, [meant]);
 
   const menus = {
     distance: RADII_M.map((metres) => ({
@@ -85,7 +89,13 @@ export function FilterChips({ understood }: { understood: readonly Understood[] 
         />
         {chipsFor(dog)}
       </ChipRow>
-      {menu && <MenuSheet title={t(`venues.filters.${menu}`)} items={menus[menu]} onClose={() => setMenu(null)} />}
+      {menu && (
+        <MenuSheet
+          title={t(`venues.filters.${menu}`)}
+          items={menus[menu]}
+          onClose={() => setMenu(null)}
+        />
+      )}
     </>
   );
 }

@@ -13,6 +13,8 @@ import { WhenChoice } from './WhenChoice';
 import { WhereSheet } from './WhereSheet';
 
 const LONGEST_NAME = 15;
+/** Of place and time together. With more, the glyphs give way to the words. */
+const MOST_LETTERS_WITH_GLYPHS = 17;
 
 /** Where and when the search is for, and the way to an emergency vet. It wraps, and never squeezes. */
 export function OutingBar({ typedPlace }: { typedPlace: string | undefined }): ReactNode {
@@ -24,11 +26,15 @@ export function OutingBar({ typedPlace }: { typedPlace: string | undefined }): R
   const close = (): void => setAsking(null);
   const name = typedPlace ?? origin.name;
   const here = origin.isOutdated ? 'venues.where.lastKnown' : 'venues.where.here';
-  const where = name ? t('venues.where.named', { name }) : t(origin.position ? here : 'venues.where.choose');
-  const shortName = name && name.length > LONGEST_NAME ? `${name.slice(0, LONGEST_NAME - 1).trim()}…` : name;
+  const where = name
+    ? t('venues.where.named', { name })
+    : t(origin.position ? here : 'venues.where.choose');
+  const shortName =
+    name && name.length > LONGEST_NAME ? `${name.slice(0, LONGEST_NAME - 1).trim()}…` : name;
   const day = when && dayText(when.day, when.day - localNow.day > 6);
-  // Glyphs give way to words.
-  const hasRoom = !useIsNarrow() && !(when && name);
+  const time = when ? `${day} ${clockText(when.minute)}` : t('venues.when.now');
+  const letters = (shortName ?? where).length + time.length;
+  const hasRoom = !useIsNarrow() && letters <= MOST_LETTERS_WITH_GLYPHS;
   const button = { look: 'plain', isCompact: true, style: styles.button } as const;
   return (
     <View style={styles.bar}>
@@ -42,7 +48,7 @@ export function OutingBar({ typedPlace }: { typedPlace: string | undefined }): R
       <ActionButton
         {...button}
         glyph={hasRoom ? 'clock-outline' : undefined}
-        label={when ? `${day} ${clockText(when.minute)}` : t('venues.when.now')}
+        label={time}
         onPress={() => setAsking('when')}
       />
       <ActionButton

@@ -1,6 +1,6 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { GlyphButton } from '@/components/ui/GlyphButton';
@@ -17,6 +17,7 @@ import { Suggestions } from './Suggestions';
 import { VenueSearchField } from './VenueSearchField';
 
 const NOTHING: never[] = [];
+const ROW_START = { x: 0, animated: false };
 
 interface SearchControlsProps extends PropsWithChildren {
   /** For a map, which has no heading to hold the count, and no top row to hold suggestions. */
@@ -45,6 +46,12 @@ export function SearchControls({
   const withoutLocation = list.isAwaited ? undefined : located?.textWithout;
   useEffect(() => useSearchText.setState({ withoutLocation }), [withoutLocation, located]);
 
+  const chipRow = useRef<ScrollView>(null);
+  const meant = understood.map(({ typed }) => typed).join();
+  useEffect(() => {
+    if (meant) chipRow.current?.scrollTo(ROW_START);
+  }, [meant]);
+
   const chosen = describeFilters(filters, outing);
   const active = new Set([
     ...understood.map((part) => describeUnderstood(part, outing)),
@@ -68,7 +75,7 @@ export function SearchControls({
         {!isFieldOnly && (
           <>
             <OutingBar typedPlace={located?.location?.name} />
-            <FilterChips understood={understood} />
+            <FilterChips row={chipRow} understood={understood} />
           </>
         )}
         {!isFieldOnly && (isNarrowed || showsCount) && (
@@ -89,6 +96,7 @@ export function SearchControls({
                 onPress={() => {
                   holdTaps();
                   clearSearch();
+                  chipRow.current?.scrollTo(ROW_START);
                 }}
                 style={styles.clear}
               />

@@ -67,7 +67,7 @@ function Invitation(): ReactNode {
   return (
     <Tappable onPress={() => navigation.navigate('PlacesYouKnow')} style={styles.card}>
       <Glyph name="map-marker-check-outline" size={30} tone="blue" />
-      <AppText variant="detail" tone="blue" strong style={styles.name}>
+      <AppText variant="detail" tone="blue" strong numberOfLines={3} style={styles.name}>
         {t('venues.placesYouKnow.invite')}
       </AppText>
       <AppText variant="caption" tone="secondary">

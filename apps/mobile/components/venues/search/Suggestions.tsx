@@ -10,7 +10,12 @@ import type { VenueList } from '@/hooks/venues/use-venue-list';
 import { locationsWorthShowing, splitForLocation } from '@/lib/venues/location-text';
 import { joined } from '@/lib/venues/wording';
 import { holdTaps } from '@/stores/tap-store';
-import { lookAround, setSearchText, useSearchText, useVenueSearchChoices } from '@/stores/venue-search-store';
+import {
+  lookAround,
+  setSearchText,
+  useSearchText,
+  useVenueSearchChoices,
+} from '@/stores/venue-search-store';
 
 const RECENT_SHOWN = 4;
 
@@ -22,7 +27,13 @@ const GLYPHS: Partial<Record<LocationKind, GlyphName>> = {
   park: 'tree-outline',
 };
 
-export function LocationRow({ location, onPress }: { location: NamedLocation; onPress: () => void }): ReactNode {
+export function LocationRow({
+  location,
+  onPress,
+}: {
+  location: NamedLocation;
+  onPress: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { name, kind, context, sample } = location;
   return (
@@ -47,13 +58,16 @@ export function Suggestions({ list }: { list: VenueList }): ReactNode {
   const isInUse = useSearchText(({ isFieldInUse }) => isFieldInUse);
   const recent = useVenueSearchChoices((choices) => choices.recent);
   const { phrase, rest } = splitForLocation(text, list.answer?.understood ?? []);
-  const { data = [] } = useLocationSearch(phrase);
+  // A venue of exactly that name across town beats a namesake on another continent.
+  const { data = [] } = useLocationSearch(list.answer?.furtherOff.length ? '' : phrase);
   const hasMatches = list.venues.length > 0 && !list.answer?.closeMatches;
   const rows =
     text === '' && isInUse
       ? recent
           .slice(0, RECENT_SHOWN)
-          .map((old) => <ListRow key={old} glyph="history" label={old} onPress={() => searchFor(old)} />)
+          .map((old) => (
+            <ListRow key={old} glyph="history" label={old} onPress={() => searchFor(old)} />
+          ))
       : locationsWorthShowing(data, phrase, hasMatches).map((location, index) => (
           <LocationRow
             key={index}

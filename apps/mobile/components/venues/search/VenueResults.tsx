@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { LoadingView } from '@/components/ui/StatusViews';
 import { VenueCard } from '@/components/venues/VenueCard';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useOuting } from '@/hooks/venues/use-outing';
 import { useSearchQuery, type AskedSearch } from '@/hooks/venues/use-search-query';
 import { useMatchCount, useVenueList, type VenueList } from '@/hooks/venues/use-venue-list';
@@ -30,6 +31,9 @@ function ListHead({ list, asked }: { list: VenueList; asked: AskedSearch }): Rea
   const isBrowsing = !asked.q && !asked.category?.length && !asked.kind?.length;
   // Once there is a filter, the controls hold the count.
   const places = count === undefined || isFiltered ? undefined : t('venues.count', { count });
+  const isNarrow = useIsNarrow();
+  const heading =
+    places && !isNarrow ? t('venues.countWithin', { places, metres: asked.radius }) : places;
   return (
     <View style={styles.head}>
       <SearchTrouble found={list} />
@@ -42,9 +46,7 @@ function ListHead({ list, asked }: { list: VenueList; asked: AskedSearch }): Rea
           <Shelf />
           <View style={styles.heading}>
             <AppText role="heading" variant="detail" strong>
-              {places
-                ? t('venues.countWithin', { places, metres: asked.radius })
-                : t('venues.nearestFirst')}
+              {heading ?? t('venues.nearestFirst')}
             </AppText>
             <ActionButton
               look="plain"
@@ -125,6 +127,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: space.sm,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { rememberSearch, typeSearchText, useSearchText } from '@/stores/venue-search-store';
 
 /** A browser takes the focus away before the tap on a suggestion has ended. */
@@ -11,6 +12,7 @@ const TAP_MS = 300;
 export function VenueSearchField(): ReactNode {
   const { t } = useTranslation();
   const typed = useSearchText((text) => text.typed);
+  const isNarrow = useIsNarrow();
   const leaving = useRef<ReturnType<typeof setTimeout>>(undefined);
   const setInUse = (isFieldInUse: boolean): void => {
     clearTimeout(leaving.current);
@@ -20,7 +22,7 @@ export function VenueSearchField(): ReactNode {
     <View style={styles.field}>
       <SearchField
         label={t('venues.search')}
-        placeholder={t('venues.searchHint')}
+        placeholder={t(isNarrow ? 'venues.search' : 'venues.searchHint')}
         value={typed}
         onChangeText={typeSearchText}
         onFocus={() => setInUse(true)}
