@@ -31,7 +31,7 @@ async function importFile(server: Server, name: string, lines: string[]): Promis
   await server.restart();
 }
 
-export function importPlaces(server: Server, venues: VenueRow[]): Promise<void> {
+export function importVenues(server: Server, venues: VenueRow[]): Promise<void> {
   const rows = venues.map(([name, category, north, hours = '', dog = '']) =>
     [name, category, latitudeAt(north), HERE.longitude, hours, dog, '+49 30 0000000'].join(),
   );

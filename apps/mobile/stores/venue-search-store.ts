@@ -48,7 +48,8 @@ export const useSearchText = create<SearchText>(() => ({
 }));
 onForgetMember(() => setSearchText(''));
 
-const TYPING_PAUSE_MS = 60;
+/** Two frames, in which the letter is drawn before its results are worked out. */
+const TYPING_PAUSE_MS = 32;
 let pause: ReturnType<typeof setTimeout> | undefined;
 
 export function setSearchText(text: string): void {

@@ -3,7 +3,7 @@ import {
   chip,
   expectCards,
   HERE,
-  importPlaces,
+  importVenues,
   expectText,
   untilKept,
   type VenueRow,
@@ -23,7 +23,7 @@ test('a long list mounts only the cards near the screen, and scrolls to its end'
   page,
   server,
 }) => {
-  await importPlaces(
+  await importVenues(
     server,
     Array.from({ length: 70 }, (_, index) => [`Cup ${index + 1}`, 'cafe', 40 * (index + 1)]),
   );
@@ -41,7 +41,7 @@ test('on a stalled link, the kept venues answer a new filter, and the list says 
   page,
   server,
 }) => {
-  await importPlaces(server, CUP_AND_TABLE);
+  await importVenues(server, CUP_AND_TABLE);
   await page.goto('/');
   await untilKept(page, 'areas', 'Near Cup');
   await expectCards(page, ['Near Cup', 'Far Table']);
@@ -56,7 +56,7 @@ test('a server that answers 502 is not called "Offline", and can be tried again'
   page,
   server,
 }) => {
-  await importPlaces(server, CUP_AND_TABLE);
+  await importVenues(server, CUP_AND_TABLE);
   await page.goto('/');
   await untilKept(page, 'areas', 'Near Cup');
 
@@ -68,7 +68,7 @@ test('a server that answers 502 is not called "Offline", and can be tried again'
 });
 
 test('with no kept places, a stalled search shows that it is waiting', async ({ page, server }) => {
-  await importPlaces(server, CUP_AND_TABLE);
+  await importVenues(server, CUP_AND_TABLE);
   await page.route(/\/venues\/area/, (route) => route.abort());
   await page.goto('/');
   await expectCards(page, ['Near Cup', 'Far Table']);
@@ -84,7 +84,7 @@ test('a tap on the tab measures from where the member is now', async ({
   server,
   context,
 }) => {
-  await importPlaces(server, CUP_AND_TABLE);
+  await importVenues(server, CUP_AND_TABLE);
   await page.goto('/');
   await expectCards(page, ['Near Cup', 'Far Table']);
 

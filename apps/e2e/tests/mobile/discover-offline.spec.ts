@@ -6,7 +6,7 @@ import {
   expectText,
   HERE,
   importNodes,
-  importPlaces,
+  importVenues,
   restartOffline,
   searchField,
   untilKept,
@@ -20,7 +20,7 @@ test('offline on a cold start, a café that has closed since is closed to filter
   page,
   server,
 }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Daylight', 'cafe', 100, 'Mo-Su 08:00-18:00'],
     ['Grüne Pfote', 'cafe', 400, '24/7'],
   ]);
@@ -49,7 +49,7 @@ test('offline on a cold start, a café that has closed since is closed to filter
 });
 
 test('offline, the shelf stands and typed words still become chips', async ({ page, server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Shut Cup', 'cafe', 100, 'off'],
     ['Night Cup', 'cafe', 2200, '24/7'],
     ['Elmwood', 'dog_park', 2000],
@@ -70,7 +70,7 @@ test('the member\'s own "Dogs inside" holds offline, whether sent or not', async
   page,
   server,
 }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Sent Cup', 'cafe', 100],
     ['Queued Cup', 'cafe', 200],
     ['Vague Cup', 'cafe', 300],
@@ -115,7 +115,7 @@ test('a look at three other cities leaves the home area on the device', async ({
   page,
   server,
 }) => {
-  await importPlaces(server, [['Edge Cup', 'cafe', 2950]]);
+  await importVenues(server, [['Edge Cup', 'cafe', 2950]]);
   await page.goto('/');
   await untilKept(page, 'areas', 'Edge Cup');
   for (const city of ['Tokyo', 'London', 'Berlin']) {

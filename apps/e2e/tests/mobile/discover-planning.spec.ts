@@ -7,7 +7,7 @@ import {
   expectCards,
   expectText,
   HERE,
-  importPlaces,
+  importVenues,
 } from '../../support/discover';
 import { button, expect, test } from '../../support/fixtures';
 
@@ -15,7 +15,7 @@ test.use({ geolocation: HERE, permissions: ['geolocation'], timezoneId: 'Europe/
 test.beforeEach(({ member }) => expect(member.token).toBeTruthy());
 
 test('a rainy Sunday: a café where dogs may sit inside', async ({ page, server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Terrace', 'cafe', 100, '24/7', 'outside'],
     ['Weekdays', 'cafe', 200, 'Mo-Fr 08:00-18:00', 'inside'],
     ['Fireside', 'cafe', 300, 'Su 10:00-17:00', 'inside'],
@@ -41,7 +41,7 @@ test('next Saturday in another city', async ({ page }) => {
 });
 
 test('parks that post no hours are found for Sunday at 11:00', async ({ page, server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Weekday Garden', 'park', 100, 'Mo-Fr 08:00-18:00'],
     ['Elm Green', 'park', 200],
     ['Birch Meadow', 'dog_park', 300],
@@ -53,7 +53,7 @@ test('parks that post no hours are found for Sunday at 11:00', async ({ page, se
 });
 
 test('a plan that has passed ends, with the filter that it set', async ({ page, server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Night Cup', 'cafe', 100, '24/7'],
     ['Shut Cup', 'cafe', 200, 'off'],
   ]);

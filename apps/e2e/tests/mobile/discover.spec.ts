@@ -10,7 +10,7 @@ import {
   expectText,
   HERE,
   importNodes,
-  importPlaces,
+  importVenues,
   searchField,
   type VenueRow,
 } from '../../support/discover';
@@ -30,7 +30,7 @@ test('acceptance check 2: Café, 1 km and open now list only open cafés, neares
   page,
   server,
 }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Second Cup', 'cafe', 700, '24/7'],
     ['First Cup', 'cafe', 200, '24/7'],
     ['Shut Cup', 'cafe', 100, 'off'],
@@ -52,7 +52,7 @@ test('acceptance check 2: Café, 1 km and open now list only open cafés, neares
 });
 
 test('a slip is forgiven, and an empty list offers its ways out', async ({ page, server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Beckmann Grooming', 'groomer', 300],
     ['Birch Meadow', 'dog_park', 8000],
   ]);
@@ -81,7 +81,7 @@ test('a text with no match gets advice, and can be suggested under that name', a
   page,
   server,
 }) => {
-  await importPlaces(server, [['Near Cup', 'cafe', 100]]);
+  await importVenues(server, [['Near Cup', 'cafe', 100]]);
   await page.goto('/');
   await searchField(page).fill('Zyxxo');
   await expectText(page, 'Nothing matches “Zyxxo”');
@@ -91,7 +91,7 @@ test('a text with no match gets advice, and can be suggested under that name', a
 });
 
 test('an exact name further off beats a near miss', async ({ page, server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Valero', 'restaurant', 100],
     ['Valera', 'vet', 14_000],
   ]);
@@ -105,7 +105,7 @@ test('Discover opens on the dog, and a size limit is never a welcome', async ({
   server,
   member,
 }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Vague Cup', 'cafe', 50],
     ['Lap Cup', 'cafe', 100, '', 'yes'],
     ['Roomy Cup', 'cafe', 200, '', 'yes'],
@@ -169,7 +169,7 @@ test('the controls take a fifth of the screen at most, with the filters and Clea
   page,
   server,
 }) => {
-  await importPlaces(server, [['Fireside', 'cafe', 300, '24/7', 'inside']]);
+  await importVenues(server, [['Fireside', 'cafe', 300, '24/7', 'inside']]);
   await page.goto('/');
   for (const name of ['Café', 'Open now', 'Dogs inside']) await chip(page, name).click();
   const controls = page.getByTestId('search-controls');
@@ -182,7 +182,7 @@ test('typed words become chips that can be removed, and a name stays a name', as
   page,
   server,
 }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Shut Cup', 'cafe', 100, 'off'],
     ['Night Cup', 'cafe', 200, '24/7'],
     ['Open House', 'restaurant', 300, 'off'],
@@ -233,7 +233,7 @@ test('a station sets the position: typed after "near", suggested, or chosen', as
 });
 
 test('choosing where to look takes the place of a typed location', async ({ page, server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Home Cup', 'cafe', 100],
     ['Elmwood', 'park', 8000],
     ['Gate Cup', 'cafe', 8100],
@@ -248,7 +248,7 @@ test('choosing where to look takes the place of a typed location', async ({ page
 });
 
 test('the list and the map share their text, filters and count', async ({ page, server }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ...Array.from({ length: 70 }, (_, index): VenueRow => [
       `Cup ${index}`,
       'cafe',

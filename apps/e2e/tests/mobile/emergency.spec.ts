@@ -4,7 +4,7 @@ import {
   expectText,
   HERE,
   importNodes,
-  importPlaces,
+  importVenues,
   untilKept,
 } from '../../support/discover';
 import { button, expect, test } from '../../support/fixtures';
@@ -13,7 +13,7 @@ test.use({ geolocation: HERE, permissions: ['geolocation'], timezoneId: 'Europe/
 test.beforeEach(({ member }) => expect(member.token).toBeTruthy());
 
 test('a vet at 23:30, by a tap or by typing, also offline', async ({ page, server, context }) => {
-  await importPlaces(server, [
+  await importVenues(server, [
     ['Day Practice', 'vet', 300, 'Mo-Su 09:00-18:00'],
     ['Village Vet', 'vet', 2000],
     ['Night Clinic', 'vet', 14_000, '24/7'],

@@ -59,6 +59,11 @@ export function kindText({ kind }: Pick<VenueSummary, 'kind'>): string {
   return t(`venues.kinds.${kind}`);
 }
 
+/** A venue without a name is called by its kind, which need not be said twice. */
+export function kindBesideName(venue: VenueSummary): string | undefined {
+  return venue.name === kindText(venue) ? undefined : kindText(venue);
+}
+
 /** A list is of one town, so the street is enough. Geocoders put the name or a number before it. */
 function streetIn(address: string, venueName: string): string | undefined {
   return address
@@ -73,5 +78,5 @@ export function describePlace(venue: VenueSummary): string {
   const nearStreet = near && streetIn(near, name);
   const street =
     streetIn(address, name) ?? (nearStreet && t('venues.near', { street: nearStreet }));
-  return joined(kindText(venue), areaM2 ? areaText(areaM2) : null, street);
+  return joined(kindBesideName(venue), areaM2 ? areaText(areaM2) : null, street);
 }

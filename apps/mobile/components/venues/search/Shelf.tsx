@@ -13,7 +13,7 @@ import { useOutingTime } from '@/hooks/venues/use-search-query';
 import { useShelf } from '@/hooks/venues/use-venue-list';
 import { areaText, distanceText } from '@/lib/format';
 import { dogNotes } from '@/lib/venues/dog-notes';
-import { describeOpenOf, joined, kindText } from '@/lib/venues/wording';
+import { describeOpenOf, joined, kindBesideName } from '@/lib/venues/wording';
 import { space } from '@/theme/tokens';
 
 const CARD_WIDTH = 168;
@@ -52,7 +52,7 @@ function ShelfCard({ venue }: { venue: ListedVenue }): ReactNode {
         {venue.name}
       </AppText>
       <AppText variant="caption" tone="secondary" numberOfLines={1}>
-        {joined(venue.sample && t('venues.sample'), kindText(venue), size)}
+        {joined(venue.sample && t('venues.sample'), kindBesideName(venue), size)}
       </AppText>
       <AppText variant="caption" tone={tone} numberOfLines={2}>
         {label}
