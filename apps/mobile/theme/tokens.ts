@@ -78,6 +78,8 @@ export const size = { target: 44, button: 50, tile: 30, column: 480 } as const;
 
 export const cardShadow: ViewStyle = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.06)' };
 export const floatingShadow: ViewStyle = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.2)' };
+/** Under a pointer it shows at half strength, which leaves every label its contrast. */
+export const rippleColour = 'rgba(118, 118, 128, 0.22)';
 export const pressedLook: ViewStyle = { opacity: 0.6 };
 
 // The browser draws with the system's face until ours has loaded.

@@ -118,14 +118,34 @@ test('a look at three other cities leaves the home area on the device', async ({
   await importVenues(server, [['Edge Cup', 'cafe', 2950]]);
   await page.goto('/');
   await untilKept(page, 'areas', 'Edge Cup');
-  for (const city of ['Tokyo', 'London', 'Berlin']) {
+  const zones = {
+    'San Francisco': 'America/Los_Angeles',
+    London: 'Europe/London',
+    Tokyo: 'Asia/Tokyo',
+  };
+  for (const [city, timeZone] of Object.entries(zones)) {
     await button(page, /^Near /).click();
     await chooseLocation(page, city);
-    await untilKept(page, 'areas', `/${city}`);
+    await untilKept(page, 'areas', timeZone);
   }
   await restartOffline(page);
-  await button(page, 'Near Berlin').click();
+  await button(page, 'Near Tokyo').click();
   await button(page, 'Use my location').click();
   await expectCards(page, ['Edge Cup']);
   await expectText(page, /complete within [\d.]+ km/);
+});
+
+test('offline in a city that is not kept, one tap leads back to the area that is', async ({
+  page,
+  server,
+}) => {
+  await importVenues(server, [['Home Cup', 'cafe', 100]]);
+  await page.goto('/');
+  await untilKept(page, 'areas', 'Home Cup');
+  await page.route(/\/venues\b/, (route) => route.abort());
+  await button(page, 'Near you').click();
+  await chooseLocation(page, 'Tokyo');
+  await expectText(page, 'No places around here are saved on this device.');
+  await button(page, 'Near you').click();
+  await expectCards(page, ['Home Cup']);
 });

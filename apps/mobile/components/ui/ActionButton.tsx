@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { ActivityIndicator, Button, TouchableRipple } from 'react-native-paper';
-import { corner, face, size, space, textStyles } from '@/theme/tokens';
+import { corner, face, rippleColour, size, space, textStyles } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
@@ -49,7 +49,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
     accessibilityRole: 'button',
     accessibilityLabel: props.spokenLabel ?? label,
     disabled: isDisabled || isBusy,
-    rippleColor: palette.hairline,
+    rippleColor: look === 'filled' ? palette.hairline : rippleColour,
     onPress: () => props.onPress(),
     style: outside,
   } as const;

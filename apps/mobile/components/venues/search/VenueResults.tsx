@@ -10,12 +10,13 @@ import { PagedList } from '@/components/ui/PagedList';
 import { LoadingView } from '@/components/ui/StatusViews';
 import { VenueCard } from '@/components/venues/VenueCard';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useOrigin } from '@/hooks/venues/use-origin';
 import { useOuting } from '@/hooks/venues/use-outing';
 import { useSearchQuery, type AskedSearch } from '@/hooks/venues/use-search-query';
 import { useMatchCount, useVenueList, type VenueList } from '@/hooks/venues/use-venue-list';
 import { describeFilters } from '@/lib/venues/filter-choices';
 import { locate } from '@/stores/position-store';
-import { rememberSearch } from '@/stores/venue-search-store';
+import { lookAround, rememberSearch } from '@/stores/venue-search-store';
 import { space } from '@/theme/tokens';
 import { NothingFound } from './NothingFound';
 import { SearchTrouble } from './SearchTrouble';
@@ -26,6 +27,7 @@ import { WhereNeeded } from './WhereSheet';
 function ListHead({ list, asked }: { list: VenueList; asked: AskedSearch }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isChosen } = useOrigin();
   const count = useMatchCount(list);
   const isFiltered = describeFilters(asked, useOuting()).length > 0;
   const isBrowsing = !asked.q && !asked.category?.length && !asked.kind?.length;
@@ -37,6 +39,13 @@ function ListHead({ list, asked }: { list: VenueList; asked: AskedSearch }): Rea
   return (
     <View style={styles.head}>
       <SearchTrouble found={list} />
+      {list.trouble === 'offline' && !list.answer && isChosen && (
+        <Notice
+          glyph="cloud-off-outline"
+          message={t('venues.trouble.notKept')}
+          action={{ label: t('venues.where.here'), onPress: () => lookAround(null) }}
+        />
+      )}
       <Suggestions list={list} />
       {list.answer?.closeMatches && (
         <Notice glyph="spellcheck" message={t('venues.closeMatches')} />

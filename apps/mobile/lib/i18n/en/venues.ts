@@ -139,6 +139,7 @@ export const venues = {
     slow: 'The server is slow to answer.',
     complete: 'These places were saved {{when}}, and are complete within {{reachM, distance}}.',
     partial: 'These places were saved {{when}}, and some may be missing.',
+    notKept: 'No places around here are saved on this device.',
     stale: 'This may be out of date.',
   },
   empty: 'No pet-friendly places found here — widen the distance.',
