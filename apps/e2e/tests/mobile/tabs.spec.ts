@@ -66,6 +66,7 @@ test('a walk stays whole when it passes to another tab and back', async ({ page,
   await button(page, 'Use here').click();
   await expectReplaced(second);
   await button(page, /Finish/).click();
+  await button(page, 'Save walk').click();
   await expect
     .poll(async () => (await member.call(walkEndpoints.list, { query: {} })).walks)
     .toMatchObject([{ durationSec: 1200 }]);
