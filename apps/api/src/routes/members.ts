@@ -8,7 +8,7 @@ export function memberRoutes(bind: Bind, context: Context): void {
   bind(memberEndpoints.readOwn, ({ caller }) => readOwnProfile(context, caller.id));
   bind(memberEndpoints.updateOwn, ({ caller, body }) => updateOwnProfile(context, caller, body));
   bind(memberEndpoints.checkUsername, ({ caller, body }) =>
-    checkUsername(context.db, caller.id, body.username),
+    checkUsername(context, caller.id, body.username),
   );
   bind(memberEndpoints.readPublic, ({ caller, params }) =>
     readPublicProfile(context, caller.id, params.id),

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@pet-friends/contracts/account';
 import { authEndpoints } from '@pet-friends/contracts/auth';
 import type { Endpoint } from '@pet-friends/contracts/declare';
+import { memberEndpoints } from '@pet-friends/contracts/members';
 import { toRequest } from '@pet-friends/contracts/request';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@pet-friends/core/time';
 import { expect, onTestFinished, test } from 'vitest';
@@ -79,8 +80,8 @@ test('a client fails thirty times an hour, and its successes do not count', asyn
 test('guesses at one address, from any clients, wait longer and longer, up to a minute', async () => {
   const { send, clock } = await startPair();
   await send(HOME, JOINING);
-  expect(await tally(12, (index) => send(`198.51.100.${index}`, WRONG))).toEqual({
-    401: 5,
+  expect(await tally(71, (index) => send(`198.51.100.${index}`, WRONG))).toEqual({
+    401: 64,
     429: 7,
   });
   const waits = [];
@@ -95,11 +96,27 @@ test('guesses at one address, from any clients, wait longer and longer, up to a 
   expect((await send(ELSEWHERE, ADA)).status).toBe(200);
 });
 
+test("one stranger's failures delay only the stranger", async () => {
+  const { send } = await startPair();
+  await send(HOME, JOINING);
+  expect(await tally(12, () => send(CAFE, WRONG))).toEqual({ 401: 5, 429: 7 });
+  expect((await send(ELSEWHERE, ADA)).status).toBe(200);
+});
+
+test('a token tries a hundred spellings of its address an hour, by any route', async () => {
+  const ada = await signedInDevice(await startPair());
+  const body = { username: 'a_guess' };
+  expect(await tally(100, () => ada.send(memberEndpoints.checkUsername, { body }))).toEqual({
+    200: 100,
+  });
+  expect((await ada.send(memberEndpoints.updateOwn, { body })).status).toBe(429);
+});
+
 test('while strangers keep an address waiting, its member still gets in', async () => {
   const { send } = await startPair();
   const { recoveryCode } = (await send(HOME, JOINING)).body;
   const recovery = { email: ADA.email, recoveryCode, newPassword: ADA.password };
-  await tally(6, () => send(CAFE, WRONG));
+  await tally(64, (index) => send(`198.51.100.${index}`, WRONG));
   expect(
     await tally(6, () => send(CAFE, { ...recovery, recoveryCode: 'AAAAA' }, authEndpoints.recover)),
   ).toEqual({ 401: 5, 429: 1 });
@@ -133,7 +150,7 @@ test("a guesser's own account on the address neither clears the delay nor gets r
   const own = { ...JOINING, password: "the guesser's own" };
   await send(HOME, JOINING);
   await send(CAFE, own);
-  await tally(5, () => send(ELSEWHERE, WRONG));
+  await tally(64, (index) => send(`198.51.100.${index}`, WRONG));
   expect((await send(CAFE, own)).status).toBe(200);
   expect((await send(CAFE, ADA)).status).toBe(429);
 });

@@ -8,6 +8,9 @@ import { networkOf } from './clients';
 
 const FAILURES_PER_CLIENT = 30;
 const FAILURES_WITHOUT_DELAY = 5;
+/** More than two clients can make, so that a stranger neither delays a member nor sees theirs. */
+const SHARED_FAILURES_WITHOUT_DELAY = 64;
+const ADDRESS_CHECKS_PER_MEMBER = 100;
 const NEW_PAIRS_PER_CLIENT = 10;
 /** More than one client can make, so that its own attempts never show it who joined lately. */
 const NEW_PAIRS_WITHOUT_DELAY = 12;
@@ -46,7 +49,7 @@ export function throttledSignIn<Result extends { isNew: boolean }>(
   const shared = ['sign-in', email];
   const own = [...shared, networkOf(client)];
   return throttled(context, { client, target: own }, async (id) => {
-    const limit = { subject: shared, rule: delayAfter(FAILURES_WITHOUT_DELAY) };
+    const limit = { subject: shared, rule: delayAfter(SHARED_FAILURES_WITHOUT_DELAY) };
     const waitMs = await chargeIfFree(context, id, [limit]);
     const result = await attempt(waitMs > 0 ? tooManyRequests(waitMs) : undefined);
     await forgive(context, id, [shared]);
@@ -70,4 +73,14 @@ export function chargeNewPair(
     { subject: [`new ${part} from`, networkOf(client)], rule: atMost(NEW_PAIRS_PER_CLIENT) },
     { subject: [`new ${part} at`, address], rule: delayAfter(NEW_PAIRS_WITHOUT_DELAY) },
   ]);
+}
+
+/** Being told that a text spells the member's address would let a token's thief guess at it. */
+export async function chargeAddressCheck(
+  context: Context,
+  memberId: string,
+  ...texts: (string | undefined)[]
+): Promise<void> {
+  const limit = { subject: ['address check', memberId], rule: atMost(ADDRESS_CHECKS_PER_MEMBER) };
+  if (texts.some(Boolean)) await charge(context, randomUUID(), [limit]);
 }

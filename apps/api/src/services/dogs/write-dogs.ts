@@ -6,6 +6,7 @@ import type { Trx } from '@/db/database';
 import { toFlag } from '@/db/dialect';
 import { AppError, fieldError } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
+import { chargeAddressCheck } from '@/services/auth/throttle';
 import type { Context } from '@/services/context';
 import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
@@ -41,11 +42,12 @@ async function readOwnDog(trx: Trx, caller: Caller, id: string): Promise<OwnDog>
   return requireDog(await listDogs(trx, caller.id, caller.tier), id);
 }
 
-export function addDog(
+export async function addDog(
   context: Context,
   caller: Caller,
   { id = randomUUID(), ...fields }: DogFields & { id?: string },
 ): Promise<OwnDog> {
+  await chargeAddressCheck(context, caller.id, fields.name);
   return changeDogs(context, caller, async (trx, dogs) => {
     if (dogs.some((dog) => dog.id === id)) return readOwnDog(trx, caller, id);
     await refuseAddressInDog(trx, caller.id, fields);
@@ -71,12 +73,13 @@ export function addDog(
   });
 }
 
-export function updateDog(
+export async function updateDog(
   context: Context,
   caller: Caller,
   id: string,
   changes: DogChanges,
 ): Promise<OwnDog> {
+  await chargeAddressCheck(context, caller.id, changes.name, changes.breed, changes.bio);
   return changeDogs(context, caller, async (trx, dogs) => {
     const dog = requireDog(dogs, id);
     const { photoKeys, isMatchActive, ...plain } = changes;

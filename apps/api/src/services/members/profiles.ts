@@ -6,6 +6,7 @@ import { isUniqueViolation } from '@/db/dialect';
 import { fieldError, notFound } from '@/services/app-error';
 import type { Caller } from '@/services/auth/access';
 import { findCity } from '@/services/cities/city-list';
+import { chargeAddressCheck } from '@/services/auth/throttle';
 import type { Context } from '@/services/context';
 import { listDogs } from '@/services/dogs/read-dogs';
 import { notBlocked } from '@/services/member-filters';
@@ -64,6 +65,7 @@ export async function updateOwnProfile(
   changes: ProfileChanges,
 ): Promise<OwnProfile> {
   const { cityId, lat, lon, ...plain } = changes;
+  await chargeAddressCheck(context, caller.id, plain.username);
   if (plain.username !== undefined)
     await requireUsableUsername(context.db, caller.id, plain.username);
   const city = cityId === undefined ? undefined : findCity(cityId);

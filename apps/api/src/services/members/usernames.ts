@@ -3,6 +3,8 @@ import type { memberEndpoints } from '@pet-friends/contracts/members';
 import type { Db } from '@/db/database';
 import { AppError, fieldError } from '@/services/app-error';
 import { compareWithAddress } from '@/services/auth/credentials';
+import { chargeAddressCheck } from '@/services/auth/throttle';
+import type { Context } from '@/services/context';
 
 const STAFF_WORDS =
   /^(admin(istrator)?|mod(erator)?s?|support|staff|official|system|root|help(desk)?|team|deleted(user)?|petfriends(map)?)$/;
@@ -37,11 +39,12 @@ export async function requireUsableUsername(
 }
 
 export async function checkUsername(
-  db: Db,
+  context: Context,
   userId: string,
   username: string,
 ): Promise<OutputOf<typeof memberEndpoints.checkUsername>> {
-  return { reveals: await compareWithAddress(db, userId, username) };
+  await chargeAddressCheck(context, userId, username);
+  return { reveals: await compareWithAddress(context.db, userId, username) };
 }
 
 /** For the operator's commands. */
