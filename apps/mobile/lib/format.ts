@@ -62,6 +62,9 @@ const CLOCK: Intl.DateTimeFormatOptions = isClock24
   ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
   : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
+/** For texts that the server writes. */
+export const LOCALE_WITH_CLOCK = `${LOCALE}-u-hc-${CLOCK.hourCycle}`;
+
 /** "18:30" or "6:30 PM". */
 export function timeText(instant: number | string | Date): string {
   return dateText(instant, CLOCK);

@@ -19,6 +19,11 @@ const question = z.object({
   lat: latitude.optional(),
   lon: longitude.optional(),
   unit: z.enum(DISTANCE_UNITS).default('km').describe("For distances in the answer's text"),
+  locale: z
+    .string()
+    .regex(/^en(-[A-Z]{2}|-\d{3})?(-u-hc-h(12|23))?$/, 'Give an English locale, such as en-US.')
+    .default('en-GB')
+    .describe('For its dates and times'),
 });
 export type AskedQuestion = z.output<typeof question>;
 

@@ -75,9 +75,9 @@ test('the model uses the tools, and the cards come from our own search', async (
 });
 
 test('what the rules do not understand opens with the vet, and reaches the model without an identity', async () => {
-  const { textFor, heard } = await withModel([says('Guten Tag!')]);
+  const { textFor, heard } = await withModel([says('Good day!')]);
   expect(await textFor('Ich bin Ada_Lovelace, ada@example.org, bei 48.20012, 16.37034')).toMatch(
-    /^If your dog is hurt.*\n\nGuten Tag!$/,
+    /^If your dog is hurt.*\n\nGood day!$/,
   );
   expect(heard).toHaveLength(1);
   expect(heard[0]).not.toMatch(/lovelace|example\.org|48\.2|16\.37/i);
@@ -111,4 +111,14 @@ test.each<[string, Move]>([
 ])('when the model %s, the guide answers', async (_, move) => {
   const { textFor } = await withModel([move], { ASSISTANT_MODEL_TIMEOUT: '1' });
   expect(await textFor('How often should I brush her?')).toMatch(/^Brush a short coat weekly/);
+});
+
+test('an answer that the checks cannot read is not shown, and one that is shown counts', async () => {
+  const { say } = await withModel([says('Das ist völlig harmlos.'), says('Try the park.')]);
+  const refused = await say('Was soll ich tun?');
+  expect([refused.text.includes('harmlos'), refused.questionsLeft]).toEqual([false, 5]);
+  expect(await say('Wohin heute?')).toMatchObject({
+    text: expect.stringContaining('Try the park.'),
+    questionsLeft: 4,
+  });
 });

@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
 import { callApi } from '@/lib/api/call-api';
 import { describeFailure, failedWith } from '@/lib/failure';
-import { distanceUnit } from '@/lib/format';
+import { distanceUnit, LOCALE_WITH_CLOCK } from '@/lib/format';
 import { QUESTION_DRAFT, restoreDraft } from '@/stores/draft-store';
 import { noteMember } from '@/stores/session-store';
 import { showToast } from '@/stores/toast-store';
@@ -42,7 +42,7 @@ export function useAsking(): Asking {
       const isSameMember = noteMember();
       try {
         const reply = await callApi(assistantEndpoints.ask, {
-          body: { text, ...position, unit: distanceUnit() },
+          body: { text, ...position, unit: distanceUnit(), locale: LOCALE_WITH_CLOCK },
         });
         if (isSameMember()) await keepReply(reply);
       } catch (failure) {

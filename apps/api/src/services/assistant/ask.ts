@@ -3,6 +3,7 @@ import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { readDogRows, toPublicDog } from '@/services/dogs/read-dogs';
 import { allowanceLeft } from '@/services/usage/allowance';
+import { readVenues } from '@/services/venues/read-venues';
 import { answerByRules } from './answers/built-in';
 import { admitIgnorance } from './answers/vets';
 import type { Answer, Visit } from './answers/visit';
@@ -24,10 +25,11 @@ async function answer(visit: Visit): Promise<Answer> {
   const byModel = await askModel(visit, model);
   if (!byModel || verdict.level !== 'unknown') return byModel ?? byRules;
   const withVet = admitIgnorance(visit, byModel.text);
-  return {
-    ...withVet,
-    venueIds: [...new Set([...(withVet.venueIds ?? []), ...(byModel.venueIds ?? [])])],
-  };
+  const found = await readVenues(context.db, byModel.venueIds ?? []);
+  const realIds = (byModel.venueIds ?? []).filter((id) => found.get(id)?.source !== 'sample');
+  const venueIds = [...new Set([...(withVet.venueIds ?? []), ...realIds])];
+  // Past the limit the model is not asked, so counting its answer keeps nobody from the vet.
+  return { ...withVet, venueIds, isFree: false };
 }
 
 export async function askAssistant(
@@ -41,7 +43,8 @@ export async function askAssistant(
     readEarlierSearch(context, caller),
   ]);
   const question = readQuestion(asked.text, dogs.map(toPublicDog));
-  const said = await answer({ context, caller, question, from, unit: asked.unit, earlier });
+  const { unit, locale } = asked;
+  const said = await answer({ context, caller, question, from, unit, locale, earlier });
   // Counting comes last, so that a question which fails costs nothing.
   const { rows, questionsLeft } = await keepExchange(context, caller, asked.text, said);
   const withCards = await prepareCards(context, rows, from);

@@ -37,7 +37,7 @@ export function describeDogs(visit: Visit, subject: 'age' | 'breed' | 'traits'):
   const sentences = visit.question.dogs.map((dog) => {
     const { name, breed, size, energy, birthDate } = dog;
     const age = `${ageOf(dog, visit)} old`;
-    const born = new Date(birthDate).toLocaleDateString('en-GB', {
+    const born = new Date(birthDate).toLocaleDateString(visit.locale, {
       dateStyle: 'long',
       timeZone: 'UTC',
     });

@@ -65,15 +65,15 @@ export async function findVenues(
 }
 
 function describe(
-  { unit, caller }: Visit,
+  { unit, locale, caller }: Visit,
   { sort, conditions, cuisine, radius, mustBeOpen, near, at }: KeptSearch,
 ): string {
   const timeZone = near ? localeAt(near).timeZone : caller.timeZone;
   const when =
     at &&
-    new Date(at).toLocaleString('en-GB', {
+    new Date(at).toLocaleString(locale, {
       weekday: 'long',
-      hour: '2-digit',
+      hour: 'numeric',
       minute: '2-digit',
       timeZone,
     });

@@ -34,6 +34,7 @@ export interface Visit {
   /** `null` where the member's position is unknown. */
   from: LatLon | null;
   unit: DistanceUnit;
+  locale: string;
   /** The answer before this one, if it was a recent search. */
   earlier?: Required<Pick<Answer, 'search' | 'venueIds'>>;
 }

@@ -54,14 +54,14 @@ export async function tellWalked({ context, caller, question, unit }: Visit): Pr
   };
 }
 
-export async function tellLastWalk({ context, caller, unit }: Visit): Promise<Answer> {
+export async function tellLastWalk({ context, caller, unit, locale }: Visit): Promise<Answer> {
   const [last] = (await listWalks(context, caller, { limit: 1 })).walks;
   if (!last) return { text: 'I see no walk in your history. You can record one in the Walk tab.' };
-  const when = new Date(last.startedAt).toLocaleString('en-GB', {
+  const when = new Date(last.startedAt).toLocaleString(locale, {
     weekday: 'long',
     day: 'numeric',
     month: 'long',
-    hour: '2-digit',
+    hour: 'numeric',
     minute: '2-digit',
     timeZone: caller.timeZone,
   });

@@ -4,15 +4,15 @@ import type { ChatCompletionMessageParam } from 'openai/resources/chat/completio
 import { z } from 'zod';
 import type { Answer, Visit } from '@/services/assistant/answers/visit';
 import type { ModelSettings } from '@/settings';
-import { isFitToShow, withoutIdentity } from './filters';
+import { isFitToShow, withoutCoordinates, withoutIdentity } from './filters';
 import { runTool, TOOL_DECLARATIONS } from './tools';
 
 const MOST_ROUNDS = 4;
 const MOST_CALLS_A_ROUND = 4;
 const MOST_TOKENS = 1024;
 
-const BRIEF = `You are the assistant of Pet Friends Map, an app for dog owners. Answer in a few plain sentences, in the
-member's language, about places, walks and everyday life with a dog. Use the tools for anything about places or the
+const BRIEF = `You are the assistant of Pet Friends Map, an app for dog owners. Answer in a few plain sentences, always
+in English, about places, walks and everyday life with a dog. Use the tools for anything about places or the
 member's dogs and walks, and name only places that search_places returned. Never give a dose, name a medicine,
 diagnose, or say that a symptom is harmless: say to consult a veterinarian.`;
 
@@ -54,7 +54,7 @@ async function converse(
     : '';
   const messages: ChatCompletionMessageParam[] = [
     { role: 'system', content: `${BRIEF} Give distances in ${unit}.${lastSearch}` },
-    { role: 'user', content: conceal(question.text) },
+    { role: 'user', content: conceal(withoutCoordinates(question.text)) },
   ];
   let cards: Pick<Answer, 'venueIds' | 'search'> = {};
 

@@ -2,6 +2,7 @@ import type { Visit } from '@/services/assistant/answers/visit';
 import { REASSURANCE } from '@/services/assistant/knowledge/ailments';
 import { MEDICINE_FOR_PEOPLE } from '@/services/assistant/knowledge/poisons';
 import { mentions } from '@/services/assistant/reading/phrases';
+import { isEnglish } from '@/services/assistant/reading/vocabulary';
 import { simplify, splitWords } from '@/services/assistant/reading/words';
 import { addressMaskFor } from '@/services/members/own-address';
 
@@ -14,17 +15,23 @@ const COORDINATE = /-?\d{1,3}[.,]\d{3,}/g;
 export function isFitToShow(text: string): boolean {
   const words = simplify(splitWords(text));
   return (
-    words.length > 0 &&
+    // The lists can read no other language.
+    isEnglish(words) &&
     text.length <= LONGEST_ANSWER &&
     !NOT_PROSE.test(text) &&
     !mentions(FORBIDDEN, words)
   );
 }
 
-/** Takes out what the member may have typed of their address, username or position. */
+export function withoutCoordinates(text: string): string {
+  return text.replace(COORDINATE, '…');
+}
+
+/** Takes out the member's address, and their username unless it is just their dog's name. */
 export async function withoutIdentity({
   context,
   caller,
+  question,
 }: Visit): Promise<(text: string) => string> {
   const maskAddresses = await addressMaskFor(context.db, caller.id);
   const { username } = await context.db
@@ -32,11 +39,9 @@ export async function withoutIdentity({
     .select('username')
     .where('id', '=', caller.id)
     .executeTakeFirstOrThrow();
+  if (!username || question.dogs.some(({ name }) => name.toLowerCase() === username))
+    return maskAddresses;
   // A username holds only letters, digits, dots and underscores.
-  const name =
-    username && new RegExp(`(?<![a-z\\d])${username.replaceAll('.', '\\.')}(?![a-z\\d])`, 'gi');
-  return (text) => {
-    const masked = maskAddresses(text).replace(COORDINATE, '…');
-    return name ? masked.replace(name, '…') : masked;
-  };
+  const name = new RegExp(`(?<![a-z\\d])${username.replaceAll('.', '\\.')}(?![a-z\\d])`, 'gi');
+  return (text) => maskAddresses(text).replace(name, '…');
 }

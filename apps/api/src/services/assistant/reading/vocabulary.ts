@@ -67,6 +67,10 @@ const RARER_WORDS = new Set(englishWords(35));
 const PLAIN_STEMS = new Set(common.filter((stem) => !worrying.has(stem)));
 const KNOWN_STEMS = new Set([...stemsOf([...harmless, ...others]), ...worrying, ...common]);
 
+export function isEnglish(words: Word[]): boolean {
+  return words.filter(({ stem }) => KNOWN_STEMS.has(stem)).length > words.length / 2;
+}
+
 /** The words that keep a question from being an everyday one. */
 export function unusualWords(words: Word[]): Word[] {
   return wordsBeyond(HARMLESS, words).filter(({ stem }) => !PLAIN_STEMS.has(stem));
