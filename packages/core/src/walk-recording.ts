@@ -10,7 +10,7 @@ export interface Recording {
   dogIds: string[];
   stretches: Stretch[];
   pausedBy: PauseCause | null;
-  /** Positions keep coming while the app is off the screen. */
+  /** It goes on while the app is off the screen: positions keep coming, or it is only timed. */
   tracksInBackground: boolean;
 }
 
@@ -57,7 +57,9 @@ export function recovered(walk: Recording, now: number): Recording {
   if (walk.pausedBy === 'member') return walk;
   const open = walk.stretches.at(-1);
   const silence = now - (open?.endedAt ?? 0);
-  const keptGoing = !walk.pausedBy && walk.tracksInBackground && silence < LONGEST_SILENCE_MS;
+  const isOnlyTimed = walk.stretches.every(({ points }) => points.length === 0);
+  const keptGoing =
+    !walk.pausedBy && walk.tracksInBackground && (isOnlyTimed || silence < LONGEST_SILENCE_MS);
   // An overdue walk is about to be finished at its last point, which a pause would override.
   const endsAtLastPoint = isOverdue(walk, now) && open?.points.length !== 0;
   return keptGoing || endsAtLastPoint ? walk : { ...walk, pausedBy: 'interrupted' };

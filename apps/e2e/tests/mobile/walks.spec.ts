@@ -234,3 +234,16 @@ test('while the history fails to load, no figure for today is shown', async ({
   await expect(page.getByText('We cannot reach the server').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Today’s goal' })).toBeHidden();
 });
+
+test('a browser that never admits the permission, as Safari, records a route', async ({
+  page,
+  member: _member,
+}) => {
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'prompt' }) as PermissionStatus;
+  });
+  const walk = await openWalkTab(page);
+  await walk.start();
+  await walk.stroll(4);
+  await walk.shows('4:00', '0.30');
+});

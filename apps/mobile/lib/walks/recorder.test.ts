@@ -241,7 +241,9 @@ test('a permission for approximate location only is noticed before any position 
 test('a walk without location that is left on past 4 h is saved with its time', async () => {
   mockPhone.permission = 'never';
   await (await openApp()).beginRecording([]);
+  await moveApp('background');
   jest.setSystemTime(Date.now() + 5 * HOUR_MS);
+  await moveApp('active');
   await jest.advanceTimersByTimeAsync(5000);
   expect(queuedWalks()).toMatchObject([{ durationSec: 14_400, distanceM: 0 }]);
 });

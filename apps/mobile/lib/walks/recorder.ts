@@ -53,7 +53,7 @@ async function tuneFeed(): Promise<void> {
     hasPositions: reach !== 'none' && (await isLocationSwitchedOn()),
     isApproximate: await isLocationApproximate(),
   });
-  change((walk) => ({ ...walk, tracksInBackground: reach === 'background' }));
+  change((walk) => ({ ...walk, tracksInBackground: reach !== 'foreground' }));
 }
 
 /** The walk is let go only once the outbox has stored it. */
