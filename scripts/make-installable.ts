@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { TILE_CACHE } from '@pet-friends/core/limits';
+import { POLICY_MARK, TILE_CACHE } from '@pet-friends/core/limits';
 import sharp from 'sharp';
 import { generateSW } from 'workbox-build';
 
@@ -25,6 +25,13 @@ const { warnings } = await generateSW({
   globIgnores: [],
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  manifestTransforms: [
+    (files) => ({
+      manifest: files.map((file) =>
+        file.url === 'index.html' ? { ...file, revision: `${file.revision}${POLICY_MARK}` } : file,
+      ),
+    }),
+  ],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   clientsClaim: true,

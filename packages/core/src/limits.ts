@@ -22,3 +22,9 @@ export const LIMITS = {
 
 /** Where the browser's service worker keeps the map tiles that were seen. */
 export const TILE_CACHE = 'map-tiles';
+
+/**
+ * The service worker keeps the page with its security policy, which depends on a setting. So the
+ * page's revision ends in this mark, and the server fills it in.
+ */
+export const POLICY_MARK = '@policy';

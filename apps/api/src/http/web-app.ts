@@ -1,4 +1,8 @@
+import { hash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import helmet from '@fastify/helmet';
+import { POLICY_MARK } from '@pet-friends/core/limits';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Context } from '@/services/context';
 import type { Gate } from './gate';
@@ -7,7 +11,7 @@ import { venuePage } from './link-preview';
 const HIDDEN = { schema: { hide: true } };
 const NAMED_BY_CONTENT = { maxAge: '1y', immutable: true };
 const FOLDERS = { _expo: NAMED_BY_CONTENT, assets: NAMED_BY_CONTENT, icons: {} };
-const TOP_FILES = ['index.html', 'favicon.ico', 'manifest.webmanifest', 'service-worker.js'];
+const TOP_FILES = ['index.html', 'favicon.ico', 'manifest.webmanifest'];
 
 /** Serves the browser build. Its pages live under /app, clear of the API's routes. */
 export async function serveWebApp(
@@ -40,6 +44,14 @@ export async function serveWebApp(
     const page = await venuePage(context, folder, request.params.id).catch(() => undefined);
     if (!page) return sendPage(request, reply);
     return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(page);
+  });
+  app.get('/service-worker.js', HIDDEN, async (_request, reply) => {
+    const worker = await readFile(join(folder, 'service-worker.js'), 'utf8').catch(() => undefined);
+    if (!worker) return reply.callNotFound();
+    return reply
+      .type('text/javascript; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .send(worker.replace(POLICY_MARK, hash('sha256', tileOrigins.join())));
   });
   for (const name of TOP_FILES)
     app.get(`/${name}`, HIDDEN, (_request, reply) => reply.sendFile(name, folder));
