@@ -6,6 +6,7 @@ import type { ReportedThing } from '@/components/reports/ReportForm';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { confirmUnfriend } from '@/hooks/chat/chat-actions';
 import { confirmBlock } from '@/hooks/match/block-actions';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import { heldMessages } from '@/lib/chat/chat-cache';
 import { friendshipTitle } from '@/lib/chat/describe-chat';
 
@@ -18,12 +19,13 @@ interface ChatMenuProps {
 export function ChatMenu({ friendship, onReport, onClose }: ChatMenuProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const { id, friend } = friendship;
   const isPresent = friend.username !== null;
   const theirLast = heldMessages(id).find(
     ({ senderId, removed }) => senderId === friend.id && !removed,
   );
-  const leaveIf = (isDone: boolean): unknown => isDone && navigation.goBack();
+  const leaveIf = (isDone: boolean): unknown => isDone && leave();
 
   const items: (MenuItem | false | undefined)[] = [
     isPresent && {

@@ -38,7 +38,7 @@ export async function signInWithPassword(body: SignInFields): Promise<void> {
       token,
       body: { password: body.password },
     }));
-  await enterSession({ ...session, ...renewed }, 'joined');
+  await enterSession({ ...session, ...renewed }, renewed ? 'renewed' : 'joined');
 }
 
 export async function leaveSession(): Promise<void> {

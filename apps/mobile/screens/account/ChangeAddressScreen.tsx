@@ -1,5 +1,4 @@
 import { addressChange } from '@pet-friends/contracts/account';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressField, PasswordField } from '@/components/account/CredentialFields';
@@ -10,21 +9,22 @@ import { SubmitButton } from '@/components/ui/SubmitButton';
 import { submitAddress } from '@/hooks/account/account-actions';
 import { useOwnProfile } from '@/hooks/members/use-own-profile';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 
 export function ChangeAddressScreen(): ReactNode {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const leave = useLeaveScreen();
   const username = useOwnProfile().data?.username ?? '';
   const [isNameRevealing, setIsNameRevealing] = useState(false);
   const form = useCheckedForm(addressChange, { email: '', password: '' }, (fields) =>
     submitAddress(fields, username).then((reveals) =>
-      reveals ? setIsNameRevealing(true) : goBack(),
+      reveals ? setIsNameRevealing(true) : leave(),
     ),
   );
   if (isNameRevealing) {
     return (
       <ScrollPage>
-        <UsernameEditor username={username} onSaved={goBack} />
+        <UsernameEditor username={username} onSaved={leave} />
       </ScrollPage>
     );
   }

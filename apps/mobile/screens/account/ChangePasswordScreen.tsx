@@ -14,13 +14,13 @@ const changeForm = newPasswordForm.safeExtend(passwordProof.shape);
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
-  const { dispatch } = useNavigation();
+  const { dispatch, isFocused } = useNavigation();
   const form = useCheckedForm(
     changeForm,
     { password: '', ...BLANK_NEW_PASSWORD },
     async (fields) => {
       await submitPassword(fields);
-      dispatch(StackActions.replace('RenewRecoveryCode'));
+      dispatch(StackActions[isFocused() ? 'replace' : 'push']('RenewRecoveryCode'));
     },
   );
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordProofForm } from '@/components/account/PasswordProofForm';
@@ -6,10 +5,11 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { saveOwnData } from '@/hooks/account/account-actions';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.export' });
-  const { goBack, isFocused } = useNavigation();
+  const leave = useLeaveScreen();
   return (
     <ScrollPage>
       <ListGroup title={t('holds')}>
@@ -20,7 +20,7 @@ export function ExportScreen(): ReactNode {
       <PasswordProofForm
         footer={t('footer')}
         label={t('button')}
-        act={async (proof) => (await saveOwnData(proof)) && isFocused() && goBack()}
+        act={async (proof) => (await saveOwnData(proof)) && leave()}
       />
     </ScrollPage>
   );

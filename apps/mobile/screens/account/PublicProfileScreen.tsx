@@ -14,6 +14,7 @@ import { EmptyView } from '@/components/ui/StatusViews';
 import { usePublicProfile } from '@/hooks/account/use-public-profile';
 import { confirmBlock } from '@/hooks/match/block-actions';
 import { useIsModerator } from '@/hooks/reports/use-moderator';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import { failedWith } from '@/lib/failure';
 import type { WithParams } from '@/navigation/route';
 import { useSession } from '@/stores/session-store';
@@ -21,12 +22,12 @@ import { useSession } from '@/stores/session-store';
 export function PublicProfileScreen({ route }: WithParams<{ id: string }>): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.publicProfile' });
   const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const profile = usePublicProfile(route.params.id);
   const isOwn = useSession((session) => session.memberId === route.params.id);
   const isModerator = useIsModerator();
   const [isReporting, setIsReporting] = useState(false);
-  const leaveIf = (isBlocked: boolean): unknown =>
-    isBlocked && navigation.canGoBack() && navigation.goBack();
+  const leaveIf = (isBlocked: boolean): unknown => isBlocked && leave();
   if (failedWith(profile.error, 'not_found', 'invalid') || profile.data?.username === null) {
     return <MissingMember id={route.params.id} />;
   }

@@ -40,6 +40,9 @@ export function OnboardingScreen(): ReactNode {
       <PageIntro title={t('auth.onboarding.title')} message={t('auth.onboarding.message')} />
       <UsernameField form={form} />
       <PlaceChoice city={city} onCity={setCity} />
+      {unsaved?.cause === 'renewed' && (
+        <Notice glyph="key-outline" tone="orange" message={t('account.code.causes.renewed')} />
+      )}
       {unsaved ? (
         <RecoveryCodeCard code={unsaved.code} />
       ) : (

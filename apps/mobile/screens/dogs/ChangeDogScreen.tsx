@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,19 +8,20 @@ import { EmptyView, LoadingView } from '@/components/ui/StatusViews';
 import { removeOwnDog, saveEditedDog } from '@/hooks/dogs/dog-actions';
 import { useOwnProfile } from '@/hooks/members/use-own-profile';
 import { useGoToDiscover } from '@/hooks/use-go-to-discover';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import type { WithParams } from '@/navigation/route';
 import { askToConfirm } from '@/stores/question-store';
 import { showFailure } from '@/stores/toast-store';
 
 export function ChangeDogScreen({ route }: WithParams<{ id: string }>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const goToDiscover = useGoToDiscover();
   const { id } = route.params;
   const dog = useOwnProfile().data?.dogs.find((candidate) => candidate.id === id);
   const removal = useMutation({
     mutationFn: removeOwnDog,
-    onSuccess: () => navigation.goBack(),
+    onSuccess: leave,
     onError: showFailure,
   });
 

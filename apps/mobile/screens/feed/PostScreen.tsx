@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
@@ -10,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { EmptyView } from '@/components/ui/StatusViews';
 import { usePost } from '@/hooks/feed/use-posts';
 import { useWatchedPosts } from '@/hooks/feed/use-watched-posts';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import { failedWith } from '@/lib/failure';
 import type { WithParams } from '@/navigation/route';
 import { space } from '@/theme/tokens';
@@ -17,7 +17,7 @@ import { space } from '@/theme/tokens';
 /** One post, with its comments. */
 export function PostScreen({ route: { params } }: WithParams<{ id: string }>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const input = useRef<TextInput>(null);
   const page = useRef<ScrollView>(null);
   const hasJustWritten = useRef(false);
@@ -46,7 +46,7 @@ export function PostScreen({ route: { params } }: WithParams<{ id: string }>): R
               post={{ ...post, latestComment: null }}
               isInView
               onComment={() => input.current?.focus()}
-              onDeleted={navigation.goBack}
+              onDeleted={leave}
             />
             <View style={styles.comments}>
               <GroupLabel>{t('feed.comments.title')}</GroupLabel>

@@ -1,5 +1,4 @@
 import type { EditableFields } from '@pet-friends/contracts/venue-edits';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ModeratorsOnly } from '@/components/reports/ModeratorsOnly';
@@ -9,6 +8,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { editVenue, useEditedVenue } from '@/hooks/reports/use-venue-editing';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import type { WithParams } from '@/navigation/route';
 import { showToast } from '@/stores/toast-store';
 
@@ -19,13 +19,13 @@ function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactN
 
 function Editing({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const query = useEditedVenue(id);
 
   async function save(changes: Partial<EditableFields>): Promise<void> {
     await editVenue(id, changes);
     showToast(t('reports.venue.saved'));
-    navigation.goBack();
+    leave();
   }
 
   return (

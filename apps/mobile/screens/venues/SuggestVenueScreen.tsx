@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { EmptyView } from '@/components/ui/StatusViews';
 import { SuggestionForm } from '@/components/venues/SuggestionForm';
 import { useOrigin } from '@/hooks/venues/use-origin';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import type { WithParams } from '@/navigation/route';
 import type { VenueParams } from '@/navigation/routes/venues';
 import { showToast } from '@/stores/toast-store';
 
 export function SuggestVenueScreen({ route }: WithParams<VenueParams['SuggestPlace']>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const { position, name: originName, isOutdated } = useOrigin();
   if (!position)
     return (
@@ -23,7 +23,7 @@ export function SuggestVenueScreen({ route }: WithParams<VenueParams['SuggestPla
 
   function finish(): void {
     showToast(t('venues.page.suggest.sent'));
-    navigation.goBack();
+    leave();
   }
 
   return (

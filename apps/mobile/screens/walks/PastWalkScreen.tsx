@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,13 +11,14 @@ import { WalkCompany } from '@/components/walks/WalkCompany';
 import { WalkMetrics } from '@/components/walks/WalkMetrics';
 import { usePastWalk } from '@/hooks/walks/use-past-walk';
 import { deleteWalk } from '@/hooks/walks/walk-actions';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import { walkDateText } from '@/lib/walks/wording';
 import type { WithParams } from '@/navigation/route';
 import { space } from '@/theme/tokens';
 
 export function PastWalkScreen({ route }: WithParams<{ id: string }>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeaveScreen();
   const past = usePastWalk(route.params.id);
   return (
     <QueryView query={past}>
@@ -36,7 +36,7 @@ export function PastWalkScreen({ route }: WithParams<{ id: string }>): ReactNode
             look="plain"
             tone="red"
             label={t('walks.delete.button')}
-            onPress={() => deleteWalk(walk.id, past.unsent, navigation.goBack)}
+            onPress={() => deleteWalk(walk.id, past.unsent, leave)}
           />
         </ScrollPage>
       )}
