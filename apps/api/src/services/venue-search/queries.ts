@@ -71,7 +71,7 @@ export async function readText(
   const found = await cityMap.findLocations({ q, lat, lon, limit: LOCATIONS_TRIED });
   const suggested = found.map((one) => ({
     ...one,
-    isNamedCity: one.kind === 'city' && isCityCalled(one, q),
+    isNamedCity: ['city', 'district'].includes(one.kind) && isCityCalled(one, q),
   }));
   const nearest = (criteria: Criteria, limit: number): NamedSpot[] =>
     index.listed(index.nearest(criteria, limit), query.at);
