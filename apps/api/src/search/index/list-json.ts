@@ -50,18 +50,19 @@ export function listJson(
 ): Buffer {
   start = end;
   writeText(`${before}[`);
-  // Labels lie all over memory. Asked for in one short loop, they are fetched side by side.
+  // Labels and hours lie all over memory. Asked for in short loops, they are fetched side by side.
   for (const { rows, row } of hits) rows.prefetchLabel(row);
-  for (const hit of hits) {
-    const { rows, row } = hit;
+  const hours = hits.map(({ rows, row }) => holdings.hours.get(rows.get(row, HOURS)));
+  const hoursJsons = hours.map((one) => one.jsonAt(at));
+  hits.forEach(({ rows, row, millimetres }, index) => {
     const { traits, json } = holdings.traits.get(rows.get(row, TRAITS)).at(at);
-    const hoursJson = holdings.hours.get(rows.get(row, HOURS)).jsonAt(at);
+    const hoursJson = hoursJsons[index] as Buffer;
     const branches = holdings.census.hintFor(rows.get(row, CHAIN), traits);
     makeRoom(rows.get(row, LABEL_BYTES) + json.length + hoursJson.length + ITEM_ROOM);
-    if (hit !== hits[0]) slab[end++] = COMMA;
+    if (index > 0) slab[end++] = COMMA;
     end += rows.copyLabel(row, view, end);
     writeBytes(json);
-    writeWholeNumber(Math.round(hit.millimetres / 1000));
+    writeWholeNumber(Math.round(millimetres / 1000));
     writeBytes(hoursJson);
     writeWholeNumber(rows.get(row, RATING_COUNT));
     if (branches) {
@@ -69,7 +70,7 @@ export function listJson(
       writeWholeNumber(branches);
     }
     slab[end++] = CLOSING_BRACE;
-  }
+  });
   writeText(`]${after}`);
   return slab.subarray(start, end);
 }
