@@ -9,7 +9,7 @@ export const EMERGENCY_RADIUS_M = 50_000;
 const RANKS: Record<OpenState, number> = { open: 0, unknown: 1, closed: 2 };
 
 /** A vet on call ranks with the open ones at any hour. */
-export function emergencyRank(state: OpenState, callFirst: boolean): number {
+function emergencyRank(state: OpenState, callFirst: boolean): number {
   return callFirst ? RANKS.open : RANKS[state];
 }
 
