@@ -5,6 +5,8 @@ import { addressesIn } from './traces';
 import { ROLES, type Role, type World } from './world';
 
 const OWN_EXPORT = 'POST /me/export';
+/** The same for everyone, so a proxy may keep it. */
+const TILE = 'GET /tiles/:z/:x/:y.mvt';
 
 type Visitor = Role | 'nobody';
 
@@ -49,7 +51,7 @@ export async function walkExercise(world: World, exercise: Exercise) {
     const found = [
       accessFault(exercise, visitor, outcome),
       leaked.length > 0 && 'leaks an address',
-      isCacheable && 'may be cached by a proxy',
+      isCacheable && name !== TILE && 'may be cached by a proxy',
     ];
     faults.push(...found.filter(Boolean).map((fault) => `${name} as ${visitor}: ${fault}`));
   }
