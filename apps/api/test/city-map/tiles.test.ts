@@ -123,6 +123,17 @@ test.each<[string, string[], { sea: Point[]; land: Point[] }]>([
   for (const point of land) expect(await groundAt(at(...point))).toEqual([]);
 });
 
+test('a sea of many islands, which is stored in pieces, has no gaps', async () => {
+  const { importFiles, groundAt } = await startCity();
+  const corners = Array.from({ length: 50 }, (_, step) => 200 * step);
+  const islands = corners.flatMap((west) => corners.map((south) => box(west, south, 100, COAST)));
+  await importFiles({ 'a.pbf': extract([HIGH_STREET, ...islands], square(-100, 10_200)) });
+  for (const far of [50, 4850, 5030, 5070, 9850]) {
+    expect(await groundAt(at(far, far))).toEqual([]);
+    expect(await groundAt(at(far, far + 100))).toContain('sea');
+  }
+});
+
 test('what an extract cuts off is drawn as far as it goes', async () => {
   const { importFiles, groundAt, streetsAt } = await startCity();
   const missing = way('500 600, 9000 600, 9000 900, 500 900');

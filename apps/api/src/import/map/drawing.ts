@@ -4,10 +4,12 @@ import {
   type Bounds,
   type TileKind,
 } from '@pet-friends/core/map-tiles';
+import { clipPolygon } from 'lineclip';
 import type { MapFeature } from '@/city-map/bundles';
 import {
   boundsOf,
   intersectionOf,
+  middleOf,
   unionOf,
   worldY,
   type Line,
@@ -35,6 +37,8 @@ const TILE_PIXELS = 512;
 /** How wide an area must be on screen before it is drawn, or named. */
 const MIN_PIXELS = { area: 3, building: 8, label: 36 };
 const FIRST_ZOOM_OF_SIDE_LINES = 13;
+const MAX_PIECE_POINTS = 4000;
+const OVERLAP_DEGREES = 0.0005;
 
 function firstZoomOf([layer, kind]: Drawn): number {
   return (TILE_LAYERS[layer] as Record<string, number>)[kind] ?? MAX_TILE_ZOOM;
@@ -47,6 +51,28 @@ function sizeOf([west, south, east, north]: Bounds): number {
 
 function zoomToSee(size: number, pixels: number): number {
   return Math.min(MAX_TILE_ZOOM, Math.ceil(Math.log2(pixels / TILE_PIXELS / size)));
+}
+
+/** A sea can have millions of points, which every tile in it would read. Pieces overlap, to hide seams. */
+function inPieces(polygon: Polygon): Polygon[] {
+  const points = polygon.reduce((sum, ring) => sum + ring.length, 0);
+  if (points <= MAX_PIECE_POINTS) return [polygon];
+  const bounds = boundsOf(polygon);
+  const [west, south, east, north] = bounds;
+  if (Math.max(east - west, north - south) < 360 / 2 ** MAX_TILE_ZOOM) return [polygon];
+  const [lon, lat] = middleOf(bounds);
+  const isWide = east - west > north - south;
+  const halves: Bounds[] = [
+    isWide
+      ? [west, south, lon + OVERLAP_DEGREES, north]
+      : [west, south, east, lat + OVERLAP_DEGREES],
+    isWide ? [lon, south, east, north] : [west, lat, east, north],
+  ];
+  return halves.flatMap((half) => {
+    const rings = polygon.map((ring) => clipPolygon(ring, half));
+    if (!rings[0]?.length) return [];
+    return inPieces(rings.filter((ring) => ring.length > 0));
+  });
 }
 
 export function createDrawing(file: MapFile): Drawing {
@@ -69,7 +95,12 @@ export function createDrawing(file: MapFile): Drawing {
     const bounds = boundsOf(polygons.map((rings) => rings[0] as Line));
     const size = sizeOf(bounds);
     const pixels = drawn[0] === 'buildings' ? MIN_PIXELS.building : MIN_PIXELS.area;
-    add(drawn, zoomToSee(size, pixels), { name, rank: size, bounds, parts: polygons });
+    const earliest = zoomToSee(size, pixels);
+    if (drawn[0] !== 'water')
+      return add(drawn, earliest, { name, rank: size, bounds, parts: polygons });
+    for (const piece of polygons.flatMap(inPieces)) {
+      add(drawn, earliest, { name, rank: size, bounds: boundsOf(piece), parts: [piece] });
+    }
   }
 
   return {
