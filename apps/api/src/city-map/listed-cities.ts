@@ -36,8 +36,10 @@ export function findListedCities({ text, from, isForgiving }: Sought): Scored[] 
     const fit = FIT[forms.includes(typed) ? 'wholeName' : otherFit];
     const context = [region, countryNames.of(country)].filter((part) => part && part !== name);
     const cost = distanceCost(from, lon, lat);
+    // "Man" is a whole city's name, but more often the start of a longer one.
+    const doubt = typed.length <= SURE_LETTERS ? cost / 3 : 0;
     // A village far away is unlikely, even by its whole name. One nearby is as likely as a district.
-    const score = fit + Math.max(weightOf(city), 1.5 - 1.5 * cost) - cost;
+    const score = fit + Math.max(weightOf(city), 1.5 - 1.5 * cost) - cost - doubt;
     return { name, kind: 'city', context: context.join(', '), lat, lon, sample: false, score };
   });
 }

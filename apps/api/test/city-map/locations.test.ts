@@ -56,6 +56,7 @@ describe('in a small town', () => {
     ['Müllerstraße 77', 'Müllerstraße', 'street'],
     ['enaatintori', 'Senaatintori', 'square'],
     ['Zenaatintori', 'Senaatintori', 'square'],
+    ['church ln', 'Church Lane', 'street'],
     ['senaat', 'Senaatintori', 'square'],
     ['senate square', 'Senaatintori', 'square'],
     ['quayhead station', 'Quayhead', 'station'],
@@ -107,6 +108,10 @@ test("each of a generated town's streets is in its tile, and first for its name"
     const { lon, lat } = elements.find(({ id }) => id === ref)!;
     expect(await streetsAt([lon!, lat!])).toContain(name);
     expect((await find(name, TOWN_CENTRE))[0]?.name).toBe(name);
+  }
+  for (const country of ['Germany', 'Deutschland']) {
+    const [found] = await find(`Dackelgasse 3, Berlin, ${country}`, TOWN_CENTRE);
+    expect(found?.name).toBe('Dackelgasse 3');
   }
 });
 

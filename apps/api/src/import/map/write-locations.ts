@@ -18,6 +18,22 @@ const KIND_WORDS: Partial<Record<LocationKind, string>> = {
   square: 'square',
   park: 'park',
 };
+/** Most abbreviations, such as "Str." and "Ave", need no entry, since their word starts with them. */
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    avenida: ['avda'],
+    boulevard: ['bd', 'blvd'],
+    court: ['ct'],
+    highway: ['hwy'],
+    lane: ['ln'],
+    mount: ['mt'],
+    parkway: ['pkwy'],
+    road: ['rd'],
+    saint: ['st'],
+    sainte: ['ste'],
+    sankt: ['st'],
+  }),
+);
 const LISTED_TOWN_WITHIN_M = 6000;
 const TOWN_SQUARES_PER_DEGREE = 25;
 const ROWS_BETWEEN_PAUSES = 2000;
@@ -27,6 +43,14 @@ function remembered<Value extends object | string>(
 ): (key: string) => Value {
   const cache = new LRUCache<string, Value>({ max: 20_000, memoMethod: (key) => workOut(key) });
   return (key) => cache.memo(key);
+}
+
+/** In English and in its own language, since a pasted address often ends with one of them. */
+function namesOfCountry(region: string): string[] {
+  const { language } = new Intl.Locale('und', { region }).maximize();
+  return ['en', language].flatMap(
+    (one) => new Intl.DisplayNames(one, { type: 'region' }).of(region) ?? [],
+  );
 }
 
 /** A point on the thing itself: the middle of a bent street's bounds may be far from it. */
@@ -41,24 +65,25 @@ export async function writeLocations(file: MapFile, names: Sqlite.Database): Pro
   const insert = file.prepare('insert into locations values (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const regionsAt = readRegions(file);
   const nameWordsOf = remembered((name) => [
-    ...findableWords(name),
+    ...findableWords(name).flatMap((word) => [word, ...(ABBREVIATIONS.get(word) ?? [])]),
     ...name.split(';').flatMap((one) => foldedForms(one).map((form) => WHOLE_NAME_MARK + form)),
   ]);
   const contextWordsOf = remembered((text) =>
     findableWords(text).map((word) => CONTEXT_MARK + word),
   );
+  const countryNamesOf = remembered(namesOfCountry);
   // A small extract may not reach its town's centre.
   const listedTownIn = remembered((square) => {
     const point = square.split(',').map((step) => Number(step) / TOWN_SQUARES_PER_DEGREE) as Point;
-    return citiesAround(toLatLon(point), LISTED_TOWN_WITHIN_M)[0]?.name ?? '';
+    const [town] = citiesAround(toLatLon(point), LISTED_TOWN_WITHIN_M);
+    return { name: town?.name, countryNames: town ? countryNamesOf(town.country) : [] };
   });
 
-  function contextOf({ name, kind }: Mention, at: Point): string {
+  function contextOf({ name, kind }: Mention, at: Point, listedTown: string | undefined): string {
     const { district, town } = regionsAt(at);
-    const square = at.map((degrees) => Math.round(degrees * TOWN_SQUARES_PER_DEGREE));
     const parts = new Set([
       kind === 'city' || kind === 'district' ? '' : district,
-      town ?? listedTownIn(String(square)),
+      town ?? listedTown,
     ]);
     return [...parts].filter((part) => part && part !== name).join(', ');
   }
@@ -79,14 +104,16 @@ export async function writeLocations(file: MapFile, names: Sqlite.Database): Pro
     const bounds = boundsOf(mentions.map(({ points }) => points));
     const leading = mentions.filter(({ weight }) => weight > main.weight - 0.5);
     const at = positionOf(leading, middleOf(bounds));
-    const context = contextOf(main, at);
+    const square = at.map((degrees) => Math.round(degrees * TOWN_SQUARES_PER_DEGREE));
+    const { name: listedTown, countryNames } = listedTownIn(square.join());
+    const context = contextOf(main, at, listedTown) || (countryNames[0] ?? '');
     insert.run(count, main.name, main.kind, context, ...at, ...bounds);
     facts.push(...at, main.weight);
     for (const name of new Set(mentions.flatMap((one) => [one.name, ...(one.otherNames ?? [])]))) {
       post(nameWordsOf(name));
     }
     const postcodes = mentions.map(({ postcode }) => postcode);
-    for (const text of new Set([context, KIND_WORDS[main.kind], ...postcodes])) {
+    for (const text of new Set([context, KIND_WORDS[main.kind], ...postcodes, ...countryNames])) {
       if (text) post(contextWordsOf(text));
     }
     // The lease's heartbeat needs the event loop.
