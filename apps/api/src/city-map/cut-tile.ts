@@ -38,6 +38,7 @@ const MARGIN = 64;
 /** Half a pixel. The deepest tiles are enlarged, so they are not simplified. */
 const TOLERANCE = 4;
 const FIRST_ZOOM_WITH_ROAD_NAMES = 12;
+const NAMED_ONCE = new Set(['city', 'town', 'village', 'district', 'neighbourhood']);
 
 /** The format's own numbers. */
 const [POINT, LINE, AREA] = [1, 2, 3];
@@ -136,19 +137,26 @@ function drawLines(features: MapFeature[], frame: Frame): TileFeature[] {
   }));
 }
 
+/** A town is often mapped both as a point and as an area. */
+function withoutRepeats(labels: MapFeature[]): MapFeature[] {
+  const names = new Set<string | undefined>();
+  return labels.filter(
+    ({ kind, name }) => !NAMED_ONCE.has(kind) || names.size < names.add(name).size,
+  );
+}
+
 function drawLayer(layer: TileLayer, features: MapFeature[], frame: Frame): TileFeature[] {
   const type = GEOMETRY_TYPES[layer] ?? AREA;
   if (type === LINE) return drawLines(features, frame);
-  return features
-    .sort((a, b) => b.rank - a.rank)
-    .map((feature) => ({
-      type,
-      tags: tagsOf(feature),
-      geometry:
-        type === POINT
-          ? frame.draw(feature.parts.flat(2))
-          : feature.parts.flatMap((polygon) => drawPolygon(polygon, frame)),
-    }));
+  features.sort((a, b) => b.rank - a.rank);
+  return (layer === 'labels' ? withoutRepeats(features) : features).map((feature) => ({
+    type,
+    tags: tagsOf(feature),
+    geometry:
+      type === POINT
+        ? frame.draw(feature.parts.flat(2))
+        : feature.parts.flatMap((polygon) => drawPolygon(polygon, frame)),
+  }));
 }
 
 export function boundsOfTile(address: TileAddress): Bounds {

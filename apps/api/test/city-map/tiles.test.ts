@@ -25,6 +25,7 @@ test('each thing is drawn in its layer, with its name', async () => {
       box(300, 100, 20, { building: 'yes', 'addr:housenumber': '7' }),
       node(10, 60, { railway: 'station', name: 'Central' }),
       node(20, 20, { place: 'suburb', name: 'Old Town' }),
+      box(0, 0, 400, { place: 'quarter', name: 'Old Town' }),
     ]),
   });
   const drawn = async (z: number) =>
