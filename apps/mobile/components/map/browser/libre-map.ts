@@ -1,7 +1,7 @@
 import './libre-map.css';
 import { wrapDegrees } from '@pet-friends/core/outline';
 import type { Feature } from 'geojson';
-import { Map as LibreMap, type GeoJSONSource } from 'maplibre-gl';
+import { Map as LibreMap, prewarm, type GeoJSONSource } from 'maplibre-gl';
 import type { Mark } from '@/components/map/canvas-props';
 import { toScreen, ZOOM, type Camera, type Viewport } from '@/lib/map/camera';
 import { MAP_FACES } from '@/lib/map/style/names';
@@ -10,6 +10,9 @@ import type { MapColours } from '@/theme/map-colours';
 import { IMAGE_SCALE, styleImages } from './style-images';
 
 const GLIDE_MS = 300;
+
+// Its worker starts as soon as this script is fetched, and is kept from one map to the next.
+prewarm();
 
 /** Gives nothing where the browser has no WebGL. */
 export function openMap(
