@@ -1,4 +1,4 @@
-import { METRES_IN, spellDistance, type DistanceUnit } from '@pet-friends/core/distance-text';
+import { METRES_IN, spellDistance, type KmOrMiles } from '@pet-friends/core/distance-text';
 import { DAY_MS, MINUTE_MS } from '@pet-friends/core/time';
 import { getCalendars, getLocales } from 'expo-localization';
 import { usePreferences } from '@/stores/preference-store';
@@ -18,7 +18,7 @@ const usesMiles = measurementSystem
 /** The member's own language, such as `de`, in which they may search. */
 export const DEVICE_LANGUAGE = languageCode ?? 'en';
 
-export function distanceUnit(): DistanceUnit {
+export function distanceUnit(): KmOrMiles {
   return usePreferences.getState().unit ?? (usesMiles ? 'mi' : 'km');
 }
 

@@ -1,4 +1,4 @@
-import type { DistanceUnit } from '@pet-friends/core/distance-text';
+import type { KmOrMiles } from '@pet-friends/core/distance-text';
 import { createDeviceStore } from '@/lib/storage/kept-store';
 
 export const THEME_CHOICES = ['device', 'light', 'dark'] as const;
@@ -7,7 +7,7 @@ export type ThemeChoice = (typeof THEME_CHOICES)[number];
 interface Preferences {
   theme: ThemeChoice;
   /** Null follows the device. */
-  unit: DistanceUnit | null;
+  unit: KmOrMiles | null;
 }
 
 export const usePreferences = createDeviceStore<Preferences>('preferences', {

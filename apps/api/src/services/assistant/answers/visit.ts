@@ -1,4 +1,4 @@
-import type { DistanceUnit } from '@pet-friends/core/distance-text';
+import type { KmOrMiles } from '@pet-friends/core/distance-text';
 import type { LatLon } from '@pet-friends/core/distance';
 import type { Question } from '@/services/assistant/reading/question';
 import type { Caller } from '@/services/auth/access';
@@ -33,7 +33,7 @@ export interface Visit {
   question: Question;
   /** `null` where the member's position is unknown. */
   from: LatLon | null;
-  unit: DistanceUnit;
+  unit: KmOrMiles;
   locale: string;
   /** The answer before this one, if it was a recent search. */
   earlier?: Required<Pick<Answer, 'search' | 'venueIds'>>;
