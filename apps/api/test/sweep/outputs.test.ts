@@ -13,6 +13,7 @@ import { auditOutput } from './output-rules';
 
 const OWN_PROFILE = 'member shape (user\\.|profile\\.)?\\w+';
 const NEW_SESSION = new RegExp(`^(private (token|recoveryCode)|${OWN_PROFILE})$`);
+const NAMED_LOCATION = /^position understood\.location\./;
 const OWN_ROUTE = /^position (walks\.)?(route|sketch)$/;
 
 /** Replies that tell the caller of themselves. An entry here is a decision about privacy. */
@@ -28,7 +29,10 @@ const ALLOWED: Record<string, RegExp> = {
   'GET /walks/:id': OWN_ROUTE,
   'GET /locations': /^position locations\.(lat|lon)$/,
   'GET /amenities': /^position amenities\.(lat|lon)$/,
-  'GET /venues/area': /^position centre\./,
+  'GET /venues': NAMED_LOCATION,
+  'GET /venues/map': NAMED_LOCATION,
+  // The packed columns come from the index, which holds no member data.
+  'GET /venues/area': /^(position centre\.|open-ended (reachM|kindWords|packed\.fields))/,
   'data.json': new RegExp(`^(private email|position .*|${OWN_PROFILE})$`),
 };
 
