@@ -50,9 +50,10 @@ export function keepArea(cell: string, area: VenueArea, ownCell: string | undefi
   const fetchedAt = Date.now();
   useVenueStore.setState(({ areas: { [cell]: former, ...others } }) => {
     const daysThere = (former?.daysThere ?? 0) + Number(cell === ownCell);
-    const newestFirst = Object.entries({ ...others, [cell]: { ...area, fetchedAt, daysThere } }).sort(
-      ([, a], [, b]) => b.fetchedAt - a.fetchedAt,
-    );
+    const newestFirst = Object.entries({
+      ...others,
+      [cell]: { ...area, fetchedAt, daysThere },
+    }).sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt);
     const [home] =
       newestFirst
         .filter(([, one]) => one.daysThere > 0 && fetchedAt - one.fetchedAt < HOME_LASTS_MS)
@@ -70,7 +71,8 @@ export function dropArea(cell: string): void {
 
 /** Only the venue itself is kept: not an open state that goes stale, nor others' tips and photos. */
 function recordOf(seen: KnownVenue & { distanceM?: number }, former?: VenueRecord): VenueRecord {
-  const { open, distanceM, tips, tipsCursor, photos, photosCursor, ownRating, saved, ...venue } = seen;
+  const { open, distanceM, tips, tipsCursor, photos, photosCursor, ownRating, saved, ...venue } =
+    seen;
   // A list tells less than a page, but does tell that the venue is there.
   const fromPage = !venue.facts && former && { ...former.venue, status: undefined };
   return { venue: { ...fromPage, ...venue }, seenAt: Date.now() };
@@ -86,7 +88,8 @@ export function keepVenues(seen: KnownVenue[], changes?: Partial<VenueStore['lis
     const opened = Object.values(venues)
       .filter(({ venue }) => !listed.has(venue.id))
       .sort((a, b) => b.seenAt - a.seenAt);
-    for (const { venue } of opened.slice(OPENED_VENUES_KEPT)) delete venues[venue.id];
-    return { lists, venues };
+    const dropped = new Set(opened.slice(OPENED_VENUES_KEPT));
+    const kept = Object.entries(venues).filter(([, record]) => !dropped.has(record));
+    return { lists, venues: Object.fromEntries(kept) };
   });
 }

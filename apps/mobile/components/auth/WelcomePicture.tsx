@@ -22,7 +22,9 @@ export function WelcomePicture(): ReactNode {
   return (
     <View role="img" aria-label={t('auth.signIn.picture')} style={styles.picture}>
       <View style={[styles.map, { backgroundColor: palette.card }]}>
-        <Image source={streets} alt="" style={StyleSheet.absoluteFill} />
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Image source={streets} alt="" style={StyleSheet.absoluteFill} />
+        </View>
         {MARKS.map(({ glyph, category, ...spot }) => (
           <View
             key={glyph}

@@ -3,7 +3,10 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme/tokens';
 
 /** Chips on one line, which scrolls. */
-export function ChipRow({ children, ref }: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
+export function ChipRow({
+  children,
+  ref,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
   return (
     <ScrollView
       ref={ref}

@@ -14,7 +14,9 @@ export function VenueMark({ venue, side }: { venue: VenueSummary; side: number }
   if (cover) return <Photo mediaKey={cover} size="thumb" alt="" style={box} />;
   const colour = palette.category[venue.category];
   return (
-    <View style={[styles.tile, box, { backgroundColor: `${colour}${palette.isDark ? '2e' : '1a'}` }]}>
+    <View
+      style={[styles.tile, box, { backgroundColor: `${colour}${palette.isDark ? '2e' : '1a'}` }]}
+    >
       <Glyph name={KIND_GLYPHS[venue.kind]} size={Math.round(side * 0.56)} colour={colour} />
     </View>
   );

@@ -20,7 +20,9 @@ export function VetActions({ vet }: { vet: Vet }): ReactNode {
   const button = { isCompact: true, style: styles.button };
   return (
     <View style={styles.actions}>
-      {vet.callFirst && <Pill glyph="phone-alert" tone="orange" label={t('venues.emergency.callFirst')} />}
+      {vet.callFirst && (
+        <Pill glyph="phone-alert" tone="orange" label={t('venues.emergency.callFirst')} />
+      )}
       {!phone && <Pill glyph="phone-outline" label={t('venues.emergency.noPhone')} />}
       <View style={styles.buttons}>
         {phone ? (

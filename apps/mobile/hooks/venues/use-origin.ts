@@ -26,7 +26,21 @@ export function useOrigin(): Origin {
   });
   const timeZone = (place ?? city)?.timeZone ?? zoneNearby ?? deviceTimeZone();
   if (!place)
-    return { position, name: city?.name ?? null, isChosen: false, isLocating, isOutdated, timeZone };
+    return {
+      position,
+      name: city?.name ?? null,
+      isChosen: false,
+      isLocating,
+      isOutdated,
+      timeZone,
+    };
   const { name, lat, lon } = place;
-  return { position: { lat, lon }, name, isChosen: true, isLocating: false, isOutdated: false, timeZone };
+  return {
+    position: { lat, lon },
+    name,
+    isChosen: true,
+    isLocating: false,
+    isOutdated: false,
+    timeZone,
+  };
 }

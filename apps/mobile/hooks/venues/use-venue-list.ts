@@ -1,5 +1,8 @@
 import type { OutputOf } from '@pet-friends/contracts/declare';
-import { venueSearchEndpoints as endpoints, type EmergencyVet } from '@pet-friends/contracts/venue-search';
+import {
+  venueSearchEndpoints as endpoints,
+  type EmergencyVet,
+} from '@pet-friends/contracts/venue-search';
 import { rankEmergencyVets } from '@pet-friends/core/emergency';
 import { searchKept } from '@pet-friends/core/kept-venues';
 import { shelfOfKept } from '@pet-friends/core/shelf';
@@ -32,13 +35,20 @@ export function useVenueList(): VenueList {
   return useVenueSearch<AskedSearch, ListAnswer>({
     name: 'list',
     asked: useSearchQuery().asked,
-    ask: (asked, signal, cursor) => callApi(endpoints.search, { query: { ...asked, cursor }, signal }),
+    ask: (asked, signal, cursor) =>
+      callApi(endpoints.search, { query: { ...asked, cursor }, signal }),
     askKept: listKept,
   });
 }
 
 /** How many venues match in all. Only a list with further pages has to ask. */
-export function useMatchCount({ venues, answer, kept, isAwaited, query }: VenueList): number | undefined {
+export function useMatchCount({
+  venues,
+  answer,
+  kept,
+  isAwaited,
+  query,
+}: VenueList): number | undefined {
   const { asked } = useSearchQuery();
   const { hasNextPage, isPlaceholderData, isEnabled } = query;
   const isCutShort = !kept && (hasNextPage || (isPlaceholderData && Boolean(answer)));

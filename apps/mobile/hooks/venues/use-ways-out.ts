@@ -16,11 +16,17 @@ export function useWaysOut(): WaysOut {
     name: 'ways-out',
     asked: useSearchQuery().asked,
     async ask(asked, signal) {
-      return { ...(await callApi(venueSearchEndpoints.waysOut, { query: asked, signal })), venues: [] };
+      return {
+        ...(await callApi(venueSearchEndpoints.waysOut, { query: asked, signal })),
+        venues: [],
+      };
     },
     askKept: ({ venues, kindWords }, search) => ({
       ...NONE,
-      waysOut: findWaysOut(search, (changed) => searchKept(venues, changed, kindWords).venues.length),
+      waysOut: findWaysOut(
+        search,
+        (changed) => searchKept(venues, changed, kindWords).venues.length,
+      ),
       venues: [],
     }),
     isSlowOnDevice: true,

@@ -50,7 +50,9 @@ function details({ category, dogFacts, dogPolicy, welcomingBranches }: VenueSumm
     sizeLimit !== 'any' && t(`venues.notes.${sizeLimit}`),
     waterBowl === 'yes' && t('venues.notes.waterBowl'),
     outdoorSeating === 'yes' && t('venues.notes.outdoorSeating'),
-    !isConfirmed(dogPolicy) && welcomingBranches && t('venues.notes.branches', { count: welcomingBranches }),
+    !isConfirmed(dogPolicy) &&
+      welcomingBranches &&
+      t('venues.notes.branches', { count: welcomingBranches }),
   ];
   return labels.flatMap((label) => (label ? { label, tone: 'secondary' } : []));
 }
@@ -61,7 +63,9 @@ export function dogNotes(venue: VenueSummary, dog: OutingDog): [DogNote, ...DogN
   const policy = { label: t(`venues.policies.${dogPolicy}`), tone: POLICY_TONES[dogPolicy] };
   const bans = seasonalBans(venue);
   if (dogPolicy === 'no') {
-    return [membersSayNo ? { ...policy, label: t('venues.notes.membersSayNo') } : (bans[0] ?? policy)];
+    return [
+      membersSayNo ? { ...policy, label: t('venues.notes.membersSayNo') } : (bans[0] ?? policy),
+    ];
   }
   if (dog && !fitsDog(venue, dog.size)) {
     const limit = t(dogFacts.sizeLimit === 'small' ? 'venues.notes.small' : 'venues.notes.medium');

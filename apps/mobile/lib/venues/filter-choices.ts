@@ -17,7 +17,14 @@ export type ChoiceId = VenueKind | Flag | 'confirmed' | 'inside' | DogSize;
 export const RADII_M = [1000, 3000, 5000, 10_000];
 export const RATINGS = [undefined, 3, 4, 4.5];
 
-const FLAGS: Flag[] = ['openNow', 'unknownHours', 'outdoorSeating', 'waterBowl', 'fenced', 'offLeash'];
+const FLAGS: Flag[] = [
+  'openNow',
+  'unknownHours',
+  'outdoorSeating',
+  'waterBowl',
+  'fenced',
+  'offLeash',
+];
 const ALL: ChoiceId[] = [...VENUE_KINDS, ...FLAGS, 'confirmed', 'inside', ...DOG_SIZES];
 
 function isAmong<Some extends ChoiceId>(some: readonly Some[], id: ChoiceId): id is Some {
@@ -73,7 +80,9 @@ export function choiceText(id: ChoiceId, { dogs, isPlanned }: Outing): string {
   if (id === 'openNow' && isPlanned) return t('venues.filters.openThen');
   if (!isAmong(DOG_SIZES, id)) return t(`venues.filters.${id}`);
   const dog = dogs.find(({ size }) => size === id);
-  return dog ? t('venues.filters.fits', { dog: dog.name }) : t('venues.filters.fitsSize', { size: id });
+  return dog
+    ? t('venues.filters.fits', { dog: dog.name })
+    : t('venues.filters.fitsSize', { size: id });
 }
 
 export function ratingText(rating: number | undefined): string {
@@ -105,18 +114,25 @@ export function describeUnderstood({ filters, location }: Understood, outing: Ou
 
 /** One "Fits" chip for each size among the member's dogs. */
 export function dogChoices({ dogSize }: VenueFilters, { dogs }: Outing): ChoiceId[] {
-  const sizes = DOG_SIZES.filter((size) => size === dogSize || dogs.some((dog) => dog.size === size));
+  const sizes = DOG_SIZES.filter(
+    (size) => size === dogSize || dogs.some((dog) => dog.size === size),
+  );
   return [...sizes, 'confirmed', 'inside', 'outdoorSeating', 'waterBowl'];
 }
 
 /** The chips under the search field. Finer ones follow their category once that is chosen. */
-export function choicesInRow(filters: VenueFilters, outing: Outing): { places: ChoiceId[]; dog: ChoiceId[] } {
+export function choicesInRow(
+  filters: VenueFilters,
+  outing: Outing,
+): { places: ChoiceId[]; dog: ChoiceId[] } {
   const chosen = VENUE_KINDS.filter((kind) => isOn(filters, kind));
   const finer = (category: VenueKind): ChoiceId[] => {
     const isOpen = chosen.some((kind) => CATEGORY_OF_KIND[kind] === category);
     return VENUE_KINDS.filter((kind) => isOpen && CATEGORY_OF_KIND[kind] === category);
   };
-  const forParks = (['fenced', 'offLeash'] as const).filter((id) => asksForParks(filters) || filters[id]);
+  const forParks = (['fenced', 'offLeash'] as const).filter(
+    (id) => asksForParks(filters) || filters[id],
+  );
   const places: ChoiceId[] = [
     'openNow',
     ...(filters.unknownHours ? (['unknownHours'] as const) : []),

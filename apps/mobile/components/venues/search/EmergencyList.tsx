@@ -55,7 +55,9 @@ export function EmergencyList(): ReactNode {
   const none = (
     <EmptyView
       glyph="phone-alert"
-      message={trouble ? cause + t('venues.emergency.unreachable') : t('venues.emergency.none', { metres })}
+      message={
+        trouble ? cause + t('venues.emergency.unreachable') : t('venues.emergency.none', { metres })
+      }
     >
       <OtherVetHelp />
     </EmptyView>

@@ -2,7 +2,14 @@ import { CATEGORY_OF_KIND } from '@pet-friends/core/venue-kinds';
 import type { ReactNode } from 'react';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { KIND_GLYPHS } from '@/components/venues/category-glyphs';
-import { choiceText, isKind, isOn, toggled, type ChoiceId, type Outing } from '@/lib/venues/filter-choices';
+import {
+  choiceText,
+  isKind,
+  isOn,
+  toggled,
+  type ChoiceId,
+  type Outing,
+} from '@/lib/venues/filter-choices';
 import { changeFilters, useVenueSearchChoices } from '@/stores/venue-search-store';
 import { usePalette } from '@/theme/use-palette';
 

@@ -9,11 +9,21 @@ import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOuting } from '@/hooks/venues/use-outing';
 import { distanceText } from '@/lib/format';
-import { dogChoices, RADII_M, RATINGS, ratingText, type ChoiceId } from '@/lib/venues/filter-choices';
+import {
+  dogChoices,
+  RADII_M,
+  RATINGS,
+  ratingText,
+  type ChoiceId,
+} from '@/lib/venues/filter-choices';
 import { changeFilters, useVenueSearchChoices } from '@/stores/venue-search-store';
 import { FilterChip } from './FilterChip';
 
-function Group({ title, role, children }: PropsWithChildren<{ title: string; role: 'group' | 'radiogroup' }>): ReactNode {
+function Group({
+  title,
+  role,
+  children,
+}: PropsWithChildren<{ title: string; role: 'group' | 'radiogroup' }>): ReactNode {
   return (
     <View>
       <AppText variant="sectionLabel" tone="secondary" aria-hidden>
@@ -27,7 +37,13 @@ function Group({ title, role, children }: PropsWithChildren<{ title: string; rol
 }
 
 /** Every filter at a glance. Each takes effect at once, and the button counts what is left. */
-export function FilterSheet({ count, onClose }: { count: number | undefined; onClose: () => void }): ReactNode {
+export function FilterSheet({
+  count,
+  onClose,
+}: {
+  count: number | undefined;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const outing = useOuting();
   const filters = useVenueSearchChoices((choices) => choices.filters);
@@ -40,7 +56,11 @@ export function FilterSheet({ count, onClose }: { count: number | undefined; onC
   );
   const show = count === undefined ? t('venues.filters.done') : t('venues.filters.show', { count });
   return (
-    <Sheet title={t('venues.filters.all')} onClose={onClose} footer={<ActionButton label={show} onPress={onClose} />}>
+    <Sheet
+      title={t('venues.filters.all')}
+      onClose={onClose}
+      footer={<ActionButton label={show} onPress={onClose} />}
+    >
       {toggles('dog', [...dogChoices(filters, outing), 'offLeash', 'fenced'])}
       {toggles('kinds', VENUE_KINDS)}
       {toggles('hours', filters.openNow ? ['openNow', 'unknownHours'] : ['openNow'])}

@@ -14,7 +14,12 @@ import { useWaysOut } from '@/hooks/venues/use-ways-out';
 import { distanceText } from '@/lib/format';
 import { openMapsSearch } from '@/lib/venues/contact';
 import { holdTaps } from '@/stores/tap-store';
-import { changeFilters, lookAround, setSearchText, useVenueSearchChoices } from '@/stores/venue-search-store';
+import {
+  changeFilters,
+  lookAround,
+  setSearchText,
+  useVenueSearchChoices,
+} from '@/stores/venue-search-store';
 import { space } from '@/theme/tokens';
 
 /** The empty list: why it is empty, each change that would find something, and what else helps. */
@@ -28,7 +33,10 @@ export function NothingFound({ list }: { list: VenueList }): ReactNode {
   const name = understood.length === 0 ? text : '';
 
   function take(way: WayOut): void {
-    const { q, ...filters } = takeWayOut({ ...useVenueSearchChoices.getState().filters, q: text }, way);
+    const { q, ...filters } = takeWayOut(
+      { ...useVenueSearchChoices.getState().filters, q: text },
+      way,
+    );
     holdTaps();
     changeFilters(filters);
     setSearchText(q);
@@ -37,9 +45,12 @@ export function NothingFound({ list }: { list: VenueList }): ReactNode {
   function explain(): [title?: string, advice?: string] {
     if (nearestCity) return [t('venues.nothing.noData'), t('venues.nothing.noDataAdvice')];
     if (furtherOff.length > 0) return [];
-    if (waysOut.some(({ kind }) => kind === 'anyDogPolicy')) return [undefined, t('venues.nothing.noneConfirmed')];
+    if (waysOut.some(({ kind }) => kind === 'anyDogPolicy'))
+      return [undefined, t('venues.nothing.noneConfirmed')];
     const isTextAlone = waysOut.every(({ kind }) => kind === 'anyText');
-    return name && isTextAlone ? [t('venues.nothing.noMatch', { text }), t('venues.nothing.noMatchAdvice')] : [];
+    return name && isTextAlone
+      ? [t('venues.nothing.noMatch', { text }), t('venues.nothing.noMatchAdvice')]
+      : [];
   }
 
   const [title, advice] = explain();
@@ -64,8 +75,13 @@ export function NothingFound({ list }: { list: VenueList }): ReactNode {
       {waysOut.map((way, index) => (
         <ActionButton
           key={way.kind}
-          look={index === 0 && way.kind !== 'anyText' && furtherOff.length === 0 ? 'filled' : 'quiet'}
-          label={t(`venues.ways.${way.kind}`, { count: way.count, distance: distanceText(way.radius) })}
+          look={
+            index === 0 && way.kind !== 'anyText' && furtherOff.length === 0 ? 'filled' : 'quiet'
+          }
+          label={t(`venues.ways.${way.kind}`, {
+            count: way.count,
+            distance: distanceText(way.radius),
+          })}
           onPress={() => take(way)}
         />
       ))}

@@ -5,7 +5,11 @@ import { Notice } from '@/components/ui/Notice';
 import type { VenueSearch } from '@/hooks/venues/use-venue-search';
 import { momentText } from '@/lib/format';
 
-const GLYPHS = { offline: 'cloud-off-outline', failing: 'alert-circle-outline', slow: 'timer-sand' } as const;
+const GLYPHS = {
+  offline: 'cloud-off-outline',
+  failing: 'alert-circle-outline',
+  slow: 'timer-sand',
+} as const;
 
 interface SearchTroubleProps {
   found: Pick<VenueSearch, 'trouble' | 'kept' | 'answer' | 'query'>;
@@ -27,7 +31,9 @@ export function SearchTrouble({ found, style }: SearchTroubleProps): ReactNode {
     <Notice
       glyph={GLYPHS[trouble]}
       message={`${t(`venues.trouble.${trouble}`)} ${shown}`}
-      action={trouble === 'failing' ? { label: t('common.retry'), onPress: query.refetch } : undefined}
+      action={
+        trouble === 'failing' ? { label: t('common.retry'), onPress: query.refetch } : undefined
+      }
       style={style}
     />
   );

@@ -31,7 +31,12 @@ export function OwnPositionRow({ onPress }: { onPress?: () => void }): ReactNode
   }
 
   return (
-    <ListRow glyph="crosshairs-gps" tone="blue" label={t('venues.where.useLocation')} onPress={lookHere} />
+    <ListRow
+      glyph="crosshairs-gps"
+      tone="blue"
+      label={t('venues.where.useLocation')}
+      onPress={lookHere}
+    />
   );
 }
 
