@@ -3,16 +3,15 @@ import { readTypedHours } from '@pet-friends/core/typed-hours';
 import { CATEGORY_OF_KIND, type VenueKind } from '@pet-friends/core/venue-kinds';
 import { localeAt } from '@/services/venues/locale';
 import type { VenueDetails } from '@/services/venues/stored-venue';
-import { readFacts, saysYes } from './facts';
+import { isMeantForDogs, readFacts, saysYes } from './facts';
 import { readSeasons } from './seasons';
 import { statedAreaOf } from './stated-area';
-import { digitsOf, numberOf, textOf, choicesOf, type Tags } from './tags';
+import { digitsOf, numberOf, textOf, type Tags } from './tags';
 
 const OTHER_NAME_KEY =
   /^(name:[a-z]{2,3}([-_][A-Za-z]+)*|(alt|short|old|official|int|loc)_name(:[a-z]{2,3})?)$/;
 const MAX_OTHER_NAMES = 30;
 
-const FOR_DOGS = ['yes', 'designated', 'unleashed', 'off_leash'];
 export const PHONE_KEYS = ['phone', 'contact:phone', 'mobile', 'phone:mobile', 'contact:mobile'];
 export const EMERGENCY_PHONE_KEYS = ['emergency:phone', 'phone:emergency', 'emergency_phone'];
 export const WEBSITE_KEYS = ['website', 'contact:website', 'url'];
@@ -38,8 +37,7 @@ function nameOf(tags: Tags, kind: VenueKind): string | undefined {
   if (name) return name;
   if (kind === 'dog_park') return 'Dog park';
   if (kind === 'vet') return 'Vet';
-  const isForDogs = choicesOf(tags, 'dog').some((choice) => FOR_DOGS.includes(choice));
-  return kind === 'beach' && isForDogs ? 'Dog beach' : undefined;
+  return kind === 'beach' && isMeantForDogs(tags) ? 'Dog beach' : undefined;
 }
 
 function addressOf(tags: Tags, position: LatLon): string {

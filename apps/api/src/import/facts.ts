@@ -106,3 +106,10 @@ export function dogRuleOf(tags: Tags): Pick<DogSeason, 'policy' | 'leash'> | und
   const { policy, leash } = readFacts(tags).facts;
   return policy && (leash ? { policy, leash } : { policy });
 }
+
+/** More than putting up with dogs on a leash. */
+export function isMeantForDogs(tags: Tags): boolean {
+  const rule = dogRuleOf(tags);
+  const isDesignated = READINGS.policy.some(([key]) => choicesOf(tags, key).includes('designated'));
+  return isDesignated || (rule?.policy === 'welcome' && rule.leash !== 'required');
+}

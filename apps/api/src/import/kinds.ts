@@ -58,6 +58,13 @@ export function formerKindOfTags(tags: Tags): VenueKind | undefined {
   return FORMER_PREFIXES.map((prefix) => kindOfTags(tags, prefix)).find(Boolean);
 }
 
+/** Why nobody can go there, if so. It holds for venues, amenities and the map's dog areas alike. */
+export function whyShut(tags: Tags): 'closed' | 'private' | undefined {
+  if (choiceOf(tags, 'disused') === 'yes' || choiceOf(tags, 'abandoned') === 'yes') return 'closed';
+  const access = choiceOf(tags, 'access');
+  return access === 'private' || access === 'no' ? 'private' : undefined;
+}
+
 /** Whether an element is, or once was, a venue. It rules out most of a map's millions quickly. */
 export function isVenue(tags: Tags): boolean {
   return (

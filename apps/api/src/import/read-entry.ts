@@ -4,12 +4,12 @@ import type { VenueDetails } from '@/services/venues/stored-venue';
 import { EMERGENCY_PHONE_KEYS, PHONE_KEYS, readDetails, WEBSITE_KEYS } from './details';
 import type { Entry } from './entry';
 import { CHECK_DATE_KEYS, dateOf } from './facts';
-import { formerKindOfTags, kindOfCategory, kindOfTags } from './kinds';
+import { formerKindOfTags, kindOfCategory, kindOfTags, whyShut } from './kinds';
 import { measurePolygons } from './outlines';
 import { isOnEarth } from './readers/geometry';
 import type { SkipReason, Warning } from './report';
 import { AREA_KEYS, statedAreaOf } from './stated-area';
-import { numberOf, textOf, choiceOf, type Tags } from './tags';
+import { numberOf, textOf, type Tags } from './tags';
 
 const MAX_NAME_LENGTH = 255;
 const MAX_TEXT_LENGTH = 2000;
@@ -52,7 +52,7 @@ type Check = [Warning, keys: string[], isRead: (details: VenueDetails, tags: Tag
 /** The tags that deserve a warning when they hold something and none of it was understood. */
 const CHECKS: Check[] = [
   ['rating', ['rating'], ({ rating }) => rating],
-  ['dog', ['dog'], ({ facts }) => facts.policy],
+  ['dog', ['dog', 'dogs'], ({ facts }) => facts.policy],
   ['season', ['dog:conditional'], ({ dogSeasons }) => dogSeasons.length],
   ['fact', ['fenced'], ({ facts }) => facts.fenced],
   ['fact', ['leash', 'off_leash'], ({ facts }) => facts.leash],
@@ -80,11 +80,9 @@ export function readEntry(entry: Entry): Reading {
   if (!kind && !formerKindOfTags(tags)) {
     return { skipped: { cause: 'category', value: textOf(tags, 'category', 'amenity', 'shop') } };
   }
-  if (!kind || choiceOf(tags, 'disused') === 'yes' || choiceOf(tags, 'abandoned') === 'yes') {
-    return { skipped: { cause: 'closed' } };
-  }
-  const access = choiceOf(tags, 'access');
-  if (access === 'private' || access === 'no') return { skipped: { cause: 'private' } };
+  const shut = whyShut(tags);
+  if (!kind) return { skipped: { cause: 'closed' } };
+  if (shut) return { skipped: { cause: shut } };
   const position = positionOf(entry);
   if (!position) return { skipped: { cause: 'position', value: positionAsGiven(entry) } };
   const shape = entry.outline && measurePolygons(entry.outline);

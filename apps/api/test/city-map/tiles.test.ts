@@ -199,3 +199,19 @@ test('tiles are public, may be kept under their version, and end where the map d
   expect((await get({ z: 1, x: 2, y: 0 })).status).toBe(404);
   expect((await get({ z: 15, x: 0, y: 0 })).status).toBe(400);
 });
+
+test('the map and the venues agree on what is there for dogs', async () => {
+  const { importFiles, tile, names } = await startCity();
+  await importFiles({
+    'a.pbf': extract([
+      HIGH_STREET,
+      box(0, 100, 50, { leisure: 'dog_park', access: 'private' }),
+      box(100, 100, 50, { leisure: 'dog_park', disused: 'yes' }),
+      box(200, 100, 50, { leisure: 'park', dogs: 'no' }),
+      box(300, 100, 50, { natural: 'beach', dogs: 'yes' }),
+    ]),
+  });
+  const drawn = (await tile(at(50, 50), { z: 14 })).filter(({ layer }) => layer === 'dog_areas');
+  expect(drawn.map(({ kind }) => kind)).toEqual(['no_dogs']);
+  expect(await names()).toEqual(['Dog beach']);
+});

@@ -1,4 +1,5 @@
 import { AMENITY_KINDS, type AmenityKind } from '@pet-friends/contracts/city-map';
+import { whyShut } from '../kinds';
 import { choiceOf, choicesOf, type Tags } from '../tags';
 
 const KINDS_BY_WORD = new Map<string | undefined, AmenityKind>([
@@ -31,6 +32,5 @@ export function amenityKindsOf(tags: Tags): AmenityKind[] {
   }
   if (tags.vending?.includes('excrement_bags') || tags.excrement_bags === 'yes') kinds.add('bags');
   if (kinds.has('bags') && tags.bin === 'yes') kinds.add('bin');
-  const isShut = tags.access === 'private' || tags.access === 'no' || tags.disused === 'yes';
-  return isShut ? [] : [...kinds].filter((kind) => kind !== undefined);
+  return whyShut(tags) ? [] : [...kinds].filter((kind) => kind !== undefined);
 }

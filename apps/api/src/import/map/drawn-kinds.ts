@@ -1,4 +1,6 @@
 import type { TileKind, TileLayer, TileProperties } from '@pet-friends/core/map-tiles';
+import { dogRuleOf } from '../facts';
+import { kindOfTags, whyShut } from '../kinds';
 import type { Tags } from '../tags';
 import { tagTable } from './tag-table';
 
@@ -66,7 +68,6 @@ const pavedKindOf = tagTable<Drawn>({
 const SIDEWALK: Drawn = ['roads', 'sidewalk'];
 const BUILDING: Drawn = ['buildings', 'building'];
 const BESIDE_STREETS = new Set<string | undefined>(['sidewalk', 'crossing', 'traffic_island']);
-const OFF_LEASH = /unleashed|off_leash/;
 
 const isSet = (value: string | undefined): boolean => value !== undefined && value !== 'no';
 
@@ -88,10 +89,13 @@ export function areaOf(tags: Tags, isClosed: boolean): Drawn | undefined {
 }
 
 export function dogAreaOf(tags: Tags, area: Drawn | undefined): Drawn | undefined {
-  if (tags.leisure === 'dog_park') return ['dog_areas', 'dog_park'];
-  if (!tags.dog || (area?.[0] !== 'land' && tags.leisure !== 'nature_reserve')) return undefined;
-  if (tags.dog === 'no') return ['dog_areas', 'no_dogs'];
-  return OFF_LEASH.test(tags.dog) ? ['dog_areas', 'off_leash'] : undefined;
+  const isDogPark = tags.leisure !== undefined && kindOfTags(tags) === 'dog_park';
+  if (!isDogPark && area?.[0] !== 'land' && tags.leisure !== 'nature_reserve') return undefined;
+  const rule = dogRuleOf(tags);
+  if (rule?.policy === 'no') return ['dog_areas', 'no_dogs'];
+  if (whyShut(tags)) return undefined;
+  if (isDogPark) return ['dog_areas', 'dog_park'];
+  return rule?.leash === 'off_leash' ? ['dog_areas', 'off_leash'] : undefined;
 }
 
 export function levelOf(tags: Tags): TileProperties['level'] {
