@@ -1,8 +1,10 @@
 import type { Outline } from '@pet-friends/core/outline';
 import type Sqlite from 'better-sqlite3';
+import { unionOf } from '@/city-map/geometry';
 import type { KnownVenues } from './known-venues';
-import { FILE_ORIGIN, osmIdOf, overlay, TWIN_ORIGIN, type Listing } from './listings';
-import { markOf, type Match, type RowMatch } from './venue-matcher';
+import { FILE_ORIGIN, isOsmId, osmIdOf, overlay, TWIN_ORIGIN, type Listing } from './listings';
+import type { FileScope, ListChoice } from './lists';
+import { areSeparateRuns, markOf, type Match, type RowMatch } from './venue-matcher';
 
 /** Of an element that is gone, a file gives no details. */
 type Incoming = Listing | (Omit<Listing, 'details'> & { isGone: true; details?: undefined });
@@ -36,6 +38,7 @@ export class Intake {
   private readonly renumbered = new Map<number, number>();
   private goneNumbers = new Set<number>();
   private venueCount = 0;
+  private scope: FileScope = { osmKinds: new Set() };
   private readonly sql;
 
   constructor(
@@ -82,14 +85,22 @@ export class Intake {
     this.sql.replace.run(JSON.stringify(filled), number, this.file);
   }
 
+  private widenScope({ origin, details: { kind, lat, lon } }: Listing): void {
+    this.scope.bounds = unionOf(this.scope.bounds, [lon, lat, lon, lat]);
+    if (isOsmId(origin)) this.scope.osmKinds.add(kind);
+  }
+
   /** False if the import already had a row for the same venue. */
   add(listing: Listing, outline?: Outline): boolean {
     const { file, listedBy } = this;
     const { matcher } = this.known;
+    this.widenScope(listing);
     const mark = markOf(listing.details, osmIdOf(listing), outline);
     const matches = matcher.matchesOf(mark);
     // Repeats are settled within the file, so they come out the same whatever is stored already.
-    const repeated = matches.find((match) => match.file === file);
+    const repeated = matches.find(
+      (match) => match.file === file && !areSeparateRuns(this.rowOf(match.number), listing),
+    );
     if (repeated) {
       this.fillGapsOf(repeated.number, listing);
       // Where the repeat was stored as a venue of its own, that one goes.
@@ -124,10 +135,10 @@ export class Intake {
     this.sql.insert.run(number, this.file, 'none', '');
   }
 
-  private settleClaims(list: string): void {
+  private settleClaims(replaced: ListChoice['replaced']): void {
     for (const claim of this.claims) {
       const isTaken = this.listedBy[claim.number] === this.file;
-      if (claim.list !== list || isTaken || this.renumbered.has(claim.newNumber)) continue;
+      if (!replaced.has(claim.list) || isTaken || this.renumbered.has(claim.newNumber)) continue;
       this.sql.renumber.run(claim.number, claim.newNumber);
       this.renumbered.set(claim.newNumber, claim.number);
       this.listedBy[claim.number] = this.file;
@@ -156,10 +167,11 @@ export class Intake {
     const claimed = new Set(sure.map(({ number, list }) => `${number} ${list}`));
     const { list, replaced } = this.known.lists.choose(
       source,
+      this.scope,
       (number, candidate) =>
         isListed(number) || this.goneNumbers.has(number) || claimed.has(`${number} ${candidate}`),
     );
-    this.settleClaims(list);
+    this.settleClaims(replaced);
     const served = this.passOnTwins();
     for (const [earlier, numbers] of replaced) {
       for (const number of numbers) {
@@ -169,6 +181,7 @@ export class Intake {
     }
     this.fileLists.push(list);
     [this.claims, this.goneNumbers, this.venueCount] = [[], new Set(), 0];
+    this.scope = { osmKinds: new Set() };
     return { venueCount, isAnotherList: replaced.size === 0 && list !== source };
   }
 

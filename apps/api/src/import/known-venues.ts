@@ -4,7 +4,7 @@ import type { Db } from '@/db/database';
 import { venueIdOf, venueNumberOf } from '@/services/venues/stored-venue';
 import { readEdits } from '@/services/venues/write-venues';
 import { listOfRow, osmIdOf, TWIN_ORIGIN } from './listings';
-import { createLists, type Lists } from './lists';
+import { createLists, poolOf, type Lists } from './lists';
 import { createSampleRetirement, type SampleRetirement } from './samples/retirement';
 import { readAllVersions } from './staging/live-versions';
 import type { Version } from './staging/stage';
@@ -53,7 +53,7 @@ export async function learnKnownVenues(
       if (listing.origin.startsWith(TWIN_ORIGIN)) continue;
       const mark = markOf(listing.details, osmIdOf(listing));
       matcher.remember(mark, match);
-      const list = listOfRow(listing);
+      const list = poolOf(listing) ?? listOfRow(listing);
       if (listing.rowId !== undefined && list !== undefined && lists.isAtStake(list)) {
         matcher.rememberRow(mark, number, list, listing.rowId);
       }

@@ -16,7 +16,7 @@ export const TWIN_ORIGIN = 'twin:';
 export interface Listing {
   /** An OpenStreetMap id, `file:` and a list, `twin:` and a number, `moderator` or `sample`. */
   origin: string;
-  /** The lists that carry it, and none once all have dropped it. Absent where none ever did. */
+  /** The lists that carry it, and none once all have dropped it. Absent where that is unknown. */
   lists?: string[];
   /** The file's own id for the row. */
   rowId?: string;
@@ -50,12 +50,11 @@ function detailsOf(venue: VenueDetails): VenueDetails {
   return details;
 }
 
-/** Leaves out what goes without saying: a row's own list, and the details of an only listing. */
+/** Leaves out what goes without saying: the details of an only listing. */
 export function encodeListings(listings: Listing[]): string {
   return JSON.stringify(
-    listings.map(({ details, lists, ...rest }) => ({
+    listings.map(({ details, ...rest }) => ({
       ...rest,
-      lists: listOfRow(rest) !== undefined && lists?.length ? undefined : lists,
       details: listings.length > 1 ? details : undefined,
     })),
   );
@@ -63,8 +62,6 @@ export function encodeListings(listings: Listing[]): string {
 
 export function decodeListings(json: unknown, venue: ImportedVenue): Listing[] {
   return (json as (Identity & Partial<Listing>)[]).map((listing) => {
-    const list = listOfRow(listing);
-    if (list !== undefined) listing.lists ??= [list];
     const details = listing.details ? { ...BLANK_DETAILS, ...listing.details } : detailsOf(venue);
     return Object.assign(listing, { details });
   });

@@ -3,6 +3,7 @@ import type { LatLon } from '@pet-friends/core/distance';
 import { localeAt } from '@/services/venues/locale';
 import type { News } from './intake';
 import { combine, osmIdOf, type Listing } from './listings';
+import { poolOf } from './lists';
 import type { Version } from './staging/stage';
 
 /** "Street, District", where a map knows the position. */
@@ -41,9 +42,11 @@ function saysTheSame(a: Listing, b: Listing): boolean {
 function updateListings(known: Listing[], news: News): Listing[] {
   const incoming = lastListings(news, known);
   const renewed = new Set([...news.droppedFrom, ...incoming.flatMap(({ lists = [] }) => lists)]);
-  const updated = known.map((old) =>
-    old.lists ? { ...old, lists: old.lists.filter((list) => !renewed.has(list)) } : old,
-  );
+  const updated = known.map((old): Listing => {
+    if (old.lists) return { ...old, lists: old.lists.filter((list) => !renewed.has(list)) };
+    const pool = poolOf(old);
+    return pool && renewed.has(pool) ? { ...old, lists: [] } : old;
+  });
   for (const listing of incoming) {
     const at = updated.findIndex(({ origin }) => origin === listing.origin);
     const old = updated[at];

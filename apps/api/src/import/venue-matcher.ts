@@ -8,6 +8,7 @@ import { foldedForms } from '@pet-friends/core/fold-text';
 import { isInside, type Outline } from '@pet-friends/core/outline';
 import type Sqlite from 'better-sqlite3';
 import type { VenueDetails } from '@/services/venues/stored-venue';
+import { osmIdOf, type Listing } from './listings';
 
 const SAME_SPOT_M = 30;
 /** A row with its old id and name has surely moved this far, and perhaps as far as the second. */
@@ -56,6 +57,20 @@ export function markOf(details: VenueDetails, osmId?: string, outline = details.
   // A name of symbols alone folds to nothing.
   const likeness = `${foldedForms(details.name)[0] || details.name}|${details.category}`;
   return { likeness, lat: details.lat, lon: details.lon, outline, osmId };
+}
+
+/** The runs for small and for large dogs lie side by side, and often share a name or have none. */
+export function areSeparateRuns(one: Listing, other: Listing): boolean {
+  const [a, b] = [one.details, other.details];
+  const [id, otherId] = [one, other].map((listing) => osmIdOf(listing) ?? listing.rowId);
+  if (a.kind !== 'dog_park' || b.kind !== 'dog_park' || (id && id === otherId)) return false;
+  const differInSize = a.facts.sizeLimit !== b.facts.sizeLimit;
+  if (differInSize && a.facts.sizeLimit && b.facts.sizeLimit) return true;
+  if (a.outline && b.outline) {
+    return metresBetween(a, b) > 0 && !isInside(a.outline, b) && !isInside(b.outline, a);
+  }
+  // A run for all sizes seldom says so.
+  return differInSize && Boolean(id && otherId) && !a.outline && !b.outline;
 }
 
 export function createVenueMatcher(scratch: Sqlite.Database): VenueMatcher {

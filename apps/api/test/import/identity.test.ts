@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { readVenueRevision } from '@/services/venues/changes';
 import { correctVenue } from '@/services/venues/correct-venue';
 import { requireVenue } from '@/services/venues/read-venues';
+import { box, extract } from '../city-map/support';
 import { csv, osmNodes, startImporter } from './support';
 
 const HEADER = 'id,name,category,lat,lon,phone,dog';
@@ -170,4 +171,26 @@ test('importing crowded, overlapping files again changes nothing', async () => {
     }),
     { numRuns: 60 },
   );
+});
+
+test.each([
+  ['any', 'any'],
+  ['', undefined],
+])('a run for small dogs is not its neighbour of size "%s"', async (size, limit) => {
+  const { importFiles, venues } = await startImporter();
+  const runs = csv(
+    'id,name,category,lat,lon,dog_size',
+    '1,,dog_park,50,10,small',
+    `2,,dog_park,50.0002,10,${size}`,
+  );
+  await importFiles({ runs });
+  expect(await importFiles({ runs })).toMatchObject({ unchanged: 2 });
+  expect((await venues()).map(({ facts }) => facts.sizeLimit)).toEqual(['small', limit]);
+});
+
+test('two dog runs side by side, each with its outline, are two venues', async () => {
+  const { importFiles } = await startImporter();
+  const runs = extract([0, 20].map((west) => box(west, 0, 20, { leisure: 'dog_park' })));
+  expect(await importFiles({ runs })).toMatchObject({ added: 2 });
+  expect(await importFiles({ runs })).toMatchObject({ unchanged: 2 });
 });

@@ -1,6 +1,8 @@
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import type { Db } from '@/db/database';
+import type { Listing } from '@/import/listings';
 import { describeReport } from '@/import/report';
 import { readLastImport, requireVenue } from '@/services/venues/read-venues';
 import { startTestServer } from '../support/test-server';
@@ -95,4 +97,59 @@ test('after any updates, exactly what some source still lists is active', async 
     await importFiles({ [name]: write(listed.get(name)!) });
     expect((await names()).sort()).toEqual([...new Set([...listed.values()].join(''))].sort());
   }
+});
+
+/** Leaves the listings as releases before 0.3.0 stored them. */
+async function forgetLists(db: Db) {
+  for (const { listings } of await db.selectFrom('venueVersions').select('listings').execute()) {
+    const old = (JSON.parse(listings) as Listing[]).map((listing) => ({
+      ...listing,
+      origin: listing.origin.split('\t')[0],
+      lists: undefined,
+    }));
+    await db
+      .updateTable('venueVersions')
+      .set({ listings: JSON.stringify(old) })
+      .where('listings', '=', listings)
+      .execute();
+  }
+}
+
+test.each(Object.entries(WRITERS))(
+  "of two towns' files in %s from before lists were kept, each retires only its own",
+  async (_format, write) => {
+    const { db, importFiles, names } = await startImporter();
+    await importFiles({ venues: write('ABCDEFG') });
+    await importFiles({ venues: write('wxyz') });
+    await forgetLists(db);
+    for (const [letters, left] of [
+      ['AG', 'ABCDEFGwxyz'],
+      ['ABDEFG', 'ABDEFGwxyz'],
+      ['ABDEF', 'ABDEFwxyz'],
+      ['wyz', 'ABDEFwyz'],
+      ['wxy', 'ABDEFwxy'],
+    ] as const) {
+      await importFiles({ venues: write(letters) });
+      expect((await names()).join('')).toBe(left);
+    }
+  },
+);
+
+test('OpenStreetMap venues without a list are retired only by an extract of their kind', async () => {
+  const { db, importFiles, names } = await startImporter();
+  const nodes = (letters: string) =>
+    osmNodes(
+      ...[...letters].map((name): Parameters<typeof osmNodes>[0] => [
+        name.charCodeAt(0),
+        latOf(name),
+        10,
+        { name, amenity: name === 'C' ? 'cafe' : 'veterinary' },
+      ]),
+    );
+  await importFiles({ 'town.json': nodes('ABCDE') });
+  await forgetLists(db);
+  await importFiles({ 'vets.csv': WRITERS.CSV('ADE') });
+  expect((await names()).join('')).toBe('ABCDE');
+  await importFiles({ 'vets.json': nodes('ADE') });
+  expect((await names()).join('')).toBe('ACDE');
 });
