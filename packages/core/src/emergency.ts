@@ -28,23 +28,46 @@ export function emergencyGroups(from: LatLon, at: number): Criteria[] {
 /** Within each group, vets that can be called come first, with their emergency number if any. */
 export function rankEmergencyVets<
   Venue extends SearchableVenue & { phone: string | null; emergencyPhone?: string },
->(venues: readonly Venue[], from: LatLon, at: number): Sighted<Venue>[] {
+>(
+  venues: readonly Venue[],
+  from: LatLon,
+  at: number,
+): (Sighted<Venue> & { usualPhone?: string | null })[] {
   const finder = finderOf(venues);
   return emergencyGroups(from, at).flatMap((group) => {
     const vets = finder
       .nearest(group, Infinity)
-      .map((vet) => ({ ...vet, phone: vet.emergencyPhone ?? vet.phone }));
+      .map((vet) =>
+        vet.emergencyPhone ? { ...vet, phone: vet.emergencyPhone, usualPhone: vet.phone } : vet,
+      );
     return [...vets.filter(({ phone }) => phone), ...vets.filter(({ phone }) => !phone)];
   });
 }
 
-const URGENT = '(emergency|emergencies|urgent|24 ?(h|hr|hours?|7)|out of hours|after hours|night)';
-const VET = '(vets?|vete[a-z]*|(animal|pet) (hospital|clinic|care))';
+const anyOf = (...patterns: string[]): string => `(${patterns.join('|')})`;
+
+// As `foldedForms` spells them: no accents, and Cyrillic in Latin letters.
+const URGENT = anyOf(
+  'emergency|emergencies|urgent|24 ?(h|hr|hours?|7)|out of hours|after hours|night',
+  'not(dienst|fall|arzt)|24 stunden|urgences?|garde|urgencias?|emergencias?|guardia',
+  'emergenza|pronto soccorso|spoed(dienst)?|paivyst[a-z]+|akut|jour|calodobow[ya]|kruglosutochn[a-z]+',
+);
+const VET = anyOf(
+  'vets?|vete[a-z]*|(animal|pet) (hospital|clinic|care)',
+  'tier(a|ae)rzt[a-z]*|tierklinik|dieren(arts|kliniek)|elainlaakari[a-z]*|djursjukhus|weterynarz',
+);
+const WHOLE_TEXT = anyOf('((dog|pet|animal) )?emergency( ve?)?', 'notdienst|notfall|paivystys');
 const EMERGENCY_SEARCH = new RegExp(
-  `^((dog|pet|animal) )?emergency( ve?)?$|\\b${URGENT} ${VET}\\b|\\b${VET} ${URGENT}\\b`,
+  anyOf(
+    `^${WHOLE_TEXT}$`,
+    `\\b${URGENT} ?${VET}\\b`,
+    `\\b${VET} ?(d[ei]? ?)?${URGENT}\\b`,
+    '\\b(tiernot(dienst|arzt|fall)|nottierarzt)\\b',
+    '(救急|夜間|緊急|24時間).*(動物病院|獣医)|(動物病院|獣医).*(救急|夜間|緊急|24時間)',
+  ),
 );
 
-/** Whether typed text asks for an emergency vet: "emergency", "24h vet", "vet emergency". */
+/** Whether typed text asks for an emergency vet: "emergency", "24h vet", "Tierarzt Notdienst". */
 export function isEmergencySearch(typed: string): boolean {
   return foldedForms(typed).some((form) => EMERGENCY_SEARCH.test(form));
 }

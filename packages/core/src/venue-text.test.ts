@@ -33,9 +33,26 @@ test.each([
   'vet emergency',
   '24h vet',
   '24/7 animal hospital',
+  'Tierarzt Notdienst',
+  'tierärztlicher Notdienst',
+  'Tiernotdienst',
+  'Notdienst',
+  "vétérinaire d'urgence",
+  'vétérinaire de garde',
+  'urgencias veterinarias',
+  'päivystävä eläinlääkäri',
+  'eläinlääkäripäivystys',
+  '夜間動物病院',
 ])('"%s" asks for an emergency vet', (typed) => expect(isEmergencySearch(typed)).toBe(true));
 
-test.each(['vet', 'night owl', 'emergency coffee', 'urgent vetiver', '24h café', ''])(
-  '"%s" is an ordinary search',
-  (typed) => expect(isEmergencySearch(typed)).toBe(false),
-);
+test.each([
+  'vet',
+  'night owl',
+  'emergency coffee',
+  'urgent vetiver',
+  '24h café',
+  'Tierarzt',
+  'Apotheke Notdienst',
+  'plat du jour',
+  '',
+])('"%s" is an ordinary search', (typed) => expect(isEmergencySearch(typed)).toBe(false));
