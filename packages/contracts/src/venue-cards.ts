@@ -80,6 +80,10 @@ export const venueSummary = z.object({
   ...venueTraits.shape,
   ratingCount: z.number(),
   timeZone: z.string(),
+  offSeason: venueTraits
+    .pick({ dogPolicy: true, dogFacts: true })
+    .optional()
+    .describe('The usual rules, while one of dogSeasons is in force'),
   welcomingBranches: z
     .number()
     .optional()

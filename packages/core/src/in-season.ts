@@ -3,23 +3,38 @@ import type { VenueTraits } from './venue-filters';
 import { isPetFriendly } from './venue-kinds';
 import { dateOfDay, localTimeAt } from './zoned-time';
 
-export interface Seasonal extends Pick<VenueTraits, 'dogPolicy' | 'dogFacts' | 'membersSayNo'> {
+type DogRules = Pick<VenueTraits, 'dogPolicy' | 'dogFacts'>;
+
+export interface Seasonal extends DogRules, Pick<VenueTraits, 'membersSayNo'> {
   dogSeasons?: readonly DogSeason[];
+  /** The usual rules, while a season's stand in their place. */
+  offSeason?: DogRules;
   timeZone: string;
 }
 
-/** A venue with the dog rules that hold at an instant. One without seasons is returned as it is. */
-export function inSeason<Venue extends Seasonal>(venue: Venue, at: number): Venue {
-  const { dogSeasons, dogPolicy, dogFacts, timeZone } = venue;
-  if (!dogSeasons) return venue;
+/** Undoes `inSeason`. */
+export function outOfSeason<Venue extends Seasonal>(venue: Venue): Venue {
+  const { offSeason } = venue;
+  if (!offSeason) return venue;
+  const petFriendly = isPetFriendly(offSeason.dogPolicy);
+  return { ...venue, ...offSeason, petFriendly, offSeason: undefined };
+}
+
+/** A venue with the dog rules that hold at an instant. No season lifts members' "No dogs". */
+export function inSeason<Venue extends Seasonal>(seen: Venue, at: number): Venue {
+  const { dogSeasons, timeZone } = seen;
+  if (!dogSeasons || seen.membersSayNo) return seen;
+  const venue = outOfSeason(seen);
+  const { dogPolicy, dogFacts } = venue;
   const usual = { ...dogFacts, policy: dogPolicy === 'unknown' ? undefined : dogPolicy };
-  const date = dateOfDay(localTimeAt(at, timeZone).day);
-  const { policy = 'unknown', ...facts } = factsOn(usual, dogSeasons, date);
+  const inForce = factsOn(usual, dogSeasons, dateOfDay(localTimeAt(at, timeZone).day));
+  if (inForce === usual) return venue;
+  const { policy = 'unknown', ...facts } = inForce;
   return {
     ...venue,
     dogPolicy: policy,
     petFriendly: isPetFriendly(policy),
     dogFacts: facts,
-    membersSayNo: policy === 'no' ? venue.membersSayNo : undefined,
+    offSeason: { dogPolicy, dogFacts },
   };
 }

@@ -1,6 +1,8 @@
 import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
+import { venueEndpoints } from '@pet-friends/contracts/venues';
+import { inSeason } from '@pet-friends/core/in-season';
 import { expect, test } from 'vitest';
-import { setContributions } from '@/services/venues/write-venues';
+import { editVenue, setContributions } from '@/services/venues/write-venues';
 import { importVenues } from '../support/venues';
 import { cafe, HERE, north, park, startSearching, vet } from './searching';
 
@@ -49,6 +51,36 @@ test("a seasonal ban holds on its dates, by the venue's clock", async () => {
   expect((await search({ at: during, q: 'seewiese' })).venues).toMatchObject([
     { dogPolicy: 'no', petFriendly: false },
   ]);
+});
+
+test("a venue's page has the rules of `at`, and enough to judge other dates", async () => {
+  const { member, ids } = await startSearching([
+    park('Seewiese', { dog: 'leashed', 'dog:conditional': 'no @ (May 01-Sep 30)' }),
+  ]);
+  const query = { at: '2027-07-10T10:00:00Z' };
+  const page = await member.call(venueEndpoints.read, { params: { id: ids[0]! }, query });
+  expect(page).toMatchObject({ dogPolicy: 'no', petFriendly: false });
+  expect(inSeason(page, Date.parse('2027-10-10'))).toMatchObject({
+    dogPolicy: 'welcome',
+    petFriendly: true,
+    dogFacts: { leash: 'required' },
+  });
+});
+
+test('a season lifts an imported ban, but not that of members or a moderator', async () => {
+  const season = { 'dog:conditional': 'leashed @ (Mar-Jul)' };
+  const { server, ids, names } = await startSearching([
+    park('Amber', { dog: 'yes', ...season }),
+    park('Basil', { dog: 'yes', ...season }),
+    park('Cedar', { dog: 'no', ...season }),
+  ]);
+  const ruling = {
+    facts: { policy: 'no' },
+    factOrigins: { policy: { source: 'moderator', at: null } },
+  } as const;
+  await server.db.transaction().execute((trx) => editVenue(trx, ids[0]!, () => ruling));
+  await vote(server, ids[1], { policy: { value: 'no', voices: 2 } });
+  expect(await names({ at: '2027-04-10T10:00:00Z', dogs: 'confirmed' })).toEqual(['Cedar']);
 });
 
 test('other branches that welcome dogs are a hint, which follows votes and confirms nothing', async () => {

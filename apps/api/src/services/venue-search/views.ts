@@ -7,7 +7,12 @@ import { isPetFriendly } from '@pet-friends/core/venue-kinds';
 import { openStatusOf, weekHoursOf } from '@/search/hours/venue-hours';
 import { joinParts, type IndexedVenue } from '@/search/indexed-venue';
 import type { VenueIndex } from '@/search/venue-index';
-import { membersSayNo, standingFacts, standingRating } from '@/services/venues/standing';
+import {
+  membersSayNo,
+  standingFacts,
+  standingRating,
+  standingSeasons,
+} from '@/services/venues/standing';
 import type { StoredVenue } from '@/services/venues/stored-venue';
 
 /** All that search knows of a venue, with members' votes counted in. */
@@ -43,7 +48,7 @@ export function toIndexedVenue(venue: StoredVenue): IndexedVenue {
       dogPolicy: policy,
       dogFacts: { leash, waterBowl, sizeLimit, outdoorSeating, fenced },
       membersSayNo: (policy === 'no' && membersSayNo(venue)) || undefined,
-      dogSeasons: venue.dogSeasons.length > 0 ? [...venue.dogSeasons] : undefined,
+      dogSeasons: standingSeasons(venue),
       noPostedHours: (category === 'park' && !venue.openingHours) || undefined,
       sample: venue.source === 'sample',
       callFirst: isVet && venue.emergency,

@@ -48,7 +48,7 @@ export async function readFullVenue(
     readPhotoPage(db, viewerId, id, FIRST_PHOTOS),
   ]);
   return {
-    ...toProfile(venue),
+    ...inSeason(toProfile(venue), at),
     open: openUnlessClosedDown(venue, at),
     saved,
     ownRating,

@@ -1,3 +1,4 @@
+import type { DogSeason } from '@pet-friends/core/dog-seasons';
 import { applyVotes } from '@pet-friends/core/votes';
 import type { DogFact, DogFacts } from '@pet-friends/core/venue-kinds';
 import type { FactOrigin, StoredVenue } from './stored-venue';
@@ -10,6 +11,15 @@ export function standingFacts(venue: Pick<StoredVenue, 'facts' | 'community'>): 
 /** Members' votes, and no import or moderator, say that dogs are banned. It stays listed. */
 export function membersSayNo(venue: Pick<StoredVenue, 'facts' | 'community'>): boolean {
   return venue.facts.policy !== 'no' && standingFacts(venue).policy === 'no';
+}
+
+/** An imported season can lift an imported ban, but not a moderator's or the members'. */
+export function standingSeasons(venue: StoredVenue): DogSeason[] | undefined {
+  if (venue.dogSeasons.length === 0) return undefined;
+  const isRuledOut =
+    venue.facts.policy === 'no' && originOfFact(venue, 'policy').source === 'moderator';
+  const isBanned = isRuledOut || membersSayNo(venue);
+  return isBanned ? undefined : [...venue.dogSeasons];
 }
 
 /** The mean to one decimal, in which an imported rating counts as one member's. */
