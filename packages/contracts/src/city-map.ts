@@ -2,7 +2,17 @@ import { MAX_TILE_ZOOM } from '@pet-friends/core/map-tiles';
 import { MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { z } from 'zod';
 import type { Endpoint } from './declare';
-import { latitude, listLimit, longitude, queryNumber, typedText } from './fields';
+import {
+  latitude,
+  listLimit,
+  longitude,
+  nextCursor,
+  pageQuery,
+  queryFlag,
+  queryList,
+  queryNumber,
+  typedText,
+} from './fields';
 
 export const LOCATION_KINDS = [
   'city',
@@ -54,16 +64,7 @@ export const mapCoverage = z.object({
 });
 export type MapCoverage = z.output<typeof mapCoverage>;
 
-const kindList = z.pipe(
-  z.transform<readonly AmenityKind[] | string, unknown>((list) =>
-    typeof list === 'string' ? list.split(/ *, */).filter(Boolean) : list,
-  ),
-  z.array(z.enum(AMENITY_KINDS)) as z.ZodType<AmenityKind[], unknown>,
-);
-const withSample = z
-  .union([z.stringbool(), z.boolean()], 'Use true or false.')
-  .default(true)
-  .describe('`false` leaves the sample map out');
+const withSample = queryFlag.default(true).describe('`false` leaves the sample map out');
 const tileIndex = (max: number): ReturnType<typeof queryNumber> =>
   queryNumber(z.number().int().min(0).max(max));
 
@@ -103,7 +104,7 @@ export const cityMapEndpoints = {
       lon: queryNumber(longitude).optional(),
       limit: listLimit.default(10),
     }),
-    output: z.object({ locations: z.array(location) }),
+    output: z.object({ locations: z.array(location.extend({ timeZone: z.string() })) }),
   },
   amenities: {
     method: 'GET',
@@ -114,11 +115,12 @@ export const cityMapEndpoints = {
       lat: queryNumber(latitude),
       lon: queryNumber(longitude),
       radius: queryNumber(z.number().positive().max(MAX_RADIUS_M)).default(3000),
-      kind: kindList.optional().describe('Comma-separated'),
+      kind: queryList(AMENITY_KINDS).optional().describe('Comma-separated'),
       limit: listLimit.default(200),
+      cursor: pageQuery.shape.cursor,
       sample: withSample,
     }),
-    output: z.object({ amenities: z.array(amenity) }),
+    output: z.object({ amenities: z.array(amenity), nextCursor }),
   },
   venueAmenities: {
     method: 'GET',

@@ -34,7 +34,13 @@ const sighting = {
 export const listedVenue = venueSummary.extend(sighting);
 export type ListedVenue = z.output<typeof listedVenue>;
 
-export const emergencyVet = keptVenue.extend(sighting);
+export const emergencyVet = keptVenue.extend({
+  ...sighting,
+  usualPhone: z
+    .string()
+    .nullish()
+    .describe('The everyday number, where `phone` is the emergency one'),
+});
 export type EmergencyVet = z.output<typeof emergencyVet>;
 
 const point = z.object({ lat: z.number(), lon: z.number() });
@@ -105,7 +111,10 @@ const understood = z
       typed: z.string(),
       textWithout: z.string().describe('The `q` that takes this part back'),
       filters: meantFilters.optional(),
-      location: point.extend({ name: z.string() }).optional().describe('Distances are from here'),
+      location: point
+        .extend({ name: z.string(), timeZone: z.string().optional() })
+        .optional()
+        .describe('Distances are from here'),
     }),
   )
   .describe('The parts of `q` that were taken for filters or for a location');

@@ -20,6 +20,7 @@ const MOST_FURTHER_OFF = 5;
 
 export interface NamedSpot extends LatLon {
   name: string;
+  timeZone?: string;
 }
 
 export interface Understood extends SearchPart {

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import type { Amenity, MapCoverage, NamedLocation } from '@pet-friends/contracts/city-map';
+import type { MapCoverage, NamedLocation } from '@pet-friends/contracts/city-map';
 import type { Bounds } from '@pet-friends/core/map-tiles';
 import { HOUR_MS, MINUTE_MS } from '@pet-friends/core/time';
 import { LRUCache } from 'lru-cache';
@@ -8,7 +8,7 @@ import type { Logger } from 'pino';
 import type { Piscina } from 'piscina';
 import type { Db } from '@/db/database';
 import type { TileAddress } from './cut-tile';
-import type { AmenityQuery, MappedAmenity } from './find-amenities';
+import type { AmenityQuery, MappedAmenity, RankedAmenity } from './find-amenities';
 import type { LocationQuery } from './find-locations';
 import { watchLiveMap, type LiveMap } from './live-extracts';
 import type { Job, Jobs } from './map-thread';
@@ -25,7 +25,7 @@ export interface CityMap {
   coverage(): Promise<MapCoverage>;
   tile(address: TileAddress, withSample: boolean): Promise<Tile>;
   findLocations(query: LocationQuery): Promise<NamedLocation[]>;
-  findAmenities(query: AmenityQuery, withSample: boolean): Promise<Amenity[]>;
+  findAmenities(query: AmenityQuery, withSample: boolean): Promise<RankedAmenity[]>;
   amenitiesIn(bounds: Bounds, withSample: boolean): Promise<MappedAmenity[]>;
   close(): Promise<void>;
 }

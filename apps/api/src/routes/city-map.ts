@@ -4,6 +4,8 @@ import { GzippedReply } from '@/http/gzipped-reply';
 import { notFound } from '@/services/app-error';
 import { countVenueAmenities } from '@/services/city-map/venue-amenities';
 import type { Context } from '@/services/context';
+import { cutPage, readCursor } from '@/services/paging';
+import { timeZoneAt } from '@/services/venues/locale';
 
 export function cityMapRoutes(bind: Bind, context: Context): void {
   const { cityMap } = context;
@@ -16,12 +18,16 @@ export function cityMapRoutes(bind: Bind, context: Context): void {
       'cache-control': query.v === version ? 'public, max-age=31536000, immutable' : 'no-cache',
     });
   });
-  bind(cityMapEndpoints.locations, async ({ query }) => ({
-    locations: await cityMap.findLocations(query),
-  }));
-  bind(cityMapEndpoints.amenities, async ({ query }) => ({
-    amenities: await cityMap.findAmenities(query, query.sample),
-  }));
+  bind(cityMapEndpoints.locations, async ({ query }) => {
+    const found = await cityMap.findLocations(query);
+    return { locations: found.map((one) => ({ ...one, timeZone: timeZoneAt(one) })) };
+  });
+  bind(cityMapEndpoints.amenities, async ({ query }) => {
+    const sought = { ...query, limit: query.limit + 1, after: readCursor(query.cursor) };
+    const found = await cityMap.findAmenities(sought, query.sample);
+    const { rows, nextCursor } = cutPage(found, query.limit, ({ rank }) => rank);
+    return { amenities: rows.map(({ amenity }) => amenity), nextCursor };
+  });
   bind(cityMapEndpoints.venueAmenities, async ({ params }) => ({
     amenities: await countVenueAmenities(context, params.id),
   }));

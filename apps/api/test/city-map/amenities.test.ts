@@ -53,6 +53,20 @@ test('kind, radius and limit narrow them, and two files give each once', async (
   expect(await distances({ limit: 1 })).toEqual([100]);
 });
 
+test('pages give each amenity once, also those at one spot', async () => {
+  const { importFiles, member } = await startCity();
+  await importFiles({ list: listOf(['bin', 100], ['bags', 100], ['water', 2000]) });
+  const kinds: string[] = [];
+  let cursor: string | undefined;
+  do {
+    const query = { ...spot(0, 0), limit: 1, cursor, sample: false };
+    const page = await member.call(cityMapEndpoints.amenities, { query });
+    kinds.push(page.amenities.map(({ kind }) => kind).join());
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  expect(kinds).toEqual(['bags', 'bin', 'water']);
+});
+
 test('only what a passing dog can use counts', async () => {
   const { importFiles, amenities } = await startCity();
   await importFiles({

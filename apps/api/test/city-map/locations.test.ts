@@ -1,3 +1,5 @@
+import { cityMapEndpoints } from '@pet-friends/contracts/city-map';
+import { venueSearchEndpoints } from '@pet-friends/contracts/venue-search';
 import { metresBetween } from '@pet-friends/core/distance';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { toPbf } from '../import/osm-files';
@@ -143,4 +145,13 @@ test('a venue without an address is near a street, whichever was imported first'
 
   await importFiles({ town: extract([...TOWN, dogPark, street('New Cut', '4000 45, 4200 45')]) });
   expect(await nearOf()).toMatchObject({ 'Dog park': 'New Cut, Docklands' });
+});
+
+test('a location has its time zone, whether it is suggested or named in a search', async () => {
+  const { member } = await startCity();
+  const { locations } = await member.call(cityMapEndpoints.locations, { query: { q: 'Helsinki' } });
+  expect(locations[0]?.timeZone).toBe('Europe/Helsinki');
+  const query = { ...spot(0, 0), q: 'cafe in Helsinki' };
+  const { understood } = await member.call(venueSearchEndpoints.search, { query });
+  expect(understood.at(-1)?.location?.timeZone).toBe('Europe/Helsinki');
 });

@@ -55,7 +55,7 @@ test('a vet without a number ranks last in its group, and the emergency number c
   ]);
   const { venues } = await member.call(venueSearchEndpoints.emergency, { query: HERE });
   expect(venues).toMatchObject([
-    { name: 'Hotline', phone: '+49 555 0112' },
+    { name: 'Hotline', phone: '+49 555 0112', usualPhone: '+49 555 0103' },
     { name: 'No Number', phone: null, website: 'https://vet.example/' },
     { name: 'Slip', open: { state: 'unknown' } },
     { name: 'Shut' },

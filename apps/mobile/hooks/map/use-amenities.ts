@@ -1,4 +1,10 @@
-import { cityMapEndpoints, type Amenity } from '@pet-friends/contracts/city-map';
+import {
+  AMENITY_KINDS,
+  cityMapEndpoints,
+  type Amenity,
+  type AmenityKind,
+} from '@pet-friends/contracts/city-map';
+import type { LatLon } from '@pet-friends/core/distance';
 import { HOUR_MS } from '@pet-friends/core/time';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -13,6 +19,21 @@ const STEP_M = 100;
 
 const rounded = (degrees: number): number => Number(degrees.toFixed(3));
 
+/** Each group gets a page of its own, or a city's bins would crowd out its drinking water. */
+const KIND_GROUPS: AmenityKind[][] = [['bin'], AMENITY_KINDS.filter((kind) => kind !== 'bin')];
+
+export async function fetchAmenities(
+  area: LatLon & { radius: number; sample: boolean },
+  signal: AbortSignal,
+): Promise<Amenity[]> {
+  const pages = await Promise.all(
+    KIND_GROUPS.map((kind) =>
+      callApi(cityMapEndpoints.amenities, { query: { ...area, kind }, signal }),
+    ),
+  );
+  return pages.flatMap(({ amenities }) => amenities);
+}
+
 /** Those in view, if the member wants them. The last ones stay when the connection goes. */
 export function useAmenities(view: Viewport | undefined, withSample: boolean): Amenity[] {
   const isWanted = useMapChoices((choices) => choices.showsAmenities);
@@ -26,13 +47,11 @@ export function useAmenities(view: Viewport | undefined, withSample: boolean): A
   };
   const { data } = useQuery({
     queryKey: ['amenities', query],
-    queryFn: query
-      ? ({ signal }) => callApi(cityMapEndpoints.amenities, { query, signal })
-      : skipToken,
+    queryFn: query ? ({ signal }) => fetchAmenities(query, signal) : skipToken,
     staleTime: HOUR_MS,
     gcTime: HOUR_MS,
   });
   const [last, setLast] = useState(data);
   if (data && data !== last) setLast(data);
-  return (query && last?.amenities) ?? [];
+  return (query && last) ?? [];
 }

@@ -14,6 +14,7 @@ import { YEAR_DAYS } from '@/search/hours/venue-hours';
 import { fieldError } from '@/services/app-error';
 import { isCityCalled } from '@/services/cities/city-list';
 import type { Context } from '@/services/context';
+import { timeZoneAt } from '@/services/venues/locale';
 import { kindWordsFor } from './kind-words';
 
 /** `lang` is the member's language. */
@@ -75,7 +76,8 @@ export async function readText(
   }));
   const nearest = (criteria: Criteria, limit: number): NamedSpot[] =>
     index.listed(index.nearest(criteria, limit), query.at);
-  return { ...text, location: chooseLocation({ nearest }, query, text, suggested) };
+  const location = chooseLocation({ nearest }, query, text, suggested);
+  return { ...text, location: location && { ...location, timeZone: timeZoneAt(location) } };
 }
 
 export async function readSearch(context: Context, query: Query): Promise<UnderstoodSearch> {
