@@ -19,6 +19,8 @@ interface VenueSearchChoices {
   when: LocalTime | null;
   /** Planning set the open filter, so the filter ends with the plan. */
   isOpenPlanned: boolean;
+  /** The member's own radius, while that of a searched map view stands in for it. */
+  ownRadius?: number;
   recent: string[];
 }
 
@@ -38,6 +40,8 @@ interface SearchText {
   isFieldInUse: boolean;
   /** Set while the text names a location to search from. */
   withoutLocation?: string;
+  /** That location's. */
+  timeZone?: string;
 }
 
 /** Its text, which is not stored. */
@@ -59,6 +63,7 @@ export function setSearchText(text: string): void {
     typed: text,
     settled,
     withoutLocation: settled === old.settled ? old.withoutLocation : undefined,
+    timeZone: settled === old.settled ? old.timeZone : undefined,
   }));
 }
 
@@ -69,24 +74,30 @@ export function typeSearchText(typed: string): void {
 }
 
 export function changeFilters(changes: Partial<SearchFilters>): void {
-  useVenueSearchChoices.setState(({ filters, isOpenPlanned }) => ({
+  useVenueSearchChoices.setState(({ filters, isOpenPlanned, ownRadius }) => ({
     filters: { ...filters, ...changes },
+    ownRadius: changes.radius && changes.radius !== filters.radius ? undefined : ownRadius,
     isOpenPlanned: isOpenPlanned && changes.openNow !== false,
   }));
 }
 
 export function clearSearch(): void {
   setSearchText('');
-  useVenueSearchChoices.setState({ filters: NO_FILTERS, isOpenPlanned: false });
+  useVenueSearchChoices.setState({
+    filters: NO_FILTERS,
+    isOpenPlanned: false,
+    ownRadius: undefined,
+  });
 }
 
 /** `null` is where the member is. A location in the text would overrule the choice, so it goes. */
 export function lookAround(place: ChosenPlace | null, radius?: number): void {
   const { withoutLocation } = useSearchText.getState();
   if (withoutLocation !== undefined) setSearchText(withoutLocation);
-  useVenueSearchChoices.setState(({ filters }) => ({
+  useVenueSearchChoices.setState(({ filters, ownRadius = filters.radius }) => ({
     place: place && { name: place.name, lat: place.lat, lon: place.lon, timeZone: place.timeZone },
-    filters: radius ? { ...filters, radius: Math.min(MAX_RADIUS_M, Math.ceil(radius)) } : filters,
+    filters: { ...filters, radius: radius ? Math.min(MAX_RADIUS_M, Math.ceil(radius)) : ownRadius },
+    ownRadius: radius ? ownRadius : undefined,
   }));
 }
 

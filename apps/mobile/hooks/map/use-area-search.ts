@@ -1,5 +1,4 @@
 import { metresBetween } from '@pet-friends/core/distance';
-import { DEFAULT_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { t } from 'i18next';
 import { useState } from 'react';
 import type { AskedSearch } from '@/hooks/venues/use-search-query';
@@ -25,6 +24,6 @@ export function useAreaSearch(asked: AskedSearch): AreaSearch {
       // The circle that fits the view exactly, so that the map stays where it is.
       setLast({ centre, radiusM: (Math.min(view.width, view.height) / 2) * metresPerPoint(view) });
     },
-    searchAroundMember: () => lookAround(null, DEFAULT_RADIUS_M),
+    searchAroundMember: () => lookAround(null),
   };
 }

@@ -2,7 +2,7 @@ import type { LatLon } from '@pet-friends/core/distance';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
 import { deviceTimeZone } from '@/lib/device/time-zone';
 import { nearestArea, venuesOf } from '@/lib/venues/device-venues';
-import { useVenueSearchChoices } from '@/stores/venue-search-store';
+import { useSearchText, useVenueSearchChoices } from '@/stores/venue-search-store';
 import { useVenueStore } from '@/stores/venue-store';
 
 export interface Origin {
@@ -24,7 +24,8 @@ export function useOrigin(): Origin {
     const area = place && !place.timeZone && nearestArea(areas, place);
     return area ? venuesOf(area)[0]?.timeZone : undefined;
   });
-  const timeZone = (place ?? city)?.timeZone ?? zoneNearby ?? deviceTimeZone();
+  const typedZone = useSearchText((text) => text.timeZone);
+  const timeZone = typedZone ?? (place ?? city)?.timeZone ?? zoneNearby ?? deviceTimeZone();
   if (!place)
     return {
       position,

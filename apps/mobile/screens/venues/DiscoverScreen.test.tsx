@@ -62,3 +62,27 @@ test('a plan that has passed ends, with its filter', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Open now' })).not.toBeChecked();
   expect(useVenueSearchChoices.getState().when).toBeNull();
 });
+
+test('a plan follows the clock of a city named in the text', async () => {
+  const location = { name: 'Tokyo', lat: 35.7, lon: 139.7, timeZone: 'Asia/Tokyo' };
+  const understood = [{ typed: 'in Tokyo', textWithout: '', filters: {}, location }];
+  const page = {
+    venues: VENUES,
+    nextCursor: null,
+    closeMatches: false,
+    furtherOff: [],
+    understood,
+  };
+  const askedTimes: (string | null)[] = [];
+  jest.mocked(fetch).mockImplementation(async (address) => {
+    const { pathname, searchParams } = new URL(String(address));
+    if (pathname !== '/venues') throw new TypeError('Network request failed');
+    askedTimes.push(searchParams.get('at'));
+    const venues = page.venues.map((venue) => ({ ...venue, distanceM: 0 }));
+    return new Response(JSON.stringify({ ...page, venues }));
+  });
+  planFor({ day: 40_000, minute: 12 * 60 });
+  renderPart(<DiscoverScreen />);
+  fireEvent.changeText(await screen.findByLabelText('Search places'), 'in Tokyo');
+  await waitFor(() => expect(askedTimes.at(-1)).toMatch(/T03:00/));
+});

@@ -45,6 +45,11 @@ export function SearchControls({
   const located = understood.find(({ location }) => location);
   const withoutLocation = list.isAwaited ? undefined : located?.textWithout;
   useEffect(() => useSearchText.setState({ withoutLocation }), [withoutLocation, located]);
+  useEffect(() => {
+    // Only a new text takes the zone away again, since the zone changes what is asked.
+    const timeZone = located?.location?.timeZone;
+    if (timeZone) useSearchText.setState({ timeZone });
+  }, [located]);
 
   const chipRow = useRef<ScrollView>(null);
   const meant = understood.map(({ typed }) => typed).join();
