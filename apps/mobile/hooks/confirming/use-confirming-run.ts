@@ -2,9 +2,13 @@ import { venueSearchEndpoints, type ListedVenue } from '@pet-friends/contracts/v
 import { searchKept } from '@pet-friends/core/kept-venues';
 import { DEFAULT_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useQueuedWrites } from '@/hooks/use-queued-writes';
 import { useOrigin } from '@/hooks/venues/use-origin';
 import { useVenueSearch, type VenueSearch } from '@/hooks/venues/use-venue-search';
 import { callApi } from '@/lib/api/call-api';
+import { voiceWrite } from '@/lib/outbox/writes/venues';
+import { hasVotedOnDogs } from '@/lib/venues/unsent-votes';
+import { useVenueStore } from '@/stores/venue-store';
 import { voteOnDogs, type PolicyAnswer } from './confirm-actions';
 
 const PAGE_SIZE = 100;
@@ -33,8 +37,12 @@ export function useConfirmingRun(): ConfirmingRun {
   });
   const [venues, setVenues] = useState<ListedVenue[]>([]);
   const listed = new Set(venues.map(({ id }) => id));
+  const records = useVenueStore((store) => store.venues);
+  const votes = useQueuedWrites(voiceWrite);
+  // One "No dogs" leaves the policy unknown, but that member has answered.
   const more = found.venues.filter(
-    ({ id, dogPolicy }) => dogPolicy === 'unknown' && !listed.has(id),
+    ({ id, dogPolicy }) =>
+      dogPolicy === 'unknown' && !listed.has(id) && !hasVotedOnDogs(id, records[id]?.venue, votes),
   );
   if (more.length > 0) setVenues([...venues, ...more]);
 

@@ -21,6 +21,17 @@ function standingAfter(venue: KnownVenue, vote: QueuedWrite<Vote>): FactValue | 
   return standingValue(fact, recorded, value ? { value, voices: 1 } : undefined);
 }
 
+/** Whether the member has a vote on dogs at a venue, sent or not, as far as the device knows. */
+export function hasVotedOnDogs(
+  id: string,
+  known: KnownVenue | undefined,
+  votes: QueuedWrite<Vote>[],
+): boolean {
+  const unsent = votes.filter(({ input }) => input.id === id && input.fact === 'policy').at(-1);
+  const sent = known?.facts?.find(({ fact }) => fact === 'policy')?.own;
+  return Boolean(unsent ? unsent.input.value : sent);
+}
+
 /** A venue as it will be once the votes that wait in the outbox have arrived. */
 export function withUnsentVotes<Venue extends KnownVenue>(
   venue: Venue,
