@@ -1,5 +1,8 @@
+import { rankEmergencyVets } from '@pet-friends/core/emergency';
+import { inSeason } from '@pet-friends/core/in-season';
 import { DAY_MS } from '@pet-friends/core/time';
 import { forgetMember } from '@/lib/storage/forget-member';
+import { withNews } from '@/lib/venues/device-venues';
 import { sampleArea } from '@/test/venue-area';
 import { sampleVenue } from '@/test/venue-page';
 import { keepArea, keepVenues, useVenueStore } from './venue-store';
@@ -34,4 +37,20 @@ test('opened venues give way to newer ones, and saved ones never', () => {
   const ids = Object.keys(useVenueStore.getState().venues);
   expect(ids).toEqual(expect.arrayContaining(['saved', 'v_199']));
   expect(ids).not.toContain('v_0');
+});
+
+test.each(['2027-07-10', '2027-10-10'])('a page read for %s serves every season', (date) => {
+  const dogSeasons = [{ from: '05-01', to: '09-30', policy: 'no' as const }];
+  const beach = sampleVenue({ dogPolicy: 'welcome', dogSeasons });
+  keepVenues([inSeason(beach, Date.parse(date))]);
+  const policyOn = (day: string) =>
+    withNews([beach], 0, useVenueStore.getState().venues, [], Date.parse(day))[0]?.dogPolicy;
+  expect(['2027-07-11', '2027-10-11'].map(policyOn)).toEqual(['no', 'welcome']);
+});
+
+test('a vet from the emergency list keeps both of its numbers', () => {
+  const phones = { phone: '555 0100', emergencyPhone: '555 0112' };
+  const vet = sampleVenue({ category: 'vet', kind: 'vet', ...phones });
+  keepVenues(rankEmergencyVets([vet], vet, Date.now()));
+  expect(useVenueStore.getState().venues[vet.id]?.venue).toMatchObject(phones);
 });

@@ -3,7 +3,7 @@ import type { VenueArea } from '@pet-friends/contracts/venue-search';
 import { DAY_MS } from '@pet-friends/core/time';
 import { entryStorage } from '@/lib/storage/entry-storage';
 import { createMemberStore } from '@/lib/storage/kept-store';
-import type { KnownVenue } from '@/lib/venues/known-venue';
+import { lastingPartOf, type KnownVenue } from '@/lib/venues/known-venue';
 import { mergeVenueStores } from '@/lib/venues/migrations';
 
 // Together these stay well within a browser's 5 MB and Android's 6 MB, which the outbox shares.
@@ -69,10 +69,8 @@ export function dropArea(cell: string): void {
   useVenueStore.setState(({ areas: { [cell]: _dropped, ...areas } }) => ({ areas }));
 }
 
-/** Only the venue itself is kept: not an open state that goes stale, nor others' tips and photos. */
-function recordOf(seen: KnownVenue & { distanceM?: number }, former?: VenueRecord): VenueRecord {
-  const { open, distanceM, tips, tipsCursor, photos, photosCursor, ownRating, saved, ...venue } =
-    seen;
+function recordOf(seen: KnownVenue, former?: VenueRecord): VenueRecord {
+  const venue = lastingPartOf(seen);
   // A list tells less than a page, but does tell that the venue is there.
   const fromPage = !venue.facts && former && { ...former.venue, status: undefined };
   return { venue: { ...fromPage, ...venue }, seenAt: Date.now() };

@@ -1,3 +1,4 @@
+import { inSeason } from '@pet-friends/core/in-season';
 import { MINUTE_MS } from '@pet-friends/core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -25,7 +26,9 @@ export function VenueLinkCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const plannedAt = plannedInstant(at, useNow(MINUTE_MS));
+  const now = useNow(MINUTE_MS);
+  const plannedAt = plannedInstant(at, now);
+  const visitAt = plannedAt ?? now;
   const known = useKnownVenue(id);
   const venue = useSharedVenue(id, plannedAt).data ?? known;
   const status = venue?.status ?? 'active';
@@ -33,7 +36,7 @@ export function VenueLinkCard({
     joined(
       venue.sample && t('venues.sample'),
       kindText(venue),
-      dogNotes(venue, undefined)[0].label,
+      dogNotes(inSeason(venue, visitAt), undefined, visitAt)[0].label,
     ),
     plannedAt && describePlan(plannedAt, venue.timeZone),
   ];

@@ -16,16 +16,24 @@ export function ContactGroup({
   onDirections: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { address, phone, website } = venue;
+  const { address, phone, emergencyPhone, website } = venue;
   const host = websiteHost(website);
-  if (!address && !phone && !host) return null;
+  if (!address && !phone && !emergencyPhone && !host) return null;
   return (
     <ListGroup title={t('venues.page.contact.title')}>
       {address ? (
         <ListRow glyph="map-marker-outline" label={address} onPress={onDirections} />
       ) : null}
-      {phone ? (
+      {phone && phone !== emergencyPhone ? (
         <ListRow glyph="phone-outline" label={phone} onPress={() => callVenue(phone)} />
+      ) : null}
+      {emergencyPhone ? (
+        <ListRow
+          glyph="phone-alert"
+          label={emergencyPhone}
+          detail={t('venues.page.contact.emergencyPhone')}
+          onPress={() => callVenue(emergencyPhone)}
+        />
       ) : null}
       {website && host ? (
         <ListRow

@@ -58,7 +58,7 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
             {venue.rating !== null &&
               ` · ★\u00a0${venue.rating.toFixed(1)}\u00a0(${venue.ratingCount})`}
           </AppText>
-          {!goesWithoutSaying(venue) && <VenueLabels venue={venue} />}
+          {!goesWithoutSaying(venue) && <VenueLabels venue={venue} at={at ?? appearedAt} />}
         </View>
       </Tappable>
       {children}

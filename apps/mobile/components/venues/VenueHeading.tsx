@@ -25,7 +25,7 @@ export function VenueHeading({ venue, at }: { venue: KnownVenue; at: number }): 
           {joined(kindText(venue), cuisines, areaM2 ? areaText(areaM2) : null, where)}
         </AppText>
       </View>
-      <VenueLabels venue={inSeason(venue, at)} />
+      <VenueLabels venue={inSeason(venue, at)} at={at} />
       {status && status !== 'active' && (
         <Notice
           glyph="alert-circle-outline"

@@ -10,9 +10,9 @@ import { joined } from '@/lib/venues/wording';
 import { space } from '@/theme/tokens';
 
 /** What is known about bringing the member's dog. Hints stay plain text, so that facts stand out. */
-export function VenueLabels({ venue }: { venue: VenueSummary }): ReactNode {
+export function VenueLabels({ venue, at }: { venue: VenueSummary; at: number }): ReactNode {
   const { t } = useTranslation();
-  const [policy, ...others] = dogNotes(venue, useOutingDog());
+  const [policy, ...others] = dogNotes(venue, useOutingDog(), at);
   const isUnknown = policy.tone === 'secondary';
   const isHint = ({ tone }: typeof policy): boolean => isUnknown && tone === 'secondary';
   const pills = [policy, ...others].filter((note) => !isHint(note));

@@ -69,6 +69,14 @@ test.each([
   expect(screen.getByText('Drinking water in 2 spots')).toBeOnTheScreen();
 });
 
+test("a vet's page has its everyday and its emergency number", async () => {
+  show(
+    sampleVenue({ category: 'vet', kind: 'vet', phone: '555 0100', emergencyPhone: '555 0112' }),
+  );
+  expect(await screen.findByRole('button', { name: '555 0100' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^555 0112.*Emergency number/ })).toBeOnTheScreen();
+});
+
 test('a refused rating says why, and keeps its tip at hand', async () => {
   show(sampleVenue());
   await press('4 stars', 'radio');

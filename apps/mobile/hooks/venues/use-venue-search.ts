@@ -123,13 +123,13 @@ export function useVenueSearch<Asked extends AnyAsked, Answer extends AnyAnswer>
     ? cutOff && isCovered
     : trouble || (isCovered && !question.isSlowOnDevice);
   const onDevice = needsDevice && searchableAround(store, votes, asked);
+  const at = asked.at ? Date.parse(asked.at) : now - (now % MINUTE_MS);
   if (onDevice) {
-    const at = asked.at ? Date.parse(asked.at) : now - (now % MINUTE_MS);
     const answer = askKept(onDevice, { ...asked, at });
     const kept = { fetchedAt: area?.fetchedAt ?? onDevice.seenAt, reachM };
     return { ...state, answer, venues: answer.venues, kept };
   }
   const listed = pages?.flatMap((page) => page.venues) ?? [];
-  const venues = withNews(listed, dataUpdatedAt, store.venues, votes);
+  const venues = withNews(listed, dataUpdatedAt, store.venues, votes, at);
   return { ...state, answer: pages?.[0], venues };
 }

@@ -5,7 +5,7 @@ import type { DogFact } from '@pet-friends/core/venue-kinds';
 import { callApi } from '@/lib/api/call-api';
 import { queueWrite } from '@/lib/outbox/queue';
 import { savingWrite, voiceWrite } from '@/lib/outbox/writes/venues';
-import type { KnownVenue } from '@/lib/venues/known-venue';
+import { lastingPartOf, type KnownVenue } from '@/lib/venues/known-venue';
 import { refreshVenue } from '@/lib/venues/queries';
 
 export async function addVenuePhoto(id: string, key: string): Promise<void> {
@@ -23,9 +23,7 @@ export async function suggestVenue(body: SuggestionFields): Promise<void> {
 }
 
 export function setSaved(known: KnownVenue, isSaved: boolean): Promise<void> {
-  // Only the place itself is kept: not an open state that goes stale, nor others' tips and photos.
-  const { open, tips, tipsCursor, photos, photosCursor, ownRating, saved, ...venue } = known;
-  return queueWrite(savingWrite, { venue, isSaved });
+  return queueWrite(savingWrite, { venue: lastingPartOf(known), isSaved });
 }
 
 export function answerFact(id: string, fact: DogFact, value: FactValue | null): Promise<void> {

@@ -22,11 +22,14 @@ export function isBlank({ value, tallies, own }: FactAccount): boolean {
   return !value && !own && tallies.length === 0;
 }
 
-export function describeSeason(season: DogSeason): { label: string; detail: string } {
+export function describeSeason(
+  season: DogSeason,
+  month: 'long' | 'short' = 'long',
+): { label: string; detail: string } {
   const { from, to, policy, leash, times } = season;
   // In a leap year, so that 29 February is a day.
   const day = (monthAndDay: string): string =>
-    dateText(`2000-${monthAndDay}`, { day: 'numeric', month: 'long', timeZone: 'UTC' });
+    dateText(`2000-${monthAndDay}`, { day: 'numeric', month, timeZone: 'UTC' });
   const dates =
     !lastsAllYear(season) && t('venues.page.seasons.dates', { from: day(from), to: day(to) });
   return {

@@ -29,7 +29,7 @@ test.each<[string, Partial<FullVenue>, number, string[]]>([
 ])('%s, offline and online', (_, page, seenAt, policies) => {
   const store = storeWith(page, seenAt);
   const offline = searchableAround(store, [], HOME)!.venues;
-  const online = withNews([sampleVenue()], LISTED_AT, store.venues, []);
+  const online = withNews([sampleVenue()], LISTED_AT, store.venues, [], AFTER);
   for (const venues of [offline, online])
     expect(venues.map(({ dogPolicy }) => dogPolicy)).toEqual(policies);
 });

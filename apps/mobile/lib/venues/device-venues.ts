@@ -1,5 +1,6 @@
 import type { KeptVenue } from '@pet-friends/contracts/venue-cards';
 import { metresBetween, type LatLon } from '@pet-friends/core/distance';
+import { inSeason } from '@pet-friends/core/in-season';
 import type { KindWords } from '@pet-friends/core/kind-words';
 import { unpackArea } from '@pet-friends/core/venue-area';
 import { MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
@@ -88,19 +89,21 @@ export function searchableAround(
   return found;
 }
 
-/** A list that the server gave at `listedAt`, with what the device has learnt since. */
+/** A list that the server gave at `listedAt` for the instant `at`, with what the device has learnt since. */
 export function withNews<Venue extends KnownVenue>(
   listed: Venue[],
   listedAt: number,
   records: VenueStore['venues'],
   votes: QueuedWrite<Vote>[],
+  at: number,
 ): Venue[] {
   return listed.flatMap((venue) => {
     const record = records[venue.id];
     if (!record || record.seenAt <= listedAt) return withUnsentVotes(venue, votes);
     if (isGone(record.venue)) return [];
-    const { dogPolicy, dogFacts, membersSayNo } = withUnsentVotes(record.venue, votes);
-    return { ...venue, dogPolicy, dogFacts, membersSayNo };
+    const known = inSeason(withUnsentVotes(record.venue, votes), at);
+    const { dogPolicy, petFriendly, dogFacts, membersSayNo } = known;
+    return { ...venue, dogPolicy, petFriendly, dogFacts, membersSayNo };
   });
 }
 

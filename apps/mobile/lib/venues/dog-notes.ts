@@ -1,10 +1,12 @@
 import type { OwnDog as Dog } from '@pet-friends/contracts/dogs';
 import type { VenueSummary } from '@pet-friends/contracts/venue-cards';
+import { seasonOn, type DogSeason } from '@pet-friends/core/dog-seasons';
 import { fitsDog, isConfirmed } from '@pet-friends/core/venue-filters';
 import type { DogPolicy } from '@pet-friends/core/venue-kinds';
 import { t } from 'i18next';
-import { dateText } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
+import { describeSeason } from './describe-fact';
+import { dateAtVenue } from './known-venue';
 
 export interface DogNote {
   label: string;
@@ -22,22 +24,21 @@ const POLICY_TONES: Record<DogPolicy, Tone> = {
   unknown: 'secondary',
 };
 
-/** `05-01` is "1 May". The year is a leap year. */
-function dayOfYearText(monthAndDay: string): string {
-  return dateText(`2000-${monthAndDay}`, { day: 'numeric', month: 'short', timeZone: 'UTC' });
+function banText(ban: DogSeason): string {
+  return t('venues.notes.banned', { when: describeSeason(ban, 'short').detail });
 }
 
-function seasonalBans({ dogSeasons = [], dogPolicy }: VenueSummary): DogNote[] {
+/** Why dogs may not come at an instant. */
+function refusalOf(venue: VenueSummary, at: number): string {
+  if (venue.membersSayNo) return t('venues.notes.membersSayNo');
+  const season = venue.dogSeasons && seasonOn(venue.dogSeasons, dateAtVenue(venue, at));
+  return season?.policy === 'no' ? banText(season) : t('venues.policies.no');
+}
+
+function seasonalBans({ dogSeasons = [] }: VenueSummary): DogNote[] {
   return dogSeasons
     .filter(({ policy }) => policy === 'no')
-    .map(({ from, to }) => ({
-      label: t('venues.notes.inSeason', {
-        policy: t('venues.policies.no'),
-        from: dayOfYearText(from),
-        to: dayOfYearText(to),
-      }),
-      tone: dogPolicy === 'no' ? 'red' : 'orange',
-    }));
+    .map((ban) => ({ label: banText(ban), tone: 'orange' }));
 }
 
 function details({ category, dogFacts, dogPolicy, welcomingBranches }: VenueSummary): DogNote[] {
@@ -58,18 +59,13 @@ function details({ category, dogFacts, dogPolicy, welcomingBranches }: VenueSumm
 }
 
 /** What a card says about bringing this dog: first whether it may come, then what else is known. */
-export function dogNotes(venue: VenueSummary, dog: OutingDog): [DogNote, ...DogNote[]] {
-  const { dogPolicy, membersSayNo, dogFacts } = venue;
+export function dogNotes(venue: VenueSummary, dog: OutingDog, at: number): [DogNote, ...DogNote[]] {
+  const { dogPolicy, dogFacts } = venue;
   const policy = { label: t(`venues.policies.${dogPolicy}`), tone: POLICY_TONES[dogPolicy] };
-  const bans = seasonalBans(venue);
-  if (dogPolicy === 'no') {
-    return [
-      membersSayNo ? { ...policy, label: t('venues.notes.membersSayNo') } : (bans[0] ?? policy),
-    ];
-  }
+  if (dogPolicy === 'no') return [{ ...policy, label: refusalOf(venue, at) }];
   if (dog && !fitsDog(venue, dog.size)) {
     const limit = t(dogFacts.sizeLimit === 'small' ? 'venues.notes.small' : 'venues.notes.medium');
     return [{ label: t('venues.notes.notFor', { limit, dog: dog.name }), tone: 'red' }];
   }
-  return [policy, ...bans, ...details(venue)];
+  return [policy, ...seasonalBans(venue), ...details(venue)];
 }

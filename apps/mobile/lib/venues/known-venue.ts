@@ -1,10 +1,21 @@
 import type { VenueSummary } from '@pet-friends/contracts/venue-cards';
+import type { EmergencyVet } from '@pet-friends/contracts/venue-search';
 import type { FullVenue } from '@pet-friends/contracts/venues';
 import { HOURS_UNKNOWN, openStatusAt, type OpenStatus } from '@pet-friends/core/hours';
+import { outOfSeason } from '@pet-friends/core/in-season';
 import { dateOfDay, localTimeAt } from '@pet-friends/core/zoned-time';
 
 /** As much of a venue as the phone knows: a card's worth, a cached or saved place, or all of it. */
 export type KnownVenue = VenueSummary & Partial<FullVenue>;
+
+/** The venue itself: not what held for one position, time or list, nor others' tips and photos. */
+export function lastingPartOf(
+  seen: KnownVenue & Partial<Pick<EmergencyVet, 'distanceM' | 'usualPhone'>>,
+): KnownVenue {
+  const { open, distanceM, usualPhone, ...rest } = outOfSeason(seen);
+  const { tips, tipsCursor, photos, photosCursor, ownRating, saved, ...venue } = rest;
+  return usualPhone === undefined ? venue : { ...venue, phone: usualPhone };
+}
 
 export function isGone({ status }: KnownVenue): boolean {
   return status === 'closed' || status === 'retired';

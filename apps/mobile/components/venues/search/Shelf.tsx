@@ -23,7 +23,7 @@ function ShelfCard({ venue }: { venue: ListedVenue }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { at, plannedAt } = useOutingTime();
-  const [policy, ...notes] = dogNotes(venue, useOutingDog());
+  const [policy, ...notes] = dogNotes(venue, useOutingDog(), at);
   const isPark = venue.category === 'park';
   // That it is shut, or else what an owner would choose it for.
   const { tone, label } =

@@ -52,7 +52,7 @@ export const venuePage = {
     linkCopied: 'Link copied',
     reportWrongInfo: 'Report wrong info',
   },
-  contact: { title: 'Details' },
+  contact: { title: 'Details', emergencyPhone: 'Emergency number' },
   hours: {
     title: 'Opening hours',
     today: 'Today',

@@ -41,7 +41,7 @@ export const venues = {
   },
   notes: {
     membersSayNo: 'Members say: no dogs',
-    inSeason: '{{policy}} {{from}} – {{to}}',
+    banned: 'No dogs {{when}}',
     small: 'Small dogs only',
     medium: 'No large dogs',
     notFor: '{{limit}}, so not for {{dog}}',
