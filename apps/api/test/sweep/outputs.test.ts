@@ -13,7 +13,7 @@ import { auditOutput } from './output-rules';
 
 const OWN_PROFILE = 'member shape (user\\.|profile\\.)?\\w+';
 const NEW_SESSION = new RegExp(`^(private (token|recoveryCode)|${OWN_PROFILE})$`);
-const NAMED_LOCATION = /^position understood\.location$/;
+const NAMED_LOCATION = /^position understood\.location\b/;
 const OWN_ROUTE = /^position (walks\.)?(route|sketch)$/;
 
 /** Replies that tell the caller of themselves. An entry here is a decision about privacy. */
