@@ -89,8 +89,8 @@ export function keyOfFilters(filters: VenueFilters): string {
 /** Whether a venue in this state passes `openNow`. */
 export function countsAsOpen(
   state: OpenState,
-  { noPostedHours }: Pick<VenueTraits, 'noPostedHours'>,
+  traits: Pick<VenueTraits, 'noPostedHours'>,
   { unknownHours }: VenueFilters,
 ): boolean {
-  return state === 'open' || (state === 'unknown' && Boolean(unknownHours || noPostedHours));
+  return state === 'open' || (state === 'unknown' && Boolean(unknownHours || traits.noPostedHours));
 }

@@ -51,7 +51,7 @@ export class VenueIndex implements VenueFinder<Hit> {
   map(criteria: Criteria, view: MapView): VenueMap<ListedVenue> {
     const maker = new MapMaker<Omit<Hit, 'number'>>(view);
     const take = (rows: Rows, row: number, millimetres: number): void => {
-      const { category } = this.holdings.traits.get(rows.get(row, TRAITS)).traits;
+      const { category } = this.holdings.traits.get(rows.get(row, TRAITS));
       const position = positionOf(rows.pointAt(row));
       maker.add({ rows, row, millimetres }, position, category, rows.get(row, EXTENT));
     };
@@ -74,14 +74,15 @@ export class VenueIndex implements VenueFinder<Hit> {
   /** With its hours for the week that starts at `at`. Undefined if it has left since it was hit. */
   kept({ rows, row }: RowRef, at: number): KeptVenue | undefined {
     if (rows.isGone(row)) return undefined;
-    const { traits } = this.holdings.traits.get(rows.get(row, TRAITS));
-    const { hours } = this.holdings.hours.get(rows.get(row, HOURS));
+    const traits = this.holdings.traits.get(rows.get(row, TRAITS));
+    const hours = this.holdings.hours.hoursOf(rows.get(row, HOURS));
+    const { timeZone } = this.holdings.hours.zoneOf(rows.get(row, HOURS));
     const [label, extras] = [rows.labelAt(row), rows.extrasAt(row)];
     return joinParts(
       { label, traits, extras, ratingCount: rows.get(row, RATING_COUNT) },
       {
-        timeZone: hours.timeZone,
-        hours: hours.weekAround(at),
+        timeZone,
+        hours: hours.weekAround(at, timeZone),
         welcomingBranches: this.holdings.census.hintFor(rows.get(row, CHAIN), traits),
       },
     );
@@ -95,7 +96,7 @@ export class VenueIndex implements VenueFinder<Hit> {
   /** That of the nearest venue within a radius. */
   countryAround(from: LatLon, radius: number): string | null {
     const [hit] = this.nearest(venuesWhere({ from, radius, at: 0 }), 1);
-    return hit ? this.holdings.hours.get(hit.rows.get(hit.row, HOURS)).country : null;
+    return hit ? this.holdings.hours.zoneOf(hit.rows.get(hit.row, HOURS)).country : null;
   }
 
   /** How many venues there are, and of how many the dog policy is known. */

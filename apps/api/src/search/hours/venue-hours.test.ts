@@ -153,7 +153,7 @@ test("the phone's week gives the server's state for a week, and none once it has
         const cached = { timeZone: place.timeZone, hours: weekHoursOf(venue, fetchedAt) };
         const at = fetchedAt + minutes * 60_000;
         expect(openStatusAt(cached, at).state).toBe(openStatusOf(venue, at).state);
-        expect(new VenueHours(venue).stateAt(at)).toBe(openStatusOf(venue, at).state);
+        expect(new VenueHours(venue).stateAt(at, venue.timeZone)).toBe(openStatusOf(venue, at).state);
         expect(openStatusAt(cached, instant('04-10T12:00')).state).toBe('unknown');
       },
     ),
@@ -199,7 +199,7 @@ test('whatever the hours, a day has no more spans than they name times, and few 
         const schedule = hours.schedule();
         if (!schedule) return;
         const spansOn = vi.spyOn(schedule, 'spansOn');
-        hours.statusAt(at);
+        hours.statusAt(at, BERLIN.timeZone);
         expect(spansOn.mock.calls.length).toBeLessThanOrEqual(2 * 367);
         const days = new Set(spansOn.mock.results.map(({ value }) => value));
         expect(days.size).toBeLessThanOrEqual(2 ** 4);

@@ -21,8 +21,8 @@ const FOLLOWS_SUN = /sun(?!day|\b)|dawn|dusk|sonnen/i;
 const UNKNOWN_DAY: Span[] = [{ from: 0, to: DAY_MINUTES, note: 'unknown' }];
 const MOST_SHOWN_CHARACTERS = 255;
 
-/** More than the largest city has, so that a search never pushes out what it needs next. */
-export const MOST_SCHEDULES = 10_000;
+/** Enough for many large cities, so that searches do not push out what the next ones need. */
+export const MOST_SCHEDULES = 30_000;
 const schedules = new LRUCache<string, Schedule | false>({ max: MOST_SCHEDULES });
 
 export interface HoursSource extends LatLon {
@@ -37,7 +37,6 @@ export interface HoursSource extends LatLon {
 export class VenueHours {
   /** Hours with one key have the same spans on their own clocks. */
   readonly key: string;
-  readonly timeZone: string;
   private readonly source: ScheduleSource;
   /** Once known. Most hours are a plain week, which is small enough to keep. */
   private week: Span[][] | undefined = undefined;
@@ -45,7 +44,6 @@ export class VenueHours {
   constructor(venue: HoursSource) {
     const { openingHours, timeZone } = venue;
     const source = (this.source = { openingHours, timeZone, holidayArea: '', lat: 0, lon: 0 });
-    this.timeZone = timeZone;
     this.key = openingHours ?? '';
     if (!openingHours || SAME_EVERYWHERE.test(openingHours)) return;
     source.holidayArea = holidayAreaOf(venue.country, venue.region);
@@ -74,23 +72,22 @@ export class VenueHours {
     return schedule.spansOn(day);
   }
 
-  stateAt(at: number): OpenState {
-    return stateAt(this, at);
+  stateAt(at: number, timeZone: string): OpenState {
+    return stateAt({ timeZone, spansOn: (day) => this.spansOn(day) }, at);
   }
 
   /** The state at an instant, and the next change within a year. */
-  statusAt(at: number): OpenStatus {
+  statusAt(at: number, timeZone: string): OpenStatus {
     const schedule = this.schedule();
     if (!schedule) return HOURS_UNKNOWN;
-    const { timeZone } = this;
     const daysAhead = schedule.week ? WEEK_HOURS_DAYS : YEAR_DAYS;
     const lastDay = localTimeAt(at, timeZone).day + daysAhead;
     return judgeHours({ timeZone, lastDay, spansOn: schedule.spansOn }, at);
   }
 
   /** The plain intervals around an instant, or null for a venue that has no hours. */
-  weekAround(at: number): WeekHours | null {
-    const { openingHours, timeZone } = this.source;
+  weekAround(at: number, timeZone: string): WeekHours | null {
+    const { openingHours } = this.source;
     if (!openingHours) return null;
     const firstDay = localTimeAt(at, timeZone).day - 1;
     const firstDate = dateOfDay(firstDay);
@@ -106,9 +103,9 @@ export class VenueHours {
 }
 
 export function openStatusOf(venue: HoursSource, at: number): OpenStatus {
-  return new VenueHours(venue).statusAt(at);
+  return new VenueHours(venue).statusAt(at, venue.timeZone);
 }
 
 export function weekHoursOf(venue: HoursSource, at: number): WeekHours | null {
-  return new VenueHours(venue).weekAround(at);
+  return new VenueHours(venue).weekAround(at, venue.timeZone);
 }

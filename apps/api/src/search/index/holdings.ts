@@ -6,10 +6,11 @@ import { Cell } from './cell';
 import { Census } from './census';
 import { entryOf } from './entries';
 import { Globe } from './globe';
+import { HoursTable } from './hours-table';
 import { CHAIN, GONE, NUMBER, Rows, TRAITS, type Entry, type RowRef } from './rows';
-import { Pool, type Pools, type SharedHours, type SharedTraits } from './shared-parts';
 import { TextStore } from './text-store';
 import type { Tile } from './tile';
+import { TraitsTable } from './traits-table';
 
 const MOST_BATCH_ROWS = 1024;
 const MOST_NOTED_FILTERS = 1000;
@@ -43,10 +44,10 @@ function liveRowsOf(rows: Rows): RowRef[] {
 }
 
 /** Every active venue, in tiles of a few hundred neighbours. A change touches only its own tile. */
-export class Holdings implements Pools {
+export class Holdings {
   readonly globe = new Globe();
-  readonly traits = new Pool<SharedTraits>();
-  readonly hours = new Pool<SharedHours>();
+  readonly traits = new TraitsTable();
+  readonly hours = new HoursTable();
   readonly census = new Census();
   private readonly breakIfDue = takeBreaks();
   private readonly newTiles: Tile[] = [];
@@ -83,9 +84,10 @@ export class Holdings implements Pools {
     if (this.isPreparing) return;
     this.isPreparing = true;
     // More hours than stay read would only push each other out.
-    const hoursCount = this.hours.lastId <= MOST_SCHEDULES ? this.hours.lastId : 0;
+    const { distinct } = this.hours;
+    const hoursCount = distinct.length <= MOST_SCHEDULES ? distinct.length : 0;
     while (this.preparedHours < hoursCount && !signal.aborted) {
-      this.hours.get(++this.preparedHours).hours.schedule();
+      distinct[this.preparedHours++]?.schedule();
       await this.breakIfDue();
     }
     while (this.newTiles.length > 0 && !signal.aborted) {
@@ -100,7 +102,7 @@ export class Holdings implements Pools {
     growTo(this.homes, number, undefined);
     growTo(isTaken, number, false);
     if (isTaken[number]) return;
-    const entry = venue.label && entryOf(venue, this);
+    const entry = venue.label && entryOf(venue, this.traits, this.hours);
     const leaf = entry && this.globe.leafFor(entry.point, entry.extentM);
     const home = this.homes[number];
     const rows = home?.tile?.rows;
@@ -121,7 +123,7 @@ export class Holdings implements Pools {
   }
 
   private count({ rows, row }: RowRef, count: 1 | -1): void {
-    this.census.add(rows.get(row, CHAIN), this.traits.get(rows.get(row, TRAITS)).traits, count);
+    this.census.add(rows.get(row, CHAIN), this.traits.get(rows.get(row, TRAITS)), count);
   }
 
   private async publish(leaf: Cell, batches: Rows[], update: Update): Promise<void> {

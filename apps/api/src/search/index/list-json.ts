@@ -1,6 +1,7 @@
 import type { Hit } from './collectors';
 import type { Holdings } from './holdings';
 import { CHAIN, HOURS, LABEL_BYTES, RATING_COUNT, TRAITS } from './rows';
+import { traitsJson } from './traits-table';
 
 const BRANCHES_KEY = Buffer.from(',"welcomingBranches":');
 const COMMA = 0x2c;
@@ -45,23 +46,28 @@ export function listJson(
   before: string,
   hits: Omit<Hit, 'number'>[],
   after: string,
-  holdings: Holdings,
+  { traits, hours, census }: Holdings,
   at: number,
 ): Buffer {
   start = end;
   writeText(`${before}[`);
-  // Labels and hours lie all over memory. Asked for in short loops, they are fetched side by side.
+  // The pieces lie all over memory. Asked for in short loops, they are fetched side by side.
   for (const { rows, row } of hits) rows.prefetchLabel(row);
-  const hours = hits.map(({ rows, row }) => holdings.hours.get(rows.get(row, HOURS)));
-  const hoursJsons = hours.map((one) => one.jsonAt(at));
+  for (const { rows, row } of hits) traits.prefetchJson(rows.get(row, TRAITS));
+  const hoursJsons = hits.map(({ rows, row }) => hours.jsonAt(rows.get(row, HOURS), at));
   hits.forEach(({ rows, row, millimetres }, index) => {
-    const { traits, json } = holdings.traits.get(rows.get(row, TRAITS)).at(at);
+    const traitsId = rows.get(row, TRAITS);
+    const traitsBytes = traits.jsonBytes(traitsId);
     const hoursJson = hoursJsons[index] as Buffer;
-    const branches = holdings.census.hintFor(rows.get(row, CHAIN), traits);
-    makeRoom(rows.get(row, LABEL_BYTES) + json.length + hoursJson.length + ITEM_ROOM);
+    const seasonal = traitsBytes === 0 ? traits.at(traitsId, at) : undefined;
+    const branches = census.hintFor(rows.get(row, CHAIN), seasonal ?? traits.get(traitsId));
+    const seasonalJson = seasonal && Buffer.from(traitsJson(seasonal));
+    const bytes = rows.get(row, LABEL_BYTES) + (seasonalJson?.length ?? traitsBytes);
+    makeRoom(bytes + hoursJson.length + ITEM_ROOM);
     if (index > 0) slab[end++] = COMMA;
     end += rows.copyLabel(row, view, end);
-    writeBytes(json);
+    if (seasonalJson) writeBytes(seasonalJson);
+    else end += traits.copyJson(traitsId, view, end);
     writeWholeNumber(Math.round(millimetres / 1000));
     writeBytes(hoursJson);
     writeWholeNumber(rows.get(row, RATING_COUNT));

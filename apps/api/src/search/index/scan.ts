@@ -6,9 +6,9 @@ import type { TileVisitor } from './cell';
 import type { Collector } from './collectors';
 import type { Holdings } from './holdings';
 import { EXTENT, GONE, HOURS, TRAITS, type Rows } from './rows';
-import type { Pools } from './shared-parts';
 import { millimetresOf, pointOf, positionOf, reachOf, widened, type Point } from './sphere';
 import type { Tile } from './tile';
+import type { TraitsTable } from './traits-table';
 
 /** Marks an answer of `Criteria.needs`, above all its flags. */
 const ASKED = 128;
@@ -22,7 +22,7 @@ class TileWords implements Wordlist {
 
   constructor(
     private readonly tile: Tile,
-    private readonly pools: Pools,
+    private readonly traits: TraitsTable,
   ) {
     this.count = tile.rows.count;
   }
@@ -33,7 +33,7 @@ class TileWords implements Wordlist {
 
   kindAt(row: number): VenueKind | undefined {
     const traitsId = this.tile.rows.get(row, TRAITS);
-    return traitsId === GONE ? undefined : this.pools.traits.get(traitsId).traits.kind;
+    return traitsId === GONE ? undefined : this.traits.kindOf(traitsId);
   }
 }
 
@@ -44,19 +44,19 @@ class Scan implements TileVisitor {
   private readonly knownNeeds: Uint8Array;
 
   constructor(
-    private readonly pools: Holdings,
+    private readonly holdings: Holdings,
     private readonly criteria: Criteria,
     private readonly collector: Collector,
   ) {
     this.origin = pointOf(criteria.from);
     this.reach = reachOf(criteria.radius * 1000);
-    this.knownNeeds = pools.notesByTraits(criteria.needsKey);
+    this.knownNeeds = holdings.notesByTraits(criteria.needsKey);
     this.knownNeeds[GONE] = ASKED;
   }
 
   visit(tile: Tile): void {
     const { readings } = this.criteria;
-    const matches = readings && matchText(new TileWords(tile, this.pools), readings);
+    const matches = readings && matchText(new TileWords(tile, this.holdings.traits), readings);
     if (readings && !matches) return;
     const count = this.orderBlocks(tile);
     for (let at = 0; at < count && (blockGaps[at] as number) <= Math.sqrt(this.reach); at += 1) {
@@ -100,8 +100,8 @@ class Scan implements TileVisitor {
   }
 
   private askNeeds(traitsId: number): number {
-    const { criteria, pools } = this;
-    const { traits } = pools.traits.get(traitsId).at(criteria.at);
+    const { criteria, holdings } = this;
+    const traits = holdings.traits.at(traitsId, criteria.at);
     const needs = criteria.needs(traits);
     // The next search may be for another season.
     if (!traits.dogSeasons) this.knownNeeds[traitsId] = ASKED | needs;
@@ -111,8 +111,8 @@ class Scan implements TileVisitor {
   private hoursPass(rows: Rows, row: number, flags: number): boolean {
     const { at, hoursPass } = this.criteria;
     if (!hoursPass) return true;
-    const state = this.pools.hours.get(rows.get(row, HOURS)).stateAt(at);
-    return hoursPass(state, this.pools.traits.get(rows.get(row, TRAITS)).traits, flags);
+    const state = this.holdings.hours.stateAt(rows.get(row, HOURS), at);
+    return hoursPass(state, this.holdings.traits.get(rows.get(row, TRAITS)), flags);
   }
 
   /** In millimetres. */

@@ -1,7 +1,9 @@
 import type { Outline } from '@pet-friends/core/outline';
 import { LRUCache } from 'lru-cache';
 
-const PAGE_BYTES = 2 ** 20;
+const PAGE_BITS = 20;
+const PAGE_BYTES = 2 ** PAGE_BITS;
+const WITHIN_PAGE = PAGE_BYTES - 1;
 /** About 20 MB, and more than the parks of a large city have. */
 const MOST_READ_CORNERS = 300_000;
 
@@ -40,13 +42,13 @@ export class TextStore {
   }
 
   read(address: number, skipBytes: number, bytes: number): string {
-    const start = (address % PAGE_BYTES) + skipBytes;
+    const start = (address & WITHIN_PAGE) + skipBytes;
     return this.pageAt(address).toString('utf8', start, start + bytes);
   }
 
   /** Has the processor load a text that will soon be copied. */
   prefetch(address: number, bytes: number): void {
-    const [page, start] = [this.pageAt(address), address % PAGE_BYTES];
+    const [page, start] = [this.pageAt(address), address & WITHIN_PAGE];
     this.prefetched =
       (page[start] as number) |
       (page[start + (bytes >> 1)] as number) |
@@ -55,8 +57,8 @@ export class TextStore {
 
   /** Four bytes at a time, and so up to three too many: `Buffer.copy` costs more than a label does. */
   copy(address: number, bytes: number, target: DataView, at: number): number {
-    const page = this.views[Math.floor(address / PAGE_BYTES)] as DataView;
-    const start = address % PAGE_BYTES;
+    const page = this.views[address >>> PAGE_BITS] as DataView;
+    const start = address & WITHIN_PAGE;
     for (let done = 0; done < bytes; done += 4) {
       target.setInt32(at + done, page.getInt32(start + done, true), true);
     }
@@ -64,6 +66,6 @@ export class TextStore {
   }
 
   private pageAt(address: number): Buffer {
-    return this.pages[Math.floor(address / PAGE_BYTES)] as Buffer;
+    return this.pages[address >>> PAGE_BITS] as Buffer;
   }
 }
