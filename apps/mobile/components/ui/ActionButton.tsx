@@ -36,6 +36,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const colour = palette[look === 'filled' ? 'onColour' : tone];
   const backgrounds = { filled: palette[tone], quiet: palette.fill, plain: 'transparent' };
+  const ripples = { filled: palette.hairline, quiet: palette.background, plain: rippleColour };
   // Padding lies inside what can be pressed.
   const { paddingHorizontal, gap, ...outside } = StyleSheet.flatten<ViewStyle>([
     isCompact ? styles.compact : styles.large,
@@ -49,7 +50,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
     accessibilityRole: 'button',
     accessibilityLabel: props.spokenLabel ?? label,
     disabled: isDisabled || isBusy,
-    rippleColor: look === 'filled' ? palette.hairline : rippleColour,
+    rippleColor: ripples[look],
     onPress: () => props.onPress(),
     style: outside,
   } as const;
