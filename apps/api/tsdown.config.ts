@@ -5,6 +5,7 @@ export default defineConfig({
     cli: 'src/cli/main.ts',
     'draft-thread': 'src/import/map/draft-thread.ts',
     'map-thread': 'src/city-map/map-thread.ts',
+    'search-thread': 'src/services/venue-search/thread/main.ts',
     'sqlite-thread': 'src/db/threads/sqlite-thread.mjs',
     'video-copier': 'src/services/media/video/video-copier.ts',
   },

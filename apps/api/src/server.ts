@@ -45,8 +45,8 @@ export async function assembleServer(parts: ServerParts): Promise<AssembledServe
   const { io } = sockets;
   await knownSessions.reload();
   const live = createLive(io, knownSessions, { hasPeers: pool !== undefined });
-  const venueSearch = await openVenueSearch({ db, log });
   const cityMap = await openCityMap(db, settings.dataDir, log);
+  const venueSearch = await openVenueSearch(db, cityMap, log);
   const context: Context = { db, settings, log, now, live, knownSessions, venueSearch, cityMap };
 
   const metrics =
@@ -70,7 +70,8 @@ export async function assembleServer(parts: ServerParts): Promise<AssembledServe
     firstChores: chores.first,
     async close() {
       await Promise.all([drainCalls(), events.drain().then(sockets.hangUp)]);
-      await Promise.all([venueSearch.close(), cityMap.close(), chores.stop()]);
+      await chores.stop();
+      await Promise.all([venueSearch.close(), cityMap.close()]);
       await Promise.all([sockets.close(), metrics?.app.close()]);
       await parts.database.close();
     },

@@ -4,7 +4,7 @@ import { GzippedReply } from '@/http/gzipped-reply';
 import { notFound } from '@/services/app-error';
 import { countVenueAmenities } from '@/services/city-map/venue-amenities';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { cutPage, readCursor } from '@/services/cursors';
 import { timeZoneAt } from '@/services/venues/locale';
 
 export function cityMapRoutes(bind: Bind, context: Context): void {

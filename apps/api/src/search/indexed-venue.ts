@@ -28,12 +28,6 @@ export interface IndexedVenue {
   hours: HoursSource;
 }
 
-/** A venue that has left search. */
-export interface GoneVenue {
-  number: number;
-  label?: undefined;
-}
-
 export function joinParts(
   { label, traits, extras, ratingCount }: Omit<IndexedVenue, 'number' | 'hours'>,
   rest: Complete<Pick<KeptVenue, 'timeZone' | 'hours' | 'welcomingBranches'>>,

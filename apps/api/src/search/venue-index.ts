@@ -11,7 +11,8 @@ import { listJson } from './index/list-json';
 import { CHAIN, EXTENT, HOURS, RATING_COUNT, TRAITS, type RowRef, type Rows } from './index/rows';
 import { scan } from './index/scan';
 import { positionOf } from './index/sphere';
-import { joinParts, type GoneVenue, type IndexedVenue } from './indexed-venue';
+import { joinParts, type IndexedVenue } from './indexed-venue';
+import type { VenueChange } from './packed-venue';
 
 export { takeBreaks } from './index/breaks';
 export type { Hit };
@@ -21,7 +22,7 @@ export class VenueIndex implements VenueFinder<Hit> {
   private readonly holdings = new Holdings();
 
   /** Takes in new, changed and closed venues. Searches go on meanwhile; other updates must wait. */
-  update(pages: AsyncIterable<Iterable<IndexedVenue | GoneVenue>>): Promise<void> {
+  update(pages: AsyncIterable<VenueChange[]>): Promise<void> {
     return this.holdings.update(pages);
   }
 
@@ -62,9 +63,12 @@ export class VenueIndex implements VenueFinder<Hit> {
     );
   }
 
-  /** The hits as a JSON list of `listedVenue`, between two texts. */
-  listJson(before: string, hits: Hit[], after: string, at: number): Buffer {
-    return listJson(before, hits, after, this.holdings, at);
+  /**
+   * The hits as a JSON list of `listedVenue`, between two texts. The result has a character for each
+   * byte of UTF-8, which is the cheapest way to hand bytes to another thread.
+   */
+  listJson(before: string, hits: Hit[], after: string, at: number): string {
+    return listJson(before, hits, after, this.holdings, at).toString('latin1');
   }
 
   listed(hits: Omit<Hit, 'number'>[], at: number): ListedVenue[] {

@@ -1,6 +1,7 @@
 import { walkEndpoints } from '@pet-friends/contracts/walks';
 import { DAY_MS, HOUR_MS } from '@pet-friends/core/time';
 import { expect, test, vi } from 'vitest';
+import { VenueIndex } from '@/search/venue-index';
 import { TEST_NOW } from '../support/test-server';
 import { importVenues, importSamples } from '../support/venues';
 import { sampleStroll } from '../support/walks';
@@ -130,10 +131,10 @@ test('a flood of free questions is answered, but stops filling the history', asy
 });
 
 test('a refused or failed question is neither counted nor kept', async () => {
-  const { server, ada } = await setUp({ tier: 'free' });
+  const { ada } = await setUp({ tier: 'free' });
   for (const text of [' ', 'a'.repeat(501), 'a\0b'])
     expect((await ada.send(ask, { body: { text } })).status).toBe(400);
-  vi.spyOn(server.context.venueSearch.index, 'countryAround').mockImplementation(() => {
+  vi.spyOn(VenueIndex.prototype, 'countryAround').mockImplementationOnce(() => {
     throw new Error('Search is down');
   });
   expect((await ada.send(ask, { body: { text: 'Find a park', ...HERE } })).status).toBe(500);

@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { createDice } from '@/import/samples/dice';
 import { weekHoursOf } from '@/search/hours/venue-hours';
 import { joinParts } from '@/search/indexed-venue';
+import { packVenue } from '@/search/packed-venue';
 import { VenueIndex } from '@/search/venue-index';
 
 const NOW = Date.parse('2027-03-27T12:00:00Z');
@@ -113,10 +114,11 @@ test.each(Object.entries(REGIONS))('search equals a scan of every venue %s', asy
       return dice.chance(0.1) ? { number } : invent(dice, number, spot());
     });
     for (const venue of changed) venues.set(venue.number, venue);
+    const page = changed.map((venue) => (venue.label ? packVenue(venue) : [venue.number]));
     await index.update(
       (async function* () {
-        yield changed;
-        yield changed.slice(0, 20);
+        yield page;
+        yield page.slice(0, 20);
       })(),
     );
   }

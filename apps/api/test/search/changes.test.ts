@@ -1,16 +1,15 @@
-import { venuesWhere } from '@pet-friends/core/criteria';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { runImport } from '@/import/run-import';
+import { Cell } from '@/search/index/cell';
 import { correctVenue } from '@/services/venues/correct-venue';
 import { closeVenue, setContributions } from '@/services/venues/write-venues';
+import { importVenues } from '../support/venues';
 import { cafe, north, startSearching } from './searching';
 
 test("a rating and members' word show at once, and leave the index's tiles as they are", async () => {
   const { server, ids, search } = await startSearching([cafe('Amber')]);
   const { venueSearch } = server.context;
-  const tile = () =>
-    venueSearch.index.nearest(venuesWhere({ from: north(0), radius: 500, at: 0 }), 1)[0]?.rows;
-  const tileBefore = tile();
+  const fill = vi.spyOn(Cell.prototype, 'fill');
   await server.db.transaction().execute((trx) =>
     setContributions(trx, ids[0]!, {
       facts: { policy: { value: 'inside', voices: 1 } },
@@ -23,8 +22,9 @@ test("a rating and members' word show at once, and leave the index's tiles as th
   expect((await search({ dogs: 'inside', minRating: 4.5 })).venues).toMatchObject([
     { name: 'Amber', rating: 4.5, ratingCount: 12 },
   ]);
-  expect(tileBefore).toBeDefined();
-  expect(tile()).toBe(tileBefore);
+  expect(fill).not.toHaveBeenCalled();
+  await importVenues(server, [{ ...north(50), tags: { name: 'Basil', amenity: 'cafe' } }]);
+  expect(fill).toHaveBeenCalled();
 });
 
 test('a renamed, moved or closed venue is found only as it now is', async () => {

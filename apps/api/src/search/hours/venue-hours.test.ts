@@ -153,7 +153,9 @@ test("the phone's week gives the server's state for a week, and none once it has
         const cached = { timeZone: place.timeZone, hours: weekHoursOf(venue, fetchedAt) };
         const at = fetchedAt + minutes * 60_000;
         expect(openStatusAt(cached, at).state).toBe(openStatusOf(venue, at).state);
-        expect(new VenueHours(venue).stateAt(at, venue.timeZone)).toBe(openStatusOf(venue, at).state);
+        expect(new VenueHours(venue).stateAt(at, venue.timeZone)).toBe(
+          openStatusOf(venue, at).state,
+        );
         expect(openStatusAt(cached, instant('04-10T12:00')).state).toBe('unknown');
       },
     ),

@@ -1,10 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { MOST_SCHEDULES } from '../hours/venue-hours';
-import type { GoneVenue, IndexedVenue } from '../indexed-venue';
+import { entryOf, type VenueChange } from '../packed-venue';
 import { takeBreaks } from './breaks';
 import { Cell } from './cell';
 import { Census } from './census';
-import { entryOf } from './entries';
 import { Globe } from './globe';
 import { HoursTable } from './hours-table';
 import { CHAIN, GONE, NUMBER, Rows, TRAITS, type Entry, type RowRef } from './rows';
@@ -67,7 +66,7 @@ export class Holdings {
     return fresh;
   }
 
-  async update(pages: AsyncIterable<Iterable<IndexedVenue | GoneVenue>>): Promise<void> {
+  async update(pages: AsyncIterable<VenueChange[]>): Promise<void> {
     const update: Update = { arrivals: new Map(), isTaken: [] };
     let count = 0;
     for await (const page of pages) {
@@ -97,12 +96,12 @@ export class Holdings {
     this.isPreparing = false;
   }
 
-  private take(venue: IndexedVenue | GoneVenue, { arrivals, isTaken }: Update): void {
-    const { number } = venue;
+  private take(venue: VenueChange, { arrivals, isTaken }: Update): void {
+    const [number] = venue;
     growTo(this.homes, number, undefined);
     growTo(isTaken, number, false);
     if (isTaken[number]) return;
-    const entry = venue.label && entryOf(venue, this.traits, this.hours);
+    const entry = venue.length === 1 ? undefined : entryOf(venue, this);
     const leaf = entry && this.globe.leafFor(entry.point, entry.extentM);
     const home = this.homes[number];
     const rows = home?.tile?.rows;

@@ -9,20 +9,18 @@ const CLOSING_BRACE = 0x7d;
 const ZERO = 0x30;
 /** More than the keys and numbers of one list item take. */
 const ITEM_ROOM = 80;
-const SLAB_BYTES = 1024 * 1024;
 
-// Replies are cut one after another from a slab, which saves allocating each.
+// Every list is written here, which stays in the processor's cache.
 let slab = Buffer.alloc(0);
 let view: DataView = new DataView(slab.buffer);
-let start = 0;
 let end = 0;
 
 function makeRoom(bytes: number): void {
   if (end + bytes <= slab.length) return;
-  const written = slab.subarray(start, end);
-  slab = Buffer.allocUnsafeSlow(Math.max(2 * (written.length + bytes), SLAB_BYTES));
+  const written = slab.subarray(0, end);
+  slab = Buffer.allocUnsafeSlow(2 * (end + bytes));
   view = new DataView(slab.buffer);
-  [start, end] = [0, written.copy(slab)];
+  written.copy(slab);
 }
 
 function writeText(text: string): void {
@@ -41,7 +39,7 @@ function writeWholeNumber(value: number): void {
   slab[end++] = ZERO + (value % 10);
 }
 
-/** A list of `listedVenue` between two texts, joined from prepared pieces. */
+/** A list of `listedVenue` between two texts, joined from prepared pieces. Good until the next call. */
 export function listJson(
   before: string,
   hits: Omit<Hit, 'number'>[],
@@ -49,7 +47,7 @@ export function listJson(
   { traits, hours, census }: Holdings,
   at: number,
 ): Buffer {
-  start = end;
+  end = 0;
   writeText(`${before}[`);
   // The pieces lie all over memory. Asked for in short loops, they are fetched side by side.
   for (const { rows, row } of hits) rows.prefetchLabel(row);
@@ -78,5 +76,5 @@ export function listJson(
     slab[end++] = CLOSING_BRACE;
   });
   writeText(`]${after}`);
-  return slab.subarray(start, end);
+  return slab.subarray(0, end);
 }

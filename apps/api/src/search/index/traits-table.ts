@@ -1,45 +1,12 @@
 import { venueTraits } from '@pet-friends/contracts/venue-cards';
 import { inSeason } from '@pet-friends/core/in-season';
-import {
-  DOG_FACT_VALUES,
-  DOG_POLICIES,
-  VENUE_CATEGORIES,
-  VENUE_KINDS,
-  type VenueKind,
-} from '@pet-friends/core/venue-kinds';
+import type { VenueKind } from '@pet-friends/core/venue-kinds';
 import { z } from 'zod';
 import type { Traits } from '../indexed-venue';
 import { TextStore } from './text-store';
+import { decodeTraits } from './traits-code';
 
 const allowTraits = z.compile(venueTraits);
-
-type TraitName = Exclude<keyof Traits, 'dogFacts' | 'dogSeasons'> | keyof Traits['dogFacts'];
-
-function ordinalIn<Value>(values: readonly Value[], value: Value | undefined): number {
-  return value === undefined ? 0 : values.indexOf(value) + 1;
-}
-
-/** A character for each trait. The type checker refuses this until a new trait has one too. */
-function keyOf(traits: Traits): string {
-  const { dogFacts } = traits;
-  const codes: Record<TraitName, number> = {
-    category: ordinalIn(VENUE_CATEGORIES, traits.category),
-    kind: ordinalIn(VENUE_KINDS, traits.kind),
-    rating: Math.round(10 * (traits.rating ?? 0)),
-    petFriendly: ordinalIn([true, false], traits.petFriendly),
-    dogPolicy: ordinalIn(DOG_POLICIES, traits.dogPolicy),
-    leash: ordinalIn(DOG_FACT_VALUES.leash, dogFacts.leash),
-    waterBowl: ordinalIn(DOG_FACT_VALUES.waterBowl, dogFacts.waterBowl),
-    sizeLimit: ordinalIn(DOG_FACT_VALUES.sizeLimit, dogFacts.sizeLimit),
-    outdoorSeating: ordinalIn(DOG_FACT_VALUES.outdoorSeating, dogFacts.outdoorSeating),
-    fenced: ordinalIn(DOG_FACT_VALUES.fenced, dogFacts.fenced),
-    membersSayNo: traits.membersSayNo ? 1 : 0,
-    noPostedHours: traits.noPostedHours ? 1 : 0,
-    sample: traits.sample ? 1 : 0,
-    callFirst: traits.callFirst ? 1 : 0,
-  };
-  return String.fromCharCode(...Object.values(codes));
-}
 
 /** Their piece of a list item. */
 export function traitsJson(traits: Traits): string {
@@ -64,11 +31,13 @@ export class TraitsTable {
     return this.traits.length;
   }
 
-  idOf(traits: Traits, timeZone: string): number {
-    const { dogSeasons } = traits;
-    const key = keyOf(traits) + (dogSeasons ? timeZone + JSON.stringify(dogSeasons) : '');
-    let id = this.ids.get(key);
+  idOf(code: string, timeZone: string): number {
+    // Only seasons need the venue's clock.
+    let id = this.ids.get(code) ?? this.ids.get(timeZone + code);
     if (id !== undefined) return id;
+    const traits = decodeTraits(code);
+    const { dogSeasons } = traits;
+    const key = dogSeasons ? timeZone + code : code;
     this.ids.set(key, (id = this.traits.push(traits)));
     this.kinds.push(traits.kind);
     if (dogSeasons) this.timeZones.set(id, timeZone);

@@ -24,7 +24,7 @@ async function answer(visit: Visit): Promise<Answer> {
   const { askModel } = await import('./model/ask-model');
   const byModel = await askModel(visit, model);
   if (!byModel || verdict.level !== 'unknown') return byModel ?? byRules;
-  const withVet = admitIgnorance(visit, byModel.text);
+  const withVet = await admitIgnorance(visit, byModel.text);
   const found = await readVenues(context.db, byModel.venueIds ?? []);
   const realIds = (byModel.venueIds ?? []).filter((id) => found.get(id)?.source !== 'sample');
   const venueIds = [...new Set([...(withVet.venueIds ?? []), ...realIds])];

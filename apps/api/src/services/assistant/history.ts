@@ -7,7 +7,7 @@ import type { Tables } from '@/db/schema';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
-import { cutPage, readCursor } from '@/services/paging';
+import { cutPage, readCursor } from '@/services/cursors';
 import { allowanceLeft, spendAllowance } from '@/services/usage/allowance';
 import type { Answer, Visit } from './answers/visit';
 import { locateMember, prepareCards, searchOf, type MessageRow } from './message-rows';

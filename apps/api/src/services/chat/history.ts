@@ -2,7 +2,7 @@ import type { HistoryPage, HistoryQuery } from '@pet-friends/contracts/chat';
 import { sql } from 'kysely';
 import { notFound } from '@/services/app-error';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { cutPage, readCursor } from '@/services/cursors';
 import { openChats } from './chats';
 import { toMessage } from './message-rows';
 

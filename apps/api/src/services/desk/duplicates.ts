@@ -1,6 +1,5 @@
 import type { Duplicate } from '@pet-friends/contracts/desk';
 import type { EditableFields } from '@pet-friends/contracts/venue-edits';
-import { venuesWhere } from '@pet-friends/core/criteria';
 import { findableWords } from '@pet-friends/core/search-words';
 import type { Context } from '@/services/context';
 
@@ -16,19 +15,16 @@ function isWithin(name: string, other: string): boolean {
 }
 
 /** Venues of much the same name nearby, or of the same category on the same spot; nearest first. */
-export function findDuplicates(
-  { venueSearch: { index }, now }: Context,
+export async function findDuplicates(
+  { venueSearch, now }: Context,
   { name, category, ...from }: Pick<EditableFields, 'name' | 'category' | 'lat' | 'lon'>,
-): { duplicates: Duplicate[] } {
-  const at = now();
-  const hits = index.nearest(venuesWhere({ from, radius: SAME_NAME_M, at }), NEIGHBOURS);
-  const duplicates = index
-    .listed(hits, at)
-    .filter(
-      (venue) =>
-        isWithin(name, venue.name) ||
-        isWithin(venue.name, name) ||
-        (venue.category === category && venue.distanceM <= SAME_SPOT_M),
-    );
+): Promise<{ duplicates: Duplicate[] }> {
+  const area = { from, radius: SAME_NAME_M, at: now() };
+  const duplicates = (await venueSearch.ask.around(area, NEIGHBOURS)).filter(
+    (venue) =>
+      isWithin(name, venue.name) ||
+      isWithin(venue.name, name) ||
+      (venue.category === category && venue.distanceM <= SAME_SPOT_M),
+  );
   return { duplicates: duplicates.slice(0, MOST_SHOWN) };
 }

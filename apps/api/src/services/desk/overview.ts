@@ -20,7 +20,7 @@ export async function readOverview({ db, now, venueSearch }: Context): Promise<O
     members.where('id', 'in', usedThisWeek).executeTakeFirstOrThrow(),
     readLastImport(db),
   ]);
-  const { venues, confirmed } = venueSearch.index.census();
+  const { venues, confirmed } = await venueSearch.ask.census();
   return {
     members: all.total,
     activeThisWeek: active.total,

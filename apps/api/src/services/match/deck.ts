@@ -4,7 +4,7 @@ import type { Db } from '@/db/database';
 import { isPostgres } from '@/db/dialect';
 import type { Caller } from '@/services/auth/access';
 import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { cutPage, readCursor } from '@/services/cursors';
 import { allowanceLeft } from '@/services/usage/allowance';
 import { toCard, type CandidateRow } from './candidates';
 import { awaitingIn, type Viewer } from './deck-marks';

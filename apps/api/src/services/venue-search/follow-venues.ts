@@ -1,45 +1,84 @@
+import { join } from 'node:path';
+import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
 import { SECOND_MS } from '@pet-friends/core/time';
+import { createBirpc } from 'birpc';
 import type { Logger } from 'pino';
+import type { CityMap } from '@/city-map/city-map';
 import type { Db } from '@/db/database';
-import type { GoneVenue, IndexedVenue } from '@/search/indexed-venue';
-import { VenueIndex } from '@/search/venue-index';
+import { packVenue, type VenueChange } from '@/search/packed-venue';
+import { citiesAround, isCityCalled } from '@/services/cities/city-list';
 import { readChangedVenues, readVenueRevision } from '@/services/venues/changes';
+import { timeZoneAt } from '@/services/venues/locale';
 import { readActiveVenues } from '@/services/venues/read-venues';
 import type { StoredVenue } from '@/services/venues/stored-venue';
+import type { SearchCalls } from './thread/calls';
+import type { ServerCalls } from './thread/context';
 import { toIndexedVenue } from './views';
 
 /** How often to look for imports, and for the edits of other server processes. */
 const POLL_MS = SECOND_MS / 2;
+const LOCATIONS_TRIED = 10;
 
 export interface VenueSearch {
-  index: VenueIndex;
+  ask: SearchCalls;
   /** Takes in the venue changes committed so far. */
   catchUp(): Promise<void>;
   close(): Promise<void>;
 }
 
-function* entriesOf(page: StoredVenue[]): Generator<IndexedVenue | GoneVenue> {
-  for (const venue of page) {
-    yield venue.status === 'active' ? toIndexedVenue(venue) : { number: venue.number };
+export async function* forIndex(
+  pages: AsyncIterable<StoredVenue[]>,
+): AsyncGenerator<VenueChange[], undefined> {
+  for await (const page of pages) {
+    yield page.map((venue) =>
+      venue.status === 'active' ? packVenue(toIndexedVenue(venue)) : [venue.number],
+    );
   }
 }
 
-export async function* forIndex(
-  pages: AsyncIterable<StoredVenue[]>,
-): AsyncGenerator<Iterable<IndexedVenue | GoneVenue>> {
-  for await (const page of pages) yield entriesOf(page);
+/** The index has a thread of its own, so that a search and its HTTP use a core each. */
+async function startThread(): Promise<{ port: Worker | MessagePort; stop(): unknown }> {
+  if (import.meta.filename.endsWith('.ts')) {
+    // From the source, a thread would cost each test a second, so there only the messages are real.
+    const { port1, port2 } = new MessageChannel();
+    (await import('./thread/calls')).serveSearch(port2);
+    return { port: port1, stop: () => port1.close() };
+  }
+  const thread = new Worker(join(import.meta.dirname, 'search-thread.mjs'), {
+    resourceLimits: { maxYoungGenerationSizeMb: 24 },
+  });
+  return { port: thread, stop: () => thread.terminate() };
 }
 
 /** Loads every active venue, and then follows the store's revisions. */
-export async function openVenueSearch({ db, log }: { db: Db; log: Logger }): Promise<VenueSearch> {
-  const index = new VenueIndex();
+export async function openVenueSearch(db: Db, cityMap: CityMap, log: Logger): Promise<VenueSearch> {
   let revision = await readVenueRevision(db);
-  await index.update(forIndex(readActiveVenues(db)));
+  let changes = forIndex(readActiveVenues(db));
+  const { port, stop } = await startThread();
+  const ask: SearchCalls = createBirpc<SearchCalls, ServerCalls>(
+    {
+      nextChanges: async () => (await changes.next()).value,
+      timeZoneAt: async (position) => timeZoneAt(position),
+      citiesAround: async (centre, metres) => citiesAround(centre, metres),
+      suggestLocations: async (query) =>
+        (await cityMap.findLocations({ ...query, limit: LOCATIONS_TRIED })).map((one) => ({
+          ...one,
+          isNamedCity: ['city', 'district'].includes(one.kind) && isCityCalled(one, query.q),
+        })),
+    },
+    {
+      post: (message) => port.postMessage(message),
+      on: (hear) => port.on('message', hear),
+      timeout: -1,
+    },
+  );
+  await ask.update();
 
   async function takeInChanges(): Promise<void> {
     const latest = await readVenueRevision(db);
     if (latest === revision) return;
-    await index.update(forIndex(readChangedVenues(db, revision)));
+    changes = forIndex(readChangedVenues(db, revision));
+    await ask.update();
     revision = latest;
   }
 
@@ -58,18 +97,14 @@ export async function openVenueSearch({ db, log }: { db: Db; log: Logger }): Pro
     return waiting;
   }
 
-  const closing = new AbortController();
-  const poll = setInterval(() => {
-    void catchUp();
-    void index.prepare(closing.signal);
-  }, POLL_MS).unref();
+  const poll = setInterval(() => void catchUp(), POLL_MS).unref();
   return {
-    index,
+    ask,
     catchUp,
-    close() {
+    async close() {
       clearInterval(poll);
-      closing.abort();
-      return running;
+      await running;
+      await stop();
     },
   };
 }

@@ -6,7 +6,6 @@ import { metresTo } from '@pet-friends/core/outline';
 import { isPetFriendly } from '@pet-friends/core/venue-kinds';
 import { openStatusOf, weekHoursOf } from '@/search/hours/venue-hours';
 import { joinParts, type IndexedVenue } from '@/search/indexed-venue';
-import type { VenueIndex } from '@/search/venue-index';
 import {
   membersSayNo,
   standingFacts,
@@ -14,6 +13,7 @@ import {
   standingSeasons,
 } from '@/services/venues/standing';
 import type { StoredVenue } from '@/services/venues/stored-venue';
+import type { SearchCalls } from './thread/calls';
 
 /** All that search knows of a venue, with members' votes counted in. */
 export function toIndexedVenue(venue: StoredVenue): IndexedVenue {
@@ -69,12 +69,16 @@ export function toIndexedVenue(venue: StoredVenue): IndexedVenue {
 }
 
 /** With its hours for the week that starts at `at`. The venue need not be active. */
-export function toKeptVenue(index: VenueIndex, venue: StoredVenue, at: number): KeptVenue {
+export async function toKeptVenue(
+  ask: SearchCalls,
+  venue: StoredVenue,
+  at: number,
+): Promise<KeptVenue> {
   const parts = toIndexedVenue(venue);
   return joinParts(parts, {
     timeZone: venue.timeZone,
     hours: weekHoursOf(venue, at),
-    welcomingBranches: index.welcomingBranches(parts),
+    welcomingBranches: await ask.welcomingBranches(parts),
   });
 }
 

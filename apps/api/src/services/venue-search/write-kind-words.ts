@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { keysOf, type KindWords } from '@pet-friends/core/kind-words';
 import type { VenueKind } from '@pet-friends/core/venue-kinds';
 import { countries } from 'countries-list';
-import type { KindWordList } from './kind-words';
+import type { KindWordList } from './thread/kind-words';
 
 // Run by the build. The words are those of OpenStreetMap's iD editor, which has a name and some
 // search terms for each kind of thing on the map, in over a hundred languages.

@@ -15,13 +15,13 @@ function recordOf(venue: StoredVenue, fact: DogFact): FactAccount['recorded'] {
   return { value, source, at: toIsoOrNull(at) };
 }
 
-export function toProfileWithoutVotes(
+export async function toProfileWithoutVotes(
   { venueSearch }: Context,
   venue: StoredVenue,
   at: number,
-): Omit<VenueProfile, 'facts'> {
+): Promise<Omit<VenueProfile, 'facts'>> {
   return {
-    ...toKeptVenue(venueSearch.index, venue, at),
+    ...(await toKeptVenue(venueSearch.ask, venue, at)),
     website: venue.website,
     status: venue.status,
     source: venue.source,
@@ -36,7 +36,7 @@ export async function prepareProfiles(
   viewerId: string,
   venueIds: string[],
   at: number,
-): Promise<(venue: StoredVenue) => VenueProfile> {
+): Promise<(venue: StoredVenue) => Promise<VenueProfile>> {
   const { db } = context;
   const tallies = await tallyVotes(votesInForce(db, venueIds));
   const ownVoices = await votesInForce(db, venueIds)
@@ -59,5 +59,8 @@ export async function prepareProfiles(
     }));
   }
 
-  return (venue) => ({ ...toProfileWithoutVotes(context, venue, at), facts: accountsOf(venue) });
+  return async (venue) => ({
+    ...(await toProfileWithoutVotes(context, venue, at)),
+    facts: accountsOf(venue),
+  });
 }

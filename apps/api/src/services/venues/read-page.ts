@@ -26,7 +26,7 @@ export async function readSharedVenue(
 ): Promise<SharedVenue> {
   const at = askedInstant(askedAt, context.now());
   const venue = await requireVenue(context.db, id);
-  const profile = inSeason(toProfileWithoutVotes(context, venue, at), at);
+  const profile = inSeason(await toProfileWithoutVotes(context, venue, at), at);
   return { ...profile, open: openUnlessClosedDown(venue, at) };
 }
 
@@ -48,7 +48,7 @@ export async function readFullVenue(
     readPhotoPage(db, viewerId, id, FIRST_PHOTOS),
   ]);
   return {
-    ...inSeason(toProfile(venue), at),
+    ...inSeason(await toProfile(venue), at),
     open: openUnlessClosedDown(venue, at),
     saved,
     ownRating,

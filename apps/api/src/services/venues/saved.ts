@@ -53,5 +53,6 @@ export async function listSavedVenues(
   const ids = rows.map(({ venueId }) => venueId);
   const stored = await readVenues(db, ids);
   const toProfile = await prepareProfiles(context, userId, ids, now());
-  return { venues: ids.flatMap((id) => stored.get(id) ?? []).map(toProfile), nextCursor };
+  const venues = await Promise.all(ids.flatMap((id) => stored.get(id) ?? []).map(toProfile));
+  return { venues, nextCursor };
 }

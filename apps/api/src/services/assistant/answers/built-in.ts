@@ -19,7 +19,7 @@ const FROM_OWN_DATA: Record<OwnData, (visit: Visit) => Answer | Promise<Answer>>
 /** From fixed sentences and the app's own data, so it cannot make up a fact or a dose. */
 export async function answerByRules(visit: Visit, verdict: Verdict): Promise<Answer> {
   if (verdict.level === 'unknown') {
-    const advice = verdict.ifHabit && answerFromGuide(visit, verdict.ifHabit).text;
+    const advice = verdict.ifHabit && (await answerFromGuide(visit, verdict.ifHabit)).text;
     return admitIgnorance(visit, advice && `If your dog is well, this may help. ${advice}`);
   }
   if (verdict.level !== 'everyday') return adviseVet(visit, verdict);

@@ -90,7 +90,7 @@ function dogsMeant(visit: Visit): PublicDog[] {
   });
 }
 
-export function answerFromGuide(visit: Visit, entry: GuideEntry): Answer {
+export async function answerFromGuide(visit: Visit, entry: GuideEntry): Promise<Answer> {
   const dogs = dogsMeant(visit);
   if (entry === CARE.Exercise && dogs.length > 0)
     return { text: dogs.map((dog) => exerciseFor(dog, visit)).join('\n\n') };
@@ -102,6 +102,6 @@ export function answerFromGuide(visit: Visit, entry: GuideEntry): Answer {
   const texts = arePuppies.map((isPuppy) => (isPuppy && entry.forPuppy) || entry.answer);
   const text = [...new Set(texts)].join('\n\n');
   if (!entry.isHealth) return { text };
-  const vets = pointToVets(visit, 1);
+  const vets = await pointToVets(visit, 1);
   return vets.venueIds ? { ...vets, text } : { text, isFree: true };
 }

@@ -11,8 +11,6 @@ import {
 } from '@pet-friends/core/venue-filters';
 import type { FollowUp, Intent } from '@/services/assistant/reading/intent';
 import { outingTimeIn } from '@/services/assistant/reading/outing-time';
-import { listVenues } from '@/services/venue-search/answers';
-import { readText } from '@/services/venue-search/queries';
 import { localeAt } from '@/services/venues/locale';
 import { admitIgnorance, pointToVets } from './vets';
 import type { Answer, KeptSearch, Visit } from './visit';
@@ -27,9 +25,9 @@ export function sizeToFit(dogs: PublicDog[]): DogSize | undefined {
 }
 
 /** What Discover's own reading makes of "near Salzburg". */
-export async function locate({ context, from }: Visit, name: string): Promise<KeptSearch['near']> {
+export function locate({ context, from }: Visit, name: string): Promise<KeptSearch['near']> {
   const query = { ...(from ?? { lat: 0, lon: 0 }), radius: DEFAULT_RADIUS_M, at: context.now() };
-  return (await readText(context, { ...query, q: `near ${name}` })).location;
+  return context.venueSearch.ask.location({ ...query, q: `near ${name}` });
 }
 
 /** Open ones first, then the others, from the smallest radius that holds any. */
@@ -49,7 +47,7 @@ export async function findVenues(
   const passes: VenueFilters[] = mustBeOpen ? [{ openNow: true }] : [{ openNow: true }, {}];
   for (const radius of search.radius ? [Math.min(search.radius, MAX_RADIUS_M)] : RADII_M) {
     const found = await Promise.all(
-      passes.map((pass) => listVenues(context, { ...query, ...pass, radius }, 2 * SHOWN)),
+      passes.map((pass) => context.venueSearch.ask.list({ ...query, ...pass, radius }, 2 * SHOWN)),
     );
     const venues = [
       ...new Map(
@@ -104,7 +102,7 @@ async function findCloser(
     at: search.at ?? context.now(),
     dogSize: sizeToFit(question.dogs),
   };
-  const nearest = await listVenues(context, { ...query, radius: MAX_RADIUS_M }, SHOWN);
+  const nearest = await context.venueSearch.ask.list({ ...query, radius: MAX_RADIUS_M }, SHOWN);
   const shownAt = nearest.findIndex(({ id }) => id === shownIds[0]);
   const closer = shownAt < 0 ? nearest : nearest.slice(0, shownAt);
   const [first] = nearest;
@@ -170,7 +168,7 @@ export async function answerWithVenues(
     return admitIgnorance(visit, `I know of no street or town called “${request.location}”.`);
   const origin = near ?? from;
   if (sort === 'vet') {
-    const vets = pointToVets(visit, SHOWN, origin);
+    const vets = await pointToVets(visit, SHOWN, origin);
     const text = `${vets.text} For anything about your dog’s health, consult a veterinarian.`;
     return { ...vets, text, search: { sort, conditions: [], mustBeOpen: false, near } };
   }

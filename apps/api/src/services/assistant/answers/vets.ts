@@ -1,6 +1,5 @@
 import type { LatLon } from '@pet-friends/core/distance';
 import type { Concern } from '@/services/assistant/reading/triage';
-import { listEmergencyVets } from '@/services/venue-search/answers';
 import type { Answer, Visit } from './visit';
 
 const ADVICE: Record<Concern['level'], string> = {
@@ -16,9 +15,14 @@ export const ABILITIES =
   'I can find places, plan a walk, tell you about your walks and answer everyday questions about dogs, in English.';
 
 /** The vets that lead the emergency list, which holds no sample, and a sentence about them. */
-export function pointToVets(visit: Visit, count = 3, from: LatLon | null = visit.from): Answer {
+export async function pointToVets(
+  visit: Visit,
+  count = 3,
+  from: LatLon | null = visit.from,
+): Promise<Answer> {
   const { context } = visit;
-  const vets = from ? listEmergencyVets(context, from, context.now()).slice(0, count) : [];
+  const all = from ? await context.venueSearch.ask.emergencyVets(from, context.now()) : [];
+  const vets = all.slice(0, count);
   const [first] = vets;
   const venueIds = vets.map(({ id }) => id);
   if (!first) {
@@ -35,8 +39,12 @@ export function pointToVets(visit: Visit, count = 3, from: LatLon | null = visit
 }
 
 /** The vet comes first, whatever else there is to say. */
-export function adviseVet(visit: Visit, { level, warnings }: Concern, then?: string): Answer {
-  const vets = pointToVets(visit, level === 'unknown' ? 1 : 3);
+export async function adviseVet(
+  visit: Visit,
+  { level, warnings }: Concern,
+  then?: string,
+): Promise<Answer> {
+  const vets = await pointToVets(visit, level === 'unknown' ? 1 : 3);
   const advice = [ADVICE[level], ...warnings, vets.text].join(' ');
   return { ...vets, text: then ? `${advice}\n\n${then}` : advice, isUrgent: level === 'urgent' };
 }
@@ -44,6 +52,6 @@ export function adviseVet(visit: Visit, { level, warnings }: Concern, then?: str
 export function admitIgnorance(
   visit: Visit,
   admission = `I did not understand your question. ${ABILITIES}`,
-): Answer {
+): Promise<Answer> {
   return adviseVet(visit, { level: 'unknown', warnings: [] }, admission);
 }

@@ -4,7 +4,6 @@ import { DEFAULT_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { instantAt, localTimeAt } from '@pet-friends/core/zoned-time';
 import { mentions } from '@/services/assistant/reading/phrases';
 import { radiusIn } from '@/services/assistant/reading/venue-request';
-import { listVenues } from '@/services/venue-search/answers';
 import { readTodaysProgress } from '@/services/walks/goal';
 import { listWalks, sumUpWalks } from '@/services/walks/history';
 import { counted, exerciseLimit } from './dogs';
@@ -114,8 +113,7 @@ export async function planWalk(visit: Visit): Promise<Answer> {
     at: context.now(),
   };
   const parks = from
-    ? await listVenues(
-        context,
+    ? await context.venueSearch.ask.list(
         { ...from, ...query, radius: Math.min(DEFAULT_RADIUS_M, metres / 2) },
         PARKS_WEIGHED,
       )

@@ -6,7 +6,7 @@ import { AreaPacker } from '@pet-friends/core/venue-area';
 import { DEFAULT_RADIUS_M, MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { VENUE_CATEGORIES } from '@pet-friends/core/venue-kinds';
 import { takeBreaks, type Hit } from '@/search/venue-index';
-import type { Context } from '@/services/context';
+import type { SearchContext } from './context';
 import { kindWordsFor } from './kind-words';
 
 /** The phone asks from the centre of a 1 km cell, and may stand in its corner. */
@@ -23,10 +23,11 @@ function reachBefore(hit: Hit | undefined, otherwise: number): number {
 
 /** The venues around a position, banned ones included, for the phone to search by itself. */
 export async function readArea(
-  { venueSearch: { index }, now }: Context,
+  { index }: SearchContext,
   { lat, lon, lang }: LatLon & { lang?: string },
+  at: number,
 ): Promise<VenueArea> {
-  const [centre, at] = [{ lat, lon }, now()];
+  const centre = { lat, lon };
   const breakIfDue = takeBreaks();
   const packer = new AreaPacker<KeptVenue>();
   const packed = new Set<number>();

@@ -6,11 +6,11 @@ import { metresBetween, type LatLon } from '@pet-friends/core/distance';
 import { understand } from '@pet-friends/core/run-search';
 import { DEFAULT_RADIUS_M, MAX_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { findWaysOut } from '@pet-friends/core/ways-out';
-import type { Hit, VenueIndex } from '@/search/venue-index';
-import { citiesAround } from '@/services/cities/city-list';
-import type { Context } from '@/services/context';
+import type { Hit } from '@/search/venue-index';
+import type { Query } from '../queries';
+import type { SearchContext } from './context';
 import { countMatches } from './answers';
-import { NO_TEXT, readText, type Query } from './queries';
+import { NO_TEXT, readText } from './read-text';
 
 const VENUES_TRIED = 50;
 /** Fewer venues than this within a city's reach are strays, not coverage. */
@@ -18,11 +18,11 @@ const VENUES_OF_A_TOWN = 5;
 const CITY_REACH_M = 30_000;
 
 /** For someone with no venue within 50 km: the main town of the nearest region that has venues. */
-function nearestCoveredCity(
-  index: VenueIndex,
+async function nearestCoveredCity(
+  { index, server }: SearchContext,
   from: LatLon,
   at: number,
-): (City & { distanceM: number }) | null {
+): Promise<(City & { distanceM: number }) | null> {
   // Once there are real venues, nobody is sent abroad to look at samples.
   const hasOnlySamples = index.census().venues === 0;
   const nearest = (
@@ -45,7 +45,7 @@ function nearestCoveredCity(
     (venue) => nearest(venue, CITY_REACH_M, VENUES_OF_A_TOWN).length === VENUES_OF_A_TOWN,
   );
   for (const venue of [...inCompany, ...venues]) {
-    const city = citiesAround(venue, CITY_REACH_M).find(
+    const city = (await server.citiesAround(venue, CITY_REACH_M)).find(
       (one) => nearest(one, DEFAULT_RADIUS_M, 1).length > 0,
     );
     if (city) return { ...city, distanceM: Math.round(metresBetween(from, city)) };
@@ -54,15 +54,15 @@ function nearestCoveredCity(
 }
 
 export async function readWaysOut(
-  context: Context,
+  context: SearchContext,
   query: Query,
 ): Promise<OutputOf<typeof venueSearchEndpoints.waysOut>> {
-  const { index } = context.venueSearch;
+  const { index } = context;
   const text = await readText(context, query);
   return {
     waysOut: findWaysOut(query, (changed) =>
       countMatches(index, understand(index, changed, changed.q ? text : NO_TEXT)),
     ),
-    nearestCity: nearestCoveredCity(index, text.location ?? query, query.at),
+    nearestCity: await nearestCoveredCity(context, text.location ?? query, query.at),
   };
 }

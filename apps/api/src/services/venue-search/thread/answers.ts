@@ -1,5 +1,4 @@
 import type { OutputOf } from '@pet-friends/contracts/declare';
-import type { PageQuery } from '@pet-friends/contracts/fields';
 import type {
   EmergencyVet,
   ListedVenue,
@@ -13,21 +12,22 @@ import { attempt } from '@pet-friends/core/run-search';
 import type { Search } from '@pet-friends/core/search-criteria';
 import { shelfOf, type ShelfQuery } from '@pet-friends/core/shelf';
 import type { Hit, VenueIndex } from '@/search/venue-index';
-import type { Context } from '@/services/context';
-import { cutPage, readCursor } from '@/services/paging';
+import { cutPage, type ListPosition } from '@/services/cursors';
 import { venueIdOf, venueNumberOf } from '@/services/venues/stored-venue';
-import { readSearch, type Query } from './queries';
+import type { Query } from '../queries';
+import type { SearchContext } from './context';
+import { readSearch } from './read-text';
 
 // Every answer here comes from the index alone, whatever state the database is in.
 
-/** A page of `GET /venues`, as JSON. */
+/** A page of `GET /venues`, in the form of `listJson`, as the one item of a list. */
 export async function venuePageJson(
-  context: Context,
+  context: SearchContext,
   query: Query,
-  { limit, cursor }: PageQuery,
-): Promise<Buffer> {
-  const { index } = context.venueSearch;
-  const last = readCursor(cursor);
+  limit: number,
+  last?: ListPosition,
+): Promise<string[]> {
+  const { index } = context;
   const after = last && { millimetres: last[0], number: venueNumberOf(last[1]) ?? 0 };
   const search = await readSearch(context, query);
   let hits: Hit[] = [];
@@ -46,16 +46,16 @@ export async function venuePageJson(
     understood: search.understood,
     furtherOff: furtherOff.length > 0 ? index.listed(furtherOff, query.at) : [],
   };
-  return index.listJson('{"venues":', rows, `,${JSON.stringify(rest).slice(1)}`, query.at);
+  return [index.listJson('{"venues":', rows, `,${JSON.stringify(rest).slice(1)}`, query.at)];
 }
 
 /** The first venues of a search, for other services. */
 export async function listVenues(
-  context: Context,
+  context: SearchContext,
   query: Query,
   limit: number,
 ): Promise<ListedVenue[]> {
-  const { index } = context.venueSearch;
+  const { index } = context;
   const { criteria } = attempt(index, await readSearch(context, query));
   return criteria ? index.listed(index.nearest(criteria, limit), query.at) : [];
 }
@@ -66,16 +66,16 @@ export function countMatches(index: VenueIndex, search: Search): number {
   return total;
 }
 
-export async function countVenues(context: Context, query: Query): Promise<number> {
-  return countMatches(context.venueSearch.index, await readSearch(context, query));
+export async function countVenues(context: SearchContext, query: Query): Promise<number> {
+  return countMatches(context.index, await readSearch(context, query));
 }
 
 export async function mapVenues(
-  context: Context,
+  context: SearchContext,
   query: Query,
   view: MapView,
 ): Promise<OutputOf<typeof venueSearchEndpoints.map>> {
-  const { index } = context.venueSearch;
+  const { index } = context;
   const search = await readSearch(context, query);
   const { criteria } = attempt(index, search);
   const map = criteria
@@ -84,12 +84,12 @@ export async function mapVenues(
   return { ...map, understood: search.understood };
 }
 
-export function listShelf({ venueSearch: { index } }: Context, query: ShelfQuery): ListedVenue[] {
+export function listShelf({ index }: SearchContext, query: ShelfQuery): ListedVenue[] {
   return index.listed(shelfOf(index, query), query.at);
 }
 
 export function listEmergencyVets(
-  { venueSearch: { index } }: Context,
+  { index }: SearchContext,
   from: LatLon,
   at: number,
 ): EmergencyVet[] {
