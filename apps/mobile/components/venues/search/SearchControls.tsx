@@ -43,7 +43,7 @@ export function SearchControls({
 
   const understood = (hasText && list.answer?.understood) || NOTHING;
   const located = understood.find(({ location }) => location);
-  const withoutLocation = list.isAwaited ? undefined : located?.textWithout;
+  const withoutLocation = located?.textWithout;
   useEffect(() => useSearchText.setState({ withoutLocation }), [withoutLocation, located]);
   useEffect(() => {
     // Only a new text takes the zone away again, since the zone changes what is asked.
