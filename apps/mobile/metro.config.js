@@ -1,6 +1,7 @@
 /* global __dirname */
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro reads this as CommonJS
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro reads this as CommonJS */
 const { getDefaultConfig } = require('expo/metro-config');
+const { version } = require('../../package.json');
 
 // Metro bundles all that a module imports. These would add over 120 KB, gzipped, that never runs.
 const LEFT_OUT = [
@@ -25,6 +26,9 @@ const LEFT_OUT = [
 ];
 
 const config = getDefaultConfig(__dirname);
+
+// The browser build has the version written into a module that Metro would keep from the last release.
+config.cacheVersion = version;
 
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   LEFT_OUT.some(
