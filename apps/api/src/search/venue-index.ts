@@ -4,17 +4,17 @@ import { venuesWhere, type Criteria, type VenueFinder } from '@pet-friends/core/
 import type { LatLon } from '@pet-friends/core/distance';
 import type { MapView } from '@pet-friends/core/pin-grid';
 import { MapMaker, type VenueMap } from '@pet-friends/core/venue-map';
-import { chainOf } from './index/census';
 import { Counter, Everything, Nearest, type Hit, type Position } from './index/collectors';
 import { Holdings } from './index/holdings';
 import { listJson } from './index/list-json';
 import { CHAIN, EXTENT, HOURS, RATING_COUNT, TRAITS, type RowRef, type Rows } from './index/rows';
 import { scan } from './index/scan';
 import { positionOf } from './index/sphere';
-import { joinParts, type IndexedVenue } from './indexed-venue';
+import { joinParts, type Traits } from './indexed-venue';
 import type { VenueChange } from './packed-venue';
 
 export { takeBreaks } from './index/breaks';
+export { chainOf } from './index/census';
 export type { Hit };
 
 /** Every active venue, in memory. It knows nothing of the database, so no answer waits for that. */
@@ -93,8 +93,8 @@ export class VenueIndex implements VenueFinder<Hit> {
   }
 
   /** The hint for a venue whose own policy is unknown. */
-  welcomingBranches(venue: IndexedVenue): number | undefined {
-    return this.holdings.census.hintFor(chainOf(venue), venue.traits);
+  welcomingBranches(chain: number, traits: Traits): number | undefined {
+    return this.holdings.census.hintFor(chain, traits);
   }
 
   /** That of the nearest venue within a radius. */

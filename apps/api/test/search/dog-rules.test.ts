@@ -49,7 +49,7 @@ test("a seasonal ban holds on its dates, by the venue's clock", async () => {
   expect(await names({ at: during })).toEqual([]);
   expect(await names({ at: during, q: 'seewiese', dogs: 'confirmed' })).toEqual([]);
   expect((await search({ at: during, q: 'seewiese' })).venues).toMatchObject([
-    { dogPolicy: 'no', petFriendly: false },
+    { dogPolicy: 'no', petFriendly: false, offSeason: { dogPolicy: 'welcome' } },
   ]);
 });
 

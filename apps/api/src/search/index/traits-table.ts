@@ -1,4 +1,4 @@
-import { venueTraits } from '@pet-friends/contracts/venue-cards';
+import { venueSummary, venueTraits } from '@pet-friends/contracts/venue-cards';
 import { inSeason } from '@pet-friends/core/in-season';
 import type { VenueKind } from '@pet-friends/core/venue-kinds';
 import { z } from 'zod';
@@ -6,7 +6,7 @@ import type { Traits } from '../indexed-venue';
 import { TextStore } from './text-store';
 import { decodeTraits } from './traits-code';
 
-const allowTraits = z.compile(venueTraits);
+const allowTraits = z.compile(venueTraits.extend({ offSeason: venueSummary.shape.offSeason }));
 
 /** Their piece of a list item. */
 export function traitsJson(traits: Traits): string {

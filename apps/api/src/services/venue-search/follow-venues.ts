@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import type { CityMap } from '@/city-map/city-map';
 import type { Db } from '@/db/database';
 import { packVenue, type VenueChange } from '@/search/packed-venue';
+import { takeBreaks } from '@/search/venue-index';
 import { citiesAround, isCityCalled } from '@/services/cities/city-list';
 import { readChangedVenues, readVenueRevision } from '@/services/venues/changes';
 import { timeZoneAt } from '@/services/venues/locale';
@@ -29,15 +30,19 @@ export interface VenueSearch {
 export async function* forIndex(
   pages: AsyncIterable<StoredVenue[]>,
 ): AsyncGenerator<VenueChange[], undefined> {
+  const breakIfDue = takeBreaks();
   for await (const page of pages) {
-    yield page.map((venue) =>
-      venue.status === 'active' ? packVenue(toIndexedVenue(venue)) : [venue.number],
-    );
+    const changes: VenueChange[] = [];
+    for (const venue of page) {
+      changes.push(venue.status === 'active' ? packVenue(toIndexedVenue(venue)) : [venue.number]);
+      if (changes.length % 64 === 0) await breakIfDue();
+    }
+    yield changes;
   }
 }
 
 /** The index has a thread of its own, so that a search and its HTTP use a core each. */
-async function startThread(): Promise<{ port: Worker | MessagePort; stop(): unknown }> {
+async function startThread(log: Logger): Promise<{ port: Worker | MessagePort; stop(): unknown }> {
   if (import.meta.filename.endsWith('.ts')) {
     // From the source, a thread would cost each test a second, so there only the messages are real.
     const { port1, port2 } = new MessageChannel();
@@ -47,6 +52,10 @@ async function startThread(): Promise<{ port: Worker | MessagePort; stop(): unkn
   const thread = new Worker(join(import.meta.dirname, 'search-thread.mjs'), {
     resourceLimits: { maxYoungGenerationSizeMb: 24 },
   });
+  thread.once('error', (err) => {
+    log.fatal({ err }, 'The search thread failed');
+    process.exit(1);
+  });
   return { port: thread, stop: () => thread.terminate() };
 }
 
@@ -54,10 +63,11 @@ async function startThread(): Promise<{ port: Worker | MessagePort; stop(): unkn
 export async function openVenueSearch(db: Db, cityMap: CityMap, log: Logger): Promise<VenueSearch> {
   let revision = await readVenueRevision(db);
   let changes = forIndex(readActiveVenues(db));
-  const { port, stop } = await startThread();
+  let reading: Promise<IteratorResult<VenueChange[], undefined>> | undefined;
+  const { port, stop } = await startThread(log);
   const ask: SearchCalls = createBirpc<SearchCalls, ServerCalls>(
     {
-      nextChanges: async () => (await changes.next()).value,
+      nextChanges: async () => (await (reading = changes.next())).value,
       timeZoneAt: async (position) => timeZoneAt(position),
       citiesAround: async (centre, metres) => citiesAround(centre, metres),
       suggestLocations: async (query) =>
@@ -72,13 +82,16 @@ export async function openVenueSearch(db: Db, cityMap: CityMap, log: Logger): Pr
       timeout: -1,
     },
   );
-  await ask.update();
+
+  // An error loses its class and code between threads, so a failed read is thrown as it was here.
+  const update = (): Promise<void> => ask.update().finally(() => reading);
+  await update();
 
   async function takeInChanges(): Promise<void> {
     const latest = await readVenueRevision(db);
     if (latest === revision) return;
     changes = forIndex(readChangedVenues(db, revision));
-    await ask.update();
+    await update();
     revision = latest;
   }
 

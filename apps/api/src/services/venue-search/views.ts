@@ -6,6 +6,7 @@ import { metresTo } from '@pet-friends/core/outline';
 import { isPetFriendly } from '@pet-friends/core/venue-kinds';
 import { openStatusOf, weekHoursOf } from '@/search/hours/venue-hours';
 import { joinParts, type IndexedVenue } from '@/search/indexed-venue';
+import { chainOf } from '@/search/venue-index';
 import {
   membersSayNo,
   standingFacts,
@@ -78,7 +79,7 @@ export async function toKeptVenue(
   return joinParts(parts, {
     timeZone: venue.timeZone,
     hours: weekHoursOf(venue, at),
-    welcomingBranches: await ask.welcomingBranches(parts),
+    welcomingBranches: await ask.welcomingBranches(chainOf(parts), parts.traits),
   });
 }
 

@@ -3,7 +3,7 @@ import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import { venuesWhere } from '@pet-friends/core/criteria';
 import type { LatLon } from '@pet-friends/core/distance';
 import { createBirpc } from 'birpc';
-import type { IndexedVenue } from '@/search/indexed-venue';
+import type { Traits } from '@/search/indexed-venue';
 import type { VenueChange } from '@/search/packed-venue';
 import { VenueIndex } from '@/search/venue-index';
 import type { Query } from '../queries';
@@ -48,8 +48,8 @@ const CALLS = {
     area: { from: LatLon; radius: number; at: number },
     limit: number,
   ): ListedVenue[] => index.listed(index.nearest(venuesWhere(area), limit), area.at),
-  welcomingBranches: ({ index }: SearchContext, venue: IndexedVenue) =>
-    index.welcomingBranches(venue),
+  welcomingBranches: ({ index }: SearchContext, chain: number, traits: Traits) =>
+    index.welcomingBranches(chain, traits),
   census: ({ index }: SearchContext) => index.census(),
   update: ({ index, server }: SearchContext) => index.update(changesFrom(server)),
 };
