@@ -32,7 +32,10 @@ async function populate(server: ServerProcess) {
   );
   const friendshipId = await makeFriends(members[0]!, members[1]!);
   // So that no midnight resets the count of likes.
-  await server.db.updateTable('usageCounters').set({ resetsAt: Date.now() + DAY_MS }).execute();
+  await server.db
+    .updateTable('usageCounters')
+    .set({ resetsAt: Date.now() + DAY_MS })
+    .execute();
   const others = Array.from({ length: DOGS_TO_LIKE }, (_, n) => owner(server, `other${n}`));
   const dogIds = (await Promise.all(others)).map(({ dog }) => dog.id);
   return { members, targets: { friendshipId, dogIds, postIds: [] } };
