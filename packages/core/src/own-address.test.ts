@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addressInUsername, spellsAddress } from './own-address';
+import { addressFinder, addressInUsername } from './own-address';
 
 test.each([
   ['ada.lane_example.com', 'whole'],
@@ -44,7 +44,7 @@ test.each([
   ['Gmail: ada', 'ada@gmail.com'],
   ['jorg at uni-bonn', 'jörg@cs.uni-bonn.de'],
 ])('%j spells %s', (text, address) => {
-  expect(spellsAddress(text, address)).toBe(true);
+  expect(addressFinder(address)(text)).toBe(true);
 });
 
 test.each([
@@ -55,5 +55,12 @@ test.each([
   ['Wears a lab coat', 'a@b.co'],
   ['From Canada. Gmail is no use to a dog', 'ada@gmail.com'],
 ])('%j does not spell %s', (text, address) => {
-  expect(spellsAddress(text, address)).toBe(false);
+  expect(addressFinder(address)(text)).toBe(false);
+});
+
+// Each "dot" can be letters or a gap, so a search that tried one reading after another would not end.
+test('a name made of the words for signs is told from a text full of them', () => {
+  const spellsOwn = addressFinder(`${'dot'.repeat(50)}x@example.org`);
+  expect(spellsOwn('dot'.repeat(100))).toBe(false);
+  expect(spellsOwn(`${'dot'.repeat(90)} x at example`)).toBe(true);
 });

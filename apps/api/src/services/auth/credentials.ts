@@ -1,4 +1,4 @@
-import { addressInUsername, spellsAddress } from '@pet-friends/core/own-address';
+import { addressFinder, addressInUsername } from '@pet-friends/core/own-address';
 import type { Updateable } from 'kysely';
 import type { Db, Trx } from '@/db/database';
 import { rewriteTable } from '@/db/rewrite-table';
@@ -61,7 +61,7 @@ export async function compareWithAddress(
 /** A test of whether a text spells the member's address, in whatever way. */
 export async function ownAddressFinder(db: Db, userId: string): Promise<(text: string) => boolean> {
   const address = await addressOf(db, userId);
-  return (text) => address !== null && spellsAddress(text, address);
+  return address === null ? () => false : addressFinder(address);
 }
 
 export async function countCredentials(db: Db): Promise<number> {

@@ -1,6 +1,6 @@
 import { ADDRESS_IN_DOG_TEXT, type DogFields } from '@pet-friends/contracts/dogs';
 import { containsEmailAddress, maskEmailAddresses } from '@pet-friends/core/email-address';
-import { addressInUsername, spellsAddress } from '@pet-friends/core/own-address';
+import { addressFinder, addressInUsername } from '@pet-friends/core/own-address';
 import type { Db } from '@/db/database';
 import { fieldError } from '@/services/app-error';
 import { ownAddressFinder } from '@/services/auth/credentials';
@@ -28,7 +28,7 @@ export async function refuseAddressOnProfile(db: Db, userId: string, email: stri
   if (username !== null && addressInUsername(username, email) === 'whole')
     throw fieldError('email', 'Your username spells out this address. Change the username first.');
   const dogs = await readDogRows(db, userId);
-  if (dogs.some((dog) => DOG_TEXTS.some((name) => spellsAddress(dog[name], email))))
+  if (dogs.flatMap((dog) => DOG_TEXTS.map((name) => dog[name])).some(addressFinder(email)))
     throw fieldError('email', 'Your dog’s profile spells out this address. Take it out first.');
 }
 
