@@ -121,8 +121,6 @@ export async function listReports(
   );
   const present = await readPresentContent(db, rows);
   const reports = rows.map(async (row) => ({
-    ...toReport(row),
-    ...contentOf(row, present.get(`${row.targetType}:${row.targetId}`)),
     matter: row.matter,
     reporter: named(row.reporterId, row.reporterName),
     author: named(row.authorId, row.authorName),
@@ -138,6 +136,9 @@ export async function listReports(
             at: toIso(row.decidedAt),
             canUndo: row.undo !== null,
           },
+    // Last, since V8 is slow to add fields to an object that starts with a spread.
+    ...toReport(row),
+    ...contentOf(row, present.get(`${row.targetType}:${row.targetId}`)),
   }));
   return { reports: await Promise.all(reports), nextCursor };
 }

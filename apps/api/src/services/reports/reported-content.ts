@@ -40,10 +40,10 @@ const READERS: Record<Report['targetType'], Reader> = {
       .where('status', '!=', 'removed')
       .execute();
     return rows.map(({ status, mediaKeys, ...row }) => ({
-      ...row,
       mediaKeys: JSON.parse(mediaKeys) as string[],
       postId: row.id,
       hidden: status === 'hidden',
+      ...row,
     }));
   },
   comment: (db, ids) =>
@@ -60,10 +60,10 @@ const READERS: Record<Report['targetType'], Reader> = {
       .where('id', 'in', ids)
       .execute();
     return rows.map(({ name, breed, bio, photoKeys, ...row }) => ({
-      ...row,
       subject: `${name}, ${breed}`,
       text: bio,
       mediaKeys: JSON.parse(photoKeys) as string[],
+      ...row,
     }));
   },
   member: (db, ids) =>
@@ -118,5 +118,5 @@ export async function readContent(
   type: Report['targetType'],
   ids: string[],
 ): Promise<FoundContent[]> {
-  return (await READERS[type](db, ids)).map((found) => ({ ...NO_CONTENT, ...found }));
+  return (await READERS[type](db, ids)).map((found) => Object.assign({}, NO_CONTENT, found));
 }
