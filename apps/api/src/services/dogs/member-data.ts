@@ -1,7 +1,7 @@
 import type { dogRecords } from '@pet-friends/contracts/dogs';
 import type { z } from 'zod';
 import type { MemberData } from '@/services/account/member-data';
-import { deleteLikes } from './erasure';
+import { LIKE_BATCHES } from './erasure';
 import { readDogRows, toPublicDog } from './read-dogs';
 
 export const dogData: MemberData<z.output<typeof dogRecords>> = {
@@ -12,7 +12,7 @@ export const dogData: MemberData<z.output<typeof dogRecords>> = {
       dogs: rows.map((row) => ({ ...toPublicDog(row), isMatchActive: row.isMatchActive === 1 })),
     };
   },
-  batches: [deleteLikes],
+  batches: LIKE_BATCHES,
   async erase(trx, memberId) {
     await trx.deleteFrom('dogs').where('ownerId', '=', memberId).execute();
   },

@@ -12,7 +12,7 @@ import { purgeDeletedMedia } from '@/services/media/purge';
 import { holderOf, holdMedia, releaseMedia } from '@/services/media/uses';
 import { withMembersLocked } from '@/services/member-lock';
 import { refuseAddressInDog } from '@/services/members/own-address';
-import { deleteLikes } from './erasure';
+import { LIKE_BATCHES } from './erasure';
 import { dogsInMatch, listDogs, readDogRows, requireDog, type DogRow } from './read-dogs';
 
 /** Runs a change to a member's dogs under a lock, so that the dog limit is exact. */
@@ -121,7 +121,7 @@ async function makeRoomInMatch(
 }
 
 export async function removeDog(context: Context, caller: Caller, id: string): Promise<OwnDog> {
-  await inBatches(() => deleteLikes(context.db, caller.id, id));
+  for (const batch of LIKE_BATCHES) await inBatches(() => batch(context.db, caller.id, id));
   return changeDogs(context, caller, async (trx) => {
     const dog = await readOwnDog(trx, caller, id);
     await eraseDog(trx, id);
