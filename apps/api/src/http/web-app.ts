@@ -45,13 +45,16 @@ export async function serveWebApp(
     if (!page) return sendPage(request, reply);
     return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(page);
   });
+  const worker = await readFile(join(folder, 'service-worker.js'), 'utf8').then(
+    (script) => script.replace(POLICY_MARK, hash('sha256', tileOrigins.join())),
+    () => undefined,
+  );
   app.get('/service-worker.js', HIDDEN, async (_request, reply) => {
-    const worker = await readFile(join(folder, 'service-worker.js'), 'utf8').catch(() => undefined);
     if (!worker) return reply.callNotFound();
     return reply
       .type('text/javascript; charset=utf-8')
       .header('cache-control', 'no-cache')
-      .send(worker.replace(POLICY_MARK, hash('sha256', tileOrigins.join())));
+      .send(worker);
   });
   for (const name of TOP_FILES)
     app.get(`/${name}`, HIDDEN, (_request, reply) => reply.sendFile(name, folder));
