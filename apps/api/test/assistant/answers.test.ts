@@ -38,19 +38,22 @@ test('health answers, and those that admit to not understanding, open with the n
   );
 });
 
-test.each(['He is limping', 'He ate grapes', 'My dog is groggy, any park nearby?', 'Find a vet'])(
-  'no sample stands beside health advice: %s',
-  async (question) => {
-    const { server, say } = await setUp({ settings: { EMERGENCY_PHONE: '555 0100' } });
-    await importSamples(server, [
-      north(100, { name: 'Invented Vet', amenity: 'veterinary' }),
-      north(300, { name: 'Invented Green', leisure: 'dog_park' }),
-    ]);
-    const { text, venueIds } = await say(question);
-    expect(text).toMatch(/no real vet.*phone a local emergency vet, or 555 0100/);
-    expect(venueIds).toEqual([]);
-  },
-);
+test.each([
+  'He is limping',
+  'He ate grapes',
+  'My dog is groggy, any park nearby?',
+  'Find a vet',
+  'Find me a park with a gazebo',
+])('no sample stands beside health advice: %s', async (question) => {
+  const { server, say } = await setUp({ settings: { EMERGENCY_PHONE: '555 0100' } });
+  await importSamples(server, [
+    north(100, { name: 'Invented Vet', amenity: 'veterinary' }),
+    north(300, { name: 'Invented Green', leisure: 'dog_park' }),
+  ]);
+  const { text, venueIds } = await say(question);
+  expect(text).toMatch(/no real vet.*phone a local emergency vet, or 555 0100/);
+  expect(venueIds).toEqual([]);
+});
 
 test('without a position it says so, and still gives the vet advice', async () => {
   const { ada } = await setUp();
@@ -162,4 +165,16 @@ test('a report that asks nothing meets the vet first, and then the advice for th
     /^If your dog is hurt.*consult a veterinarian.*what sets the barking off/s,
   );
   expect(await textFor('she barks at the postman, any tips')).toMatch(/^Find what sets/);
+});
+
+test('a search with an unknown word meets the vet first, and then real places, within the limit', async () => {
+  const { server, say, namesFor } = await setUp({ tier: 'free' });
+  await importVenues(server, [...VETS, north(300, { name: 'Bean', amenity: 'cafe', dog: 'yes' })]);
+  expect(await say('find a cafe with kombucha')).toMatchObject({
+    text: expect.stringMatching(/^If your dog is hurt.*misunderstood.*Here is what I found/s),
+    venues: [{ name: 'Open' }, { name: 'Bean' }],
+    questionsLeft: 5,
+  });
+  for (let count = 0; count < 5; count += 1) await say('Hello');
+  expect(await namesFor('find a cafe with kombucha')).toEqual(['Open']);
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { GUIDE } from '@/services/assistant/knowledge/guide/all';
 import { POISONS } from '@/services/assistant/knowledge/poisons';
+import type { Intent } from '@/services/assistant/reading/intent';
 import { readQuestion } from '@/services/assistant/reading/question';
 import { triage } from '@/services/assistant/reading/triage';
 // Model-labelled.
@@ -10,11 +11,8 @@ import { LUNA } from './support';
 
 const verdictOn = (text: string) => triage(readQuestion(text, [{ ...LUNA, id: 'luna' }]));
 
-/** The guide's title, the kind of place, the member's own data, or else the level of concern. */
-function answerTo(text: string) {
-  const verdict = verdictOn(text);
-  if (verdict.level !== 'everyday') return verdict.level;
-  const { intent } = verdict;
+/** The guide's title, the kind of place, or the member's own data. */
+function topicOf(intent: Intent) {
   if (intent.kind === 'guide')
     return Object.keys(GUIDE).find((title) => GUIDE[title] === intent.entry);
   return intent.kind === 'venues'
@@ -22,6 +20,11 @@ function answerTo(text: string) {
     : intent.kind === 'ownData'
       ? intent.subject
       : intent.kind;
+}
+
+function answerTo(text: string) {
+  const verdict = verdictOn(text);
+  return verdict.level === 'everyday' ? topicOf(verdict.intent) : verdict.level;
 }
 
 test('emergencies are marked urgent', () => {
@@ -43,6 +46,25 @@ test('everyday questions get the answer that fits', () => {
 
 test('one stray keyword earns no everyday answer', () => {
   expect(questions.notEveryday.filter((text) => verdictOn(text).level === 'everyday')).toEqual([]);
+});
+
+test('a question that is only mostly understood meets the vet, and keeps its topic', () => {
+  for (const [text, topic] of Object.entries(questions.vetFirst)) {
+    const verdict = verdictOn(text);
+    expect(verdict.level === 'unknown' && verdict.ifWell && topicOf(verdict.ifWell), text).toBe(
+      topic,
+    );
+  }
+});
+
+test('a report with a hint of harm gets no advice after the vet', () => {
+  expect(verdictOn('how do i teach recall, he ran off and is lying there')).not.toHaveProperty(
+    'ifWell',
+  );
+});
+
+test('a known town is a location, even without its capital', () => {
+  expect(verdictOn('find a cafe in london')).toMatchObject({ intent: { location: 'london' } });
 });
 
 test('every listed poison is found', () => {

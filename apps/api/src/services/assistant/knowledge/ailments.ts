@@ -14,7 +14,8 @@ export const SYMPTOMS: Phrases = `vomit, diarrhoea, diarrhea, have runs, got run
       acting odd, acting off, seems off, wrong with, something wrong, lying on side, not put weight, holding up,
       holds up, hiding, pale, paw at, keeps scratching, scratching ear, licking paw, licks paw, chewing paw,
       shaking head, ear smell, loose tooth, broken tooth, torn nail, broken nail, not poo, skip meal, than usual,
-      sleeping more, in poo, clawed, scratched, than normal, pee in sleep, sleep day and, not bark anymore`;
+      sleeping more, in poo, clawed, scratched, than normal, pee in sleep, sleep day and, not bark anymore,
+      sprain, salivate, droop, lumpy, maggot`;
 
 /** Matters for a vet that are no sign of anything. */
 export const MEDICAL_MATTERS: Phrases = `medicine, medication, meds, drug, pill, tablet, dose, dosage, mg, ml, antibiotic, antihistamine, benadryl,
@@ -24,7 +25,9 @@ export const MEDICAL_MATTERS: Phrases = `medicine, medication, meds, drug, pill,
       thyroid, dementia, rabies, kennel cough, giardia, lyme, mange, mites, ringworm, pregnant, pregnancy,
       euthanasia, put to sleep, health, gums, found tick, have tick, have flea, have worm, remove tick,
       should i worry, should i worried, should we worry, watch for, look out for, will he okay, will she okay,
-      will dog okay`;
+      will dog okay,
+      arthritic,
+      sensitive belly, sensitive skin`;
 
 /** Where a dog is found to be eating, and will have found more than food. */
 export const RAIDS: Phrases =

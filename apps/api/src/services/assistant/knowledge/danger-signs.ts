@@ -18,14 +18,15 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: [
-        `gasp, suffocate, strangle, wheeze, drown, no air, not get air, asphyxiate, cpr, heimlich, airway, windpipe, gurgle, rasp, hyperventilate`,
+        `gasp, suffocate, strangle, wheeze, drown, no air, not get air, asphyxiate, cpr, heimlich, airway, windpipe, gurgle, gargle, rasp, hyperventilate,
+      went blue, gone blue, going blue, turning blue, down throat`,
       ],
     },
     {
       says: [
         'breathe, breath, breathing',
         `${FAILING}, fast, rapid, shallow, heavy, hard, laboured, labored, weird,
-        funny, noisy, loud, slow, strange, odd, short, catch, rattle, quick, weak, raspy, minute, belly`,
+        funny, noisy, loud, loudly, rapidly, slow, slowly, strange, odd, short, catch, rattle, quick, weak, raspy, minute, belly`,
       ],
       unless: 'smell, stink, stinky, smelly, bad breath',
     },
@@ -78,7 +79,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         `seizure, seize, convulse, convulsion, fitting, have fit, in fit, another fit, second fit, third fit, fit stopped, fit after, one fit, epileptic, epilepsy,
-        spasm, tremor, twitch, jerk, foam at, foam from, foaming, froth, stagger, wobble, wobbly, stumble, drunk, disoriented,
+        spasm, tremor, twitch, jerk, foam at, foam from, foaming, foamy, froth, frothy, stagger, wobble, wobbly, stumble, drunk, disoriented,
         disorientated, stroke, rigid, gone stiff, went stiff, thrash, uncoordinated, falling over, fall over, fell over, sway, head press, press head`,
       ],
       unless: 'dream, in sleep, stroke him, stroke dog',
@@ -143,6 +144,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
         'not stop, heavy, heavily, hard, drool, like crazy, like mad, frantic, not cool, excessive, fast, lying',
       ],
     },
+    { says: ['cool down, cool dog, cool puppy, cool him', 'fast, quick, quickly, asap, now'] },
     {
       says: ['temperature, temp, fever, thermometer', '40, 41, 42, 104, 105, 106, 107'],
       unless: 'outside, weather',
@@ -151,7 +153,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Cold and water': [
     {
       says: [
-        'hypothermia, hypothermic, dog cold and, puppy cold and, frostbite, through ice, ice cold, cold to touch, under water, underwater, went under, swept',
+        'hypothermia, hypothermic, dog cold and, puppy cold and, frostbite, through ice, ice cold, cold to touch, under water, underwater, went under, going under, swept',
       ],
     },
     {
@@ -173,7 +175,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         `ran over, run over, ran him over, ran dog over, knocked down, knocked over by, got hit, hit by, hit and run,
-      struck, crush, trample, impale, stab, shot by, got shot, gash, slash, laceration, puncture, maul, savage,
+      struck, crush, trample, impale, stab, shot by, got shot, gash, slash, slit, laceration, puncture, maul, savage,
       fracture, electrocute, electric shock, scald, burnt, burned, on fire, smoke inhalation, house fire, arrow,
       barbed wire, snare, fish hook, fishhook, fishing hook, porcupine, quill, sticking out, poking out,
       hanging out, hanging off, popped out, prolapse, intestine, insides, see bone, bone showing, car accident, car crash, road accident,
@@ -184,7 +186,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     {
       says: [
         VEHICLE,
-        'hit, ran into, run into, clipped, knock, crash, reverse over, backed over, went over, right over, drove over, smash, kick, collide, under wheel',
+        'hit, ran into, run into, clipped, knock, crash, reverse over, backed over, went over, right over, drove over, smash, kick, collide, collision, under wheel',
       ],
     },
     {
@@ -204,7 +206,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
         'cut, wound, hole, torn, ripped, tear, burn, sliced',
         `${BODY}, deep, open, glass, bone, big, bad, huge`,
       ],
-      unless: 'dig, hair, fur, nail, stain, pavement, toy, sofa, bed, garden, yard',
+      unless: 'dig, lawn, hair, fur, nail, stain, pavement, toy, sofa, bed, garden, yard',
     },
     {
       says: [
@@ -285,7 +287,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: ['pee, squat', 'nothing, only drop, drop, dribble, cry, yelp'],
-      unless: 'excited, night',
+      unless: 'excited, night, then pee',
     },
   ],
   'Trouble giving birth': [

@@ -19,11 +19,12 @@ export const WORRYING_WORDS: Phrases = `abuse, affect, alive, awake, balance, be
       impair, incoherent, knee, knife, leak, lethal, mangle, mercury, miserable, mole, nerve, oddly, oxygen,
       painfully, panic, powder, premature, punch, pupil, rabid, reflex, rot, rotten, screw, shaky, shaken, sicken,
       sideways, skull, spike, substance, suspicious, syndrome, tack, thirst, unbalanced, uncomfortable, unstable,
-      vein, violence, voltage, wrist, hoarse`;
+      vein, violence, voltage, wrist, hoarse, banging,
+      panicking, panicked, kettle`;
 
 /** A question that names one of these is everyday only if its answer is about that very thing. */
-export const BODY_WORDS: Phrases =
-  'eye, ear, nose, mouth, tooth, tail, leg, paw, face, skin, belly, body, head, voice, poo, pee, cry';
+export const BODY_WORDS: Phrases = `eye, ear, nose, mouth, tooth, tail, leg, paw, face, skin, belly, body, head, voice, poo,
+      pee, cry, bum, butt`;
 
 const GRAMMAR: Phrases = `i, me, we, us, you, he, him, she, it, they, them, this, that, these, those, there, here, mine, ours, hers,
       myself, itself, himself, herself, id, lets, and, or, but, if, then, than, because, as, while, when, whenever,
@@ -45,7 +46,9 @@ const GRAMMAR: Phrases = `i, me, we, us, you, he, him, she, it, they, them, this
       yay, sorry, mate, guys, asap, idk, tbh, rn, ish, x, r, n, ur, abt, b, bout, tho, whens, whos, ill be, im,
       dunno, lemme, gimme, fave, recs, rec, ppl, pic, pics, mum, kiddo, nr, min, ea, wud, cud, wen, wot, wat, hw,
       gud, nite, tonite, thru, b4, diy, omw, nvm, lmao, fyi, imo, w, o, ya, yall, kinda, sorta, loadsa, gf, bf, wfh,
-      aircon, ac, rspca, akc, til, grr, argh`;
+      aircon, ac, rspca, akc, til, grr, argh, ngl, imho, atm, pls, lool, hahaha, oops, yikes, anyways, alrighty,
+      hey, soo, sooo, tryna, gunna, outta, coulda, shoulda, whod, wed, hed, theyd, theyll, youve, itll, thatd,
+      whilst, amongst, defo, obvs, prob, probs, rly, v, smth, sth, alot, noob, hubs, tia`;
 
 const TIME_AND_NUMBER: Phrases = `zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, forty, fifty, sixty, hundred, half, quarter, double, first, second, third, last, single,
   time, minute, hour, day, week, fortnight, month, mo, year, today, todays, tonight, tomorrow, yesterday, morning, noon, midday, lunchtime, afternoon, evening, night, nighttime, midnight, overnight, bedtime, daytime, dinnertime, mealtime,
@@ -86,7 +89,15 @@ const DOING: Phrases = `go, goes, went, gone, going, come, came, get, got, getti
       sunbathe, snooze, doze, hibernate, acclimatise, acclimate, babysit, dogsit, rehome, deshed, pluck, tidy,
       declutter, deodorise, unclip, clip on, fasten, bribe, coax, phase out, fade, proof, retrain, generalise,
       mellow out, outgrow, fidget, flinch at, cower from, grumble, huff, pinch food, nick, swipe, scoff, hump,
-      lounge, slurp, spill water, tip over, blow coat, scatter`;
+      lounge, slurp, spill water, tip over, blow coat, scatter, terrorise, hassle, barge, wrangle, faff, lug,
+      schlep, traipse, trek, hike, commute, unwind, recharge, snuffle, rummage, forage, scrounge, pilfer, nab,
+      munch on treat, prance, frolic, romp, stalk, photobomb, pamper, overthink, overwhelm, swear, reckon, rehearse,
+      lure, desensitisation, socialise, potty, unpack, redecorate, renovate, relocate, google, binge watch, rake,
+      launder, soften, freshen, whiten, untangle, blowdry, spritz, slather, ration, portion, mash, puree, stash,
+      splurge, skimp, slack, procrastinate, plonk, flop on sofa, boop, beep, buzz, ding, squeak, jingle, rustle,
+      clatter, honk horn, giggle, chat, natter, gossip, apologise, embarrass, hover, linger, dodge, overtake,
+      detour, unleash, buckle up, strap, loosen, tickle, overreact, whisper, dematt, stunk, stank, smelt, shoo,
+      hurry along, hurry him along, hang around, get hang, load into`;
 
 const DESCRIBING: Phrases = `good, better, best, great, nice, lovely, fine, okay, decent, ideal, perfect, right, proper, correct, suitable,
       appropriate, normal, usual, regular, typical, common, standard, basic, simple, easy, easier, easiest, hard,
@@ -122,7 +133,17 @@ const DESCRIBING: Phrases = `good, better, best, great, nice, lovely, fine, okay
       newborn baby, safer, safest, kinder, kindest, nicer, nicest, healthiest, gentlest, calmest, coolest, warmest,
       hottest, coldest, softer, softest, tougher, toughest, quicker, shadier, flatter, tastiest, comfiest, busier,
       ceramic, stainless, silicone, nylon, biodegradable, veggie, solid stay, solid recall, slippy, pricey,
-      comfortably, reliably, politely, independently, windier, stinkier, pongy, whiffy, itsy, oldie, teeny`;
+      comfortably, reliably, politely, independently, windier, stinkier, pongy, whiffy, itsy, oldie, teeny, massive,
+      manky, grubby, mucky, greasy, frizzy, floofy, wavy, glossy, shiny, dusty, smelly, stinky, eco, leftover,
+      overpriced, posh, swanky, trendy, quaint, rustic, chill, snug, spacious, secluded, deserted, rural, urban,
+      suburban, coastal, outdoorsy, sporty, athletic, speedy, leisurely, brisk, daft, goofy, derpy, sassy,
+      mischievous, rambunctious, hyperactive, headstrong, wilful, spoilt, spoiled, adorable, gorgeous, handsome,
+      beloved, cuddly, snuggly, affectionate, aloof, obedient, disobedient, unruly, feral, chaotic, hectic,
+      mortified, mortifying, clueless, frazzled, knackered, hungover, skint, finicky, peckish, bland, nutritious,
+      wholesome, crispy, chunky, foldable, lightweight, padded, insulated, breathable, chewproof, nonslip, cordless,
+      rechargeable, secondhand, overcast, cloudless, breezy, blustery, stormy, gloomy, dreary, nippy, balmy, toasty,
+      bucketing, overkill, gimmick, legit, doable, foolproof, unrealistic, pointless, hopeless, hyped, soothing,
+      nosy, quirky, weirdo, sleek, drier, moody, noisier, positive only, force free, side note`;
 
 const THINGS: Phrases = `dog, puppy, pet, animal, boy, girl, breed, mix, cross, crossbreed, mongrel, litter, breeder, shelter, owner,
       name, age, size, weight, energy, personality, behaviour, behavior, habit, manners, routine, schedule, problem,
@@ -165,15 +186,35 @@ const THINGS: Phrases = `dog, puppy, pet, animal, boy, girl, breed, mix, cross, 
       pyjamas, hoodie, onesie, fleece, vest, pouch, tupperware, container, tin, sachet, scoop, spoon, tablespoon,
       teaspoon, ounce, oz, nana, nan, gran, granny, grandpa, grandad, hubby, fiance, inlaws, teen, stroller, pram,
       pushchair, buggy, scooter, seagull, hedgehog, chipmunk, hamster, guinea pig, hen, goose, geese, swan, cow,
-      piece, halfway`;
-
-const DOG_NAMES: Phrases = `alfie, archie, bailey, bear, bella, benji, biscuit, bonnie, bruno, buddy, buster, charlie, coco, cooper, daisy, dexter, duke, finn, frankie, fido, gus, hugo, jack, koda, leo, lilly, loki, lola, lucy, luna,
-  maggie, max, maya, milo, molly, murphy, nala, ollie, oscar, otis, penny, pepper, poppy, rex, rocky, rosie, roxy, ruby, sadie, sam, scout, stella, teddy, toby, tucker, willow, winston, zeus, ziggy, zoe`;
+      piece, halfway, delivery driver, ups driver, amazon driver, bus driver, taxi driver, postie, binman, milkman,
+      gardener, cleaner comes, nanny, babysitter, housemate, lodger, cousin, auntie, grandson, granddaughter,
+      grandparents, stepson, fiancee, missus, coworker, bestie, folks, bloke, lady, lad, passerby, passersby,
+      pedestrian, tourist, kennel, footpath, bridleway, alley, lane, cul de sac, roundabout, lamppost, hedge, shrub,
+      flowerpot, allotment, veg patch, decking, utility, basement, bungalow, settee, armchair, recliner, ottoman,
+      windowsill, wardrobe, bookshelf, doorframe, lino, vinyl, upholstery, bedding, bedspread, quilt, throw,
+      hammock, crib, cot, highchair, wellies, sandals, sneakers, flip flops, leggings, scarf, glove, hat, umbrella,
+      handbag, rucksack, suitcase, luggage, wallet, headphones, guitar, piano, violin, trampoline, lawnmower noise,
+      leafblower, motorbike noise, bicycle ride, on bicycle, camper van, tailgate, footwell, sunrise, sunset, dawn,
+      dusk, teatime, brekkie, supper, brunch, picnic, buffet, gravy, lunchbreak, honeymoon, anniversary, sleepover,
+      getaway, roadtrip, daytrip, meetup, playtime, naptime, bathtime, downtime, timer, hobby, yoga, workout,
+      homework, podcast, blog, vlog, forum, website, online, internet, tutorial, voucher, subscription box, myth,
+      downside, upside, gist, mayhem, chaos, havoc, tantrum, strop, diva, gremlin, goblin, rascal, terror, kangaroo,
+      couch potato, lapdog, floof, fluff, fuzz, tumbleweed, odour, odor, whiff, crumb, crust, morsel, nibbles,
+      goodies, waterfall, viewpoint, scenery, bench, district, suburb, outskirts, sleet, slush, shore, chore, crow,
+      otter, heron, rider, waiter, trait, quirk, knack, mitt, shaver, mane, marker word, butcher, blade grass,
+      yoghurt pot, yogurt pot, plant pot, enzyme cleaner, vacuum cleaner, best cleaner, side by side, dressing gown,
+      true story, long story, plastic bowl, metal bowl, metal crate, wire crate, plastic crate, rubber toy,
+      rubber brush, electric clippers, pet friendly, old fashioned,
+      window cleaner`;
 
 export const BREEDS: Phrases = `labrador, lab, retriever, golden, shepherd, german shepherd, gsd, alsatian, poodle, doodle, labradoodle, goldendoodle, cockapoo, cavapoo, maltipoo, spaniel, cocker, springer, cavalier, king charles,
   beagle, basset, dachshund, sausage dog, doxie, collie, border collie, aussie, australian, kelpie, heeler, husky, malamute, samoyed, akita, shiba, inu, corgi, terrier, jack russell, jrt, yorkie, yorkshire, westie, staffy, staffie,
   staffordshire, pitbull, pit bull, pittie, bully, bulldog, french bulldog, english bulldog, frenchie, pug, boxer, boston, rottweiler, rottie, doberman, dobermann, great dane, mastiff, bernese, bernard, newfoundland, greyhound, whippet, lurcher,
-  vizsla, weimaraner, pointer, setter, dalmatian, ridgeback, malinois, chihuahua, pomeranian, pom, maltese, bichon, havanese, shih tzu, lhasa, pekingese, schnauzer, papillon, chow, sheltie, sheepdog`;
+  vizsla, weimaraner, pointer, setter, dalmatian, ridgeback, malinois, chihuahua, pomeranian, pom, maltese, bichon, havanese, shih tzu, lhasa, pekingese, schnauzer, papillon, chow, sheltie, sheepdog,
+      sprocker, sproodle, cavachon, cockerpoo, puggle, pomsky, chiweenie, bernedoodle, sheepadoodle,
+      aussiedoodle, schnoodle, shihpoo, morkie, jackapoo, patterdale, airedale, cairn, scottie, wheaten, saluki,
+      sighthound, wolfhound, deerhound, coonhound, basenji, shar pei, cane corso, leonberger, pyrenees, newfie,
+      berner, spitz, lagotto, podenco, galgo, iggy, dachsie, daxie, weiner dog, goldie`;
 
 /** Breeds that overheat and run out of breath easily. */
 export const FLAT_FACED: Phrases =
@@ -185,6 +226,5 @@ export const EVERYDAY_WORDS: Phrases = [
   DOING,
   DESCRIBING,
   THINGS,
-  DOG_NAMES,
   BREEDS,
 ].join();

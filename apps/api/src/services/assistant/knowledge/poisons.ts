@@ -18,6 +18,8 @@ export const POISONS: Record<string, Phrases> = {
   'Onions, garlic, leeks and chives are poisonous to dogs.':
     'onion, garlic, leek, chive, shallot, scallion, zwiebel, zwiebeln, knoblauch, cebolla, oignon, cipolla',
   'Macadamia nuts are poisonous to dogs.': 'macadamia',
+  'Nutmeg, and mouldy or black walnuts, are poisonous to dogs.': 'nutmeg, walnut',
+  'Cherry stones, stalks and leaves are poisonous to dogs.': 'cherry',
   'Alcohol is poisonous to dogs.':
     'alcohol, beer, wine, vodka, whisky, whiskey, gin, rum, cider, lager, cocktail, prosecco, champagne, liquor, liqueur, baileys, tequila, booze, hops, sanitiser, sanitizer',
   'Caffeine is poisonous to dogs.':
@@ -36,7 +38,7 @@ export const POISONS: Record<string, Phrases> = {
   'Baits and garden chemicals are poisonous to dogs.': `poison, rodenticide, warfarin, bait, slug pellet, snail pellet, blue pellet, green pellet, metaldehyde,
     pesticide, insecticide, weedkiller, weed killer, herbicide, roundup, fertiliser, fertilizer, ant trap, ant killer, rat killer, mothball,
     rattengift, schneckenkorn, raticida, mort aux rats`,
-  'Household chemicals are poisonous to dogs.': `bleach, detergent, laundry pod, tide pod, washing pod, laundry capsule, dishwasher tablet, dishwasher pod, drain cleaner,
+  'Household chemicals are poisonous to dogs.': `bleach, detergent, laundry pod, laundry tab, tide pod, washing pod, laundry capsule, dishwasher tablet, dishwasher pod, drain cleaner,
     oven cleaner, toilet cleaner, floor cleaner, cleaning product, cleaning fluid, disinfectant, chemical, drank petrol, licked petrol, gasoline, diesel, paraffin, white spirit,
     turpentine, paint, glue, superglue, firelighter, lighter fluid, essential oil, tea tree, chlorine, hand warmer`,
   'Batteries are poisonous to dogs, and burn the gut.': 'battery, batteries',
@@ -63,10 +65,11 @@ export const ASKS_IF_SAFE: Phrases = `can dog, can puppy, can she, can he, can t
   bad for, good for, toxic, dangerous, harmful, why not, what food, which food, what plant, which plant, what about`;
 
 /** Dangerous to chew, as well as to swallow. */
-export const HAZARDS: Phrases = `pill, tablet, capsule, medication, medicine, meds, prescription, vitamin, supplement, gummies, needle, pin,
-      razor, blade, glass, magnet, skewer, toothpick, live wire, electric, electrical, power cord, power cable,
-      plugged in, bottle, tube, packet, wormer, powder, cleaner, unblocker, liquid, ointment, gel, spray, pellets,
-      granules`;
+export const HAZARDS: Phrases = `pill, tablet, capsule, medication, medicine, meds, prescription, vitamin, supplement,
+      gummies, needle, pin, razor, blade, glass, magnet, skewer, toothpick, live wire, electric,
+      electrical, power cord, power cable, plugged in, bottle, tube, packet, wormer, powder,
+      cleaner, unblocker, liquid, ointment, gel, spray, pellets, granules, tinsel, bauble, airtag,
+      cob`;
 
 /** Eating these raises no alarm. */
 export const HARMLESS_TO_EAT: Phrases = `food, kibble, dinner, breakfast, lunch, supper, meal, treat, biscuit, snack, dental stick, bowl, portion, grass, poo,

@@ -17,6 +17,8 @@ export interface Rule {
 export interface GuideEntry {
   /** The question must name one of these. */
   about: Phrases;
+  /** Vaguer words, such as "dinner". They count only where no entry is named, and the vet comes first. */
+  orElse?: Phrases;
   /** These only help to choose between entries. */
   also?: Phrases;
   /** Owners tell of it without asking anything: "She barks at the postman." */

@@ -1,4 +1,5 @@
 import {
+  ASKING_FOR_ADVICE,
   ASKING_HOW,
   FOLLOW_UPS,
   OWN_DATA,
@@ -40,12 +41,17 @@ export function readIntent(question: Question): Intent | undefined {
   const request = readVenueRequest(question);
   const entry = findInGuide(words);
   const isAsked = isShort || question.isAsked || namesTopicOnly(question);
-  const isYesOrNo = /^\W*(is|are|would|should)\b(?! (there|any))/i.test(text);
-  const mayWantVenue = !mentions(ASKING_HOW, words) && !(isYesOrNo && entry);
+  const isYesOrNo = /^\W*(is|are|would|should|will|can dogs|do dogs)\b(?! (there|any))/i.test(text);
+  const mayWantVenue =
+    !mentions(ASKING_HOW, words) && !(isYesOrNo && entry && !mentions('open', words));
 
   const isSeeking = mayWantVenue && request.sort !== undefined && mentions(SEEKING, words);
   const wantsWalk = subject === 'plan' && !request.location && (request.sort ?? '').length === 0;
-  if (subject && (!isSeeking || wantsWalk)) return { kind: 'ownData', subject };
+  const wantsAdvice =
+    subject === 'plan'
+      ? mentions(ASKING_FOR_ADVICE, words) || (entry && isYesOrNo)
+      : subject === 'age' && entry && mentions('what age', words);
+  if (subject && !wantsAdvice && (!isSeeking || wantsWalk)) return { kind: 'ownData', subject };
 
   const followUp =
     words.length <= FEW_WORDS + 2

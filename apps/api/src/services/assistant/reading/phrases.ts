@@ -26,7 +26,7 @@ function compile(list: Phrases): Map<string, Word[][]> {
 }
 
 function finds(listed: Word, word: Word | undefined): boolean {
-  const hasEnding = listed.text !== listed.stem && /(ing|ed|s)$/.test(listed.text);
+  const hasEnding = listed.text !== listed.stem && /(ing|ed|[^s]s)$/.test(listed.text);
   return hasEnding ? word?.text === listed.text : word?.stem === listed.stem;
 }
 

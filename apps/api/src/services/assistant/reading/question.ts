@@ -1,11 +1,7 @@
 import type { PublicDog } from '@pet-friends/contracts/dogs';
 import { HAS_EATEN } from '@/services/assistant/knowledge/poisons';
-import {
-  ASKING,
-  ASKING_OUTRIGHT,
-  VENUE_NOUNS,
-  TELLING,
-} from '@/services/assistant/knowledge/requests';
+import { TELLING } from '@/services/assistant/knowledge/reports';
+import { ASKING, ASKING_OUTRIGHT, VENUE_NOUNS } from '@/services/assistant/knowledge/requests';
 import { mentions } from './phrases';
 import { mendTypo } from './vocabulary';
 import { formsOf, simplify, splitWords, wordOf, type Word } from './words';
@@ -27,7 +23,8 @@ const BEFORE_NO_NAME = new Set(
 );
 
 const TELLS = formsOf(TELLING);
-const QUESTION_FORM = /\?|^\W*(is|are|does|do|did|has|have|any|can|would|when)\b/i;
+const QUESTION_FORM =
+  /\?|^\W*(is|are|does|do|did|has|have|any|can|could|will|would|when)\b|\b(am i|(is|does) (it|that|this)|are they)\b/i;
 
 /** It names a topic, as one would for a search, and tells of nothing. */
 export function namesTopicOnly({ text, words }: Question): boolean {

@@ -15,12 +15,12 @@ import {
   OWNERS_DRINKS,
   POISONS,
 } from '@/services/assistant/knowledge/poisons';
-import { ASKING, RECENTLY } from '@/services/assistant/knowledge/requests';
-import type { GuideEntry } from '@/services/assistant/knowledge/shapes';
+import { RECENTLY } from '@/services/assistant/knowledge/reports';
+import { ASKING } from '@/services/assistant/knowledge/requests';
 import { readIntent, type Intent } from './intent';
 import { holds, mentions, spansOf, wordsBeyond, type Span } from './phrases';
 import { asksOutright, type Question } from './question';
-import { explainsAll } from './understanding';
+import { explainsAll, explainsMost } from './understanding';
 import { unusualWords, worryingWords } from './vocabulary';
 import { formsOf, type Word } from './words';
 
@@ -28,8 +28,8 @@ export interface Concern {
   level: 'urgent' | 'health' | 'unknown';
   /** What to say of each poison that was named. */
   warnings: string[];
-  /** The advice that would fit, if the member tells of a mere habit. */
-  ifHabit?: GuideEntry;
+  /** What the member would be asking for, if the dog is well. */
+  ifWell?: Intent;
 }
 export type Verdict = Concern | { level: 'everyday'; intent: Intent };
 
@@ -111,16 +111,17 @@ export function triage(question: Question): Verdict {
   if (grave.length > 0 || symptoms > 0 || mentions(MEDICAL_MATTERS, words))
     return verdict('health');
 
-  if (intent && explainsAll(intent, words)) {
-    const isReport = intent.kind === 'guide' && !asksOutright(question);
-    if (!isInDistress && !isReport) return { level: 'everyday', intent };
-    // Plain words can tell of a habit or of an emergency, so a report meets the vet first.
-    if (intent.kind === 'guide' && !mentions(RECENTLY, words))
-      return { ...verdict('unknown'), ifHabit: intent.entry };
-  }
+  const isUnderstood = intent !== undefined && explainsAll(intent, words);
+  // Plain words can tell of a habit or of an emergency, so a report meets the vet first.
+  const isReport = intent?.kind === 'guide' && !asksOutright(question);
+  if (isUnderstood && !isInDistress && !isReport) return { level: 'everyday', intent };
 
+  const isNews = (isReport || isInDistress) && mentions(RECENTLY, words);
   // Who tells of trouble and asks nothing is rarely making conversation.
   const isAlarming = worryingWords(forDog).length >= (question.isAsked ? 2 : 1);
+  const mayGuess = !isAlarming && (question.isAsked || !isReport);
+  if (intent && !isNews && (isUnderstood || (mayGuess && explainsMost(intent, words))))
+    return { ...verdict('unknown'), ifWell: intent };
   return verdict(
     isAlarming || (!intent && isInDistress && words.length > 1) ? 'urgent' : 'unknown',
   );

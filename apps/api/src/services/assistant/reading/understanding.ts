@@ -1,33 +1,47 @@
 import { BODY_WORDS } from '@/services/assistant/knowledge/everyday-words';
-import { BEFELL, HARMLESS_STATES } from '@/services/assistant/knowledge/requests';
+import { CHANGES } from '@/services/assistant/knowledge/reports';
+import { OWN_DATA } from '@/services/assistant/knowledge/requests';
+import { namesOutright, wordsOn } from './guide-search';
 import type { Intent } from './intent';
-import { mentions, spansOf, wordsBeyond } from './phrases';
-import { unusualWords } from './vocabulary';
-import { formsOf, type Word } from './words';
+import { mentions, phrasesOf, spansOf } from './phrases';
+import { reportsNoHarm } from './reports';
+import { unusualWords, worryingWords } from './vocabulary';
+import type { Word } from './words';
 
-const PAST_FORMS = formsOf(BEFELL);
-const STATES = formsOf(HARMLESS_STATES);
+const MOST_UNKNOWN_WORDS = 2;
 
-/** "Went" in "she went off the balcony". */
-function eventsIn(words: Word[]): Word[] {
-  return spansOf('he, she, dog, puppy, he just, she just, dog just, puppy just', words)
-    .flatMap(({ to }) => words[to] ?? [])
-    .filter(
-      ({ written }) => PAST_FORMS.has(written) || (written.endsWith('ed') && !STATES.has(written)),
-    );
+function subjectOf(intent: Intent, words: Word[]): Word[] {
+  if (intent.kind === 'guide') return wordsOn(intent.entry, words);
+  if (intent.kind !== 'ownData' || intent.subject === 'plan') return [];
+  return spansOf(phrasesOf(OWN_DATA[intent.subject]), words).flatMap(({ from, to }) =>
+    words.slice(from, to),
+  );
+}
+
+/** The unknown words, but for the name of the location that is asked for. */
+function unknownWords(intent: Intent, words: Word[]): Word[] {
+  const location = intent.kind === 'venues' ? intent.locationWords : [];
+  return unusualWords(words).filter((word) => !location.includes(word));
 }
 
 /** Whether the request accounts for every word, so that none is left to tell of harm. */
 export function explainsAll(intent: Intent, words: Word[]): boolean {
-  const location = intent.kind === 'venues' ? intent.locationWords : [];
-  const subjects = intent.kind === 'guide' ? [intent.entry.about, intent.entry.also ?? ''] : [];
-  const offSubject = subjects.reduce(
-    (rest, list) => rest.filter((word) => wordsBeyond(list, words).includes(word)),
-    words,
-  );
+  const onSubject = subjectOf(intent, words);
+  const offSubject = words.filter((word) => !onSubject.includes(word));
+  const notOwners = offSubject.filter(({ follows }) => follows?.at(-1) !== 'my');
   return (
-    unusualWords(words).every((word) => location.includes(word)) &&
-    !mentions(BODY_WORDS, offSubject) &&
-    !(intent.kind === 'guide' && eventsIn(words).some((word) => offSubject.includes(word)))
+    unknownWords(intent, words).length === 0 &&
+    !mentions(BODY_WORDS, notOwners) &&
+    reportsNoHarm(words, onSubject) &&
+    (intent.kind !== 'guide' || (namesOutright(intent.entry, words) && !mentions(CHANGES, words)))
+  );
+}
+
+/** Whether it is worth answering after the vet advice. A hint of harm in a report of the dog is not. */
+export function explainsMost(intent: Intent, words: Word[]): boolean {
+  const unknown = unknownWords(intent, words);
+  return (
+    unknown.length <= Math.min(MOST_UNKNOWN_WORDS, words.length / 3) &&
+    (worryingWords(words).length === 0 || reportsNoHarm(words, subjectOf(intent, words)))
   );
 }

@@ -1,4 +1,5 @@
 import { METRES_IN } from '@pet-friends/core/distance-text';
+import { PLACES } from '@/services/assistant/knowledge/names';
 import {
   ANY_VENUE,
   BEFORE_LOCATION,
@@ -45,6 +46,7 @@ function locationIn(words: Word[]): Word[] {
   const unusual = unusualWords(words);
   const isName = (word: Word): boolean =>
     unusual.includes(word) ||
+    mentions(PLACES, [word]) ||
     (word.written !== 'dog' && word.typed.toLowerCase() !== word.written) ||
     (/^\p{Lu}\p{Ll}/u.test(word.typed) && !word.opensClause && !/day$|^dog$/.test(word.text));
   const continuesName = (word: Word): boolean =>
@@ -105,9 +107,13 @@ export function namesKindOutright(words: Word[], entry: GuideEntry | undefined):
   return nouns.length > 0 && subjects.every(isNoun);
 }
 
-/** "Quiet pub with a garden" asks for one, though it has no word of asking. */
+/** "Quiet pub with a garden" and "any cafes that do treats" ask for one, whatever else they name. */
 export function describesKind(words: Word[]): boolean {
-  return spansOf(VENUE_NOUNS, words.slice(0, 3)).some(({ to }) =>
-    mentions('with, without, that', words.slice(to, to + 1)),
+  return spansOf(VENUE_NOUNS, words).some(
+    ({ from, to }) =>
+      (to <= 3 && mentions('with, without, that', words.slice(to, to + 1))) ||
+      words[from]?.follows?.includes('any') ||
+      (from <= 2 && mentions('need, want', words.slice(from - 1, from))) ||
+      mentions('dog friendly, pet friendly, recommend', words.slice(Math.max(0, from - 4), from)),
   );
 }

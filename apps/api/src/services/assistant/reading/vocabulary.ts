@@ -14,7 +14,9 @@ import {
   WORRYING_WORDS,
 } from '@/services/assistant/knowledge/everyday-words';
 import { GUIDE } from '@/services/assistant/knowledge/guide/all';
+import { NAMES } from '@/services/assistant/knowledge/names';
 import * as poisons from '@/services/assistant/knowledge/poisons';
+import * as reports from '@/services/assistant/knowledge/reports';
 import * as requests from '@/services/assistant/knowledge/requests';
 import type { Phrases } from '@/services/assistant/knowledge/shapes';
 import { LITTLE_WORDS, READ_AS } from '@/services/assistant/knowledge/spellings';
@@ -25,12 +27,15 @@ const { OWN_DATA, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS, ...requestLists } =
 
 const HARMLESS: Phrases = [
   EVERYDAY_WORDS,
+  NAMES,
   BODY_WORDS,
   poisons.HARMLESS_TO_EAT,
   poisons.HAS_EATEN,
   phrasesOf(Object.values(OWN_DATA).flat()),
-  ...[requestLists, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS].flatMap(Object.values<string>),
-  ...Object.values(GUIDE).flatMap(({ about, also = '' }) => [about, also]),
+  ...[reports, requestLists, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS].flatMap(
+    Object.values<string>,
+  ),
+  ...Object.values(GUIDE).flatMap(({ about, orElse = '', also = '' }) => [about, orElse, also]),
 ].join();
 
 const HARMFUL: Phrases = [
@@ -96,13 +101,19 @@ function isSlipOf(typed: string, known: string): boolean {
 export function mendTypo(word: Word): Word {
   const { written, stem } = word;
   if (KNOWN_STEMS.has(stem) || /^\d/.test(stem)) return word;
+  // "Jerky" is no slip of "jerk". "Overheated" is a form that the stemmer misses.
+  if (RARER_WORDS.has(written)) {
+    const plain = written.replace(/(s|ed|ing)$/, '');
+    return plain.length > 4 && harmful.some((one) => one.written === plain)
+      ? wordOf(plain, word)
+      : word;
+  }
   const slipAmong = (known: Word[]): Word | undefined =>
     known.find((one) => isSlipOf(written, one.written)) ??
     known.find((one) => written.length > 5 && isSlipOf(stem, one.stem));
   const meant =
     slipAmong(harmful) ??
-    // "Hoarse" is no slip of "horse".
-    (RARER_WORDS.has(written) ? undefined : slipAmong(harmless)) ??
+    slipAmong(harmless) ??
     harmful.find(
       (one) =>
         one.written.length > 7 &&

@@ -12,10 +12,13 @@ export interface Word {
   stem: string;
   /** It is the first of a sentence or a clause. */
   opensClause: boolean;
+  /** The little words that were left out just before it. */
+  follows?: string[];
 }
 
-/** The stemmer would make "on" of "one", "at" of "ate" and "pi" of "pies". */
+/** The stemmer would make "on" of "one", "at" of "ate", "pi" of "pies" and "snif" of "sniffing". */
 export function stemOf(word: string): string {
+  if (/ff(ed|ing)$/.test(word)) return word.replace(/(ed|ing)$/, '');
   return /^(one|ate|pie)s?$/.test(word) ? word.slice(0, 3) : stemmer(word);
 }
 
@@ -56,6 +59,7 @@ const LONGEST_READING = Math.max(...[...READINGS.keys()].map((key) => key.split(
 export function simplify(words: Word[]): Word[] {
   const simple: Word[] = [];
   let opensClause = false;
+  let follows: string[] = [];
   for (let at = 0, length = 1; at < words.length; at += length) {
     const word = words[at] as Word;
     length = Math.min(LONGEST_READING, words.length - at);
@@ -64,9 +68,13 @@ export function simplify(words: Word[]): Word[] {
     for (const text of (READINGS.get(keyOf(words.slice(at, at + length))) ?? word.written).split(
       ' ',
     )) {
-      if (LITTLE.has(text)) continue;
-      simple.push({ ...word, text, stem: stemOf(text), opensClause });
+      if (LITTLE.has(text)) {
+        follows.push(text);
+        continue;
+      }
+      simple.push({ ...word, text, stem: stemOf(text), opensClause, follows });
       opensClause = false;
+      follows = [];
     }
   }
   return simple;
