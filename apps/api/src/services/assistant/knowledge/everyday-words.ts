@@ -205,7 +205,8 @@ const THINGS: Phrases = `dog, puppy, pet, animal, boy, girl, breed, mix, cross, 
       yoghurt pot, yogurt pot, plant pot, enzyme cleaner, vacuum cleaner, best cleaner, side by side, dressing gown,
       true story, long story, plastic bowl, metal bowl, metal crate, wire crate, plastic crate, rubber toy,
       rubber brush, electric clippers, pet friendly, old fashioned,
-      window cleaner`;
+      window cleaner,
+      wuss, wimp, bin lorry, garbage truck, bin truck, mail truck`;
 
 export const BREEDS: Phrases = `labrador, lab, retriever, golden, shepherd, german shepherd, gsd, alsatian, poodle, doodle, labradoodle, goldendoodle, cockapoo, cavapoo, maltipoo, spaniel, cocker, springer, cavalier, king charles,
   beagle, basset, dachshund, sausage dog, doxie, collie, border collie, aussie, australian, kelpie, heeler, husky, malamute, samoyed, akita, shiba, inu, corgi, terrier, jack russell, jrt, yorkie, yorkshire, westie, staffy, staffie,

@@ -61,4 +61,5 @@ export const HARMLESS_STATES: Phrases = `used, obsessed, excited, excitable, ove
       velcro, new, male, female, girl, boy, mix, cross, working, barking, pulling, chewing, digging,
       jumping, begging, chasing, nipping, humping, stealing, moulting, bringing sticks,
       no dog friends, no recall, no manners, habit, thing for, loads energy, lots energy,
-      much energy, endless energy, long hair, long coat, double coat, curly, short hair`;
+      much energy, endless energy, long hair, long coat, double coat, curly, short hair,
+      wuss, wimp, diva, drama queen`;

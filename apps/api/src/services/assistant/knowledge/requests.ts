@@ -67,7 +67,7 @@ export const OWN_DATA = {
   lastWalk: [
     {
       says: [
-        'last walk, last walked, latest walk, recent walk, previous walk, last go out, last went, last time we, last time i, walk last, walked last, last go for, last out, this morning walk, how long we out, last take, last took, have dog out today, have she out today, have he out today, had walk today, get walk today, walked today yet, walk yet',
+        'last walk, last walked, latest walk, recent walk, previous walk, last go out, last went, last time we, last time i, walk last, walked last, last go for, last out, this morning walk, how long we out, last take, last took, have dog out today, have she out today, have he out today, had walk today, get walk today, we go out this morning, we go out today, walked today yet, walk yet',
       ],
       unless: 'last week, last month, should',
     },
@@ -92,7 +92,7 @@ export const OWN_DATA = {
     },
     {
       says: [
-        'how far we walked, how far i walked, how far have, how many walk have, walk stats, walk summary, walk history, walking stats, recent walks, past walks, enough exercise this, walked enough this, streak, longest walk, average walk, walking more, walking less, walk more this, walk less this, usual walk, furthest, farthest, average length, average distance, how far we go, how far i go, walks gone, walks compare, total miles, total km, total distance, do we walk, do we usually, how long we walk, how far we walk, how long i walk, how far i walk, shortest walk, walks logged, have i logged, walking progress, total for this, total this, total for last, total for today, stats',
+        'how far we walked, how far i walked, how far have, how many walk have, walk stats, how active have, what record walk, personal best, walk summary, walk history, walking stats, recent walks, past walks, enough exercise this, walked enough this, streak, longest walk, average walk, walking more, walking less, walk more this, walk less this, usual walk, furthest, farthest, average length, average distance, how far we go, how far i go, walks gone, walks compare, total miles, total km, total distance, do we walk, do we usually, how long we walk, how far we walk, how long i walk, how far i walk, shortest walk, walks logged, have i logged, walking progress, total for this, total this, total for last, total for today, stats',
       ],
       unless: 'should',
     },
@@ -100,7 +100,7 @@ export const OWN_DATA = {
   plan: [
     {
       says: [
-        'plan something, plan me something, minute to spare, hour to spare, hour what can we do, more km, more mile, what walk, which walk, usual route, new route, different route',
+        'plan something, plan me, plan us, minute to spare, hour to spare, hour what can we do, more km, more mile, what walk, which walk, usual route, new route, different route',
       ],
       unless: 'okay',
     },
@@ -126,7 +126,8 @@ export const VENUE_WORDS: Record<string, Phrases> = {
   'ice cream': 'ice cream, icecream, gelato',
   'pet shop': `pet shop, pet store, petshop, pet supplies, pet supply, get new, buy, sells, shop,
       store, dog bakery, sells dog, sells pet, buy dog, get dog food, harness fitted, get bags,
-      get treat, get kibble, pick up dog food, pets at home, petco, petsmart, stock up`,
+      get treat, get kibble, pick up dog food, pets at home, petco, petsmart, stock up,
+      get dog coat, get harness, get lead, get collar, get toy, get dog bed`,
   cafe: `cafe, coffee, coffee shop, latte, espresso, cappuccino, tea, cake, brunch, breakfast,
       bakery, puppuccino, pup cup, flat white, cuppa, tea room, tearoom, americano, matcha, pastry,
       croissant, scone, work on laptop, sandwich`,
@@ -189,7 +190,7 @@ export const ANY_VENUE: Phrases = `where can we sit, where can i take, where can
       where do other, we can take, i can take, i can bring, we can bring, where should we go,
       where should i take, where shall we go, dog where to, what nearby, what near me, what around,
       anything nearby, anything near, where welcome, where good, where nice, date night,
-      where to meet, where can we meet`;
+      where to meet, where can we meet, to do nearby, to do near, to do around`;
 
 /** After one of these, words that mean nothing else name a location. */
 export const BEFORE_LOCATION: Phrases =
@@ -204,4 +205,4 @@ export const FOLLOW_UPS = {
 export const SMALL_TALK: Phrases = `hi, hello, hey, hiya, good morning, good evening, good afternoon, thanks, thank you,
       thx, cheers, bye, goodbye, cool, great, who you, what can you, how you, real person, bot,
       what you, what can i ask, what do you do, you real, you human, you ai, ta, ty, perfect,
-      brilliant, awesome, lovely, nice one, morning, goodnight, what can assist, what can this`;
+      brilliant, awesome, lovely, nice one, goodnight, what can assist, what can this`;

@@ -56,8 +56,8 @@ export const READ_AS: Record<string, Phrases> = {
   'harsh collar': 'choke chain, choke collar, shock collar',
   reach:
     'hit my daily, hit our daily, hit my walking, hit our walking, hit my walk, hit todays, hit daily',
-  'reach goal':
-    'hit my goal, hit our goal, hit the goal, hit my target, hit our target, hit the target',
+  'reach goal': `hit my goal, hit our goal, hit the goal, hit my target, hit our target, hit the target,
+      hits my goal, hits our goal`,
   'skip walk': 'i cant walk, i cannot walk, we cant walk',
   somewhat: 'a bit, bit of, little bit, tiny bit',
   snack: 'a bite to eat, quick bite, grab a bite, hot dog stand, snak, snaks',
@@ -106,12 +106,14 @@ export const READ_AS: Record<string, Phrases> = {
       tilts her head when i, tilts his head when i`,
   'paw me': 'paw at me, paws at me, pawing at me, paw on me, paws on me',
   'we heard': 'trainer said, trainer says, groomer said, groomer says',
-  towel: 'tea towel, tea towels',
+  towel: 'tea towel, tea towels, tea cosy',
   table: 'coffee table',
   dinnertime: 'tea time',
   'road salt':
     'from salt, from the salt, salt on the road, salt on the roads, salt on the pavement',
   'carry toy': 'shake his toys, shake her toys, shakes his toys, shakes her toys, shake their toys',
+  gently: `without upsetting his tummy, without upsetting her tummy, without upsetting his stomach,
+    without upsetting her stomach, without hurting him, without hurting her`,
   hungry: 'im starving, were starving',
   'cost lot': 'break the bank, an arm and a leg',
   'pull hard': 'pulls my arm off, pulling my arm off, pulls my arm out, pulling my arm out',

@@ -46,6 +46,9 @@ index.addAll(Object.entries(GUIDE).map(([id, entry]) => ({ id, ...entry })));
 /** How the subject is named outweighs how rare its words are in the guide. */
 const MENTION_POWER = 3;
 
+/** After these comes the setting rather than the subject: "matting in winter". */
+const BEFORE_AN_ASIDE: Phrases = 'in, during, after, before';
+
 /** These may stand inside a phrase: "keep Max busy" names "keep busy". */
 const IN_BETWEEN: Phrases = `dog, puppy, him, them, it, he, she, they, i, we, me, more, new, little, big, small, wet, dry, good, daily, ${BREEDS}`;
 
@@ -82,9 +85,12 @@ export function namesOutright({ about }: GuideEntry, words: Word[]): boolean {
 /** The best of the entries whose subject the question names. A longer and an earlier mention count more. */
 export function findInGuide(words: Word[]): GuideEntry | undefined {
   const find = finderIn(words);
-  const weightOf = (named: Word[]): number =>
-    ((1 + named.length / 2) * (1.5 - words.indexOf(named[0] as Word) / words.length / 2)) **
-    MENTION_POWER;
+  const weightOf = (named: Word[]): number => {
+    const at = words.indexOf(named[0] as Word);
+    const isAside = mentions(BEFORE_AN_ASIDE, words.slice(Math.max(0, at - 1), at));
+    const weight = (1 + named.length / 2) * (1.5 - at / words.length / 2) * (isAside ? 0.8 : 1);
+    return weight ** MENTION_POWER;
+  };
   const bestBy = (field: 'about' | 'orElse'): GuideEntry | undefined => {
     const boostDocument = (id: string): number =>
       Math.max(0, ...find(GUIDE[id]?.[field]).map(weightOf));

@@ -12,7 +12,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       'Find what sets the barking off and take away what you can, for instance by covering the window. Play the sound softly, reward quiet, and teach going to a mat when the doorbell rings. Shouting sounds like joining in. More sniffing and chewing leave less energy for it.',
   },
   'Whining for attention': {
-    about: 'whine, attention seeking, for attention, demand, whinge, paw me, nudge me, pester me',
+    about: `whine, attention seeking, for attention, demand, whinge, paw me, nudge me, pester me,
+      nose under hand, nudge hand`,
     also: 'paw',
     isHabit: true,
     answer:
@@ -161,7 +162,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   'Over-excitement': {
     about: `zoomies, hyper, excited, overexcited, calm down, calm him, hyperactive, much energy,
       witching hour, relax, hyped, wind down, keep calm, stay calm, calmer, patience,
-      crazy half hour, mad half hour, mad five minute, bouncing off walls, runs laps`,
+      crazy half hour, mad half hour, mad five minute, bouncing off walls, runs laps,
+      settle in evening, when i get home, when i come home`,
     orElse: 'calm',
     isHabit: true,
     isSetting: true,
@@ -182,7 +184,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       out bed, in bedroom, sleep in bedroom, sleep in room, sleep downstairs, best bed, size bed,
       what bed, which bed, new bed, elevated bed, raised bed, donut bed, calming bed, use bed,
       need bed, on pillow, jump on bed, jump on sofa, jump on couch, where should puppy sleep,
-      allowed on`,
+      allowed on, dog on bed, need room, take seat, take my spot`,
     orElse: 'bed, sofa, couch',
     isHabit: true,
     answer:
@@ -205,8 +207,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       squabble, share toy, dog playing, dog play nicely, say hi to, friends dog, dog friends,
       dog to play with, playmate, play fight, introduce to friend, other dog for, play with dog,
       likes another dog, likes other dog, get on with, dog get on, socialise with dog,
-      rough with other, other dog rough`,
-    orElse: 'two dog, another dog, introduce, other dog, sharing',
+      rough with other, other dog rough, sniff other dog, parents dog`,
+    orElse: 'two dog, another dog, introduce, other dog, sharing, meet',
     also: 'meet, first, play, introduce',
     answer:
       'Meet on neutral ground, and walk side by side at a distance before a short sniff on loose leads. Good play is bouncy, with pauses and changes of role; call a break when one dog keeps trying to leave. Ask the other owner first. At home, feed apart and put prized toys away at first. The Match tab finds playmates near you.',
@@ -244,7 +246,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   'Following you about': {
     about: `follow me, follow us, clingy, velcro, shadow me, needy, independent, independence,
       under my feet, on lap, attached to me, sleep at feet, sleep on feet, sleep on me,
-      sleep next to me`,
+      sleep next to me, outside bathroom, leave my side`,
     also: 'toilet, bathroom, everywhere',
     isHabit: true,
     answer:
@@ -256,5 +258,20 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
     isSetting: true,
     answer:
       'Walk first, and have your dog behind a gate or on a lead when people arrive. Let it say hello once it is calm, then give it a stuffed toy on its mat. Ask guests not to feed it, and keep a quiet room free for it.',
+  },
+  'Any other habit': {
+    about:
+      'bad habit, break habit, bad behaviour, bad behavior, misbehave, boundaries, house rules',
+    orElse: 'how to stop, way to stop, get him to stop, get dog to stop, how to discourage',
+    isSetting: true,
+    answer:
+      'Work out what your dog gets from it, and arrange things so that it cannot happen or no longer pays: a gate, a lead, a clear floor. Teach something else to do at that moment, and reward it every time. If the habit is new or you cannot interrupt it, consult a veterinarian.',
+  },
+  'Getting used to something': {
+    about: 'desensitise, desensitize, desensitisation, counter conditioning',
+    orElse: 'get used to, getting used to, hate, not like, comfortable with, comfortable around',
+    isSetting: true,
+    answer:
+      'Start so far off, so quietly or so briefly that your dog notices it and still takes food. Pair each go with a good treat, and make it a little harder only when your dog is relaxed. Let it leave whenever it wants, and go back a step if it does.',
   },
 };

@@ -6,7 +6,7 @@ export const CARE: Record<string, GuideEntry> = {
       slicker, first groom, burr, hand strip, best brush, which brush, what brush, furminator,
       grow back, trim hair, trim fur, trim fringe, clip at home, knotty, clippers for, clippers do,
       hair clippers, groom at home, grooming table, puppy coat, coat care, for brushing, fur trim,
-      coat trim, trim coat, hair trim`,
+      coat trim, trim coat, hair trim, clippers to, clippers on`,
     also: 'coat, fur, often, hair, ear, leg, tail, belly, eye, face',
     answer:
       'Brush a short coat weekly, a double coat two or three times a week, and a long or curly one daily, down to the skin. Keep it short and pay in treats. Curly coats need a clip every six to eight weeks. Leave tight mats to a groomer, since scissors catch skin. A puppy can first visit one at about four months, just for a wash and a tidy. A rubber brush suits short hair, and a slicker and a comb long hair.',
@@ -26,7 +26,7 @@ export const CARE: Record<string, GuideEntry> = {
       dirty, smelling nice, smelling fresh, smell nice, smell better, rinse off, drying,
       drying coat, dry shampoo, beard, white coat, keep white, stink out, smell out fur, pong,
       keep clean, grass stain, dish soap, washing up liquid, fairy liquid, soap, sand out,
-      first bath, bath time, bathtime`,
+      first bath, bath time, bathtime, best towel`,
     orElse: 'towel',
     also: 'often, hate, human, paw, poo, face',
     answer:
@@ -57,7 +57,7 @@ export const CARE: Record<string, GuideEntry> = {
       sunny, degree, temperature, cooling, paddling pool, air con, fan, sun cream, suncream,
       sunburn, humid, asphalt, tarmac, warm to walk, warm for, cool, cool coat, cooling vest,
       warm out, warm day, sunbathe, lie in sun, scorcher, hot to walk, air conditioning,
-      air conditioner`,
+      air conditioner, sprinkler`,
     also: 'walk, weather, day, paw',
     answer:
       'If your dog is panting hard, drooling or unsteady now, pour cool water over it and phone a vet at once. On warm days, walk early or late, in shade and with water. Above about 20 °C (68 °F), flat-faced, old, young and heavy dogs are at risk, and above 25 °C (77 °F) any dog is. Ground too hot for your hand burns paws. Never leave a dog in a car.',
@@ -66,7 +66,8 @@ export const CARE: Record<string, GuideEntry> = {
     about: `cold, winter, snow, freezing, frost, icy, need coat, wear coat, jacket, jumper, sweater,
       boots, booties, grit, paw balm, minus, road salt, coat in winter, heating, gritted, salted,
       clothes, fleece, snowball, pyjamas, pajamas, chilly, need jumper, sub zero, below zero,
-      keep warm, warm enough, heated bed, heat pad, cold to walk, winter coat`,
+      keep warm, warm enough, heated bed, heat pad, cold to walk, winter coat, ice balls,
+      snow clumping`,
     orElse: 'coat, blanket',
     also: 'walk, weather, paw, degree, leg, snow',
     answer:
@@ -89,7 +90,7 @@ export const CARE: Record<string, GuideEntry> = {
     about: `car, road trip, seat belt, seatbelt, journey, car seat, car ride, in car, on drive,
       long drive, car window, head out, car boot, into car, dog guard, car harness, car crate,
       front seat, back seat, backseat, passenger seat, in boot, car journey, car trip, car travel,
-      travel crate, bark in car, drive, driving`,
+      travel crate, bark in car, drive, driving, service station, rest stop, motorway`,
     also: 'travel, long, safe, trip, ride, head, whine',
     answer:
       'Secure your dog in a crate or a crash-tested harness, away from airbags and with its head inside. Reward getting in and lying quietly, first with the engine off. Start with short trips to nice places, feed a few hours before, and stop every two hours for water and a stroll. Never leave a dog in a parked car, even for minutes: it heats up fast enough to kill.',
@@ -97,7 +98,7 @@ export const CARE: Record<string, GuideEntry> = {
   'By train or bus': {
     about: `on train, by train, take train, train ride, train journey, train trip, bus, tram, tube,
       subway, metro, public transport, underground, ferry, taxi, uber, buses, on bus, ticket,
-      by rail`,
+      by rail, on coach`,
     answer:
       'Rules differ, so check with the operator: small dogs in a carrier often ride free, and larger ones may need a ticket or a muzzle. Practise on a short, quiet trip, keep the lead short, and avoid escalators.',
   },
@@ -106,7 +107,7 @@ export const CARE: Record<string, GuideEntry> = {
       overseas, europe, eu, international, to france, to spain, to ireland, to canada, to mexico,
       to italy, to germany, to uk, eurotunnel, eurostar, health certificate, paperwork, documents,
       to portugal, to holland, to europe, to usa, to australia, take abroad, go abroad,
-      travel abroad`,
+      travel abroad, to switzerland, to austria`,
     answer:
       'Start months ahead. Most borders ask for a microchip, a rabies vaccination and papers from your vet; read the official rules for both directions. Airlines take only small dogs in the cabin, and many refuse flat-faced breeds in the hold.',
   },
@@ -114,7 +115,7 @@ export const CARE: Record<string, GuideEntry> = {
     about: `holiday, vacation, camping, going away, hotel, weekend away, camp, tent, airbnb,
       caravan, campervan, cottage, staying with, on holiday, away for, hotel room, in laws,
       visiting family, stay with family, take with us, should pack, to pack, packing, glamping,
-      staycation, first holiday`,
+      staycation, first holiday, go to scotland, go to wales, go to cornwall`,
     orElse: 'trip, pack, travel',
     answer:
       'Pack the usual food, bowls, bed, lead, bags, a towel and the vaccination record, and look up a vet where you are going. Ask about the house rules when you book, keep to the usual times, let your dog sleep near you, and do not leave it alone in a strange room or a tent.',
@@ -141,7 +142,8 @@ export const CARE: Record<string, GuideEntry> = {
       long should walk, often should i walk, long should i walk, one walk, short walks or, one long,
       long walk or, minute per month, minute rule, long walk for, mile long, far for, day enough,
       minute enough, hour enough, mile enough, km enough, over exercise, much walking, walk much,
-      walk far, need to walk, have to walk, hike much, walk need, go on long walk, longer walks`,
+      walk far, need to walk, have to walk, hike much, walk need, go on long walk, longer walks,
+      puppy walked, much to walk, far to walk`,
     orElse: 'need walk',
     also: 'need, day, daily, much, long, minute, walk',
     answer:
@@ -167,7 +169,8 @@ export const CARE: Record<string, GuideEntry> = {
       rescue, adopt, new dog, first dog, checklist, coming home, first time owner, settling in,
       puppy home, dog home, bring him home, bringing him home, picking up puppy, pick up puppy,
       collect puppy, 3 3 3, settle in, decompress, shopping list, foster, new owner,
-      puppy essentials, before puppy, rescue to settle, to settle in`,
+      puppy essentials, before puppy, rescue to settle, to settle in, puppy next week,
+      puppy arrives, puppy tomorrow, puppy soon, puppy next month`,
     also: 'need, buy, prepare',
     isSetting: true,
     answer:
@@ -179,7 +182,7 @@ export const CARE: Record<string, GuideEntry> = {
       first outing, first time out, allowed out, before jabs, before vaccinations, go for walks yet,
       socialising, socializing, puppy meet other, training class, puppy school, puppy party,
       puppy vaccinated, puppy go to park, puppy to park, puppy go out, puppy go for walk,
-      puppy go on walk`,
+      puppy go on walk, choose puppy class`,
     answer:
       'The weeks up to about four months count most: let your puppy meet people, sounds, surfaces and calm, vaccinated dogs, briefly and with treats. Until your vet says that the vaccinations allow walks, carry it about. With an older dog, go the same way, more slowly. A small class that trains with rewards is well worth it.',
   },
@@ -199,7 +202,7 @@ export const CARE: Record<string, GuideEntry> = {
       old boy, old girl, lifespan, life expectancy, how long live, slowing down, considered senior,
       how long do live, life span, getting on somewhat, dog slow down, easier for old, golden years,
       geriatric, how long will live, live longer, shorten walk, keep old dog, keep older dog,
-      keep senior, senior year, keep old dog fit`,
+      keep senior, senior year, keep old dog fit, keep comfy`,
     orElse: '10 year old, 11 year old, 12 year old, 13 year old, 14 year old',
     isSetting: true,
     answer:
@@ -258,7 +261,8 @@ export const CARE: Record<string, GuideEntry> = {
     about: `ramp, dog steps, pet steps, slippery, laminate, hardwood, wood floor, wooden floor,
       stroller, pram, buggy, orthopaedic, orthopedic, memory foam, going deaf, deaf dog,
       hand signal, bed for old, bed for older, bed for senior, bed for elderly, comfy bed,
-      hard hearing, house easier, onto sofa, onto bed, somewhat deaf, dog deaf`,
+      hard hearing, house easier, onto sofa, onto bed, somewhat deaf, dog deaf, old dog get in,
+      old dog into, senior dog get in`,
     also: 'old, senior, older',
     answer:
       'Lay runners on slippery floors, keep nails short, and give a thick, low bed out of draughts. A ramp with grip is kinder than steps for the car or sofa; lay it flat first and lead over it with treats. A stroller lengthens outings, and hand signals serve when hearing fades.',
@@ -287,8 +291,9 @@ export const CARE: Record<string, GuideEntry> = {
       smell out carpet, pee smell out, pee out carpet, best vacuum, best hoover, vacuum for,
       house clean, floors clean, car clean, car smell, sofa smell, clean collar, wash collar,
       wash harness, wash lead, stinky collar, smelly collar, keep car clean, seat cover,
-      rid pee smell, rid smell, rid hair`,
-    also: 'sofa, car, carpet, clothes, pee',
+      rid pee smell, rid smell, rid hair, sofa clean, couch clean, carpet clean, protect sofa,
+      protect floor`,
+    also: 'sofa, car, carpet, clothes, pee, poo',
     answer:
       'Put washable covers on seats and sofas. Wash them, bedding, fabric collars and soft toys weekly, hot and with an unscented detergent, and dry them fully. A damp rubber glove lifts hair from fabric. Use an enzyme cleaner on accidents, since others leave a scent that a dog still finds.',
   },
@@ -307,7 +312,9 @@ export const CARE: Record<string, GuideEntry> = {
   'Sitters, walkers and kennels': {
     about: `sitter, kennels, boarding, daycare, day care, walker, look after dog, dog sitting,
       pet sitting, house sitter, dog minder, dogsitter, leave with, boarding kennel, in kennels,
-      stay with friend, mind dog, watch dog while, while we away, while i away, home boarding`,
+      stay with friend, mind dog, watch dog while, while we away, while i away, home boarding,
+      stay at mums, stay at parents, stay with parents, stay with mum, sleepover, kennels or,
+      or kennels, dog sitter, pet sitter`,
     also: 'holiday, away, pay, cost, find, choose',
     answer:
       'A sitter suits a dog that likes its home and its quiet; day care and kennels suit a sociable one. Meet them first, ask for insurance, references and how many dogs they take, and compare a few local prices. Try one day or night before a longer stay, and leave the usual food and your vet’s number.',
@@ -322,5 +329,11 @@ export const CARE: Record<string, GuideEntry> = {
       mixed with`,
     answer:
       'What a dog was bred for hints at what it enjoys: herding, scenting, fetching, digging or company. Dogs of one breed still differ a lot, so go by the one in front of you. A breed club can tell you more, and a DNA test gives a fair guess at a mix.',
+  },
+  'Choosing a vet': {
+    about: `choose vet, choosing vet, pick vet, how to find vet, change vet, switch vet,
+      look for in vet`,
+    answer:
+      'Ask owners nearby, then visit: look for calm handling, clear prices and a short journey. Find out who covers nights and weekends, and register before you need them. Ask me to find a vet, and I will list the nearest.',
   },
 };

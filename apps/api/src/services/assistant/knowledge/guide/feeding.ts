@@ -10,7 +10,8 @@ export const FEEDING: Record<string, GuideEntry> = {
       feed twice, overfeeding, underfeeding, often should eat, last meal, amount food, month eat,
       old eat, once day feeding, need breakfast, feeding guide, feeding routine, times day eat,
       serving size, food per day, eat per day, feed per day, feeding enough, feeding much,
-      split meal, when to feed, when should feed`,
+      split meal, when to feed, when should feed, weigh food, measure food, weigh kibble,
+      measure kibble, dinner at, breakfast at, dinner time`,
     orElse: 'breakfast, dinner, meal, feed',
     also: 'much, often, many, day, time, amount, twice, schedule, gram, cup',
     answer:
@@ -23,7 +24,7 @@ export const FEEDING: Record<string, GuideEntry> = {
       brand, wet or dry, dry or wet, what to feed, what should i feed, puppy food, topper, broth,
       fresh food, cold pressed, mix wet, tinned food, canned food, dog food, purina, royal canin,
       water to dry food, water to kibble, soak kibble, ingredients, protein, insect, run out food,
-      out dog food, mix brand, mix kibble, breed food, food for`,
+      out dog food, mix brand, mix kibble, breed food, food for, bone broth`,
     orElse: 'food, diet',
     isSetting: true,
     answer:
@@ -41,8 +42,11 @@ export const FEEDING: Record<string, GuideEntry> = {
       'Change over about a week, mixing in a little more of the new food each day. Puppies move to adult food when they are grown: at about ten to twelve months if small, and at up to two years if very large. A senior food suits an old dog that gains weight as it slows down.',
   },
   'Raw and home-made food': {
-    about: `raw, barf diet, homemade, home cooked, home made, cook for, vegan diet, vegetarian diet,
-      raw food, raw diet, raw feeding, dog vegan, dog vegetarian, plant based, vegan food, go vegan`,
+    about: `barf diet, homemade, home cooked, home made, cook for, vegan diet, vegetarian diet,
+      raw food, raw diet, raw feeding, dog vegan, dog vegetarian, plant based, vegan food, go vegan,
+      feed raw diet, raw or, or raw, raw vs, go raw, raw meat, raw chicken, raw egg, raw better,
+      raw worth, switch to raw`,
+    orElse: 'raw',
     answer:
       'Home-made and meat-free diets easily lack nutrients, and raw meat can carry germs to the dog and the household. If you want any of these, have a veterinary nutritionist write the recipe, and handle it as you would raw meat for yourself.',
   },
@@ -133,9 +137,10 @@ export const FEEDING: Record<string, GuideEntry> = {
       'Serve at set times, take the bowl away after a quarter of an hour, and cut back on treats. A little warm water brings out the smell. If your dog skips meals that it used to eat, consult a veterinarian.',
   },
   Weight: {
-    about: `overweight, fat, chubby, chunky, lose weight, ideal weight, healthy weight, weigh,
-      on diet, slim, obese, good weight, right weight, what weight, put on weight, gain weight,
-      podgy, tubby, body condition, waistline`,
+    about: `overweight, fat, chubby, chunky, lose weight, ideal weight, healthy weight, on diet,
+      slim, obese, good weight, right weight, what weight, put on weight, gain weight, podgy, tubby,
+      body condition, waistline, much dog weigh, should dog weigh, weigh dog, dog weight`,
+    orElse: 'weigh',
     isHealth: true,
     answer:
       'At a good weight you can feel the ribs without pressing, and see a waist from above. Weigh the food, cut treats first, and add walking gradually. For a target and a safe pace, consult a veterinarian. The app keeps no weights, so use the scales at the practice.',
@@ -177,7 +182,8 @@ export const FEEDING: Record<string, GuideEntry> = {
       'Dogs need none of these, and fat, salt, spice and sugar are bad for them, so offer plain chicken or a piece of carrot instead. Whole nuts can choke, and macadamias are poisonous. Read labels for onion, garlic, raisins and xylitol, and ask a vet before adding an oil to meals.',
   },
   'Stuffing a toy': {
-    about: 'kong, lick mat, licki mat, lickimat, lickmat, toppl, stuffed toy',
+    about: `kong, lick mat, licki mat, lickimat, lickmat, toppl, stuffed toy, leave kong,
+      kong in freezer`,
     also: 'stuff, fill, put, freeze, recipe',
     answer:
       'Fill or spread it with soaked kibble, wet food, mashed banana, cooked pumpkin or plain yoghurt, and count that into the day’s food. Start loose and easy, then freeze it to make it last. Wash it after each use, and take a mat away once it is clean.',
@@ -204,5 +210,11 @@ export const FEEDING: Record<string, GuideEntry> = {
     isSetting: true,
     answer:
       'Go by your dog’s shape rather than its pleading: you should feel the ribs and see a waist. Weigh the portions against the packet’s table, and make meals last with a puzzle feeder. If the hunger is new or the weight changes, consult a veterinarian.',
+  },
+  'Any other food': {
+    about: 'share food, share snack',
+    orElse: 'can dog eat, can dog have, okay to eat, safe to eat',
+    answer:
+      'If you are not sure of a food, do not give it. Plain cooked meat or rice, carrot and apple without the core suit most dogs in small amounts. Never give anything with chocolate, grapes, raisins, onion, garlic, xylitol, alcohol or caffeine in it.',
   },
 };

@@ -16,7 +16,8 @@ export const GEAR: Record<string, GuideEntry> = {
   },
   'Gates and the run of the house': {
     about: `baby gate, stair gate, dog gate, free roam, free run house, run house, out kitchen,
-      off limits room, going upstairs, ditch crate, stop using crate, dog go upstairs`,
+      off limits room, going upstairs, ditch crate, stop using crate, dog go upstairs, not to go in,
+      keep out room, out babys room`,
     answer:
       'A gate keeps a dog out of the kitchen or off the stairs without shutting it away. Open up one room at a time once there have been no accidents or chewing for a month or so, first while you are at home. Many dogs are ready at between one and two years.',
   },

@@ -17,7 +17,8 @@ export const HOME_LIFE: Record<string, GuideEntry> = {
   },
   'A second dog': {
     about: `second dog, 2 nd dog, get another dog, get friend, get puppy when, second puppy,
-      companion, two puppy, 2 puppy, same litter, littermate, third dog, sibling, as second dog`,
+      companion, two puppy, 2 puppy, same litter, littermate, third dog, sibling, as second dog,
+      live together, two male, two female`,
     answer:
       'Get a second dog because you want one, once the first is grown, trained and fond of other dogs; it rarely cures loneliness, and doubles the costs. Two puppies at once are hard, since each needs walks, lessons and time alone. Let them meet on neutral ground first.',
   },

@@ -74,4 +74,11 @@ export const OUTINGS: Record<string, GuideEntry> = {
     answer:
       'An adult answers for the dog, and a child can rarely hold one that bolts or deal with a loose one. Go along, with a second lead in your own hand. A sensible teenager can take a calm dog on a route that you have practised together.',
   },
+  'Anywhere new': {
+    about: 'first visit, take everywhere',
+    orElse: 'can i take, can i bring, can we take, can we bring, okay to take, okay to bring',
+    isSetting: true,
+    answer:
+      'Check first that dogs are allowed, and on what terms. Walk beforehand, go at a quiet hour, and bring a short lead, water, bags, a mat and treats. Keep the first visit brief, and leave if your dog cannot settle.',
+  },
 };

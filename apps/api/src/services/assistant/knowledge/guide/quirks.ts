@@ -26,7 +26,7 @@ export const QUIRKS: Record<string, GuideEntry> = {
     about: `circle before, spin round, before lying down, before lie down, scratch bed,
       scratch at bed, dig bed, dig at bed, dig in bed, dig blanket, burrow, under duvet,
       under blanket, under cover, sleep on back, curl up, dig on sofa, dig at sofa, dig on couch,
-      dig at couch, dig on bed, dig at carpet`,
+      dig at couch, dig on bed, dig at carpet, like blanket, need blanket`,
     also: 'sleep, why',
     isHabit: true,
     answer:
@@ -54,7 +54,7 @@ export const QUIRKS: Record<string, GuideEntry> = {
       tell time, feel guilt, feel guilty, guilty, emotion, feelings, miss me, miss us, remember me,
       forget me, dog remember, understand word, understand me, understand what, many words,
       recognise, recognize, mirror, dream, head cock, cock head, whiskers, dog smile, how smart,
-      intelligent, know when, sense when`,
+      intelligent, know when, sense when, what time it`,
     also: 'head, talk, holiday',
     answer:
       'Dogs live by their noses, hear far more than we do, and see blue and yellow best, even in dim light. They dream, read our tone and routines, learn dozens of words and remember people for years. They feel joy, fear and attachment; the “guilty” look is an answer to our voice, not remorse.',

@@ -5,7 +5,7 @@ export const TRAINING: Record<string, GuideEntry> = {
     about: `pull, loose lead, heel, drag me, walk nicely, lead training, lead train, walk on lead,
       lead walking, tug on lead, lead manners, walk beside me, walk next to me, walk by side,
       zigzag, yank, walk properly, walk calmly, lead getting wrapped, sled dog, dragging me,
-      drags me, walks me, heelwork, lead skills, walk to heel`,
+      drags me, walks me, heelwork, lead skills, walk to heel, walk beside, walk alongside`,
     also: 'lead, walk, harness, arm, leg',
     isHabit: true,
     answer:
@@ -16,7 +16,7 @@ export const TRAINING: Record<string, GuideEntry> = {
       long line, whistle, come inside, teach come, come here, legs it, wander off, trust off,
       to come in, learn recall, teach recall, not let me catch, lead back on, leave park, end walk,
       let off, off lead training, bogs off, takes off, come to me, follows nose, ignore me,
-      not listen, goes deaf`,
+      not listen, goes deaf, come away, when i call, when called`,
     also: 'call, park, train, teach, nose',
     isHabit: true,
     answer:
@@ -28,7 +28,8 @@ export const TRAINING: Record<string, GuideEntry> = {
       dog learn new, dog learn, teach old, teach sit, teach stay, teach wait, teach down, to sit,
       sit and stay, sit stay, down stay, longer stay, break stay, hold stay, teach to stay,
       solid stay, age to start training, when start training, teach stand, release word, train sit,
-      train stay, learn sit, learn stay, to stay put, do stay`,
+      train stay, learn sit, learn stay, to stay put, do stay, say sit, commands every,
+      what commands, which commands`,
     orElse: 'sit, stay, wait, command',
     also: 'teach, train, learn',
     answer:
@@ -41,7 +42,7 @@ export const TRAINING: Record<string, GuideEntry> = {
       eat things off, eat stuff off, off ground, off pavement, off street, eat rubbish,
       play keep away, hoovering up, hoovers up, food on street, food on ground, food on pavement,
       picking up food, pick up food, trade, pinches, pinching, give toy back, give it back,
-      give things back, give up toy, to drop`,
+      give things back, give up toy, to drop, leave food on floor`,
     orElse: 'drop, sock, slipper, underwear',
     also: 'teach, mouth, sock, ground, street, ball',
     isHabit: true,
@@ -51,7 +52,8 @@ export const TRAINING: Record<string, GuideEntry> = {
   Tricks: {
     about: `trick, spin, clicker, teach paw, teach speak, old dog new, touch command, teach catch,
       teach bow, teach wave, talking button, teach next, teach beg, teach jump, teach to back up,
-      teach middle, teach weave, teach crawl, teach to tidy, party piece, teach hold, teach touch`,
+      teach middle, teach weave, teach crawl, teach to tidy, party piece, teach hold, teach touch,
+      clicker training`,
     also: 'paw, teach, fun, easy, ball',
     isHabit: true,
     answer:
@@ -83,7 +85,8 @@ export const TRAINING: Record<string, GuideEntry> = {
       use litter box, litter train, mess in house, go outside to, tell me needs, signal to go,
       out at night, out in night, often take out, often should take out, often do take out,
       toilet trip, toilet at night, potty schedule, go outside to pee, peeing inside, poo in crate,
-      pee in crate, on pads, needs out, tell me when needs, let me know when`,
+      pee in crate, on pads, needs out, tell me when needs, let me know when, get up in night,
+      get up at night, need toilet, old need to go out, puppy need to go out`,
     orElse: 'need to go out, need to go',
     also: 'poo, house, indoors, inside, carpet, outside, night, rug, floor, puppy',
     isHabit: true,
@@ -128,7 +131,7 @@ export const TRAINING: Record<string, GuideEntry> = {
     about: `behave in, behave at, lie under table, calm in cafe, calm at, take to cafe, take to pub,
       take to restaurant, to office, under table, off switch, first pub, first cafe, cafe manners,
       pub manners, calm in pub, calm in restaurant, to settle, teach settle, settle in cafe,
-      settle in pub, settle at, settle down`,
+      settle in pub, settle at, settle down, young for pub, young for cafe`,
     orElse: 'to work, settle',
     also: 'cafe, pub, restaurant, public, table, mat',
     answer:
@@ -174,7 +177,8 @@ export const TRAINING: Record<string, GuideEntry> = {
       artificial grass, fake grass, yellow patches, killing grass, burning grass, not poo on walk,
       not pee on walk, only pee, only poo, toilet command, potty command, pee command,
       balcony toilet, pee on balcony, only on walks, designated spot, lawn yellow,
-      lawn going yellow, toilet area, potty area, lawn from going yellow, yellow grass, yellow lawn`,
+      lawn going yellow, toilet area, potty area, lawn from going yellow, yellow grass, yellow lawn,
+      go on gravel, go on concrete`,
     also: 'pee, poo, toilet, potty, yard, garden, lawn',
     isHabit: true,
     answer:
@@ -182,7 +186,8 @@ export const TRAINING: Record<string, GuideEntry> = {
   },
   'Taking food gently': {
     about: `snatch, take treat gently, treat gently, treat nicely, grabs treat, wait for food,
-      wait for dinner, impulse control, take treat, taking treat, snatch treat`,
+      wait for dinner, impulse control, take treat, taking treat, snatch treat, wait before meal,
+      wait before eat, wait for meal, wait for bowl`,
     also: 'finger',
     isHabit: true,
     answer:
@@ -193,7 +198,7 @@ export const TRAINING: Record<string, GuideEntry> = {
       easy to train, training plan, training routine, how long take to train, only in kitchen,
       train first, where to start, train myself, slow learner, should teach first, work on manners,
       marker word, training tip, how to train dog, how to train puppy, puppy training, dog training,
-      train two dog`,
+      train two dog, should puppy know, should dog know, house line`,
     orElse: 'train, training, teach, manners',
     also: 'family, everywhere',
     isSetting: true,
@@ -213,7 +218,8 @@ export const TRAINING: Record<string, GuideEntry> = {
     about: `look at me, watch me, eye contact, check in, pay attention, focus, distracted,
       distraction, engagement, listen outside, listen outdoors, listen on walk, ignore other dog,
       ignore people, ignore dog, get attention, run up to other dog, running up to every dog,
-      running up to other dog, runs up to other dog, runs up to every dog`,
+      running up to other dog, runs up to other dog, runs up to every dog, forget everything,
+      forgets training`,
     orElse: 'listen, ignore',
     isHabit: true,
     answer:
