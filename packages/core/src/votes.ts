@@ -95,7 +95,7 @@ export function standingValue(
 
 export function applyVotes(recorded: DogFacts, leading: LeadingFacts): DogFacts {
   const standing: Partial<Record<DogFact, FactValue>> = { ...recorded };
-  for (const fact of DOG_FACTS) {
+  for (const fact of Object.keys(leading) as DogFact[]) {
     const value = standingValue(fact, recorded[fact], leading[fact]);
     if (value !== undefined) standing[fact] = value;
   }

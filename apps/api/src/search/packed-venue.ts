@@ -1,8 +1,7 @@
-import { venueLabel } from '@pet-friends/contracts/venue-cards';
 import { extentOf } from '@pet-friends/core/outline';
-import { z } from 'zod';
 import { chainOf } from './index/census';
 import type { HoursTable } from './index/hours-table';
+import { encodeLabel } from './index/label-code';
 import type { Entry } from './index/rows';
 import { pointOf } from './index/sphere';
 import { encodeTraits } from './index/traits-code';
@@ -29,9 +28,6 @@ export type PackedVenue = [
 /** A number alone is a venue that has left search. */
 export type VenueChange = PackedVenue | [number: number];
 
-// A venue holds no member data, so it passes its allow-list once, here, for all replies.
-const allowLabel = z.compile(venueLabel);
-
 /** Its fields without their braces, and without the empty ones, which are most. */
 function extrasJson({ extras }: IndexedVenue): string {
   let json = '';
@@ -49,7 +45,7 @@ export function packVenue(venue: IndexedVenue): PackedVenue {
     venue.number,
     label.lat,
     label.lon,
-    JSON.stringify(allowLabel.parse(label)).slice(0, -1),
+    encodeLabel(label, venue.number),
     encodeTraits(venue.traits),
     extrasJson(venue),
     venue.ratingCount,

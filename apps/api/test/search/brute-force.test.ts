@@ -1,3 +1,4 @@
+import { venuesWhere } from '@pet-friends/core/criteria';
 import { searchKept } from '@pet-friends/core/kept-venues';
 import { attempt, understand } from '@pet-friends/core/run-search';
 import { parseAmong } from '@pet-friends/core/search-location';
@@ -158,4 +159,21 @@ test.each(Object.entries(REGIONS))('search equals a scan of every venue %s', asy
     { numRuns: 120 },
   );
   expect(found).toBeGreaterThan(1000);
+});
+
+test('a list gives back each label as it came, in any script and with or without a photo', async () => {
+  const text = fc.string({ unit: fc.constantFrom(...'a{"\\\x7f\0ß珈🐕\u{10ffff}', '\ud83d') });
+  const texts = fc.record({ name: text, address: text, photoRefs: fc.subarray(['m_1.jpg']) });
+  const [dice, from] = [createDice(7), { lat: 52.5, lon: 13.4 }];
+  const venues = fc.sample(texts, 2000).map((own, at) => {
+    const venue = invent(dice, 1 + 111 * at, from);
+    return { ...venue, label: { ...venue.label, ...own } };
+  });
+  const index = new VenueIndex();
+  await index.update([venues.map(packVenue)]);
+
+  const hits = index.nearest(venuesWhere({ from, radius: 1000, at: NOW }), venues.length);
+  const labels = venues.map(({ label }) => label);
+  expect(index.listed(hits, NOW)).toMatchObject(labels);
+  expect(hits.map((hit) => index.kept(hit, NOW))).toMatchObject(labels);
 });

@@ -97,14 +97,22 @@ function everyWeek(week: Span[][]): Schedule['spansOn'] {
   return (day) => week[day % 7] as Span[];
 }
 
-/** A venue's hours for any day, or undefined where they are missing or cannot be read. */
-export function readSchedule(source: ScheduleSource): Schedule | undefined {
-  const rules = readRules(source.openingHours ?? '');
-  if (!rules) return undefined;
+function rulesForAllDays(openingHours: string): Rule[] | false {
+  const rules = readRules(openingHours);
   // "Su off" alone says nothing of the other days.
-  if (rules.every(({ state, selector }) => state === 'closed' && selector !== '')) {
+  if (rules?.every(({ state, selector }) => state === 'closed' && selector !== '')) {
     rules.unshift({ selector: '', ranges: [], state: 'unknown', replaces: false });
   }
+  return rules ?? false;
+}
+
+// Hours that name holidays have a schedule for each region, and those share their rules.
+const knownRules = new LRUCache<string, Rule[] | false>({ max: 2000, memoMethod: rulesForAllDays });
+
+/** A venue's hours for any day, or undefined where they are missing or cannot be read. */
+export function readSchedule(source: ScheduleSource): Schedule | undefined {
+  const rules = knownRules.memo(source.openingHours ?? '');
+  if (!rules) return undefined;
   const tested: { rule: Rule; isFor: DayTest }[] = [];
   let holidaysMayDiffer = false;
   for (const rule of rules) {

@@ -1,14 +1,18 @@
 import type { Hit } from './collectors';
 import type { Holdings } from './holdings';
-import { CHAIN, HOURS, LABEL_BYTES, RATING_COUNT, TRAITS } from './rows';
+import { AFTER_NUMBER, BEFORE_NUMBER } from './label-code';
+import { CHAIN, HOURS, LABEL_BYTES, NUMBER, RATING_COUNT, TRAITS, type Rows } from './rows';
 import { traitsJson } from './traits-table';
 
+const ID_START = Buffer.from(BEFORE_NUMBER);
+const ID_END = Buffer.from(AFTER_NUMBER);
 const BRANCHES_KEY = Buffer.from(',"welcomingBranches":');
 const COMMA = 0x2c;
+const OPENING_BRACE = 0x7b;
 const CLOSING_BRACE = 0x7d;
 const ZERO = 0x30;
 /** More than the keys and numbers of one list item take. */
-const ITEM_ROOM = 80;
+const ITEM_ROOM = 128;
 
 // Every list is written here, which stays in the processor's cache.
 let slab = Buffer.alloc(0);
@@ -35,8 +39,21 @@ function writeBytes(bytes: Uint8Array): void {
 }
 
 function writeWholeNumber(value: number): void {
-  if (value >= 10) writeWholeNumber(Math.floor(value / 10));
-  slab[end++] = ZERO + (value % 10);
+  const start = end;
+  let last = start;
+  for (let rest = value | 0; rest >= 10; rest = (rest / 10) | 0) last += 1;
+  end = last + 1;
+  for (let rest = value | 0; last >= start; rest = (rest / 10) | 0)
+    slab[last--] = ZERO + (rest % 10);
+}
+
+function writeLabel(rows: Rows, row: number): void {
+  if (rows.firstByteOfLabel(row) !== OPENING_BRACE) {
+    writeBytes(ID_START);
+    writeWholeNumber(rows.get(row, NUMBER));
+    writeBytes(ID_END);
+  }
+  end += rows.copyLabel(row, view, end);
 }
 
 /** A list of `listedVenue` between two texts, joined from prepared pieces. Good until the next call. */
@@ -63,7 +80,7 @@ export function listJson(
     const bytes = rows.get(row, LABEL_BYTES) + (seasonalJson?.length ?? traitsBytes);
     makeRoom(bytes + hoursJson.length + ITEM_ROOM);
     if (index > 0) slab[end++] = COMMA;
-    end += rows.copyLabel(row, view, end);
+    writeLabel(rows, row);
     if (seasonalJson) writeBytes(seasonalJson);
     else end += traits.copyJson(traitsId, view, end);
     writeWholeNumber(Math.round(millimetres / 1000));

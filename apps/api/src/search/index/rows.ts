@@ -1,5 +1,6 @@
 import type { Outline } from '@pet-friends/core/outline';
 import type { Extras, Label } from '../indexed-venue';
+import { decodeLabel } from './label-code';
 import type { TextStore } from './text-store';
 import type { Point } from './sphere';
 
@@ -13,7 +14,7 @@ export interface Entry {
   chain: number;
   /** How far its outline reaches from its point; 0 without one. */
   extentM: number;
-  /** As JSON, with which its list item begins. */
+  /** From `encodeLabel`. */
   label: string;
   extras: string;
 }
@@ -91,13 +92,17 @@ export class Rows {
     this.texts.prefetch(this.get(row, ADDRESS), this.get(row, LABEL_BYTES));
   }
 
+  firstByteOfLabel(row: number): number {
+    return this.texts.firstByte(this.get(row, ADDRESS));
+  }
+
   /** Returns the number of bytes copied. */
   copyLabel(row: number, target: DataView, at: number): number {
     return this.texts.copy(this.get(row, ADDRESS), this.get(row, LABEL_BYTES), target, at);
   }
 
   labelAt(row: number): Label {
-    return JSON.parse(`${this.labelText(row)}}`) as Label;
+    return decodeLabel(this.labelText(row), this.get(row, NUMBER));
   }
 
   extrasAt(row: number): Extras {

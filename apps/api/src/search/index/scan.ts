@@ -19,6 +19,8 @@ const blockGaps: number[] = [];
 
 class TileWords implements Wordlist {
   readonly count: number;
+  /** The many ways to split a long word begin with the same few terms, one after another. */
+  private lastMissed = '';
 
   constructor(
     private readonly tile: Tile,
@@ -28,7 +30,10 @@ class TileWords implements Wordlist {
   }
 
   mark(term: string, isForgiving: boolean, flags: Uint8Array): boolean {
-    return this.tile.words().mark(term, isForgiving, flags);
+    const isFound =
+      (isForgiving || term !== this.lastMissed) && this.tile.words().mark(term, isForgiving, flags);
+    if (!isFound) this.lastMissed = term;
+    return isFound;
   }
 
   kindAt(row: number): VenueKind | undefined {

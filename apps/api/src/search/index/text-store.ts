@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 const PAGE_BITS = 20;
 const PAGE_BYTES = 2 ** PAGE_BITS;
 const WITHIN_PAGE = PAGE_BYTES - 1;
+const STRIDE = Float64Array.BYTES_PER_ELEMENT;
 /** About 20 MB, and more than the parks of a large city have. */
 const MOST_READ_CORNERS = 300_000;
 
@@ -26,9 +27,9 @@ export class TextStore {
   /** Stores two texts, one straight after the other. */
   put(first: string, second: string): [address: number, firstBytes: number, secondBytes: number] {
     // A UTF-16 unit takes at most three bytes.
-    const mostBytes = 3 * (first.length + second.length);
+    const mostBytes = 3 * (first.length + second.length) + STRIDE;
     if (this.used + mostBytes >= PAGE_BYTES) {
-      const page = Buffer.allocUnsafeSlow(Math.max(PAGE_BYTES, mostBytes));
+      const page = Buffer.alloc(Math.max(PAGE_BYTES, mostBytes));
       this.pages.push(page);
       this.views.push(new DataView(page.buffer));
       this.used = 0;
@@ -46,6 +47,10 @@ export class TextStore {
     return this.pageAt(address).toString('utf8', start, start + bytes);
   }
 
+  firstByte(address: number): number {
+    return this.pageAt(address)[address & WITHIN_PAGE] as number;
+  }
+
   /** Has the processor load a text that will soon be copied. */
   prefetch(address: number, bytes: number): void {
     const [page, start] = [this.pageAt(address), address & WITHIN_PAGE];
@@ -55,12 +60,15 @@ export class TextStore {
       (page[start + bytes] as number);
   }
 
-  /** Four bytes at a time, and so up to three too many: `Buffer.copy` costs more than a label does. */
+  /**
+   * Eight bytes at a time, and so up to seven too many: `Buffer.copy` costs more than a label does.
+   * No eight bytes of UTF-8 spell a NaN, the one float that might change on the way.
+   */
   copy(address: number, bytes: number, target: DataView, at: number): number {
     const page = this.views[address >>> PAGE_BITS] as DataView;
     const start = address & WITHIN_PAGE;
-    for (let done = 0; done < bytes; done += 4) {
-      target.setInt32(at + done, page.getInt32(start + done, true), true);
+    for (let done = 0; done < bytes; done += STRIDE) {
+      target.setFloat64(at + done, page.getFloat64(start + done, true), true);
     }
     return bytes;
   }

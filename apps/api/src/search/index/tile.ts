@@ -10,27 +10,32 @@ const BLOCK_NUMBERS = 5;
 export type Axis = 0 | 1 | 2;
 const AXES = [0, 1, 2] as const;
 
-function spanOf(refs: RowRef[], axis: Axis): { mean: number; width: number } {
-  let [sum, least, most] = [0, Infinity, -Infinity];
+/** The venues' mean, and how far they spread along each axis. */
+function spreadOf(refs: RowRef[]): { mean: Point; widths: Point } {
+  const sums: Point = [0, 0, 0];
+  const least: Point = [Infinity, Infinity, Infinity];
+  const most: Point = [-Infinity, -Infinity, -Infinity];
   for (const { rows, row } of refs) {
-    const value = rows.coordinate(row, axis);
-    sum += value;
-    if (value < least) least = value;
-    if (value > most) most = value;
+    for (let axis = 0; axis < 3; axis += 1) {
+      const value = rows.coordinate(row, axis);
+      sums[axis as Axis] += value;
+      if (value < least[axis as Axis]) least[axis] = value;
+      if (value > most[axis as Axis]) most[axis] = value;
+    }
   }
-  return { mean: sum / refs.length, width: most - least };
+  return {
+    mean: AXES.map((axis) => sums[axis] / refs.length) as Point,
+    widths: AXES.map((axis) => most[axis] - least[axis]) as Point,
+  };
 }
 
 /** Cuts through the venues' mean, across the axis along which they spread most. Not if on one spot. */
 export function halve(
   refs: RowRef[],
 ): { axis: Axis; middle: number; low: RowRef[]; high: RowRef[] } | undefined {
-  let [axis, widest] = [0 as Axis, { mean: 0, width: -1 }];
-  for (const other of AXES) {
-    const span = spanOf(refs, other);
-    if (span.width > widest.width) [axis, widest] = [other, span];
-  }
-  const middle = widest.mean;
+  const { mean, widths } = spreadOf(refs);
+  const axis = widths.indexOf(Math.max(...widths)) as Axis;
+  const middle = mean[axis];
   const [low, high]: [RowRef[], RowRef[]] = [[], []];
   for (const ref of refs) (ref.rows.coordinate(ref.row, axis) < middle ? low : high).push(ref);
   return low.length > 0 && high.length > 0 ? { axis, middle, low, high } : undefined;
@@ -56,7 +61,7 @@ export class Tile {
     const rows = (this.rows = new Rows(refs.length, texts));
     this.blockCount = blocks.length;
     for (const block of blocks) {
-      const centre = AXES.map((axis) => spanOf(block, axis).mean) as Point;
+      const centre = spreadOf(block).mean;
       let radius = 0;
       for (const ref of block) {
         const row = rows.append(ref);

@@ -29,22 +29,28 @@ function wordsIn(rows: Rows): { word: string; postings: number[] }[] {
   return words;
 }
 
+type Numbers = Uint16Array | Uint32Array;
+
+function numbersUpTo(most: number, count: number): Numbers {
+  return most < 2 ** 16 ? new Uint16Array(count) : new Uint32Array(count);
+}
+
 /** One tile's words in order, each with the rows that have it. */
 export class WordIndex {
   private readonly text: string;
   /** Where each word starts in `text`, and where a further one would. */
-  private readonly starts: Uint32Array;
-  private readonly postingStarts: Uint32Array;
+  private readonly starts: Numbers;
+  private readonly postingStarts: Numbers;
   /** A row times two, plus one if the word is in its name. */
-  private readonly postings: Uint16Array | Uint32Array;
+  private readonly postings: Numbers;
 
   constructor(rows: Rows) {
     const words = wordsIn(rows).sort((a, b) => (a.word < b.word ? -1 : 1));
     const postingCount = words.reduce((sum, { postings }) => sum + postings.length, 0);
     this.text = [...words.map(({ word }) => word), ''].join(WORD_END);
-    this.starts = new Uint32Array(words.length + 1);
-    this.postingStarts = new Uint32Array(words.length + 1);
-    this.postings = new (rows.count <= 2 ** 15 ? Uint16Array : Uint32Array)(postingCount);
+    this.starts = numbersUpTo(this.text.length, words.length + 1);
+    this.postingStarts = numbersUpTo(postingCount, words.length + 1);
+    this.postings = numbersUpTo(2 * rows.count, postingCount);
     let next = 0;
     words.forEach(({ word, postings }, index) => {
       for (const posting of postings) this.postings[next++] = posting;
@@ -75,9 +81,18 @@ export class WordIndex {
     for (let index = this.firstFrom(head); this.startsWith(index, head); index += 1) check(index);
     const tail = term.slice(3);
     for (let at = this.text.indexOf(tail); at >= 0; at = this.text.indexOf(tail, at + 1)) {
-      check(this.wordHolding(at));
+      if (this.couldBeFourthLetter(at)) check(this.wordHolding(at));
     }
     return isFound;
+  }
+
+  /** A letter missing or added before it makes it the third or the fifth. */
+  private couldBeFourthLetter(offset: number): boolean {
+    return this.isStart(offset - 2) || this.isStart(offset - 3) || this.isStart(offset - 4);
+  }
+
+  private isStart(offset: number): boolean {
+    return offset <= 0 || this.text[offset - 1] === WORD_END;
   }
 
   private markWord(index: number, flags: Uint8Array): void {

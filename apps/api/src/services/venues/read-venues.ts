@@ -5,7 +5,7 @@ import { venueNumberOf, type StoredVenue } from './stored-venue';
 import { readVenueRows, type VenueRange } from './venue-columns';
 
 /** Small enough that reading a page holds the event loop for a few milliseconds. */
-export const VENUE_PAGE_SIZE = 2000;
+export const VENUE_PAGE_SIZE = 1000;
 
 export async function readVenuesByNumber(
   db: Db,
