@@ -18,7 +18,7 @@ export function venueSearchRoutes(bind: Bind, { now, venueSearch: { ask } }: Con
   }));
   bind(endpoints.waysOut, ({ query }) => ask.waysOut(toQuery(query, now())));
   bind(endpoints.emergency, async ({ query }) => ({
-    venues: (await ask.emergencyVets(query, askedInstant(query.at, now()))).slice(0, query.limit),
+    venues: await ask.emergencyVets(query, askedInstant(query.at, now()), query.limit),
   }));
   bind(endpoints.area, ({ query }) => ask.area(query, now()));
 }

@@ -17,6 +17,10 @@ export { takeBreaks } from './index/breaks';
 export { chainOf } from './index/census';
 export type { Hit };
 
+export interface Branch extends Pick<Traits, 'dogPolicy'> {
+  chain: number;
+}
+
 /** Every active venue, in memory. It knows nothing of the database, so no answer waits for that. */
 export class VenueIndex implements VenueFinder<Hit> {
   private readonly holdings = new Holdings();
@@ -93,8 +97,8 @@ export class VenueIndex implements VenueFinder<Hit> {
   }
 
   /** The hint for a venue whose own policy is unknown. */
-  welcomingBranches(chain: number, traits: Traits): number | undefined {
-    return this.holdings.census.hintFor(chain, traits);
+  welcomingBranches(branch: Branch): number | undefined {
+    return this.holdings.census.hintFor(branch.chain, branch);
   }
 
   /** That of the nearest venue within a radius. */

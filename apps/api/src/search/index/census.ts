@@ -43,7 +43,7 @@ export class Census {
   }
 
   /** How many other branches welcome dogs, where that is worth saying. */
-  hintFor(chain: number, { dogPolicy }: Traits): number | undefined {
+  hintFor(chain: number, { dogPolicy }: Pick<Traits, 'dogPolicy'>): number | undefined {
     return dogPolicy === 'unknown' ? this.hints.get(chain | 0) : undefined;
   }
 }

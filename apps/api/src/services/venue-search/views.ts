@@ -69,18 +69,23 @@ export function toIndexedVenue(venue: StoredVenue): IndexedVenue {
   };
 }
 
-/** With its hours for the week that starts at `at`. The venue need not be active. */
-export async function toKeptVenue(
+/** With their hours for the week that starts at `at`. They need not be active. */
+export async function toKeptVenues(
   ask: SearchCalls,
-  venue: StoredVenue,
+  venues: StoredVenue[],
   at: number,
-): Promise<KeptVenue> {
-  const parts = toIndexedVenue(venue);
-  return joinParts(parts, {
-    timeZone: venue.timeZone,
-    hours: weekHoursOf(venue, at),
-    welcomingBranches: await ask.welcomingBranches(chainOf(parts), parts.traits),
-  });
+): Promise<KeptVenue[]> {
+  const indexed = venues.map(toIndexedVenue);
+  const branches = await ask.welcomingBranches(
+    indexed.map((parts) => ({ chain: chainOf(parts), dogPolicy: parts.traits.dogPolicy })),
+  );
+  return indexed.map((parts, index) =>
+    joinParts(parts, {
+      timeZone: parts.hours.timeZone,
+      hours: weekHoursOf(parts.hours, at),
+      welcomingBranches: branches[index],
+    }),
+  );
 }
 
 export function toListedVenue(venue: StoredVenue, from: LatLon, at: number): ListedVenue {

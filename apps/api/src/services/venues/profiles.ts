@@ -1,9 +1,10 @@
+import type { KeptVenue } from '@pet-friends/contracts/venue-cards';
 import type { FactAccount, VenueProfile } from '@pet-friends/contracts/venues';
 import { DOG_FACTS } from '@pet-friends/core/votes';
 import { toIso, toIsoOrNull } from '@pet-friends/core/time';
 import type { DogFact } from '@pet-friends/core/venue-kinds';
 import type { Context } from '@/services/context';
-import { toKeptVenue } from '@/services/venue-search/views';
+import { toKeptVenues } from '@/services/venue-search/views';
 import { originOfFact, standingFacts } from '@/services/venues/standing';
 import type { StoredVenue } from '@/services/venues/stored-venue';
 import { tallyVotes, votesInForce } from './tallies';
@@ -15,34 +16,40 @@ function recordOf(venue: StoredVenue, fact: DogFact): FactAccount['recorded'] {
   return { value, source, at: toIsoOrNull(at) };
 }
 
-export async function toProfileWithoutVotes(
+export type ProfileWithoutVotes = Omit<VenueProfile, 'facts'>;
+
+export async function toProfilesWithoutVotes(
   { venueSearch }: Context,
-  venue: StoredVenue,
+  venues: StoredVenue[],
   at: number,
-): Promise<Omit<VenueProfile, 'facts'>> {
-  return {
-    ...(await toKeptVenue(venueSearch.ask, venue, at)),
+): Promise<ProfileWithoutVotes[]> {
+  const kept = await toKeptVenues(venueSearch.ask, venues, at);
+  return venues.map((venue, index) => ({
+    ...(kept[index] as KeptVenue),
     website: venue.website,
     status: venue.status,
     source: venue.source,
     fetchedAt: toIso(venue.fetchedAt),
     hoursByModerator: venue.correctedFields.includes('openingHours') || undefined,
-  };
+  }));
 }
 
-/** Reads what members say of some venues, and returns what turns each into its profile. */
-export async function prepareProfiles(
+/** The venues, in their order, with what members say of them. */
+export async function toProfiles(
   context: Context,
   viewerId: string,
-  venueIds: string[],
+  venues: StoredVenue[],
   at: number,
-): Promise<(venue: StoredVenue) => Promise<VenueProfile>> {
-  const { db } = context;
-  const tallies = await tallyVotes(votesInForce(db, venueIds));
-  const ownVoices = await votesInForce(db, venueIds)
-    .select(['venueId', 'fact', 'value'])
-    .where('userId', '=', viewerId)
-    .execute();
+): Promise<VenueProfile[]> {
+  const votes = votesInForce(
+    context.db,
+    venues.map(({ id }) => id),
+  );
+  const [profiles, tallies, ownVoices] = await Promise.all([
+    toProfilesWithoutVotes(context, venues, at),
+    tallyVotes(votes),
+    votes.select(['venueId', 'fact', 'value']).where('userId', '=', viewerId).execute(),
+  ]);
 
   function accountsOf(venue: StoredVenue): FactAccount[] {
     const standing = standingFacts(venue);
@@ -59,8 +66,8 @@ export async function prepareProfiles(
     }));
   }
 
-  return async (venue) => ({
-    ...(await toProfileWithoutVotes(context, venue, at)),
+  return venues.map((venue, index) => ({
+    ...(profiles[index] as ProfileWithoutVotes),
     facts: accountsOf(venue),
-  });
+  }));
 }

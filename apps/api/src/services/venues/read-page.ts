@@ -1,12 +1,12 @@
 import type { SharedVenue } from '@pet-friends/contracts/shared-venues';
-import type { FullVenue } from '@pet-friends/contracts/venues';
+import type { FullVenue, VenueProfile } from '@pet-friends/contracts/venues';
 import { inSeason } from '@pet-friends/core/in-season';
 import { openStatusOf } from '@/search/hours/venue-hours';
 import { askedInstant } from '@/services/venue-search/queries';
 import type { Context } from '@/services/context';
 import { requireVenue } from '@/services/venues/read-venues';
 import { readPhotoPage } from './photos';
-import { prepareProfiles, toProfileWithoutVotes } from './profiles';
+import { toProfiles, toProfilesWithoutVotes, type ProfileWithoutVotes } from './profiles';
 import { readOwnRating, readTipPage } from './ratings';
 import { isSaved } from './saved';
 import type { StoredVenue } from './stored-venue';
@@ -26,8 +26,8 @@ export async function readSharedVenue(
 ): Promise<SharedVenue> {
   const at = askedInstant(askedAt, context.now());
   const venue = await requireVenue(context.db, id);
-  const profile = inSeason(await toProfileWithoutVotes(context, venue, at), at);
-  return { ...profile, open: openUnlessClosedDown(venue, at) };
+  const [profile] = await toProfilesWithoutVotes(context, [venue], at);
+  return { ...inSeason(profile as ProfileWithoutVotes, at), open: openUnlessClosedDown(venue, at) };
 }
 
 export async function readFullVenue(
@@ -40,15 +40,15 @@ export async function readFullVenue(
   const at = askedInstant(askedAt, now());
   const venue = await requireVenue(db, askedId);
   const { id } = venue;
-  const [toProfile, saved, ownRating, tipPage, photoPage] = await Promise.all([
-    prepareProfiles(context, viewerId, [id], at),
+  const [[profile], saved, ownRating, tipPage, photoPage] = await Promise.all([
+    toProfiles(context, viewerId, [venue], at),
     isSaved(db, viewerId, id),
     readOwnRating(db, viewerId, id),
     readTipPage(db, viewerId, id, FIRST_TIPS),
     readPhotoPage(db, viewerId, id, FIRST_PHOTOS),
   ]);
   return {
-    ...inSeason(await toProfile(venue), at),
+    ...inSeason(profile as VenueProfile, at),
     open: openUnlessClosedDown(venue, at),
     saved,
     ownRating,

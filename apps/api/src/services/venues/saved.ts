@@ -6,7 +6,7 @@ import type { Context } from '@/services/context';
 import { withMembersLocked } from '@/services/member-lock';
 import { readPage } from '@/services/paging';
 import { readVenues, requireVenue } from '@/services/venues/read-venues';
-import { prepareProfiles } from './profiles';
+import { toProfiles } from './profiles';
 
 export async function isSaved(db: Db, userId: string, venueId: string): Promise<boolean> {
   const row = await db
@@ -52,7 +52,6 @@ export async function listSavedVenues(
   if (rows.length === 0) return { venues: [], nextCursor };
   const ids = rows.map(({ venueId }) => venueId);
   const stored = await readVenues(db, ids);
-  const toProfile = await prepareProfiles(context, userId, ids, now());
-  const venues = await Promise.all(ids.flatMap((id) => stored.get(id) ?? []).map(toProfile));
-  return { venues, nextCursor };
+  const venues = ids.flatMap((id) => stored.get(id) ?? []);
+  return { venues: await toProfiles(context, userId, venues, now()), nextCursor };
 }

@@ -21,8 +21,7 @@ export async function pointToVets(
   from: LatLon | null = visit.from,
 ): Promise<Answer> {
   const { context } = visit;
-  const all = from ? await context.venueSearch.ask.emergencyVets(from, context.now()) : [];
-  const vets = all.slice(0, count);
+  const vets = from ? await context.venueSearch.ask.emergencyVets(from, context.now(), count) : [];
   const [first] = vets;
   const venueIds = vets.map(({ id }) => id);
   if (!first) {

@@ -92,10 +92,11 @@ export function listEmergencyVets(
   { index }: SearchContext,
   from: LatLon,
   at: number,
+  limit?: number,
 ): EmergencyVet[] {
   // Each group has its own limit, so a list kept for tonight still has the nearest that are shut now.
   const vets = emergencyGroups(from, at)
     .flatMap((group) => index.nearest(group, LIMITS.page.max))
     .flatMap((hit) => index.kept(hit, at) ?? []);
-  return rankEmergencyVets(vets, from, at);
+  return rankEmergencyVets(vets, from, at).slice(0, limit);
 }

@@ -3,9 +3,8 @@ import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import { venuesWhere } from '@pet-friends/core/criteria';
 import type { LatLon } from '@pet-friends/core/distance';
 import { createBirpc } from 'birpc';
-import type { Traits } from '@/search/indexed-venue';
 import type { VenueChange } from '@/search/packed-venue';
-import { VenueIndex } from '@/search/venue-index';
+import { VenueIndex, type Branch } from '@/search/venue-index';
 import type { Query } from '../queries';
 import {
   countVenues,
@@ -48,8 +47,8 @@ const CALLS = {
     area: { from: LatLon; radius: number; at: number },
     limit: number,
   ): ListedVenue[] => index.listed(index.nearest(venuesWhere(area), limit), area.at),
-  welcomingBranches: ({ index }: SearchContext, chain: number, traits: Traits) =>
-    index.welcomingBranches(chain, traits),
+  welcomingBranches: ({ index }: SearchContext, branches: Branch[]) =>
+    branches.map((branch) => index.welcomingBranches(branch)),
   census: ({ index }: SearchContext) => index.census(),
   update: ({ index, server }: SearchContext) => index.update(changesFrom(server)),
 };
