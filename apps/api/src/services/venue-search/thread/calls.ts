@@ -50,7 +50,10 @@ const CALLS = {
   welcomingBranches: ({ index }: SearchContext, branches: Branch[]) =>
     branches.map((branch) => index.welcomingBranches(branch)),
   census: ({ index }: SearchContext) => index.census(),
-  update: ({ index, server }: SearchContext) => index.update(changesFrom(server)),
+  async update({ index, server, closing }: SearchContext) {
+    await index.update(changesFrom(server));
+    void index.prepare(closing);
+  },
 };
 
 type Remote<Call> = Call extends (context: SearchContext, ...input: infer Input) => infer Output
@@ -60,11 +63,10 @@ type Remote<Call> = Call extends (context: SearchContext, ...input: infer Input)
 /** What the server may ask of the search thread. */
 export type SearchCalls = { [Name in keyof typeof CALLS]: Remote<(typeof CALLS)[Name]> };
 
-const PREPARE_EVERY_MS = 500;
-
 /** Holds an index, and answers calls about it until the port closes. */
 export function serveSearch(port: MessagePort): void {
-  const index = new VenueIndex();
+  const closer = new AbortController();
+  port.once('close', () => closer.abort());
   const server: ServerCalls = createBirpc<ServerCalls, typeof CALLS>(CALLS, {
     post: (message) => port.postMessage(message),
     on: (hear) => port.on('message', hear),
@@ -74,12 +76,5 @@ export function serveSearch(port: MessagePort): void {
         call(context, ...input),
     timeout: -1,
   });
-  const context: SearchContext = { index, server };
-
-  const closing = new AbortController();
-  const preparing = setInterval(() => void index.prepare(closing.signal), PREPARE_EVERY_MS);
-  port.once('close', () => {
-    clearInterval(preparing);
-    closing.abort();
-  });
+  const context: SearchContext = { index: new VenueIndex(), server, closing: closer.signal };
 }

@@ -16,4 +16,5 @@ export interface ServerCalls {
 export interface SearchContext {
   index: VenueIndex;
   server: ServerCalls;
+  closing: AbortSignal;
 }
