@@ -95,6 +95,8 @@ test("it knows the member's walks, in their unit", async () => {
     '3 km this week: 40 min in 2 walks',
   );
   expect(await textFor('how much did we walk last week')).toContain('4.5 km last week');
+  expect(await textFor('whats our longest walk ever')).toMatch(/7.5 km in all.*longest was 4.5 km/);
+  expect(await textFor('How far did I walk this year?')).toContain('7.5 km this year');
   expect(await textFor('When was our last walk?')).toMatch(
     /Wednesday,? 6 January.*12:00: 750 m in 10 min/,
   );

@@ -2,6 +2,7 @@ import { spellDistance } from '@pet-friends/core/distance-text';
 import { DAY_MS } from '@pet-friends/core/time';
 import { DEFAULT_RADIUS_M } from '@pet-friends/core/venue-filters';
 import { instantAt, localTimeAt } from '@pet-friends/core/zoned-time';
+import { PERIODS } from '@/services/assistant/knowledge/requests';
 import { mentions } from '@/services/assistant/reading/phrases';
 import { radiusIn } from '@/services/assistant/reading/venue-request';
 import { readTodaysProgress } from '@/services/walks/goal';
@@ -14,8 +15,10 @@ import type { Answer, Visit } from './visit';
 const METRES_A_MINUTE = 65;
 const PARKS_WEIGHED = 5;
 
+type Period = keyof typeof PERIODS;
+
 /** Each as its first day and the day after its last, in days since 1970. Weeks start on Monday. */
-function periodsUpTo(today: number): Record<string, [from: number, to: number]> {
+function periodsUpTo(today: number): Record<Period, [from: number, to: number]> {
   const monday = today - ((today + 3) % 7);
   const firstOf = (day: number): number => day + 1 - new Date(day * DAY_MS).getUTCDate();
   return {
@@ -24,20 +27,22 @@ function periodsUpTo(today: number): Record<string, [from: number, to: number]> 
     'last month': [firstOf(firstOf(today) - 1), firstOf(today)],
     'this month': [firstOf(today), today + 1],
     'this week': [monday, today + 1],
+    'this year': [Date.UTC(new Date(today * DAY_MS).getUTCFullYear()) / DAY_MS, today + 1],
     today: [today, today + 1],
+    'in all': [0, today + 1],
     'in the last 7 days': [today - 6, today + 1],
     'in the last 30 days': [today - 29, today + 1],
   };
 }
 
 export async function tellWalked({ context, caller, question, unit }: Visit): Promise<Answer> {
-  const periods = Object.entries(periodsUpTo(localTimeAt(context.now(), caller.timeZone).day));
-  const isWeekly = mentions('week, weekly, 7 day', question.words);
-  const [name = '', days = []] =
-    periods.find(([words]) => mentions(words, question.words)) ??
-    periods.at(isWeekly ? -2 : -1) ??
-    [];
-  const [from = 0, to = 0] = days.map((day) => instantAt({ day, minute: 0 }, caller.timeZone));
+  const periods = periodsUpTo(localTimeAt(context.now(), caller.timeZone).day);
+  const name =
+    (Object.keys(PERIODS) as Period[]).find((one) => mentions(PERIODS[one], question.words)) ??
+    'in the last 30 days';
+  const [from = 0, to = 0] = periods[name].map((day) =>
+    instantAt({ day, minute: 0 }, caller.timeZone),
+  );
   const { walks, metres, seconds, longestM, isCutShort } = await sumUpWalks(
     context,
     caller,

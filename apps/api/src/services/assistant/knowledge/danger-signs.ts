@@ -42,6 +42,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
         'throat, mouth, jaw, gullet, nose, eye, chest, neck, belly, side',
       ],
     },
+    { says: ['went down wrong, gone down wrong, pawing at mouth'] },
     {
       says: [
         'gag, cough',
@@ -69,7 +70,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: [
-        'not get up, not stand, not get back up, not sit up, struggle to stand, barely stand, hardly stand, barely walk, not stay up',
+        'not get up, not stand, not get back up, not sit up, struggle to stand, barely stand, hardly stand, barely walk, not stay up, not get him to stand, not get to stand',
       ],
       unless: TRAINING,
     },
@@ -178,9 +179,9 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
       struck, crush, trample, impale, stab, shot by, got shot, gash, slash, slit, laceration, puncture, maul, savage,
       fracture, electrocute, electric shock, scald, burnt, burned, on fire, smoke inhalation, house fire, arrow,
       barbed wire, snare, fish hook, fishhook, fishing hook, porcupine, quill, sticking out, poking out,
-      hanging out, hanging off, popped out, prolapse, intestine, insides, see bone, bone showing, car accident, car crash, road accident,
+      hanging out, hanging off, popped out, prolapse, intestine, insides, guts, see bone, bone showing, car accident, car crash, road accident,
       ripped open, torn open, split open, cut open, inhaled, went off in, hit head, banged head, sliced open,
-      reversed over, backed over, campfire, skin peeling, inhaling smoke, gored`,
+      reversed over, backed over, campfire, skin peeling, inhaling smoke, gored, carbon monoxide, fumes`,
       ],
     },
     {
@@ -210,7 +211,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: [
-        'stepped on, stood on, sat on, trod on, slammed, landed on',
+        'stepped on, stood on, sat on, trod on, slammed, landed on, fell on',
         'puppy, dog, him, head, neck, glass, nail, door',
       ],
       unless: 'sofa, lap, couch',

@@ -27,7 +27,7 @@ export const POISONS: Record<string, Phrases> = {
   'Raw yeast dough is poisonous to dogs.': 'dough, yeast, sourdough starter',
   'Avocado can be poisonous to dogs, and its stone can block the gut.': 'avocado, guacamole',
   'Wild mushrooms and mouldy food can be poisonous to dogs.':
-    'mushroom, toadstool, fungus, fungi, mouldy, moldy, mould, mold, compost',
+    'mushroom, toadstool, death cap, deathcap, fly agaric, fungus, fungi, mouldy, moldy, mould, mold, compost',
   'A lot of salt is poisonous to dogs.':
     'rock salt, table salt, salt lamp, playdough, play doh, ate salt, eat salt, sea water, seawater, salt water, soy sauce',
   'Medicine for people can be poisonous to dogs.': MEDICINE_FOR_PEOPLE,

@@ -45,7 +45,7 @@ export const OWN_DATA = {
     { says: ['when', 'birthday, born'] },
     {
       says: [
-        'which dog older, which dog younger, who older, who younger, whos older, whos younger, oldest dog, youngest dog',
+        'which dog older, which dog younger, who older, who younger, whos older, whos younger, oldest dog, youngest dog, which two older, which older, which younger',
       ],
     },
   ],
@@ -96,11 +96,12 @@ export const OWN_DATA = {
       ],
       unless: 'should',
     },
+    { says: ['show, list', 'last, past, latest', 'walks'] },
   ],
   plan: [
     {
       says: [
-        'plan something, plan me, plan us, minute to spare, hour to spare, hour what can we do, more km, more mile, what walk, which walk, usual route, new route, different route',
+        'plan something, plan me, plan us, minute to spare, hour to spare, hour what can we do, more km, more mile, what walk, which walk, usual route, new route, different route, round block, around block',
       ],
       unless: 'okay',
     },
@@ -119,6 +120,20 @@ export const OWN_DATA = {
   ],
 } satisfies Record<string, Rule[]>;
 
+/** The time that a question about past walks means. The first that is named is taken. */
+export const PERIODS = {
+  yesterday: 'yesterday',
+  'last week': 'last week',
+  'last month': 'last month',
+  'this month': 'this month',
+  'this week': 'this week',
+  'this year': 'this year',
+  today: 'today',
+  'in the last 7 days': 'week, weekly, 7 day',
+  'in the last 30 days': 'month, monthly, 30 day',
+  'in all': 'ever, in total, altogether, overall, record, personal best',
+} satisfies Record<string, Phrases>;
+
 /** Each key is what is typed into Discover's search for the phrases beside it. */
 export const VENUE_WORDS: Record<string, Phrases> = {
   'dog park':
@@ -134,7 +149,7 @@ export const VENUE_WORDS: Record<string, Phrases> = {
   pub: `pub, bar, beer, pint, beer garden, brewery, wine, cocktail, drink, cider, gastropub,
       inn, taproom, tavern`,
   restaurant: `restaurant, lunch, dinner, eat, hungry, food place, meal out, snack, bistro, diner,
-      grab food, get food, sunday roast, fish and chips, for food`,
+      grab food, get food, sunday roast, fish and chips, for food, night food`,
   park: `park, green space, woods, field, run around, run free, somewhere to run, place to run,
       picnic, hiking trail, trails, nature reserve, forest, woodland, let off, let dog off,
       let him off, throw ball, play fetch, stretch legs, greenery`,
@@ -171,7 +186,8 @@ export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, cl
       in area, walking distance, km, mile, day out, day trip, hire, somewhere for, local,
       where does, that take dog, that allow dog, pets allowed, we can take, i can take, i can bring,
       we can bring, looking for, that take, someone to groom, quiet park, park for, i want coffee,
-      i need coffee, i want beer, i need beer, fancy coffee, fancy beer, go for coffee, go for beer`;
+      i need coffee, i want beer, i need beer, fancy coffee, fancy beer, go for coffee, go for beer,
+      beach how far, park how far, how far to`;
 
 /** Kinds that are a request even without those words, unless the guide has more to say. */
 export const VENUE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant,
@@ -190,7 +206,8 @@ export const ANY_VENUE: Phrases = `where can we sit, where can i take, where can
       where do other, we can take, i can take, i can bring, we can bring, where should we go,
       where should i take, where shall we go, dog where to, what nearby, what near me, what around,
       anything nearby, anything near, where welcome, where good, where nice, date night,
-      where to meet, where can we meet, to do nearby, to do near, to do around`;
+      where to meet, where can we meet, to do nearby, to do near, to do around, where do we go,
+      place within, place near, rated place`;
 
 /** After one of these, words that mean nothing else name a location. */
 export const BEFORE_LOCATION: Phrases =

@@ -23,7 +23,7 @@ import { LITTLE_WORDS, READ_AS } from '@/services/assistant/knowledge/spellings'
 import { mentions, phrasesOf, wordsBeyond } from './phrases';
 import { splitWords, stemOf, wordOf, type Word } from './words';
 
-const { OWN_DATA, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS, ...requestLists } = requests;
+const { OWN_DATA, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS, PERIODS, ...requestLists } = requests;
 
 const HARMLESS: Phrases = [
   EVERYDAY_WORDS,
@@ -32,7 +32,7 @@ const HARMLESS: Phrases = [
   poisons.HARMLESS_TO_EAT,
   poisons.HAS_EATEN,
   phrasesOf(Object.values(OWN_DATA).flat()),
-  ...[reports, requestLists, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS].flatMap(
+  ...[reports, requestLists, VENUE_WORDS, VENUE_CONDITIONS, FOLLOW_UPS, PERIODS].flatMap(
     Object.values<string>,
   ),
   ...Object.values(GUIDE).flatMap(({ about, orElse = '', also = '' }) => [about, orElse, also]),
@@ -108,9 +108,11 @@ export function mendTypo(word: Word): Word {
       ? wordOf(plain, word)
       : word;
   }
+  // Only an ending is looked past: by their stems, "seperate" would be a slip of "severe".
+  const hasEnding = written.length > 5 && /(s|ed|ing?)$/.test(written);
   const slipAmong = (known: Word[]): Word | undefined =>
     known.find((one) => isSlipOf(written, one.written)) ??
-    known.find((one) => written.length > 5 && isSlipOf(stem, one.stem));
+    known.find((one) => hasEnding && isSlipOf(stem, one.stem));
   const meant =
     slipAmong(harmful) ??
     slipAmong(harmless) ??

@@ -21,6 +21,7 @@ export const CARE: Record<string, GuideEntry> = {
       'Brush daily while the coat changes in spring and autumn, with an undercoat rake for a double coat, which should not be shaved. A damp rubber glove lifts hair from furniture. For bare patches, consult a veterinarian.',
   },
   Bathing: {
+    isHabit: true,
     about: `bath, bathe, wash, shampoo, shower, smelly, stink, muddy, mud, fox poo, skunk, blow dry,
       dog smell, dryer, hairdryer, rinse, dry him, dry dog, dry off, wet dog, conditioner, wipes,
       dirty, smelling nice, smelling fresh, smell nice, smell better, rinse off, drying,
