@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { toUnits, UNITS_PER_DEGREE, type Point } from '@/city-map/geometry';
 import type { Path } from './osm-element';
 
-/** Where a file's nodes or ways are, by id. It is on disk, so that a file of any size fits. */
+/** Where a file's nodes or ways are, by id. It spills to disk, so that a file of any size fits. */
 export interface PathStore {
   put(id: number, path: Path): void;
   get(id: number): Path | undefined;
@@ -11,16 +11,20 @@ export interface PathStore {
   pointOf(id: number): Point | undefined;
 }
 
-/** Elements with rising ids, which is how most files list them all. */
+/** Elements with rising ids, which is how most files list them all. One buffer holds the three lists. */
 interface Page {
-  ids: ArrayLike<number>;
+  ids: Float64Array;
   /** Where each element's coordinates start, and where the last one's end. */
-  starts: ArrayLike<number>;
-  coordinates: ArrayLike<number>;
+  starts: Int32Array;
+  coordinates: Int32Array;
 }
 
 const PAGE_SIZE = 512;
+const STARTS_OFFSET = 8 * PAGE_SIZE;
+const COORDINATES_OFFSET = STARTS_OFFSET + 4 * (PAGE_SIZE + 1);
 const GAP = -(2 ** 31);
+/** It equals no id, and a search takes it for higher than any. */
+const VACANT = NaN;
 
 /** The last position whose value is not above the one sought, or -1. */
 function floorIndex(sorted: ArrayLike<number>, sought: number): number {
@@ -33,16 +37,18 @@ function floorIndex(sorted: ArrayLike<number>, sought: number): number {
   return low - 1;
 }
 
-function pack({ ids, starts, coordinates }: Page): Buffer {
-  const arrays = [new Float64Array(ids), new Int32Array(starts), new Int32Array(coordinates)];
-  return Buffer.concat(arrays.map(({ buffer }) => Buffer.from(buffer)));
+function pageOn(buffer: ArrayBufferLike): Page {
+  return {
+    ids: new Float64Array(buffer, 0, PAGE_SIZE),
+    starts: new Int32Array(buffer, STARTS_OFFSET, PAGE_SIZE + 1),
+    coordinates: new Int32Array(buffer, COORDINATES_OFFSET),
+  };
 }
 
-function unpack(packed: Buffer): Page {
-  const { buffer } = new Uint8Array(packed);
-  const ids = new Float64Array(buffer, 0, PAGE_SIZE);
-  const starts = new Int32Array(buffer, ids.byteLength, PAGE_SIZE + 1);
-  return { ids, starts, coordinates: new Int32Array(buffer, ids.byteLength + starts.byteLength) };
+function enlarged({ ids }: Page, coordinateCount: number): Page {
+  const bytes = new Uint8Array(COORDINATES_OFFSET + 4 * coordinateCount);
+  bytes.set(new Uint8Array(ids.buffer));
+  return pageOn(bytes.buffer);
 }
 
 function pointIn({ coordinates }: Page, at: number): Point | undefined {
@@ -60,28 +66,55 @@ export function createPathStore(
     create table ${table}_pages (number integer primary key, page);
     create table ${table}_strays (id primary key, path) without rowid;
   `);
-  const insertPage = scratch.prepare(`insert into ${table}_pages values (?, ?)`);
+  const insertPage = scratch.prepare(`insert or ignore into ${table}_pages values (?, ?)`);
   const selectPage = scratch.prepare(`select page from ${table}_pages where number = ?`).pluck();
   const insertStray = scratch.prepare(`insert or replace into ${table}_strays values (?, ?)`);
   const selectStray = scratch.prepare(`select path from ${table}_strays where id = ?`).pluck();
   const cache = new LRUCache<number, Page>({
     maxSize: cacheBytes,
-    sizeCalculation: ({ ids, coordinates }) => 12 * ids.length + 4 * coordinates.length,
-    memoMethod: (number) => unpack(selectPage.get(number) as Buffer),
+    // The cache would drop a page that is larger than itself, and never save it.
+    sizeCalculation: ({ ids }) => Math.min(ids.buffer.byteLength, cacheBytes),
+    dispose: ({ ids }, number) => void insertPage.run(number, Buffer.from(ids.buffer)),
+    // The driver gives each blob a buffer of its own.
+    memoMethod: (number) => pageOn((selectPage.get(number) as Buffer).buffer),
   });
   const firstIds: number[] = [];
-  let open = { ids: [] as number[], starts: [0], coordinates: [] as number[] };
+  // The page being filled is reused, since every few megabytes of new buffers set off a full collection.
+  let open = pageOn(new ArrayBuffer(COORDINATES_OFFSET));
+  open.ids.fill(VACANT);
+  let openCount = 0;
   let highestId = -Infinity;
   let hasStrays = false;
-  // Neighbouring nodes tend to share a page.
-  let recent: Page = open;
+  /** Where the last search ended. A way's next node is often the next there, or on the same page. */
+  let page = open;
+  let index = 0;
 
-  function pageOf(id: number): Page {
-    const { ids } = recent;
-    if (id >= (ids[0] as number) && id <= (ids[ids.length - 1] as number)) return recent;
-    const number = floorIndex(firstIds, id);
-    const isStored = number >= 0 && !(id >= (open.ids[0] as number));
-    return (recent = isStored ? (cache.get(number) ?? cache.memo(number)) : open);
+  function seek(id: number): boolean {
+    if (index < PAGE_SIZE - 1 && page.ids[++index] === id) return true;
+    if (page === open || id < (page.ids[0] as number) || id > (page.ids[PAGE_SIZE - 1] as number)) {
+      const number = id >= (open.ids[0] as number) ? -1 : floorIndex(firstIds, id);
+      page = number < 0 ? open : (cache.get(number) ?? cache.memo(number));
+    }
+    index = floorIndex(page.ids, id);
+    return index >= 0 && page.ids[index] === id;
+  }
+
+  function append(id: number, path: Path): void {
+    let at = open.starts[openCount] as number;
+    const end = at + 2 * path.length;
+    if (end > open.coordinates.length) page = open = enlarged(open, 2 * end);
+    const { ids, starts, coordinates } = open;
+    for (const point of path) {
+      coordinates[at++] = point ? toUnits(point[0]) : GAP;
+      coordinates[at++] = point ? toUnits(point[1]) : GAP;
+    }
+    ids[openCount++] = id;
+    starts[openCount] = end;
+    if (openCount < PAGE_SIZE) return;
+    cache.set(firstIds.length, pageOn(ids.buffer.slice(0, COORDINATES_OFFSET + 4 * end)));
+    firstIds.push(ids[0] as number);
+    ids.fill(VACANT);
+    openCount = 0;
   }
 
   function strayOf(id: number): Path | undefined {
@@ -91,38 +124,19 @@ export function createPathStore(
 
   return {
     put(id, path) {
-      if (!(id > highestId)) {
-        if (Number.isNaN(id)) return;
+      if (id > highestId) append((highestId = id), path);
+      else if (!Number.isNaN(id)) {
         hasStrays = true;
         insertStray.run(id, JSON.stringify(path));
-        return;
       }
-      highestId = id;
-      for (const point of path) {
-        if (!point) open.coordinates.push(GAP, GAP);
-        else open.coordinates.push(toUnits(point[0]), toUnits(point[1]));
-      }
-      open.starts.push(open.coordinates.length);
-      if (open.ids.push(id) < PAGE_SIZE) return;
-      insertPage.run(firstIds.length, pack(open));
-      firstIds.push(open.ids[0] as number);
-      open = { ids: [], starts: [0], coordinates: [] };
     },
     get(id) {
-      const page = pageOf(id);
-      const index = floorIndex(page.ids, id);
-      if (page.ids[index] !== id) return strayOf(id);
+      if (!seek(id)) return strayOf(id);
       const path: Path = [];
       const end = page.starts[index + 1] as number;
       for (let at = page.starts[index] as number; at < end; at += 2) path.push(pointIn(page, at));
       return path;
     },
-    pointOf(id) {
-      const page = pageOf(id);
-      const index = floorIndex(page.ids, id);
-      return page.ids[index] === id
-        ? pointIn(page, page.starts[index] as number)
-        : strayOf(id)?.[0];
-    },
+    pointOf: (id) => (seek(id) ? pointIn(page, page.starts[index] as number) : strayOf(id)?.[0]),
   };
 }

@@ -1,6 +1,6 @@
-import { open, type FileHandle } from 'node:fs/promises';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { promisify } from 'node:util';
-import { inflate } from 'node:zlib';
+import { constants, inflate } from 'node:zlib';
 import Pbf from 'pbf';
 import { excerptOf } from '../tags';
 import type { OsmBatch } from './osm-element';
@@ -13,9 +13,15 @@ const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
 const KNOWN_FEATURES = ['OsmSchema-V0.6', 'DenseNodes', 'LocationsOnWays'];
 /** So many blocks are inflated on other threads while one is being read. */
 const BLOCKS_AHEAD = 3;
-const INFLATING = { maxOutputLength: MAX_BLOCK_BYTES, chunkSize: 1024 * 1024 };
 
 const inflateAsync = promisify(inflate);
+
+interface PackedBlock {
+  raw?: Uint8Array;
+  zlib?: Uint8Array;
+  /** What the file says that it inflates to. */
+  size: number;
+}
 
 interface FileBlock {
   type: string;
@@ -36,29 +42,33 @@ function decoding<Result>(decode: () => Result): Result {
 }
 
 async function unpack(blob: Buffer): Promise<Uint8Array | undefined> {
-  const { raw, zlib } = new Pbf(blob).readFields<{ raw?: Uint8Array; zlib?: Uint8Array }>(
+  const { raw, size, zlib } = new Pbf(blob).readFields<PackedBlock>(
     (field, data, from) => {
       if (field === 1) data.raw = from.readBytes();
+      else if (field === 2) data.size = from.readVarint();
       else if (field === 3) data.zlib = from.readBytes();
     },
-    {},
+    { size: 0 },
   );
-  return zlib ? inflateAsync(zlib, INFLATING) : raw;
+  // With room for the whole block, inflating never has to wait for this thread.
+  const chunkSize = Math.min(size, MAX_BLOCK_BYTES) + constants.Z_DEFAULT_CHUNK;
+  return zlib ? inflateAsync(zlib, { maxOutputLength: MAX_BLOCK_BYTES, chunkSize }) : raw;
 }
 
-async function* readFileBlocks(file: FileHandle): AsyncGenerator<FileBlock> {
-  const { size } = await file.stat();
+function* readFileBlocks(file: number): Generator<FileBlock> {
+  const { size } = fstatSync(file);
   let position = 0;
-  async function take(length: number, limit: number): Promise<Buffer> {
+  function take(length: number, limit: number): Buffer {
     if (!(length > 0 && length <= limit)) throw damaged();
     if (position + length > size) throw new Error('it is cut off in the middle of a PBF block');
-    const { buffer } = await file.read(Buffer.alloc(length), 0, length, position);
+    const buffer = Buffer.alloc(length);
+    readSync(file, buffer, 0, length, position);
     position += length;
     return buffer;
   }
 
   while (position < size) {
-    const header = await take((await take(4, 4)).readUInt32BE(), MAX_HEADER_BYTES);
+    const header = take(take(4, 4).readUInt32BE(), MAX_HEADER_BYTES);
     const { type, length } = decoding(() =>
       new Pbf(header).readFields(
         (field, into, from) => {
@@ -68,7 +78,7 @@ async function* readFileBlocks(file: FileHandle): AsyncGenerator<FileBlock> {
         { type: '', length: 0 },
       ),
     );
-    yield { type, content: unpack(await take(length, MAX_BLOCK_BYTES)).catch(() => undefined) };
+    yield { type, content: unpack(take(length, MAX_BLOCK_BYTES)).catch(() => undefined) };
   }
 }
 
@@ -90,16 +100,16 @@ function* readBlock(type: string, bytes: Uint8Array | undefined): Generator<OsmB
 }
 
 export async function* scanPbf(path: string): AsyncGenerator<OsmBatch> {
-  const file = await open(path);
+  const file = openSync(path, 'r');
   try {
     const waiting: FileBlock[] = [];
-    for await (const block of readFileBlocks(file)) {
+    for (const block of readFileBlocks(file)) {
       waiting.push(block);
       const due = waiting.length > BLOCKS_AHEAD && waiting.shift();
       if (due) yield* readBlock(due.type, await due.content);
     }
     for (const { type, content } of waiting) yield* readBlock(type, await content);
   } finally {
-    await file.close();
+    closeSync(file);
   }
 }
