@@ -31,20 +31,9 @@ export interface LocationIndex {
   facts: Float32Array;
 }
 
-export function writeLocationIndex(
-  file: MapFile,
-  postingsByWord: Map<string, number[]>,
-  facts: number[],
-): void {
-  const words = [...postingsByWord.keys()].sort();
-  const lists = words.map((word) => postingsByWord.get(word) as number[]);
-  const starts = new Uint32Array(words.length + 1);
-  lists.forEach((list, at) => (starts[at + 1] = (starts[at] as number) + list.length));
-  const postings = new Uint32Array(starts[words.length] as number);
-  lists.forEach((list, at) => postings.set(list, starts[at]));
-  const blobs = [starts, postings, new Float32Array(facts)].map(({ buffer }) =>
-    Buffer.from(buffer),
-  );
+export function writeLocationIndex(file: MapFile, index: LocationIndex): void {
+  const { words, starts, postings, facts } = index;
+  const blobs = [starts, postings, facts].map(({ buffer }) => Buffer.from(buffer));
   file.prepare('insert into location_index values (?, ?, ?, ?)').run(JSON.stringify(words), blobs);
 }
 

@@ -80,15 +80,14 @@ export function startDraft({ path, disk, ...about }: DraftPlan): LocalDraft {
       if (!bounds) return undefined;
       const info = { ...about, bounds, streets };
       file.prepare('insert into extract values (?)').run(JSON.stringify(info));
-      // Pages written before the next commit would lock readers out until then.
-      file.exec('commit; pragma cache_spill = off; begin');
+      file.exec('commit');
       return { ...info, path };
     },
     async finish() {
       isFinishing = true;
       await writeLocations(file, names).finally(() => names.close());
       const counts = countsOf(file);
-      file.exec('commit').close();
+      file.close();
       return counts;
     },
     discard() {

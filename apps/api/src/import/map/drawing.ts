@@ -123,7 +123,7 @@ export function createDrawing(file: MapFile): Drawing {
     finish(stated) {
       const mapped = coastlines.length > 0 ? unionOf(streets, boundsOf(coastlines)) : streets;
       const covered = stated ?? mapped;
-      const seas = covered ? seaWithin(covered, coastlines) : [];
+      const seas = covered ? seaWithin(covered, coastlines.splice(0)) : [];
       for (const sea of seas) addArea(['water', 'sea'], [sea]);
       writer.flush();
       if (!streets) return undefined;

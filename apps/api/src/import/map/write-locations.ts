@@ -10,6 +10,7 @@ import type { MapFile } from '@/city-map/map-file';
 import { readRegions } from '@/city-map/regions';
 import { citiesAround } from '@/services/cities/city-list';
 import { gapBetween } from '../readers/osm-rings';
+import { createLocationIndexer } from './location-indexer';
 import { readNamedThings, type Mention } from './mentions';
 
 /** "Alexanderplatz station" finds the station, and not the square. */
@@ -36,13 +37,13 @@ const ABBREVIATIONS = new Map(
 );
 const LISTED_TOWN_WITHIN_M = 6000;
 const TOWN_SQUARES_PER_DEGREE = 25;
-const ROWS_BETWEEN_PAUSES = 2000;
+const ROWS_PER_COMMIT = 10_000;
 
 function remembered<Value extends object | string>(
   workOut: (key: string) => Value,
 ): (key: string) => Value {
   const cache = new LRUCache<string, Value>({ max: 20_000, memoMethod: (key) => workOut(key) });
-  return (key) => cache.memo(key);
+  return (key) => cache.get(key) ?? cache.memo(key);
 }
 
 /** In English and in its own language, since a pasted address often ends with one of them. */
@@ -88,17 +89,8 @@ export async function writeLocations(file: MapFile, names: Sqlite.Database): Pro
     return [...parts].filter((part) => part && part !== name).join(', ');
   }
 
-  const postingsByWord = new Map<string, number[]>();
-  const facts: number[] = [];
-  let count = 0;
-  function post(words: string[]): void {
-    for (const word of words) {
-      const postings = postingsByWord.get(word);
-      if (!postings) postingsByWord.set(word, [count]);
-      else if (postings.at(-1) !== count) postings.push(count);
-    }
-  }
-
+  const indexer = createLocationIndexer();
+  file.exec('begin');
   for (const mentions of readNamedThings(names)) {
     const main = mentions.reduce((best, one) => (one.weight > best.weight ? one : best));
     const bounds = boundsOf(mentions.map(({ points }) => points));
@@ -107,18 +99,21 @@ export async function writeLocations(file: MapFile, names: Sqlite.Database): Pro
     const square = at.map((degrees) => Math.round(degrees * TOWN_SQUARES_PER_DEGREE));
     const { name: listedTown, countryNames } = listedTownIn(square.join());
     const context = contextOf(main, at, listedTown) || (countryNames[0] ?? '');
-    insert.run(count, main.name, main.kind, context, ...at, ...bounds);
-    facts.push(...at, main.weight);
-    for (const name of new Set(mentions.flatMap((one) => [one.name, ...(one.otherNames ?? [])]))) {
-      post(nameWordsOf(name));
+    const spellings = new Set([main.name]);
+    const surroundings = new Set([context, KIND_WORDS[main.kind] ?? '', ...countryNames]);
+    for (const { otherNames = [], postcode = '' } of mentions) {
+      for (const name of otherNames) spellings.add(name);
+      surroundings.add(postcode);
     }
-    const postcodes = mentions.map(({ postcode }) => postcode);
-    for (const text of new Set([context, KIND_WORDS[main.kind], ...postcodes, ...countryNames])) {
-      if (text) post(contextWordsOf(text));
-    }
+    const words = [...spellings].map(nameWordsOf).concat([...surroundings].map(contextWordsOf));
+    const number = indexer.add(at, main.weight, words);
+    insert.run(number, main.name, main.kind, context, ...at, ...bounds);
+    if ((number + 1) % ROWS_PER_COMMIT > 0) continue;
+    // Rows that overflowed the cache would lock the draft's readers out until their commit.
+    file.exec('commit; begin');
     // The lease's heartbeat needs the event loop.
-    if (++count % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+    await setImmediate();
   }
-  writeLocationIndex(file, postingsByWord, facts);
-  file.exec('create index addresses_by_street on addresses (street, number, lon, lat)');
+  writeLocationIndex(file, indexer.finish());
+  file.exec('create index addresses_by_street on addresses (street, number, lon, lat); commit');
 }
