@@ -18,6 +18,11 @@ export const isRing = (line: Line): boolean =>
   line.length > 3 && isSamePoint(firstOf(line), lastOf(line));
 export const toLatLon = ([lon, lat]: Point): LatLon => ({ lat, lon });
 
+/** Most ways are in one piece, which needs no copy. */
+export function asOneLine(pieces: Line[]): Line {
+  return pieces.length === 1 ? (pieces[0] as Line) : pieces.flat();
+}
+
 export function boundsOf(lines: Line[]): Bounds {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const line of lines) {

@@ -22,44 +22,48 @@ export interface Region {
 
 export type RegionsAt = (point: Point) => Partial<Record<Region['tier'], string>>;
 
+interface PlacedRegion extends Region {
+  bounds: Bounds;
+}
+
 /** A boundary beats any point, and a small boundary a large one. Lower is better. */
-function claimsOf({ rings, seat }: Region, bounds: Bounds): (point: Point) => number {
-  if (!rings) {
-    const [across, up] = [bounds[2] - seat[0], bounds[3] - seat[1]];
-    return (point) => {
-      const east = (point[0] - seat[0]) / across;
-      const north = (point[1] - seat[1]) / up;
-      return east * east + north * north;
-    };
+function claimOf({ rings, seat, bounds }: PlacedRegion, point: Point): number {
+  if (rings) {
+    const isInside = rings.reduce((isOdd, ring) => isOdd !== isInRing(point, ring), false);
+    return isInside ? -1 / extentOf(bounds) : Infinity;
   }
-  const isInside = (point: Point): boolean =>
-    rings.filter((ring) => isInRing(point, ring)).length % 2 === 1;
-  return (point) => (isInside(point) ? -1 / extentOf(bounds) : Infinity);
+  const east = (point[0] - seat[0]) / (bounds[2] - seat[0]);
+  const north = (point[1] - seat[1]) / (bounds[3] - seat[1]);
+  return east * east + north * north;
 }
 
 export function readRegions(file: MapFile): RegionsAt {
   const rows = file.prepare<[], string>('select json from regions').pluck().all();
   if (rows.length === 0) return () => ({});
   const index = new Flatbush(rows.length);
-  const regions = rows.map((json) => {
-    const region = JSON.parse(json) as Region;
-    const { rings, seat, reachM } = region;
+  const regions = rows.map((json): PlacedRegion => {
+    const { name, tier, seat, reachM, rings } = JSON.parse(json) as Region;
     const bounds = rings ? boundsOf(rings) : boundsAround(toLatLon(seat), reachM);
     index.add(...bounds);
-    return { name: region.name, tier: region.tier, claimAt: claimsOf(region, bounds) };
+    return { name, tier, seat, reachM, rings, bounds };
   });
   index.finish();
 
-  return (point) => {
-    const names: ReturnType<RegionsAt> = {};
-    const best = { town: 1, district: 1 };
-    for (const at of index.search(...point, ...point)) {
-      const { name, tier, claimAt } = regions[at] as (typeof regions)[number];
-      const claim = claimAt(point);
-      if (claim >= best[tier]) continue;
-      best[tier] = claim;
-      names[tier] = name;
+  function bestOf(candidates: number[], tier: Region['tier'], point: Point): string | undefined {
+    let name: string | undefined;
+    let best = 1;
+    for (const at of candidates) {
+      const region = regions[at] as PlacedRegion;
+      const claim = region.tier === tier ? claimOf(region, point) : Infinity;
+      if (claim >= best) continue;
+      best = claim;
+      name = region.name;
     }
-    return names;
+    return name;
+  }
+
+  return (point) => {
+    const around = index.search(point[0], point[1], point[0], point[1]);
+    return { town: bestOf(around, 'town', point), district: bestOf(around, 'district', point) };
   };
 }

@@ -1,8 +1,10 @@
 import { VENUE_KINDS, type VenueKind } from '@pet-friends/core/venue-kinds';
 import { choiceOf, choicesOf, type Tags } from './tags';
 
+type KindTag = [key: string, value: string, kind: VenueKind];
+
 // In order of precedence: a dog park with a kiosk is a dog park, and a vet with a shop is a vet.
-const OSM_KINDS: [key: string, value: string, kind: VenueKind][] = [
+const OSM_KINDS: KindTag[] = [
   ['amenity', 'veterinary', 'vet'],
   ['healthcare', 'veterinary', 'vet'],
   ['leisure', 'dog_park', 'dog_park'],
@@ -25,10 +27,10 @@ const OSM_KINDS: [key: string, value: string, kind: VenueKind][] = [
   ['natural', 'beach', 'beach'],
   ['leisure', 'park', 'park'],
 ];
-const FORMER_PREFIXES = ['disused:', 'abandoned:'];
-const KIND_KEYS = [...new Set(OSM_KINDS.map(([key]) => key))].flatMap((key) =>
-  ['', ...FORMER_PREFIXES].map((prefix) => prefix + key),
+const FORMER_KINDS = ['disused:', 'abandoned:'].flatMap((prefix) =>
+  OSM_KINDS.map(([key, value, kind]): KindTag => [prefix + key, value, kind]),
 );
+const KIND_KEYS = [...new Set([...OSM_KINDS, ...FORMER_KINDS].map(([key]) => key))];
 const ANY_KIND_VALUE = new RegExp(
   OSM_KINDS.map(([, value]) => value.replace('_', '.')).join('|'),
   'i',
@@ -46,16 +48,17 @@ export function kindOfCategory(tags: Tags): VenueKind | undefined {
   return KIND_BY_CHOICE.get(choiceOf(tags, 'category') ?? '');
 }
 
-/** The kind that OpenStreetMap's tags give. With `disused:` as the prefix, the kind it once was. */
-export function kindOfTags(tags: Tags, prefix = ''): VenueKind | undefined {
-  for (const [key, value, kind] of OSM_KINDS) {
-    if (tags[prefix + key] && choicesOf(tags, prefix + key).includes(value)) return kind;
-  }
-  return undefined;
+function kindAmong(kinds: KindTag[], tags: Tags): VenueKind | undefined {
+  return kinds.find(([key, value]) => tags[key] && choicesOf(tags, key).includes(value))?.[2];
+}
+
+/** The kind that OpenStreetMap's tags give. */
+export function kindOfTags(tags: Tags): VenueKind | undefined {
+  return kindAmong(OSM_KINDS, tags);
 }
 
 export function formerKindOfTags(tags: Tags): VenueKind | undefined {
-  return FORMER_PREFIXES.map((prefix) => kindOfTags(tags, prefix)).find(Boolean);
+  return kindAmong(FORMER_KINDS, tags);
 }
 
 /** Why nobody can go there, if so. It holds for venues, amenities and the map's dog areas alike. */

@@ -2,6 +2,7 @@ import type { AmenityKind } from '@pet-friends/contracts/city-map';
 import polylabel from 'polylabel';
 import simplify from 'simplify-js';
 import {
+  asOneLine,
   boundsOf,
   extentOf,
   firstOf,
@@ -45,7 +46,7 @@ function heartOf(polygons: Polygon[]): Point {
 }
 
 function pointsAlong(lines: Line[]): Point[] {
-  const line = lines.flat();
+  const line = asOneLine(lines);
   return [line[line.length >> 1] as Point, firstOf(line), lastOf(line)];
 }
 

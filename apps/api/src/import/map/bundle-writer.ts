@@ -1,4 +1,9 @@
-import { MAX_TILE_ZOOM, type Bounds, type TileLayer } from '@pet-friends/core/map-tiles';
+import {
+  MAX_TILE_ZOOM,
+  TILE_LAYERS,
+  type Bounds,
+  type TileLayer,
+} from '@pet-friends/core/map-tiles';
 import Pbf from 'pbf';
 import { addToBundle, type MapFeature } from '@/city-map/bundles';
 import { unionOf, worldX, worldY } from '@/city-map/geometry';
@@ -20,13 +25,17 @@ interface OpenBundle {
 const MAX_OPEN_BYTES = 32 * 2 ** 20;
 /** What an open bundle costs beside its features. */
 const BUNDLE_BYTES = 600;
+const LAYERS = Object.keys(TILE_LAYERS);
 
 /** Features share a bundle if they have one layer, first zoom and order of size, and lie in one tile. */
-function keyOf(layer: TileLayer, zoom: number, [west, south, east, north]: Bounds): string {
+function keyOf(layer: TileLayer, zoom: number, [west, south, east, north]: Bounds): number {
   const size = Math.max(east - west, north - south) / 360;
   const level = Math.max(0, Math.min(MAX_TILE_ZOOM, zoom + 1, Math.floor(-Math.log2(size))));
   const tiles = 1 << level;
-  return `${layer} ${zoom} ${level} ${(worldX(west) * tiles) | 0} ${(worldY(north) * tiles) | 0}`;
+  // A map finds a number several times faster than a new string.
+  const sort = (LAYERS.indexOf(layer) << 10) | (zoom << 5) | level;
+  const tile = ((worldX(west) * tiles) << 16) | (worldY(north) * tiles);
+  return sort * 2 ** 32 + tile;
 }
 
 export function createBundleWriter(file: MapFile): BundleWriter {
@@ -35,7 +44,7 @@ export function createBundleWriter(file: MapFile): BundleWriter {
     `insert into bundle_boxes (id, west, south, east, north, zoom, last_zoom)
      values (?, ?, ?, ?, ?, ?, ${MAX_TILE_ZOOM})`,
   );
-  const open = new Map<string, OpenBundle>();
+  const open = new Map<number, OpenBundle>();
   let openBytes = 0;
 
   function flush(): void {

@@ -92,7 +92,9 @@ export function nameIn(tags: Tags, key = 'name'): string | undefined {
 }
 
 export function otherNamesIn(tags: Tags): string[] {
-  return Object.keys(tags).flatMap((key) => (OTHER_NAME.test(key) && nameIn(tags, key)) || []);
+  return Object.keys(tags)
+    .filter((key) => OTHER_NAME.test(key))
+    .flatMap((key) => nameIn(tags, key) ?? []);
 }
 
 /** From 0 to 1. What is well known has an article, and a name in many languages. */

@@ -31,20 +31,22 @@ function readStreets(files: MapFile[], square: Bounds): Streets {
     (point[1] - square[1]) * METRES_PER_DEGREE,
   ];
   const reach = widened(square, NEAR_M);
-  const steps: Point[] = [];
+  const xs: number[] = [];
+  const ys: number[] = [];
   const names: string[] = [];
   const roads = files.flatMap((file) =>
     featuresIn(file, 'roads', reach, MAX_TILE_ZOOM, { onlyNamed: true }),
   );
   for (const { name, kind, level, parts } of roads) {
     if (!name || kind === 'motorway' || kind === 'sidewalk' || level === 'tunnel') continue;
-    for (const line of parts.flat()) {
+    for (const line of parts[0] ?? []) {
       let along = 0;
       line.map(toMetres).reduce(([x, y], to) => {
         const length = Math.sqrt((to[0] - x) ** 2 + (to[1] - y) ** 2);
         // A wrongly placed node can make a stretch as long as a continent.
         for (; along < length; along += Math.max(STEP_M, length / 200)) {
-          steps.push([x + ((to[0] - x) * along) / length, y + ((to[1] - y) * along) / length]);
+          xs.push(x + ((to[0] - x) * along) / length);
+          ys.push(y + ((to[1] - y) * along) / length);
           names.push(name);
         }
         along -= length;
@@ -52,8 +54,8 @@ function readStreets(files: MapFile[], square: Bounds): Streets {
       });
     }
   }
-  const index = steps.length > 0 ? new Flatbush(steps.length, 16, Float32Array) : undefined;
-  for (const [x, y] of steps) index?.add(x, y);
+  const index = xs.length > 0 ? new Flatbush(xs.length, 16, Float32Array) : undefined;
+  xs.forEach((x, at) => index?.add(x, ys[at] as number));
   index?.finish();
   return { index, names, toMetres };
 }

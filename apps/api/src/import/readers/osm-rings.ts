@@ -1,4 +1,5 @@
 import {
+  asOneLine,
   boundsOf,
   encloses,
   extentOf,
@@ -68,7 +69,7 @@ export function nestRings(outers: Line[], holes: Line[]): Polygon[] {
 /** The shape as an area, with its holes. */
 export function polygonsOf({ type, lines, holes }: Shape): Polygon[] {
   if (type !== 'way') return nestRings(ringsOf(lines), ringsOf(holes));
-  const line = lines.length === 1 ? (lines[0] as Line) : lines.flat();
+  const line = asOneLine(lines);
   if (isRing(line)) return [[line]];
   return line.length > 2 ? [[[...line, firstOf(line)]]] : [];
 }

@@ -33,8 +33,10 @@ const inBox = list.prepare<[number, number, number, number], Town>(
    where lat between ? and ? and lon between ? and ?`,
 );
 const byId = list.prepare<[number], City>(`select ${CITY} from cities where id = ?`);
-const byLatitude = list.prepare<[number, number], LatLon & { rank: number }>(
-  'select rank, lat, lon from cities where lat between ? and ? order by rank',
+// The second test on longitude is for neighbours on either side of 180°.
+const nearby = list.prepare<[LatLon & { up: number; across: number }], LatLon & { rank: number }>(
+  `select rank, lat, lon from cities where lat between :lat - :up and :lat + :up
+   and min(abs(lon - :lon), 360 - abs(lon - :lon)) <= :across order by rank`,
 );
 const byRank = list.prepare<[number], NamedCity>(
   `select ${CITY}, regionCode, rank from cities where rank = ?`,
@@ -56,9 +58,11 @@ export function findCity(id: number): City | undefined {
 
 /** The largest first. */
 export function citiesAround(centre: LatLon, metres: number): City[] {
-  const degrees = metres / METRES_PER_DEGREE;
-  return byLatitude
-    .all(centre.lat - degrees, centre.lat + degrees)
+  const { lat, lon } = centre;
+  const up = metres / METRES_PER_DEGREE;
+  const across = up / Math.cos(Math.min(90, Math.abs(lat) + up) * RADIANS_PER_DEGREE);
+  return nearby
+    .all({ lat, lon, up, across })
     .filter((city) => metresBetween(centre, city) <= metres)
     .map(({ rank }) => cityAt(rank));
 }
