@@ -97,6 +97,8 @@ test("it knows the member's walks, in their unit", async () => {
   expect(await textFor('how much did we walk last week')).toContain('4.5 km last week');
   expect(await textFor('whats our longest walk ever')).toMatch(/7.5 km in all.*longest was 4.5 km/);
   expect(await textFor('How far did I walk this year?')).toContain('7.5 km this year');
+  expect(await textFor('did i walk her saturday')).toContain('4.5 km on Saturday');
+  expect(await textFor('did i walk her monday')).toBe('You have recorded no walk on Monday.');
   expect(await textFor('When was our last walk?')).toMatch(
     /Wednesday,? 6 January.*12:00: 750 m in 10 min/,
   );

@@ -21,6 +21,10 @@ type Period = keyof typeof PERIODS;
 function periodsUpTo(today: number): Record<Period, [from: number, to: number]> {
   const monday = today - ((today + 3) % 7);
   const firstOf = (day: number): number => day + 1 - new Date(day * DAY_MS).getUTCDate();
+  const latest = (afterMonday: number): [number, number] => {
+    const day = today - ((today - monday - afterMonday + 7) % 7);
+    return [day, day + 1];
+  };
   return {
     yesterday: [today - 1, today],
     'last week': [monday - 7, monday],
@@ -29,6 +33,13 @@ function periodsUpTo(today: number): Record<Period, [from: number, to: number]> 
     'this week': [monday, today + 1],
     'this year': [Date.UTC(new Date(today * DAY_MS).getUTCFullYear()) / DAY_MS, today + 1],
     today: [today, today + 1],
+    'on Monday': latest(0),
+    'on Tuesday': latest(1),
+    'on Wednesday': latest(2),
+    'on Thursday': latest(3),
+    'on Friday': latest(4),
+    'on Saturday': latest(5),
+    'on Sunday': latest(6),
     'in all': [0, today + 1],
     'in the last 7 days': [today - 6, today + 1],
     'in the last 30 days': [today - 29, today + 1],

@@ -208,7 +208,7 @@ const THINGS: Phrases = `dog, puppy, pet, animal, boy, girl, breed, mix, cross, 
       window cleaner,
       wuss, wimp, bin lorry, garbage truck, bin truck, mail truck`;
 
-export const BREEDS: Phrases = `labrador, lab, retriever, golden, shepherd, german shepherd, gsd, alsatian, poodle, doodle, labradoodle, goldendoodle, cockapoo, cavapoo, maltipoo, spaniel, cocker, springer, cavalier, king charles,
+export const BREEDS: Phrases = `labrador, lab, retriever, golden, shepherd, german shepherd, gsd, alsatian, poodle, doodle, labradoodle, goldendoodle, cockapoo, cavoodle, kelpie, cavapoo, maltipoo, spaniel, cocker, springer, cavalier, king charles,
   beagle, basset, dachshund, sausage dog, doxie, collie, border collie, aussie, australian, kelpie, heeler, husky, malamute, samoyed, akita, shiba, inu, corgi, terrier, jack russell, jrt, yorkie, yorkshire, westie, staffy, staffie,
   staffordshire, pitbull, pit bull, pittie, bully, bulldog, french bulldog, english bulldog, frenchie, pug, boxer, boston, rottweiler, rottie, doberman, dobermann, great dane, mastiff, bernese, bernard, newfoundland, greyhound, whippet, lurcher,
   vizsla, weimaraner, pointer, setter, dalmatian, ridgeback, malinois, chihuahua, pomeranian, pom, maltese, bichon, havanese, shih tzu, lhasa, pekingese, schnauzer, papillon, chow, sheltie, sheepdog,

@@ -24,7 +24,7 @@ export const ASKING_HOW: Phrases = `how often, how long, how much, how many, how
       behave, prepare, what should, what to, safe for, okay for, okay to, bad for, do i need,
       do i have to, is it okay, where should dog sleep, where should puppy, worth, good for them,
       good idea, good for dog or, where should i put, where do i put, pros, should bring,
-      should pack, should know, what do i ask, what to ask, what questions`;
+      should pack, should know, what do i ask, what to ask, what questions, sitter or, or sitter`;
 
 /** Asks for advice, even where the words would fit a plan for a walk. */
 export const ASKING_FOR_ADVICE: Phrases = `how to, why, tip, advice, what do i do, what should i do, do i need, do dog, way to,
@@ -32,13 +32,17 @@ export const ASKING_FOR_ADVICE: Phrases = `how to, why, tip, advice, what do i d
 
 const WALKED: Phrases =
   'walk, walked, walkies, km, kilometre, kilometer, mile, distance, minute, step, stats';
+const PAST: Phrases = 'have i walked, last month, last week';
 const DOG: Phrases = 'dog, puppy, she, he, they';
 
 /** Questions that the member's own data answers. The first that holds is taken. */
 export const OWN_DATA = {
   age: [
     {
-      says: ['how old, what age, birthday, born, dog age, how many month old', DOG],
+      says: [
+        'how old, what age, birthday, born, dog age, how many month old, how many year have',
+        DOG,
+      ],
       unless:
         'should, can, before, start, stop, senior, considered, human, to, for, when they, party, cake, idea, present, treat, do dog, do puppy, do they, get, dog year',
     },
@@ -58,7 +62,7 @@ export const OWN_DATA = {
   traits: [
     {
       says: [
-        'what size dog, how big dog, which dog bigger, which dog smaller, dog size, energy level, dog name, dog called, about dog, dog profile, how many dog, which dog on, what dog on, know about dog, count as small, count as medium, count as large',
+        'what size dog, how big dog, which dog bigger, which dog smaller, dog size, energy level, dog name, dog called, about dog, me about two dog, dog profile, how many dog, which dog on, what dog on, know about dog, count as small, count as medium, count as large',
       ],
       unless:
         'dog friendly, need to know, crate, harness, collar, bed, coat, will, get, should, change, edit, add, teach',
@@ -97,13 +101,17 @@ export const OWN_DATA = {
       unless: 'should',
     },
     { says: ['show, list', 'last, past, latest', 'walks'] },
+    {
+      says: ['have i walked, more miles in, more km in, more walks, show me walk'],
+      unless: 'should, need',
+    },
   ],
   plan: [
     {
       says: [
         'plan something, plan me, plan us, minute to spare, hour to spare, hour what can we do, more km, more mile, what walk, which walk, usual route, new route, different route, round block, around block',
       ],
-      unless: 'okay',
+      unless: `okay, ${PAST}`,
     },
     {
       says: ['where should we go, where should i go, take', 'walk, stroll, walkies'],
@@ -114,8 +122,7 @@ export const OWN_DATA = {
         'plan, suggest, route, loop, idea, where, recommend, time for, give me, give us, take us, lets, fancy, want, need, find, somewhere, decent, gentle, good, nice, quick, short, easy, new, flat, shady, minute, km, mile, map, avoid, ends, past, along, through, make, k, stays, keeps, hour, lit, quiet, tonight, tomorrow, long walk, scenic, off lead',
         'walk, walkies, stroll, route, loop, hike, circular',
       ],
-      unless:
-        'how much, how many, how often, how long, walker, harness, warm, temperature, on lead, which lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack, enough, okay, per day, puppy, on walk, for walks, after walk, before walk, or one, or two',
+      unless: `${PAST}, weather, how much, how many, how often, how long, walker, harness, warm, temperature, on lead, which lead, coat, boot, hot, cold, rain, dark, snow, teach, pull, train, vaccination, jab, eat, meal, cafe, pub, coffee, beer, lunch, buy, bring, pack, enough, okay, per day, puppy, on walk, for walks, after walk, before walk, or one, or two`,
     },
   ],
 } satisfies Record<string, Rule[]>;
@@ -126,9 +133,16 @@ export const PERIODS = {
   'last week': 'last week',
   'last month': 'last month',
   'this month': 'this month',
-  'this week': 'this week',
+  'this week': 'this week, since monday',
   'this year': 'this year',
   today: 'today',
+  'on Monday': 'monday',
+  'on Tuesday': 'tuesday',
+  'on Wednesday': 'wednesday',
+  'on Thursday': 'thursday',
+  'on Friday': 'friday',
+  'on Saturday': 'saturday',
+  'on Sunday': 'sunday',
   'in the last 7 days': 'week, weekly, 7 day',
   'in the last 30 days': 'month, monthly, 30 day',
   'in all': 'ever, in total, altogether, overall, record, personal best',
@@ -147,18 +161,18 @@ export const VENUE_WORDS: Record<string, Phrases> = {
       bakery, puppuccino, pup cup, flat white, cuppa, tea room, tearoom, americano, matcha, pastry,
       croissant, scone, work on laptop, sandwich`,
   pub: `pub, bar, beer, pint, beer garden, brewery, wine, cocktail, drink, cider, gastropub,
-      inn, taproom, tavern`,
+      inn, taproom, tavern, winery`,
   restaurant: `restaurant, lunch, dinner, eat, hungry, food place, meal out, snack, bistro, diner,
       grab food, get food, sunday roast, fish and chips, for food, night food`,
   park: `park, green space, woods, field, run around, run free, somewhere to run, place to run,
       picnic, hiking trail, trails, nature reserve, forest, woodland, let off, let dog off,
-      let him off, throw ball, play fetch, stretch legs, greenery`,
+      let him off, throw ball, play fetch, stretch legs, greenery, oval`,
   beach: 'beach, swim, lake, paddle, splash',
   groomer: `groomer, grooming salon, grooming place, dog salon, dog wash, groomed, haircut,
       nails clipped, nails trimmed, nails done, grooming, nail trim, nail clip, self wash, wash dog,
       someone to groom, get groomed, get him groomed`,
   hotel: `hotel, hostel, guest house, bnb, campsite, camp site, accommodation, place to stay, somewhere to stay,
-      stay overnight, cottage, holiday let, motel, pitch tent, campground`,
+      stay overnight, cottage, holiday let, motel, pitch tent, campground, caravan park, holiday park`,
   boarding: 'boarding, kennels, daycare, day care, dog hotel',
   training:
     'trainer, training class, puppy class, dog school, puppy school, obedience class, training school',
@@ -187,7 +201,8 @@ export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, cl
       where does, that take dog, that allow dog, pets allowed, we can take, i can take, i can bring,
       we can bring, looking for, that take, someone to groom, quiet park, park for, i want coffee,
       i need coffee, i want beer, i need beer, fancy coffee, fancy beer, go for coffee, go for beer,
-      beach how far, park how far, how far to`;
+      beach how far, park how far, how far to, okay with dog, cool with dog, we could take,
+      i could take, which oval`;
 
 /** Kinds that are a request even without those words, unless the guide has more to say. */
 export const VENUE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant,
@@ -207,7 +222,7 @@ export const ANY_VENUE: Phrases = `where can we sit, where can i take, where can
       where should i take, where shall we go, dog where to, what nearby, what near me, what around,
       anything nearby, anything near, where welcome, where good, where nice, date night,
       where to meet, where can we meet, to do nearby, to do near, to do around, where do we go,
-      place within, place near, rated place`;
+      place within, place near, rated place, indoor place, where people go`;
 
 /** After one of these, words that mean nothing else name a location. */
 export const BEFORE_LOCATION: Phrases =

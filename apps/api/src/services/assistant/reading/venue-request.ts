@@ -29,6 +29,8 @@ export interface VenueRequest {
 
 /** These lose to any other kind: "buy a coffee", "eat at a pub". */
 const VAGUE = 'buy, get new, sells, shop, store, eat, drink, hungry';
+const NEARBY = 'near me, nearby, around here, round here';
+const ANY_KIND = Object.values(VENUE_WORDS).join();
 const UNIT_METRES: Record<string, number> = { m: 1, k: METRES_IN.km };
 
 export function radiusIn(text: string): number | undefined {
@@ -87,8 +89,11 @@ export function readVenueRequest({ text, words: all }: Question): VenueRequest {
   const [dish] = spansOf(CUISINES, words);
   const isForRunning = conditions.includes('off leash') || conditions.includes('fenced');
   const implied = (dish && 'restaurant') ?? (isForRunning ? 'park' : undefined);
+  const isForAny =
+    mentions(ANY_VENUE, words) ||
+    (conditions.includes('outdoor seating') && mentions(NEARBY, words));
   return {
-    sort: sortIn(words) ?? implied ?? (mentions(ANY_VENUE, words) ? '' : undefined),
+    sort: sortIn(words) ?? implied ?? (isForAny ? '' : undefined),
     conditions,
     cuisine: dish && words[dish.from]?.text,
     location: locationWords.map(({ typed }) => typed).join(' ') || undefined,
@@ -109,11 +114,18 @@ export function namesKindOutright(words: Word[], entry: GuideEntry | undefined):
 
 /** "Quiet pub with a garden" and "any cafes that do treats" ask for one, whatever else they name. */
 export function describesKind(words: Word[]): boolean {
-  return spansOf(VENUE_NOUNS, words).some(
-    ({ from, to }) =>
-      (to <= 3 && mentions('with, without, that', words.slice(to, to + 1))) ||
-      words[from]?.follows?.includes('any') ||
-      (from <= 2 && mentions('need, want', words.slice(from - 1, from))) ||
-      mentions('dog friendly, pet friendly, recommend', words.slice(Math.max(0, from - 4), from)),
+  const isQualified = spansOf(ANY_KIND, words).some(
+    ({ from }) =>
+      from === 2 && mentions('dog friendly, pet friendly, off lead', words.slice(0, from)),
+  );
+  return (
+    isQualified ||
+    spansOf(VENUE_NOUNS, words).some(
+      ({ from, to }) =>
+        (to <= 3 && mentions('with, without, that', words.slice(to, to + 1))) ||
+        words[from]?.follows?.includes('any') ||
+        (from <= 2 && mentions('need, want', words.slice(from - 1, from))) ||
+        mentions('dog friendly, pet friendly, recommend', words.slice(Math.max(0, from - 4), from)),
+    )
   );
 }

@@ -26,13 +26,16 @@ export function wordOf(written: string, from: Pick<Word, 'typed' | 'opensClause'
   return { ...from, written, text: written, stem: stemOf(written) };
 }
 
+/** "Whyyy", "helppp". */
+const DRAWN_OUT = /([a-z])\1{2,}$/;
+
 /** Numbers stand apart from their units, and "can't" is "cant". */
 export function splitWords(text: string): Word[] {
   const found = text.matchAll(
     /([.,;:!?\n]\s*)?(\p{N}+(?:[.,]\p{N}+)?|[\p{L}\p{M}]+(?:['’]\p{L}+)?)/gu,
   );
   return [...found].map(([, stop, typed = ''], index) =>
-    wordOf((spellingsOf(typed)[0] ?? '').replaceAll("'", ''), {
+    wordOf((spellingsOf(typed)[0] ?? '').replaceAll("'", '').replace(DRAWN_OUT, '$1'), {
       typed,
       opensClause: index === 0 || stop !== undefined,
     }),

@@ -3,8 +3,9 @@ import type { GuideEntry } from '../shapes';
 export const BEHAVIOUR: Record<string, GuideEntry> = {
   Barking: {
     about: `bark, yap, woof, doorbell, door goes, knock at door, teach quiet, quiet on command,
-      quiet command, bark at night, bark when i leave, bark at tv, bark at dog on tv, barky, gobby,
-      shut up, vocal, alert barking`,
+      quiet command, bark at night, bark when i leave, bark at tv, bark at dog on tv, barky,
+      gobby, shut up, vocal, alert barking, excited at door, excited at window, delivery guy,
+      amazon guy, delivery driver`,
     orElse: 'postman, mailman, postie, neighbour complain',
     also: 'postman, mailman, window, door, neighbour, noise, quiet, stop, everything',
     isHabit: true,
@@ -102,7 +103,7 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
   Chasing: {
     about: `chase, prey drive, squirrel, herd, goes after, go after, attack mop, attack broom,
       around bikes, around cars, around joggers, around traffic, lunge at car, lunge at bike,
-      bark at bike, bark at car`,
+      bark at bike, bark at car, round up, rounding up`,
     orElse: 'rabbit, deer, bird, pigeon, jogger, skateboard',
     also: 'bike, car, jogger, bird, rabbit, cyclist',
     isHabit: true,
@@ -207,7 +208,8 @@ export const BEHAVIOUR: Record<string, GuideEntry> = {
       squabble, share toy, dog playing, dog play nicely, say hi to, friends dog, dog friends,
       dog to play with, playmate, play fight, introduce to friend, other dog for, play with dog,
       likes another dog, likes other dog, get on with, dog get on, socialise with dog,
-      rough with other, other dog rough, sniff other dog, parents dog`,
+      rough with other, other dog rough, sniff other dog, parents dog, playing or fighting,
+      play or fight, if playing or, playing rough`,
     orElse: 'two dog, another dog, introduce, other dog, sharing, meet',
     also: 'meet, first, play, introduce',
     answer:

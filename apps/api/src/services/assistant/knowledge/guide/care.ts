@@ -2,11 +2,12 @@ import type { GuideEntry } from '../shapes';
 
 export const CARE: Record<string, GuideEntry> = {
   Brushing: {
-    about: `brush, comb, groom, matted, mats, matting, tangle, knot, haircut, detangle, groomer,
-      slicker, first groom, burr, hand strip, best brush, which brush, what brush, furminator,
-      grow back, trim hair, trim fur, trim fringe, clip at home, knotty, clippers for, clippers do,
-      hair clippers, groom at home, grooming table, puppy coat, coat care, for brushing, fur trim,
-      coat trim, trim coat, hair trim, clippers to, clippers on`,
+    about: `brush, comb, groom, matted, mats, matting, tangle, knot, haircut, detangle,
+      groomer, slicker, first groom, burr, hand strip, best brush, which brush, what brush,
+      furminator, grow back, trim hair, trim fur, trim fringe, clip at home, knotty,
+      clippers for, clippers do, hair clippers, groom at home, grooming table, puppy coat,
+      coat care, for brushing, fur trim, coat trim, trim coat, hair trim, clippers to,
+      clippers on, need clipping, need clip, get clipped`,
     also: 'coat, fur, often, hair, ear, leg, tail, belly, eye, face',
     answer:
       'Brush a short coat weekly, a double coat two or three times a week, and a long or curly one daily, down to the skin. Keep it short and pay in treats. Curly coats need a clip every six to eight weeks. Leave tight mats to a groomer, since scissors catch skin. A puppy can first visit one at about four months, just for a wash and a tidy. A rubber brush suits short hair, and a slicker and a comb long hair.',
@@ -35,7 +36,7 @@ export const CARE: Record<string, GuideEntry> = {
   },
   Nails: {
     about: `nail, claws, trim, dewclaw, clipper, grinder, dremel, nail file, scratch board,
-      scratchboard, pedicure, nail length`,
+      scratchboard, pedicure, nail length, nail clippers, nail grinder`,
     also: 'paw',
     answer:
       'Trim about every three or four weeks, or when the nails click on the floor. Take only the tip, well short of the quick, and thin slivers from dark nails. Start with touching paws for treats, then do one nail a day. A groomer can show you.',
@@ -54,11 +55,11 @@ export const CARE: Record<string, GuideEntry> = {
       'Look weekly, and wipe only what you can see with damp cotton wool; put nothing down the ear, and ask a vet before plucking it. Wipe skin folds daily and dry them well. For redness, a smell or discharge, consult a veterinarian.',
   },
   'Hot weather': {
-    about: `hot, heat, heatwave, summer, keep cool, cool down, warm weather, pavement, sunscreen,
-      sunny, degree, temperature, cooling, paddling pool, air con, fan, sun cream, suncream,
-      sunburn, humid, asphalt, tarmac, warm to walk, warm for, cool, cool coat, cooling vest,
-      warm out, warm day, sunbathe, lie in sun, scorcher, hot to walk, air conditioning,
-      air conditioner, sprinkler`,
+    about: `hot, heat, heatwave, summer, keep cool, cool down, warm weather, pavement,
+      sunscreen, sunny, degree, temperature, cooling, paddling pool, air con, fan, sun cream,
+      suncream, sunburn, humid, asphalt, tarmac, warm to walk, warm for, cool, cool coat,
+      cooling vest, warm out, warm day, sunbathe, lie in sun, scorcher, hot to walk,
+      air conditioning, air conditioner, sprinkler, how early`,
     also: 'walk, weather, day, paw',
     answer:
       'If your dog is panting hard, drooling or unsteady now, pour cool water over it and phone a vet at once. On warm days, walk early or late, in shade and with water. Above about 20 °C (68 °F), flat-faced, old, young and heavy dogs are at risk, and above 25 °C (77 °F) any dog is. Ground too hot for your hand burns paws. Never leave a dog in a car.',
@@ -90,25 +91,26 @@ export const CARE: Record<string, GuideEntry> = {
   'By car': {
     about: `car, road trip, seat belt, seatbelt, journey, car seat, car ride, in car, on drive,
       long drive, car window, head out, car boot, into car, dog guard, car harness, car crate,
-      front seat, back seat, backseat, passenger seat, in boot, car journey, car trip, car travel,
-      travel crate, bark in car, drive, driving, service station, rest stop, motorway`,
+      front seat, back seat, backseat, passenger seat, in boot, car journey, car trip,
+      car travel, travel crate, bark in car, drive, driving, service station, rest stop,
+      motorway, boot guard, dog guard for, hatchback`,
     also: 'travel, long, safe, trip, ride, head, whine',
     answer:
       'Secure your dog in a crate or a crash-tested harness, away from airbags and with its head inside. Reward getting in and lying quietly, first with the engine off. Start with short trips to nice places, feed a few hours before, and stop every two hours for water and a stroll. Never leave a dog in a parked car, even for minutes: it heats up fast enough to kill.',
   },
   'By train or bus': {
-    about: `on train, by train, take train, train ride, train journey, train trip, bus, tram, tube,
-      subway, metro, public transport, underground, ferry, taxi, uber, buses, on bus, ticket,
-      by rail, on coach`,
+    about: `on train, by train, take train, train ride, train journey, train trip, bus, tram,
+      tube, subway, metro, public transport, underground, ferry, taxi, uber, buses, on bus,
+      ticket, by rail, on coach, amtrak`,
     answer:
       'Rules differ, so check with the operator: small dogs in a carrier often ride free, and larger ones may need a ticket or a muzzle. Practise on a short, quiet trip, keep the lead short, and avoid escalators.',
   },
   'Flying and borders': {
-    about: `fly, flight, plane, airline, abroad, passport, border crossing, another country, cabin,
-      overseas, europe, eu, international, to france, to spain, to ireland, to canada, to mexico,
-      to italy, to germany, to uk, eurotunnel, eurostar, health certificate, paperwork, documents,
-      to portugal, to holland, to europe, to usa, to australia, take abroad, go abroad,
-      travel abroad, to switzerland, to austria`,
+    about: `fly, flight, plane, airline, abroad, passport, border crossing, another country,
+      cabin, overseas, europe, eu, international, to france, to spain, to ireland, to canada,
+      to mexico, to italy, to germany, to uk, eurotunnel, eurostar, health certificate,
+      paperwork, documents, to portugal, to holland, to europe, to usa, to australia,
+      take abroad, go abroad, travel abroad, to switzerland, to austria, airplane, aeroplane`,
     answer:
       'Start months ahead. Most borders ask for a microchip, a rabies vaccination and papers from your vet; read the official rules for both directions. Airlines take only small dogs in the cabin, and many refuse flat-faced breeds in the hold.',
   },
@@ -199,11 +201,12 @@ export const CARE: Record<string, GuideEntry> = {
       'Adult teeth come in from three to seven months, when a chilled rubber toy is welcome. Small dogs are grown at about a year, and large ones at up to two. In between comes an adolescence in which lessons seem forgotten: stay patient and keep rewarding.',
   },
   'Old dogs': {
-    about: `senior, old dog, older dog, elderly, ageing, aging, getting old, getting older, old age,
-      old boy, old girl, lifespan, life expectancy, how long live, slowing down, considered senior,
-      how long do live, life span, getting on somewhat, dog slow down, easier for old, golden years,
-      geriatric, how long will live, live longer, shorten walk, keep old dog, keep older dog,
-      keep senior, senior year, keep old dog fit, keep comfy`,
+    about: `senior, old dog, older dog, elderly, ageing, aging, getting old, getting older,
+      old age, old boy, old girl, lifespan, life expectancy, how long live, slowing down,
+      considered senior, how long do live, life span, getting on somewhat, dog slow down,
+      easier for old, golden years, geriatric, how long will live, live longer, shorten walk,
+      keep old dog, keep older dog, keep senior, senior year, keep old dog fit, keep comfy,
+      oldie, count as old`,
     orElse: '10 year old, 11 year old, 12 year old, 13 year old, 14 year old',
     isSetting: true,
     answer:
@@ -263,7 +266,7 @@ export const CARE: Record<string, GuideEntry> = {
       stroller, pram, buggy, orthopaedic, orthopedic, memory foam, going deaf, deaf dog,
       hand signal, bed for old, bed for older, bed for senior, bed for elderly, comfy bed,
       hard hearing, house easier, onto sofa, onto bed, somewhat deaf, dog deaf, old dog get in,
-      old dog into, senior dog get in`,
+      old dog into, senior dog get in, comfiest bed`,
     also: 'old, senior, older',
     answer:
       'Lay runners on slippery floors, keep nails short, and give a thick, low bed out of draughts. A ramp with grip is kinder than steps for the car or sofa; lay it flat first and lead over it with treats. A stroller lengthens outings, and hand signals serve when hearing fades.',

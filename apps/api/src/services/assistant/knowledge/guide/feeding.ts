@@ -20,11 +20,12 @@ export const FEEDING: Record<string, GuideEntry> = {
       'Feed a complete puppy food, by the packet’s table for age and expected adult weight: four meals a day until about three months, three until six months, then two. Weigh the portions and your puppy often, and count training treats in.',
   },
   'Choosing a food': {
-    about: `best food, which food, what food, good food, dry food, wet food, kibble, grain free,
-      brand, wet or dry, dry or wet, what to feed, what should i feed, puppy food, topper, broth,
-      fresh food, cold pressed, mix wet, tinned food, canned food, dog food, purina, royal canin,
-      water to dry food, water to kibble, soak kibble, ingredients, protein, insect, run out food,
-      out dog food, mix brand, mix kibble, breed food, food for, bone broth`,
+    about: `best food, which food, what food, good food, dry food, wet food, kibble,
+      grain free, brand, wet or dry, dry or wet, what to feed, what should i feed, puppy food,
+      topper, broth, fresh food, cold pressed, mix wet, tinned food, canned food, dog food,
+      purina, royal canin, water to dry food, water to kibble, soak kibble, ingredients, protein,
+      insect, run out food, out dog food, mix brand, mix kibble, breed food, food for,
+      bone broth, wet food or, dry food or`,
     orElse: 'food, diet',
     isSetting: true,
     answer:
@@ -183,7 +184,7 @@ export const FEEDING: Record<string, GuideEntry> = {
   },
   'Stuffing a toy': {
     about: `kong, lick mat, licki mat, lickimat, lickmat, toppl, stuffed toy, leave kong,
-      kong in freezer`,
+      kong in freezer, freeze in kong, put in kong, stuff kong`,
     also: 'stuff, fill, put, freeze, recipe',
     answer:
       'Fill or spread it with soaked kibble, wet food, mashed banana, cooked pumpkin or plain yoghurt, and count that into the day’s food. Start loose and easy, then freeze it to make it last. Wash it after each use, and take a mat away once it is clean.',

@@ -26,7 +26,8 @@ export const QUIRKS: Record<string, GuideEntry> = {
     about: `circle before, spin round, before lying down, before lie down, scratch bed,
       scratch at bed, dig bed, dig at bed, dig in bed, dig blanket, burrow, under duvet,
       under blanket, under cover, sleep on back, curl up, dig on sofa, dig at sofa, dig on couch,
-      dig at couch, dig on bed, dig at carpet, like blanket, need blanket`,
+      dig at couch, dig on bed, dig at carpet, like blanket, need blanket, spin before,
+      before laying down, turn around before`,
     also: 'sleep, why',
     isHabit: true,
     answer:
