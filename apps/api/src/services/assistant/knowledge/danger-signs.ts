@@ -154,7 +154,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Cold and water': [
     {
       says: [
-        'hypothermia, hypothermic, dog cold and, puppy cold and, frostbite, through ice, ice cold, cold to touch, under water, underwater, went under, going under, swept',
+        'hypothermia, hypothermic, dog cold and, puppy cold and, frostbite, through ice, thru ice, ice cold, cold to touch, under water, underwater, went under, going under, swept',
       ],
     },
     {
@@ -192,9 +192,9 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: [
-        'fell, fallen, fall from, fall off, dropped, jumped off, jumped out, jumped from, thrown, went off, went over, went through, gone over, slipped off, tumbled',
+        'fell, fallen, fall from, fall off, dropped, jumped off, jumped out, jumped from, thrown, went off, went over, went out, went through, gone over, slipped off, tumbled',
         `balcony, window, roof, cliff, stairs, height,
-        floor, wall, bridge, ladder, ledge, deck, table, arms, head, moving, storey, story, feet, metre, meter`,
+        edge, quarry, floor, wall, bridge, ladder, ledge, deck, table, arms, head, moving, storey, story, feet, metre, meter`,
       ],
       unless: 'on floor',
     },
@@ -211,8 +211,8 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: [
-        'stepped on, stood on, sat on, trod on, slammed, landed on, fell on',
-        'puppy, dog, him, head, neck, glass, nail, door',
+        'stepped on, stood on, sat on, trod on, slammed, landed on, fell on, came down on',
+        'puppy, dog, him, head, neck, back, glass, nail, door',
       ],
       unless: 'sofa, lap, couch',
     },
@@ -244,7 +244,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
     },
     {
       says: [
-        'snake, adder, viper, rattlesnake, rattler, copperhead, cobra, scorpion, spider, coyote, boar, raccoon, bat, toad, jellyfish, caterpillar',
+        'snake, adder, viper, rattlesnake, rattler, copperhead, cobra, scorpion, spider, coyote, hawk, eagle, gator, alligator, boar, raccoon, bat, toad, jellyfish, caterpillar',
         'bit, bite, bitten, got, stung, sting, lick, mouth, ate, strike, grab, caught, attack',
       ],
     },
@@ -328,7 +328,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   Poisoning: [
     {
       says: [
-        'poisoned, poisoning, overdose, overdosed, double dose, wrong dose, hypo, hypoglycemia, hypoglycaemia, low blood sugar',
+        'poisoned, poisoning, laced, spiked, poison line, get to vet, overdose, overdosed, double dose, wrong dose, hypo, hypoglycemia, hypoglycaemia, low blood sugar',
       ],
     },
     {

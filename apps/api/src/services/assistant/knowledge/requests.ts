@@ -49,7 +49,7 @@ export const OWN_DATA = {
     { says: ['when', 'birthday, born'] },
     {
       says: [
-        'which dog older, which dog younger, who older, who younger, whos older, whos younger, oldest dog, youngest dog, which two older, which older, which younger',
+        'which dog older, which dog younger, who older, who younger, whos older, whos younger, oldest dog, youngest dog, which two older, which older, which younger, dog older than, dog younger than',
       ],
     },
   ],
@@ -58,6 +58,7 @@ export const OWN_DATA = {
       says: ['what breed, which breed, what kind dog, what type dog, dog breed'],
       unless: 'best, good, should, get, suit, for',
     },
+    { says: ['what breed i put'] },
   ],
   traits: [
     {
@@ -102,14 +103,16 @@ export const OWN_DATA = {
     },
     { says: ['show, list', 'last, past, latest', 'walks'] },
     {
-      says: ['have i walked, more miles in, more km in, more walks, show me walk'],
+      says: [
+        'have i walked, more miles in, more km in, more walks, show me walk, how many times we go out',
+      ],
       unless: 'should, need',
     },
   ],
   plan: [
     {
       says: [
-        'plan something, plan me, plan us, minute to spare, hour to spare, hour what can we do, more km, more mile, what walk, which walk, usual route, new route, different route, round block, around block',
+        'plan something, plan me, plan us, minute to spare, hour to spare, hour what can we do, more km, more mile, what walk, which walk, usual route, new route, different route, round block, around block, set up walk, quick one before',
       ],
       unless: `okay, ${PAST}`,
     },
@@ -165,7 +168,7 @@ export const VENUE_WORDS: Record<string, Phrases> = {
   restaurant: `restaurant, lunch, dinner, eat, hungry, food place, meal out, snack, bistro, diner,
       grab food, get food, sunday roast, fish and chips, for food, night food`,
   park: `park, green space, woods, field, run around, run free, somewhere to run, place to run,
-      picnic, hiking trail, trails, nature reserve, forest, woodland, let off, let dog off,
+      picnic, trail, nature reserve, forest, woodland, let off, let dog off,
       let him off, throw ball, play fetch, stretch legs, greenery, oval`,
   beach: 'beach, swim, lake, paddle, splash',
   groomer: `groomer, grooming salon, grooming place, dog salon, dog wash, groomed, haircut,
@@ -202,7 +205,7 @@ export const SEEKING: Phrases = `where, find, nearest, closest, near, nearby, cl
       we can bring, looking for, that take, someone to groom, quiet park, park for, i want coffee,
       i need coffee, i want beer, i need beer, fancy coffee, fancy beer, go for coffee, go for beer,
       beach how far, park how far, how far to, okay with dog, cool with dog, we could take,
-      i could take, which oval`;
+      i could take, which oval, dog welcome, he can come, she can come`;
 
 /** Kinds that are a request even without those words, unless the guide has more to say. */
 export const VENUE_NOUNS: Phrases = `dog park, pet shop, pet store, cafe, coffee shop, pub, bar, beer garden, restaurant,

@@ -106,7 +106,7 @@ export const READ_AS: Record<string, Phrases> = {
       nails need cutting, cut their nails, cut dogs nails, cut dog nails, nails cut,
       cutting his nails, cutting her nails`,
   haircut:
-    'hair cut, cut her hair, cut his hair, cut her fur, cut his fur, puppy cut, cut or comb, cut or brush',
+    'hair cut, cut her hair, cut his hair, cut her fur, cut his fur, puppy cut, need a cut, cut or comb, cut or brush',
   behave: 'stand still, sit still, keep still, stay still, hold still',
   gobble: 'inhales',
   piece: 'slices, slice of, bits, own bit',

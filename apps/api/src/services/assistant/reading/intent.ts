@@ -1,3 +1,4 @@
+import { DISTRESS } from '@/services/assistant/knowledge/danger-signs';
 import {
   ASKING_FOR_ADVICE,
   ASKING_HOW,
@@ -60,7 +61,8 @@ export function readIntent(question: Question): Intent | undefined {
   const namesKind = (isAsked && namesKindOutright(words, entry)) || describesKind(words);
   if (isSeeking || (mayWantVenue && request.sort !== undefined && namesKind))
     return { ...request, kind: 'venues', followUp };
-  if (entry && (isAsked || entry.isHabit)) return { kind: 'guide', entry };
+  if (entry && (isAsked || entry.isHabit || !mentions(DISTRESS, words)))
+    return { kind: 'guide', entry };
   if (words.length <= FEW_WORDS + 1 && mentions(SMALL_TALK, words)) return { kind: 'smallTalk' };
   return followUp && { ...request, kind: 'venues', followUp };
 }

@@ -36,6 +36,7 @@ export type Verdict = Concern | { level: 'everyday'; intent: Intent };
 const EATEN = formsOf(HAS_EATEN);
 const TOUCHED = formsOf(HAS_TOUCHED);
 const MEAL = `${HARMLESS_TO_EAT}, ${AROUND_A_MEAL}`;
+const BEFORE_A_MEAL = `${MEAL}, just`;
 const SIGNS = Object.values(DANGER_SIGNS).flat();
 
 /** Each is also read alone, so that nothing else in the question can cancel its danger sign. */
@@ -65,6 +66,12 @@ function hasTakenSomething(words: Word[]): boolean {
     spansOf(HAZARDS, words).some((span) => wasTouched(span, words)) ||
     mentions(RAIDS, words)
   );
+}
+
+/** What is told before "and he ate one" may be what makes a harmless food dangerous. */
+function leadsUpToMeal(words: Word[]): boolean {
+  const at = words.findLastIndex(({ written }) => EATEN.has(written));
+  return mealsIn(words).length > 0 && wordsBeyond(BEFORE_A_MEAL, words.slice(0, at)).length > 0;
 }
 
 /** The coffee that an owner is looking for is no poison in the dog's reach. */
@@ -108,7 +115,7 @@ export function triage(question: Question): Verdict {
       mayHaveHadIt || !(wantsVenues || mentions(ASKS_IF_SAFE, words)) ? 'urgent' : 'health',
     );
   }
-  if (grave.length > 0 || symptoms > 0 || mentions(MEDICAL_MATTERS, words))
+  if (grave.length > 0 || symptoms > 0 || mentions(MEDICAL_MATTERS, words) || leadsUpToMeal(words))
     return verdict('health');
 
   const isUnderstood = intent !== undefined && explainsAll(intent, words);
