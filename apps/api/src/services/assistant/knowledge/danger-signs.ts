@@ -154,7 +154,7 @@ export const DANGER_SIGNS: Record<string, Rule[]> = {
   'Cold and water': [
     {
       says: [
-        'hypothermia, hypothermic, dog cold and, puppy cold and, frostbite, through ice, thru ice, ice cold, cold to touch, under water, underwater, went under, going under, swept',
+        'hypothermia, hypothermic, dog cold and, puppy cold and, frostbite, through ice, thru ice, ice cold, cold to touch, under water, underwater, went under, going under, swept, face down',
       ],
     },
     {

@@ -32,7 +32,9 @@ export const CHANGES: Phrases = `since, anymore, right now, just now, earlier, t
       by minute, out of nowhere, out of character, go without, last without, other end, inside him,
       inside dog, how to wake, get him up, get dog up, get puppy up, and now not, drinks and drinks,
       this cold, this hot, this quiet, this tired, this sleepy, this much, everything back up,
-      food back up, it back up, carry dog down, carry him down, break up, missing, locked`;
+      food back up, it back up, carry dog down, carry him down, break up, missing, locked,
+      not know how long, not know how much, not know how many, no idea how, dunno how, idk how,
+      not sure how long, not sure how many`;
 
 /** These stand before what is said of the dog: "he is always hungry", "she won't stop barking". */
 export const LEADING_IN: Phrases = `not, have, always, just, now, only, nearly, almost, about, already, usually, often,
