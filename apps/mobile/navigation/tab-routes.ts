@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { DiscoverScreen } from '@/screens/venues/DiscoverScreen';
+import { importMapScreen } from './import-map-screen';
 import { lazyScreen } from './lazy-screen';
 import { memberScreen } from './screen-scripts';
 
@@ -22,7 +23,7 @@ export const TAB_ROUTES: Record<TabName, TabRoute> = {
   Map: {
     path: 'map',
     glyphs: { idle: 'map-outline', chosen: 'map' },
-    screen: lazyScreen(async () => (await import('@/screens/map/MapScreen')).MapScreen),
+    screen: lazyScreen(importMapScreen),
   },
   Match: {
     path: 'match',

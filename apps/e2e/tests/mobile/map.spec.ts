@@ -1,6 +1,6 @@
 import { cityEndpoints } from '@pet-friends/contracts/cities';
 import { memberEndpoints } from '@pet-friends/contracts/members';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { cards, chip } from '../../support/discover';
 import { button, expect, test } from '../../support/fixtures';
 import { tab } from '../../support/locators';
@@ -128,6 +128,17 @@ test('without WebGL the map says so, and can still be moved and tapped', async (
   await expectCentredOn(page, 'You are here');
   await pinsOf(page).first().press('Enter');
   await expect(cards(page)).toBeInViewport();
+});
+
+test("the map's parts are fetched without waiting for one another", async ({ page, member: _ }) => {
+  const held = new Promise<Route>((resolve) => void page.route('**/MapScreen-*.js', resolve));
+  await page.route('**/MapFrame-*.js', () => undefined);
+  await Promise.all([
+    page.waitForRequest('**/MapFrame-*.js'),
+    page.waitForRequest('**/tiles'),
+    page.goto('/app/map', { waitUntil: 'commit' }),
+  ]);
+  await Promise.all([page.waitForRequest('**/StreetGround-*.js'), (await held).continue()]);
 });
 
 test('after a cold start with no network, the map shows and filters the kept places', async ({

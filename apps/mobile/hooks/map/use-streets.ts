@@ -1,9 +1,7 @@
-import { cityMapEndpoints } from '@pet-friends/contracts/city-map';
-import { MINUTE_MS } from '@pet-friends/core/time';
 import { useQuery } from '@tanstack/react-query';
 import { useOperatorSettings } from '@/hooks/use-operator-settings';
-import { callApi } from '@/lib/api/call-api';
 import { boxInView, meetsBounds, type Viewport } from '@/lib/map/camera';
+import { coverageQuery } from '@/lib/map/coverage-query';
 import type { Tiles } from '@/lib/map/style/street-style';
 import { SERVER_URL } from '@/lib/server-address';
 
@@ -21,12 +19,7 @@ export interface Streets {
 /** The browser map's ground: the operator's own tiles, or else those of the imported extracts. */
 export function useStreets(view: Viewport, withSample: boolean): Streets {
   const { mapTileUrl } = useOperatorSettings();
-  const { data, error } = useQuery({
-    queryKey: ['map-coverage'],
-    queryFn: ({ signal }) => callApi(cityMapEndpoints.coverage, { signal }),
-    staleTime: MINUTE_MS,
-    meta: { keepOffline: true },
-  });
+  const { data, error } = useQuery(coverageQuery);
   if (mapTileUrl) return { tiles: { format: 'raster', address: mapTileUrl } };
   if (!data) return { tiles: undefined, lack: error ? 'unreachable' : undefined };
 

@@ -1,0 +1,5 @@
+import type { ComponentType } from 'react';
+
+export async function importMapScreen(): Promise<ComponentType> {
+  return (await import('@/screens/map/MapScreen')).MapScreen;
+}
