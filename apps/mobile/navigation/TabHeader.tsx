@@ -7,20 +7,22 @@ import { FriendsButton } from '@/components/chat/FriendsButton';
 import { AppText } from '@/components/ui/AppText';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { WaitingBadge } from '@/components/ui/WaitingBadge';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { space } from '@/theme/tokens';
 
 /** A tab's large title and the buttons that every tab has. A screen adds its own as `headerRight`. */
 export function TabHeader({ navigation, options }: BottomTabHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   return (
     <View style={{ paddingTop: top }}>
       <View style={styles.row}>
         <AppText
           role="heading"
-          variant="largeTitle"
+          variant={isCramped ? 'heading' : 'largeTitle'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={isCramped ? 1.5 : 1.2}
           style={styles.title}
         >
           {options.title}

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ListedVenue } from '@pet-friends/contracts/venue-search';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -45,14 +45,18 @@ const GRABBER_HEIGHT = 20;
 interface PinCardProps {
   /** Several where they share a spot. */
   venues: ListedVenue[];
+  mapHeight: number;
   onHeight: (points: number) => void;
   onClose: () => void;
 }
 
 /** The chosen pin's venue, at the foot of the map. Dragging it down puts it away. */
-export function PinCard({ venues, onHeight, onClose }: PinCardProps): ReactNode {
+export function PinCard({ venues, mapHeight, onHeight, onClose }: PinCardProps): ReactNode {
   const { at, plannedAt } = useSearchQuery();
   const { height } = useWindowDimensions();
+  const [ownHeight, setOwnHeight] = useState(0);
+  const maxHeight = mapHeight - GRABBER_HEIGHT;
+  const isCutShort = ownHeight > maxHeight - 1;
   return (
     <BottomSheet
       enablePanDownToClose
@@ -65,10 +69,14 @@ export function PinCard({ venues, onHeight, onClose }: PinCardProps): ReactNode 
       handleComponent={Grabber}
     >
       <BottomSheetView
-        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + GRABBER_HEIGHT)}
+        style={{ maxHeight }}
+        onLayout={({ nativeEvent: { layout } }) => {
+          setOwnHeight(layout.height);
+          onHeight(layout.height + GRABBER_HEIGHT);
+        }}
       >
         <ScrollView
-          scrollEnabled={venues.length > 1}
+          scrollEnabled={venues.length > 1 || isCutShort}
           style={{ maxHeight: venues.length > 1 ? height / 3.5 : undefined }}
         >
           {venues.map((venue) => (

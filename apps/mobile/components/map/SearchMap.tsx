@@ -9,6 +9,7 @@ import { useMapSearch } from '@/hooks/map/use-map-search';
 import { useSearchSpots } from '@/hooks/map/use-search-spots';
 import type { AskedSearch } from '@/hooks/venues/use-search-query';
 import type { Viewport } from '@/lib/map/camera';
+import { hasRoomForNotes } from '@/lib/map/crowding';
 import { usePalette } from '@/theme/use-palette';
 import { AppMap } from './AppMap';
 import type { MapCluster } from './map-props';
@@ -44,6 +45,7 @@ export function SearchMap({ asked }: { asked: AskedSearch }): ReactNode {
       return { lat, lon, count: count - venues.length, extent, ...look };
     })
     .filter(({ count }) => count > 0);
+  const coveredBottom = chosen.length > 0 ? cardHeight : 0;
 
   return (
     <GestureHandlerRootView style={styles.frame}>
@@ -61,15 +63,22 @@ export function SearchMap({ asked }: { asked: AskedSearch }): ReactNode {
         onPick={(ids) =>
           setChoice({ venues: pinned.filter(({ id }) => ids.includes(id)), searchKey })
         }
-        coveredBottom={chosen.length > 0 ? cardHeight : 0}
+        coveredBottom={coveredBottom}
         hasKey
       />
-      <SearchStatus
-        search={search}
-        onSearchHere={view && hasMoved ? () => searchIn(view) : undefined}
-      />
-      {chosen.length > 0 && (
-        <PinCard venues={chosen} onHeight={setCardHeight} onClose={() => setChoice(undefined)} />
+      {(!view || hasRoomForNotes(view, coveredBottom)) && (
+        <SearchStatus
+          search={search}
+          onSearchHere={view && hasMoved ? () => searchIn(view) : undefined}
+        />
+      )}
+      {view && chosen.length > 0 && (
+        <PinCard
+          venues={chosen}
+          mapHeight={view.height}
+          onHeight={setCardHeight}
+          onClose={() => setChoice(undefined)}
+        />
       )}
     </GestureHandlerRootView>
   );

@@ -16,7 +16,7 @@ export function FieldRow({ label, note, problem, children }: FieldRowProps): Rea
   return (
     <View style={[styles.row, problem ? styles.withProblem : null]}>
       <View style={styles.labels}>
-        <AppText aria-hidden variant="footnote" tone="secondary">
+        <AppText aria-hidden variant="footnote" tone="secondary" style={styles.label}>
           {label}
         </AppText>
         <AppText variant="footnote" tone="secondary">
@@ -32,5 +32,6 @@ export function FieldRow({ label, note, problem, children }: FieldRowProps): Rea
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingTop: 10 },
   withProblem: { paddingBottom: 10 },
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  labels: { flexDirection: 'row', gap: space.sm },
+  label: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { corner, size, space, type Tone } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
 import { AppText } from './AppText';
@@ -12,7 +13,7 @@ interface ListRowProps {
   detail?: string;
   /** A last line, in orange. */
   caution?: string;
-  /** Shown at the right. */
+  /** Shown at the right, or last where the text is large. */
   value?: string;
   glyph?: GlyphName;
   /** In place of the glyph's tile. */
@@ -41,6 +42,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const palette = usePalette();
+  const isCramped = useIsCramped();
   const isChoice = isChosen !== undefined;
   const mark = isChoice ? (
     <Glyph
@@ -50,10 +52,15 @@ export function ListRow({
   ) : (
     onPress && !tone && <Glyph name="chevron-right" size={20} tone="secondary" />
   );
+  const valueText = value ? (
+    <AppText variant="detail" tone="secondary" style={!isCramped && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {leading}
-      {glyph && (
+      {glyph && !isCramped && (
         <View style={[styles.tile, { backgroundColor: palette.fill }]}>
           <Glyph name={glyph} size={18} tone={glyphTone} />
         </View>
@@ -70,12 +77,9 @@ export function ListRow({
             {caution}
           </AppText>
         ) : null}
+        {isCramped && valueText}
       </View>
-      {value ? (
-        <AppText variant="detail" tone="secondary" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isCramped && valueText}
       {trailing ?? mark}
     </>
   );

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { describeFailure, isUnreachable } from '@/lib/failure';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
@@ -28,11 +29,14 @@ interface EmptyViewProps extends PropsWithChildren {
 /** Says why there is nothing, and what to do next. */
 export function EmptyView({ glyph, title, message, action, children }: EmptyViewProps): ReactNode {
   const palette = usePalette();
+  const isCramped = useIsCramped();
   return (
     <View style={styles.centre}>
-      <View style={[styles.disc, { backgroundColor: palette.fill }]}>
-        <Glyph name={glyph} size={32} tone="secondary" />
-      </View>
+      {!isCramped && (
+        <View style={[styles.disc, { backgroundColor: palette.fill }]}>
+          <Glyph name={glyph} size={32} tone="secondary" />
+        </View>
+      )}
       {title ? (
         <AppText role="heading" variant="heading" centred>
           {title}
@@ -44,6 +48,15 @@ export function EmptyView({ glyph, title, message, action, children }: EmptyView
       {action && <ActionButton {...action} style={styles.action} />}
       {children}
     </View>
+  );
+}
+
+/** An `EmptyView` that scrolls, for where controls above it may leave too little room. */
+export function EmptyPage(props: EmptyViewProps): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+      <EmptyView {...props} />
+    </ScrollView>
   );
 }
 
@@ -65,6 +78,7 @@ export function FailureView({
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   centre: {
     flexGrow: 1,
     alignItems: 'center',

@@ -5,6 +5,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { useSavedVenues } from '@/hooks/venues/use-saved-venues';
 import { setSaved } from '@/hooks/venues/venue-actions';
 import type { KnownVenue } from '@/lib/venues/known-venue';
@@ -23,12 +24,17 @@ interface ActionTileProps {
 
 function ActionTile({ glyph, label, isMain, onPress }: ActionTileProps): ReactNode {
   const palette = usePalette();
+  const isCramped = useIsCramped();
   const tone = isMain ? 'onColour' : 'blue';
   return (
     <Tappable
       aria-label={label}
       onPress={() => Promise.resolve(onPress()).catch(showFailure)}
-      style={[styles.tile, { backgroundColor: isMain ? palette.blue : palette.card }]}
+      style={[
+        styles.tile,
+        isCramped && styles.twoAbreast,
+        { backgroundColor: isMain ? palette.blue : palette.card },
+      ]}
     >
       <Glyph name={glyph} tone={tone} />
       <AppText variant="caption" tone={tone} strong centred>
@@ -86,9 +92,10 @@ export function VenueActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
@@ -96,4 +103,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.card,
     ...cardShadow,
   },
+  twoAbreast: { flexBasis: '40%' },
 });

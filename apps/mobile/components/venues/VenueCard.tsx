@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { distanceText } from '@/lib/format';
 import { describeOpenOf, describePlace } from '@/lib/venues/wording';
 import { space } from '@/theme/tokens';
@@ -27,6 +28,7 @@ function goesWithoutSaying({ category, dogPolicy, dogFacts, sample }: ListedVenu
 
 export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardProps): ReactNode {
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const [appearedAt] = useState(Date.now);
   const open = describeOpenOf(venue, venue.open, at ?? appearedAt);
 
@@ -38,10 +40,10 @@ export function VenueCard({ venue, at, plannedAt, onOpen, children }: VenueCardP
   return (
     <Panel>
       <Tappable testID="venue-card" onPress={openPage} style={styles.row}>
-        <VenueMark venue={venue} side={40} />
+        {!isCramped && <VenueMark venue={venue} side={40} />}
         <View style={styles.text}>
           <View style={styles.title}>
-            <AppText variant="headline" numberOfLines={2} style={styles.name}>
+            <AppText variant="headline" numberOfLines={isCramped ? 3 : 2} style={styles.name}>
               {venue.name}
             </AppText>
             <AppText variant="footnote" tone="secondary" style={styles.distance}>

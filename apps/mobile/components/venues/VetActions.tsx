@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Pill } from '@/components/ui/Pill';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { useOperatorSettings } from '@/hooks/use-operator-settings';
 import { useOrigin } from '@/hooks/venues/use-origin';
 import { callVenue, openDirections, openMapsSearch } from '@/lib/venues/contact';
@@ -17,7 +18,7 @@ type Vet = Pick<EmergencyVet, 'name' | 'lat' | 'lon' | 'phone' | 'website' | 'ca
 export function VetActions({ vet }: { vet: Vet }): ReactNode {
   const { t } = useTranslation();
   const { name, phone, website } = vet;
-  const button = { isCompact: true, style: styles.button };
+  const button = { isCompact: true, style: useIsCramped() ? styles.wholeRow : styles.button };
   return (
     <View style={styles.actions}>
       {vet.callFirst && (
@@ -87,5 +88,6 @@ const styles = StyleSheet.create({
   actions: { gap: space.sm, padding: space.md, paddingTop: 0 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, flexBasis: 120 },
+  wholeRow: { width: '100%' },
   help: { alignSelf: 'stretch', gap: space.sm },
 });

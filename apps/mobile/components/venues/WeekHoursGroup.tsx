@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { deviceTimeZone } from '@/lib/device/time-zone';
 import { describeDay } from '@/lib/venues/describe-hours';
 import type { KnownVenue } from '@/lib/venues/known-venue';
@@ -24,6 +25,7 @@ export function WeekHoursGroup({
   now: number;
 }): ReactNode {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { hours, timeZone } = venue;
   if (!hours || venue.status === 'closed') return null;
   const week = weekFrom(hours, timeZone, at);
@@ -46,7 +48,12 @@ export function WeekHoursGroup({
       {week.length > 0 && (
         <View role="list" style={styles.week}>
           {week.map(({ day, spans }) => (
-            <View key={day} role="listitem" accessible style={styles.day}>
+            <View
+              key={day}
+              role="listitem"
+              accessible
+              style={[styles.day, isCramped && styles.wrapping]}
+            >
               <View style={styles.name}>
                 <AppText variant="detail" strong={day === marked}>
                   {t('venues.page.hours.weekday', { date: new Date(day * DAY_MS) })}
@@ -81,7 +88,8 @@ export function WeekHoursGroup({
 
 const styles = StyleSheet.create({
   week: { gap: space.md, padding: space.lg },
-  day: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  day: { flexDirection: 'row', alignItems: 'flex-start', columnGap: space.md },
+  wrapping: { flexWrap: 'wrap' },
   name: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,8 +9,15 @@ export const PIN_GAP = 36;
 const CLUSTER_REACH = 54;
 /** Marks just out of view are kept, so that they slide in with the ground. */
 export const MARGIN = 60;
+/** Less than this above a card is all needed for the card's own pin. */
+const LEAST_HEIGHT_FOR_NOTES = 220;
 
 export type Group<Item> = [Item, ...Item[]];
+
+/** Whether notes may float over a map whose foot is covered to this height. */
+export function hasRoomForNotes({ height }: Viewport, coveredBottom: number): boolean {
+  return coveredBottom === 0 || height - coveredBottom >= LEAST_HEIGHT_FOR_NOTES;
+}
 
 export interface Rect extends Point {
   width: number;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchMap } from '@/components/map/SearchMap';
 import { Notice } from '@/components/ui/Notice';
-import { EmptyView, LoadingView } from '@/components/ui/StatusViews';
+import { EmptyPage, EmptyView, LoadingView } from '@/components/ui/StatusViews';
 import { SearchControls } from '@/components/venues/search/SearchControls';
 import { useFreshPosition } from '@/hooks/members/use-fresh-position';
 import { useOrigin } from '@/hooks/venues/use-origin';
@@ -45,7 +45,7 @@ export function MapScreen(): ReactNode {
   const nowhere = isLocating ? (
     <LoadingView />
   ) : (
-    <EmptyView glyph="crosshairs-off" message={t('map.nowhere')} action={enable} />
+    <EmptyPage glyph="crosshairs-off" message={t('map.nowhere')} action={enable} />
   );
   const standIn = name
     ? t('map.showingCity', { city: name })

@@ -6,7 +6,8 @@ import { haloOf } from '@/components/map/MapMarks';
 import { AppText } from '@/components/ui/AppText';
 import type { Streets } from '@/hooks/map/use-streets';
 import { distanceText, distanceUnit } from '@/lib/format';
-import { metresPerPoint, type Camera } from '@/lib/map/camera';
+import { metresPerPoint, type Camera, type Viewport } from '@/lib/map/camera';
+import { hasRoomForNotes } from '@/lib/map/crowding';
 import { OSM_COPYRIGHT_URL } from '@/lib/venues/links';
 import { mapColours } from '@/theme/map-colours';
 import { corner, space } from '@/theme/tokens';
@@ -58,7 +59,7 @@ function Scale({ view }: { view: Camera }): ReactNode {
 }
 
 interface GroundNotesProps extends Pick<Streets, 'showsSample' | 'isAllSample'> {
-  view: Camera;
+  view: Viewport;
   bottom: number;
   lack: Streets['lack'] | 'noWebGl';
 }
@@ -70,7 +71,7 @@ export function GroundNotes(props: GroundNotesProps): ReactNode {
   const paper = [styles.note, { backgroundColor: mapColours(usePalette()).paper }];
   return (
     <View style={[styles.notes, { bottom: bottom + space.sm }]}>
-      {lack && (
+      {lack && hasRoomForNotes(view, bottom) && (
         <AppText
           role="status"
           variant="caption"

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { EmptyView, LoadingView } from '@/components/ui/StatusViews';
+import { EmptyPage, EmptyView, LoadingView } from '@/components/ui/StatusViews';
 import { useWhereabouts } from '@/hooks/members/use-whereabouts';
 import { useLocationSearch } from '@/hooks/venues/use-location-search';
 import { useOrigin } from '@/hooks/venues/use-origin';
@@ -93,20 +93,20 @@ export function WhereSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-/** In place of a list, while there is no position to search from. */
+/** In place of a screen's body, while there is no position to start from. */
 export function WhereNeeded({ help }: { help?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
   if (useOrigin().isLocating) return <LoadingView />;
   return (
-    <EmptyView
+    <EmptyPage
       glyph="map-marker-question-outline"
       message={t('venues.where.needed')}
       action={{ label: t('venues.where.choose'), onPress: () => setIsAsking(true) }}
     >
       {help}
       {isAsking && <WhereSheet onClose={() => setIsAsking(false)} />}
-    </EmptyView>
+    </EmptyPage>
   );
 }
 
