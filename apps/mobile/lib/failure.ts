@@ -50,5 +50,6 @@ export function describeFailure(error: unknown): string {
   if (error.code === 'offline' || error.code === 'timeout')
     return t(`common.failure.${error.code}`);
   const sentence = Object.values(error.fields)[0] ?? error.message;
-  return sentence ? translateSentence(sentence) : t('common.failure.unknown');
+  if (sentence) return translateSentence(sentence);
+  return t(`common.failure.${failedWith(error, 'internal', 'unavailable') ? 'server' : 'unknown'}`);
 }

@@ -5,6 +5,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { SearchTrouble } from '@/components/venues/search/SearchTrouble';
 import type { MapSearch } from '@/hooks/map/use-map-search';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { describeFailure } from '@/lib/failure';
 import { corner, floatingShadow, size, space } from '@/theme/tokens';
 
@@ -17,6 +18,7 @@ interface SearchStatusProps {
 /** Floats over the map: "Search this area" after a move, and anything amiss with the search. */
 export function SearchStatus({ search, onSearchHere }: SearchStatusProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { found } = search;
   return (
     <View style={styles.status}>
@@ -29,7 +31,10 @@ export function SearchStatus({ search, onSearchHere }: SearchStatusProps): React
           style={styles.button}
         />
       )}
-      <SearchTrouble found={found} />
+      <SearchTrouble found={found} isBrief={isNarrow} />
+      {found.trouble === 'slow' && !found.answer && (
+        <Notice glyph="timer-sand" message={t('venues.trouble.slow')} />
+      )}
       {found.error !== null && !found.answer && (
         <Notice
           glyph="alert-circle-outline"

@@ -80,6 +80,7 @@ export function useShelf(): VenueSearch {
 export function useEmergencyVets(): VenueSearch<{ venues: EmergencyVet[] }> {
   return useVenueSearch({
     name: 'emergency',
+    categories: ['vet'],
     asked: useOrigin().position,
     ask: (query, signal) => callApi(endpoints.emergency, { query, signal }),
     askKept: ({ venues }, { at, ...from }) => ({ venues: rankEmergencyVets(venues, from, at) }),

@@ -2,6 +2,7 @@ import type { ListedVenue } from '@pet-friends/contracts/venue-search';
 import type { LatLon } from '@pet-friends/core/distance';
 import { MINUTE_MS, SECOND_MS } from '@pet-friends/core/time';
 import { reachFrom } from '@pet-friends/core/venue-area';
+import type { VenueCategory } from '@pet-friends/core/venue-kinds';
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
@@ -40,6 +41,8 @@ export interface VenueQuestion<Asked extends AnyAsked, Answer extends AnyAnswer>
   asked: Asked | null;
   ask: (asked: Asked, signal: AbortSignal, cursor: string | undefined) => Promise<Answer>;
   askKept: (kept: DeviceVenues, query: Omit<Asked, 'at'> & { at: number }) => Answer;
+  /** Where it is about only these, of which the device may know more than of the rest. */
+  categories?: VenueCategory[];
   /** The device then answers only when the server is in trouble, and not while it is awaited. */
   isSlowOnDevice?: boolean;
 }
@@ -117,7 +120,7 @@ export function useVenueSearch<Asked extends AnyAsked, Answer extends AnyAnswer>
   const state = { trouble, error, query, isAwaited: !pages && !cutOff } as const;
 
   const area = nearestArea(store.areas, asked);
-  const reachM = area ? reachFrom(area, asked) : 0;
+  const reachM = area ? reachFrom(area, asked, question.categories) : 0;
   const isCovered = reachM > 0;
   const needsDevice = pages
     ? cutOff && isCovered

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KnownPlaceRow } from '@/components/confirming/KnownPlaceRow';
 import { AppText } from '@/components/ui/AppText';
 import { SpacedList } from '@/components/ui/SpacedList';
 import { EmptyView, FailureView, LoadingView } from '@/components/ui/StatusViews';
+import { WhereNeeded } from '@/components/venues/search/WhereSheet';
 import { useConfirmingRun } from '@/hooks/confirming/use-confirming-run';
 import { space } from '@/theme/tokens';
 
@@ -15,8 +16,7 @@ export function PlacesYouKnowScreen(): ReactNode {
   const count = Object.values(answers).filter(Boolean).length;
 
   if (venues.length === 0) {
-    if (!hasPosition)
-      return <EmptyView glyph="crosshairs-off" message={t('confirming.run.needsPosition')} />;
+    if (!hasPosition) return <WhereNeeded />;
     if (found.error && !found.answer)
       return <FailureView error={found.error} onRetry={found.query.refetch} />;
     if (found.isAwaited || found.query.isFetching) return <LoadingView />;
@@ -30,23 +30,28 @@ export function PlacesYouKnowScreen(): ReactNode {
   }
   return (
     <>
-      <View style={styles.intro}>
-        <AppText variant="footnote" tone="secondary" centred>
-          {t('confirming.run.intro')}
-        </AppText>
-        <AppText
-          role="status"
-          variant="footnote"
-          tone={count > 0 ? 'green' : 'secondary'}
-          strong
-          centred
-        >
-          {t('confirming.run.answered', { count })}
-        </AppText>
-      </View>
+      <AppText
+        role="status"
+        variant="footnote"
+        tone={count > 0 ? 'green' : 'secondary'}
+        strong
+        centred
+        // A second line would move the rows from under the thumb.
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.count}
+      >
+        {t('confirming.run.answered', { count })}
+      </AppText>
       <SpacedList
         data={venues}
         extraData={answers}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <AppText variant="footnote" tone="secondary" centred>
+            {t('confirming.run.intro')}
+          </AppText>
+        }
         onEndReachedThreshold={2}
         onEndReached={loadMore}
         renderItem={({ item }) => (
@@ -58,5 +63,6 @@ export function PlacesYouKnowScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  count: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  list: { paddingTop: 0 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollPage } from '@/components/ui/ScrollPage';
-import { EmptyView } from '@/components/ui/StatusViews';
+import { WhereNeeded } from '@/components/venues/search/WhereSheet';
 import { SuggestionForm } from '@/components/venues/SuggestionForm';
 import { useOrigin } from '@/hooks/venues/use-origin';
 import { useLeaveScreen } from '@/hooks/use-leave-screen';
@@ -13,13 +13,7 @@ export function SuggestVenueScreen({ route }: WithParams<VenueParams['SuggestPla
   const { t } = useTranslation();
   const leave = useLeaveScreen();
   const { position, name: originName, isOutdated } = useOrigin();
-  if (!position)
-    return (
-      <EmptyView
-        glyph="map-marker-question-outline"
-        message={t('venues.page.suggest.needsPosition')}
-      />
-    );
+  if (!position) return <WhereNeeded />;
 
   function finish(): void {
     showToast(t('venues.page.suggest.sent'));

@@ -3,6 +3,7 @@ import { SECOND_MS } from '@pet-friends/core/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SpacedList } from '@/components/ui/SpacedList';
@@ -14,7 +15,6 @@ import { useWhereabouts } from '@/hooks/members/use-whereabouts';
 import { useNow } from '@/hooks/use-now';
 import { useOrigin } from '@/hooks/venues/use-origin';
 import { useEmergencyVets } from '@/hooks/venues/use-venue-list';
-import { describeFailure } from '@/lib/failure';
 import { space } from '@/theme/tokens';
 import { SearchTrouble } from './SearchTrouble';
 import { OwnPositionRow, WhereNeeded, WhereSheet } from './WhereSheet';
@@ -48,18 +48,27 @@ export function EmergencyList(): ReactNode {
   const { position } = useOrigin();
   const now = useNow(30 * SECOND_MS);
   const found = useEmergencyVets();
-  const { venues, isAwaited, trouble, error } = found;
+  const { venues, isAwaited, trouble, query } = found;
   if (!position) return <WhereNeeded help={<OtherVetHelp />} />;
 
-  const cause = error ? `${describeFailure(error)} ` : '';
   const none = (
     <EmptyView
       glyph="phone-alert"
       message={
-        trouble ? cause + t('venues.emergency.unreachable') : t('venues.emergency.none', { metres })
+        trouble
+          ? `${t(`venues.trouble.${trouble}`)} ${t('venues.emergency.unreachable')}`
+          : t('venues.emergency.none', { metres })
       }
     >
       <OtherVetHelp />
+      {trouble && (
+        <ActionButton
+          look="plain"
+          label={t('common.retry')}
+          isBusy={query.isFetching}
+          onPress={query.refetch}
+        />
+      )}
     </EmptyView>
   );
   const hasVets = venues.length > 0;

@@ -13,20 +13,23 @@ const GLYPHS = {
 
 interface SearchTroubleProps {
   found: Pick<VenueSearch, 'trouble' | 'kept' | 'answer' | 'query'>;
+  /** Where the whole account would hide what it is about. */
+  isBrief?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Says why the venues shown are not the server's latest, and how far they can be trusted. */
-export function SearchTrouble({ found, style }: SearchTroubleProps): ReactNode {
+export function SearchTrouble({ found, isBrief, style }: SearchTroubleProps): ReactNode {
   const { t } = useTranslation();
   const { trouble, kept, answer, query } = found;
   if (!trouble || !answer) return null;
-  const shown = kept
-    ? t(kept.reachM > 0 ? 'venues.trouble.complete' : 'venues.trouble.partial', {
-        when: momentText(kept.fetchedAt),
-        reachM: kept.reachM,
-      })
-    : t('venues.trouble.stale');
+  const shown =
+    kept && !isBrief
+      ? t(kept.reachM > 0 ? 'venues.trouble.complete' : 'venues.trouble.partial', {
+          when: momentText(kept.fetchedAt),
+          reachM: kept.reachM,
+        })
+      : t('venues.trouble.stale');
   return (
     <Notice
       glyph={GLYPHS[trouble]}

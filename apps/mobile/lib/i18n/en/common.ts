@@ -17,6 +17,7 @@ export const common = {
   failure: {
     offline: 'We cannot reach the server. Check your connection and try again.',
     timeout: 'The server is taking too long. Try again.',
+    server: 'The server has a problem. Try again.',
     unknown: 'Something went wrong. Try again.',
   },
   photos: {

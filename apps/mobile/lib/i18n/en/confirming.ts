@@ -15,6 +15,5 @@ export const confirming = {
     answered_other: '{{count}} places answered. Thank you!',
     none: 'Nothing to confirm',
     noneHint: 'No unconfirmed place is nearby. Choose another area in Discover.',
-    needsPosition: 'Allow your location or choose a place in Discover first.',
   },
 };

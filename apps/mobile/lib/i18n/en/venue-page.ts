@@ -189,7 +189,6 @@ export const venuePage = {
     position: 'Position',
     map: 'Map. Move it until the pin is on the place.',
     positionHint: 'Move the map until the pin is on the place.',
-    needsPosition: 'Allow your location or choose a city in Discover first.',
     policyUnknown: 'I don’t know',
     send: 'Send suggestion',
     sent: 'Thanks. A moderator will look at it.',
