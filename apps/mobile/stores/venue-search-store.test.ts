@@ -1,5 +1,13 @@
 import { forgetMember } from '@/lib/storage/forget-member';
-import { changeFilters, lookAround, useVenueSearchChoices } from './venue-search-store';
+import {
+  changeFilters,
+  endPlan,
+  lookAround,
+  NO_FILTERS,
+  planFor,
+  searchAfreshAround,
+  useVenueSearchChoices,
+} from './venue-search-store';
 
 const VIEW = { name: 'This area', lat: 52.5, lon: 13.4 };
 const HELSINKI = { name: 'Helsinki', lat: 60.17, lon: 24.94 };
@@ -18,6 +26,15 @@ test.each([null, HELSINKI])(
     expect(radius()).toBe(10_000);
   },
 );
+
+test('lunch around a planned park is still what is open then', () => {
+  planFor({ day: 20_828, minute: 720 });
+  changeFilters({ category: ['park'] });
+  searchAfreshAround(HELSINKI);
+  expect(useVenueSearchChoices.getState().filters).toEqual({ ...NO_FILTERS, openNow: true });
+  endPlan();
+  expect(useVenueSearchChoices.getState().filters.openNow).toBe(false);
+});
 
 test('a radius chosen since then does', () => {
   lookAround(VIEW, 400);

@@ -109,6 +109,14 @@ export function planFor(when: LocalTime): void {
   }));
 }
 
+/** A new search for the same outing, so a plan still lists what is open then. */
+export function searchAfreshAround(place: ChosenPlace): void {
+  const { when, filters } = useVenueSearchChoices.getState();
+  clearSearch();
+  lookAround(place);
+  if (when && filters.openNow) planFor(when);
+}
+
 export function endPlan(): void {
   if (useVenueSearchChoices.getState().isOpenPlanned)
     changeFilters({ openNow: false, unknownHours: false });

@@ -8,7 +8,7 @@ import { GroupLabel } from '@/components/ui/ListGroup';
 import { useGoToDiscover } from '@/hooks/use-go-to-discover';
 import { useNearbyVenues } from '@/hooks/venues/use-venue-surroundings';
 import type { KnownVenue } from '@/lib/venues/known-venue';
-import { clearSearch, lookAround } from '@/stores/venue-search-store';
+import { searchAfreshAround } from '@/stores/venue-search-store';
 import { space } from '@/theme/tokens';
 import { VenueCard } from './VenueCard';
 
@@ -33,8 +33,7 @@ export function NearbyGroup({ venue, now, plannedAt }: NearbyGroupProps): ReactN
   if (nearby.length === 0) return null;
 
   function searchAround(): void {
-    clearSearch();
-    lookAround(venue);
+    searchAfreshAround(venue);
     goToDiscover();
   }
 
