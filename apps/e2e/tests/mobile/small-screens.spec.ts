@@ -54,12 +54,32 @@ test.describe('in a town', () => {
     await expect(pin).toBeInViewport({ ratio: 0.95 });
   });
 
+  test('with large text an answer leaves the rows in place, and is counted in full view', async ({
+    page,
+    server,
+    member,
+  }) => {
+    const cafes = [1, 2, 3, 4].map((n): Feature => [
+      { amenity: 'cafe', name: `Cup ${n}` },
+      [0, 100 * n],
+    ]);
+    await importAround(server, member, TOWN, cafes);
+    await page.setViewportSize(zoomedBy(1.5));
+    await page.goto('/app/places-you-know');
+    const count = page.getByText(/answered/);
+    const { height } = (await count.boundingBox())!;
+    await button(page, 'Inside: Cup 1').click();
+    await expect(count).toContainText('1 place answered');
+    expect(await count.boundingBox()).toMatchObject({ height });
+    expect(await count.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+  });
+
   test("a pin's card that is taller than the map keeps Directions in view", async ({
     page,
     server,
     member,
   }) => {
-    await importAround(server, member, TOWN, VENUES);
+    await importAround(server, member, TOWN, VENUES.slice(0, 1));
     await page.setViewportSize(zoomedBy(1.3));
     await page.goto('/app/map');
     await pinsOf(page, /^Corner Cup/).press('Enter');

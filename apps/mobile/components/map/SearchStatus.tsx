@@ -7,7 +7,9 @@ import { SearchTrouble } from '@/components/venues/search/SearchTrouble';
 import type { MapSearch } from '@/hooks/map/use-map-search';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { describeFailure } from '@/lib/failure';
+import { mapColours } from '@/theme/map-colours';
 import { corner, floatingShadow, size, space } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-palette';
 
 interface SearchStatusProps {
   search: MapSearch;
@@ -19,6 +21,8 @@ interface SearchStatusProps {
 export function SearchStatus({ search, onSearchHere }: SearchStatusProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  // In the dark a card has the colour of the ground.
+  const paper = { backgroundColor: mapColours(usePalette()).paper };
   const { found } = search;
   return (
     <View style={styles.status}>
@@ -31,19 +35,20 @@ export function SearchStatus({ search, onSearchHere }: SearchStatusProps): React
           style={styles.button}
         />
       )}
-      <SearchTrouble found={found} isBrief={isNarrow} />
+      <SearchTrouble found={found} isBrief={isNarrow} style={paper} />
       {found.trouble === 'slow' && !found.answer && (
-        <Notice glyph="timer-sand" message={t('venues.trouble.slow')} />
+        <Notice glyph="timer-sand" message={t('venues.trouble.slow')} style={paper} />
       )}
       {found.error !== null && !found.answer && (
         <Notice
           glyph="alert-circle-outline"
           message={describeFailure(found.error)}
           action={{ label: t('common.retry'), onPress: found.query.refetch }}
+          style={paper}
         />
       )}
       {search.isEmpty && !onSearchHere && (
-        <Notice glyph="map-search-outline" message={t('map.nothingHere')} />
+        <Notice glyph="map-search-outline" message={t('map.nothingHere')} style={paper} />
       )}
     </View>
   );

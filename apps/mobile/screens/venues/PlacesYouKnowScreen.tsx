@@ -63,6 +63,6 @@ export function PlacesYouKnowScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  count: { flexShrink: 0, paddingHorizontal: space.lg, paddingBottom: space.sm },
   list: { paddingTop: 0 },
 });
