@@ -80,7 +80,8 @@ export function startDraft({ path, disk, ...about }: DraftPlan): LocalDraft {
       if (!bounds) return undefined;
       const info = { ...about, bounds, streets };
       file.prepare('insert into extract values (?)').run(JSON.stringify(info));
-      file.exec('commit');
+      // Built later, it would lock out those who read the draft.
+      file.exec('create index addresses_by_street on addresses (street, number, lon, lat); commit');
       return { ...info, path };
     },
     async finish() {

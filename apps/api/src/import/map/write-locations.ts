@@ -115,5 +115,5 @@ export async function writeLocations(file: MapFile, names: Sqlite.Database): Pro
     await setImmediate();
   }
   writeLocationIndex(file, indexer.finish());
-  file.exec('create index addresses_by_street on addresses (street, number, lon, lat); commit');
+  file.exec('commit');
 }

@@ -82,18 +82,19 @@ export class Holdings {
   async prepare(signal: AbortSignal): Promise<void> {
     if (this.isPreparing) return;
     this.isPreparing = true;
-    // More hours than stay read would only push each other out.
-    const { distinct } = this.hours;
-    const hoursCount = distinct.length <= MOST_SCHEDULES ? distinct.length : 0;
-    while (this.preparedHours < hoursCount && !signal.aborted) {
-      distinct[this.preparedHours++]?.schedule();
-      await this.breakIfDue();
-    }
-    while (this.newTiles.length > 0 && !signal.aborted) {
-      this.newTiles.pop()?.words();
-      await this.breakIfDue();
-    }
+    while (!signal.aborted && this.prepareNext()) await this.breakIfDue();
     this.isPreparing = false;
+  }
+
+  /** False if nothing was left to do. */
+  private prepareNext(): boolean {
+    const { distinct } = this.hours;
+    // More hours than stay read would only push each other out.
+    if (this.preparedHours < distinct.length && distinct.length <= MOST_SCHEDULES) {
+      distinct[this.preparedHours++]?.schedule();
+      return true;
+    }
+    return this.newTiles.pop()?.words() !== undefined;
   }
 
   private take(venue: VenueChange, { arrivals, isTaken }: Update): void {
