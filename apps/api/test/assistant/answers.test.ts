@@ -99,6 +99,7 @@ test("it knows the member's walks, in their unit", async () => {
   expect(await textFor('How far did I walk this year?')).toContain('7.5 km this year');
   expect(await textFor('did i walk her saturday')).toContain('4.5 km on Saturday');
   expect(await textFor('did i walk her monday')).toBe('You have recorded no walk on Monday.');
+  expect(await textFor('how far did I walk since Tuesday?')).toContain('3 km since Tuesday');
   expect(await textFor('When was our last walk?')).toMatch(
     /Wednesday,? 6 January.*12:00: 750 m in 10 min/,
   );

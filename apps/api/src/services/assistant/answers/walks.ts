@@ -48,12 +48,13 @@ function periodsUpTo(today: number): Record<Period, [from: number, to: number]> 
 
 export async function tellWalked({ context, caller, question, unit }: Visit): Promise<Answer> {
   const periods = periodsUpTo(localTimeAt(context.now(), caller.timeZone).day);
-  const name =
+  const period =
     (Object.keys(PERIODS) as Period[]).find((one) => mentions(PERIODS[one], question.words)) ??
     'in the last 30 days';
-  const [from = 0, to = 0] = periods[name].map((day) =>
-    instantAt({ day, minute: 0 }, caller.timeZone),
-  );
+  const isSince = mentions('since', question.words) && !period.startsWith('in ');
+  const name = isSince ? `since ${period.replace('on ', '')}` : period;
+  const days = [periods[period][0], periods[isSince ? 'today' : period][1]];
+  const [from = 0, to = 0] = days.map((day) => instantAt({ day, minute: 0 }, caller.timeZone));
   const { walks, metres, seconds, longestM, isCutShort } = await sumUpWalks(
     context,
     caller,

@@ -20,6 +20,8 @@ export const POISONS: Record<string, Phrases> = {
   'Macadamia nuts are poisonous to dogs.': 'macadamia',
   'Nutmeg, and mouldy or black walnuts, are poisonous to dogs.': 'nutmeg, walnut',
   'Cherry stones, stalks and leaves are poisonous to dogs.': 'cherry',
+  'Raw, green and sprouting potatoes can be poisonous to dogs.':
+    'raw potato, green potato, potato sprout, sprouted potato, sprouting potato, potato peel',
   'Alcohol is poisonous to dogs.':
     'alcohol, beer, wine, vodka, whisky, whiskey, gin, rum, cider, lager, cocktail, prosecco, champagne, liquor, liqueur, baileys, tequila, booze, hops, sanitiser, sanitizer',
   'Caffeine is poisonous to dogs.':

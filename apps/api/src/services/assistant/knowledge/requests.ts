@@ -136,7 +136,7 @@ export const PERIODS = {
   'last week': 'last week',
   'last month': 'last month',
   'this month': 'this month',
-  'this week': 'this week, since monday',
+  'this week': 'this week',
   'this year': 'this year',
   today: 'today',
   'on Monday': 'monday',

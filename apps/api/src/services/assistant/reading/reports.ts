@@ -24,7 +24,7 @@ const GOES_ON = formsOf('keeps');
 const IS = formsOf('is, was, thats');
 const HE_IS = formsOf('hes, shes');
 const CANNOT = formsOf('cant, cannot, couldnt, unable');
-const WILL_NOT = formsOf('wont, hasnt, isnt, refuses, refusing');
+const WILL_NOT = formsOf('wont, hasnt, isnt, doesnt, refuses, refusing');
 
 const followsIs = (word: Word | undefined): boolean =>
   (word?.follows ?? []).some((little) => IS.has(little));
@@ -56,8 +56,9 @@ function startsReport(word: Word, before: Word[], next: Word | undefined): boole
   if (follows.join(' ') === 'its been') return true;
   // "And won't", "a horse knocked him"
   const isDoneToDog = isPast && next !== undefined && isTheDog(next);
+  const doesNot = written === 'not' && follows.includes('does');
   return (
-    (isDoneToDog || [GOES_ON, CANNOT, WILL_NOT].some((forms) => forms.has(written))) &&
+    (isDoneToDog || doesNot || [GOES_ON, CANNOT, WILL_NOT].some((forms) => forms.has(written))) &&
     !endsIn(NOT_THE_DOG, before)
   );
 }

@@ -71,16 +71,21 @@ function hasTakenSomething(words: Word[]): boolean {
 /** What is told before "and he ate one" may be what makes a harmless food dangerous. */
 function leadsUpToMeal(words: Word[]): boolean {
   const at = words.findLastIndex(({ written }) => EATEN.has(written));
-  return mealsIn(words).length > 0 && wordsBeyond(BEFORE_A_MEAL, words.slice(0, at)).length > 0;
+  const namesMeal = mealsIn(words).some((meal) => meal.length > 0);
+  return namesMeal && wordsBeyond(BEFORE_A_MEAL, words.slice(0, at)).length > 0;
 }
 
-/** The coffee that an owner is looking for is no poison in the dog's reach. */
-function withoutOwnersDrinks(words: Word[]): Word[] {
-  const drinks = spansOf(OWNERS_DRINKS, words).filter(
-    ({ from }) =>
-      !words.slice(Math.max(0, from - 2), from).some(({ written }) => TOUCHED.has(written)),
+/** The coffee that an owner is looking for near Walnut Street is no poison in the dog's reach. */
+function withoutOwnersWishes(words: Word[], location: Word[]): Word[] {
+  const drinks = spansOf(OWNERS_DRINKS, words).map(({ from }) => words[from]);
+  const isProperName =
+    location.length > 1 && location.every(({ typed }) => /^\p{Lu}\p{Ll}/u.test(typed));
+  const wishes = isProperName ? [...drinks, ...location] : drinks;
+  return words.filter(
+    (word, at) =>
+      !wishes.includes(word) ||
+      words.slice(Math.max(0, at - 2), at).some(({ written }) => TOUCHED.has(written)),
   );
-  return words.filter((_, at) => !drinks.some(({ from }) => from === at));
 }
 
 /**
@@ -91,7 +96,7 @@ export function triage(question: Question): Verdict {
   const { words } = question;
   const intent = readIntent(question);
   const wantsVenues = intent?.kind === 'venues';
-  const forDog = wantsVenues ? withoutOwnersDrinks(words) : words;
+  const forDog = wantsVenues ? withoutOwnersWishes(words, intent.locationWords) : words;
   const named = Object.entries(POISONS).filter(([, names]) => mentions(names, forDog));
   const warnings = named.map(([warning]) => warning);
   const verdict = (level: Concern['level']): Concern => ({ level, warnings });

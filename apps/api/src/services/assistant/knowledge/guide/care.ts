@@ -307,11 +307,11 @@ export const CARE: Record<string, GuideEntry> = {
       'Choose one that is firm underneath, airy, and roomy enough to turn and lie down in. Leave it open at home with treats inside, then carry your dog for a minute at a time before a real trip. It gets warm inside, so take breaks.',
   },
   'Sticky things in the coat': {
-    about: 'sap, resin, sticky, burrs, cleavers',
+    about: 'sap out, sap off, sap in, resin out, sticky fur, sticky coat, burrs, cleavers',
     orElse: 'out fur, out coat',
     also: 'tree, fur, coat',
     answer:
-      'Soften it with a little cooking oil, work it out with your fingers and a comb, and wash with dog shampoo. Use no solvent, and no scissors near the skin. Keep your dog from licking the spot.',
+      'For tar, paint, engine oil or any chemical, phone a vet first. Soften sap or burrs with a little cooking oil, work them out with your fingers and a comb, and wash with dog shampoo. Use no solvent, and no scissors near the skin. Keep your dog from licking the spot.',
   },
   'Sitters, walkers and kennels': {
     about: `sitter, kennels, boarding, daycare, day care, walker, look after dog, dog sitting,

@@ -60,7 +60,7 @@ export const FEEDING: Record<string, GuideEntry> = {
       tangerine, papaya, swede, turnip, salad`,
     also: 'skin on, peel, rind, core, pips',
     answer:
-      'Small pieces of apple, pear, banana, berries, melon, mango, pineapple, orange, carrot, cucumber, courgette, celery, leafy greens, peas, green beans, broccoli, cauliflower, sweet pepper, peeled kiwi, or cooked sprouts, roots, pumpkin and sweet potato make good treats. Remove cores, pips, stones and rind. Never give grapes, raisins, onions or garlic.',
+      'Small pieces of apple, pear, banana, berries, melon, mango, pineapple, orange, carrot, cucumber, courgette, celery, leafy greens, peas, green beans, broccoli, cauliflower, sweet pepper, peeled kiwi, or cooked Brussels sprouts, parsnip, pumpkin and sweet potato make good treats. Remove cores, pips, stones and rind. Never give grapes, raisins, onions or garlic.',
   },
   'Food from your own kitchen': {
     about: `chicken, turkey, beef, lamb, meat, fish, salmon, tuna, sardine, egg, rice, pasta, oat,
@@ -191,6 +191,7 @@ export const FEEDING: Record<string, GuideEntry> = {
   },
   'Meals and walks': {
     about: `feed before, feed after, eat before, before or after, long after eating,
+      after he have eaten, after she have eaten, after dog have eaten, wait to walk,
       long after food, long after meal, long after dinner, wait after eating, run after eating,
       walk straight after, walk right after, walk on empty, walk before meal, walk before food,
       walk before eating, walk before breakfast, walk before dinner, walk after meal,

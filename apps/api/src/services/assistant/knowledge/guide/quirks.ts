@@ -10,10 +10,11 @@ export const QUIRKS: Record<string, GuideEntry> = {
       'Licking is a greeting, and it gets attention and a taste of salt. To have less of it, turn away without a word, then reward a sit or offer a toy to hold. If your dog licks itself or things over and over, consult a veterinarian.',
   },
   'Howling along': {
-    about: 'howl at, howl when, howl along, siren, sing, why howl, why do howl',
+    about: 'howl along, siren, sing',
+    orElse: 'howl at, why howl, why do howl',
     isHabit: true,
     answer:
-      'Sirens, singing and instruments sound like another dog’s call, and some dogs answer. To have less of it, play the sound softly and reward quiet. If your dog howls for no reason that you can see, consult a veterinarian.',
+      'Sirens, singing and instruments sound like another dog’s call, and some dogs answer. To have less of it, play the sound softly and reward quiet. If your dog howls when it moves or is touched, or for no reason that you can see, consult a veterinarian.',
   },
   'Rolling in smells': {
     about: 'roll in, rolling in, roll on grass, rub on carpet, roll around, roll on carpet',
@@ -23,7 +24,7 @@ export const QUIRKS: Record<string, GuideEntry> = {
       'Dogs seem to enjoy wearing a strong smell. Watch for the long sniff and the dropped shoulder, and call yours away then for a good reward. Afterwards, rub dog shampoo into the spot before you wet it, and rinse well.',
   },
   'Making a nest': {
-    about: `circle before, spin round, before lying down, before lie down, scratch bed,
+    about: `circle before, before lying down, before lie down, scratch bed,
       scratch at bed, dig bed, dig at bed, dig in bed, dig blanket, burrow, under duvet,
       under blanket, under cover, sleep on back, curl up, dig on sofa, dig at sofa, dig on couch,
       dig at couch, dig on bed, dig at carpet, like blanket, need blanket, spin before,
@@ -54,10 +55,10 @@ export const QUIRKS: Record<string, GuideEntry> = {
     about: `see colour, see color, colour blind, color blind, see in dark, sense smell, sense time,
       tell time, feel guilt, feel guilty, guilty, emotion, feelings, miss me, miss us, remember me,
       forget me, dog remember, understand word, understand me, understand what, many words,
-      recognise, recognize, mirror, dream, head cock, cock head, whiskers, dog smile, how smart,
+      mirror, dream, head cock, cock head, whiskers, dog smile, how smart,
       intelligent, know when, sense when, what time it`,
     also: 'head, talk, holiday',
     answer:
-      'Dogs live by their noses, hear far more than we do, and see blue and yellow best, even in dim light. They dream, read our tone and routines, learn dozens of words and remember people for years. They feel joy, fear and attachment; the “guilty” look is an answer to our voice, not remorse.',
+      'Dogs live by their noses, hear far more than we do, and see blue and yellow best, even in dim light. They dream, read our tone and routines, learn dozens of words and remember people for years. They feel joy, fear and attachment; the “guilty” look is an answer to our voice, not remorse. If your dog seems confused, consult a veterinarian.',
   },
 };

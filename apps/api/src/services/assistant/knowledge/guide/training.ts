@@ -50,7 +50,8 @@ export const TRAINING: Record<string, GuideEntry> = {
       'Teach “drop” as a swap: offer something better, say the word as the mouth opens, and often give the first thing back. For “leave it”, cover a treat with your hand and reward from the other hand when your dog backs off. Do not chase a thief, which makes it a game.',
   },
   Tricks: {
-    about: `trick, spin, clicker, teach paw, teach speak, old dog new, touch command, teach catch,
+    about: `trick, clicker, teach spin, to spin,
+      teach paw, teach speak, old dog new, touch command, teach catch,
       teach bow, teach wave, talking button, teach next, teach beg, teach jump, teach to back up,
       teach middle, teach weave, teach crawl, teach to tidy, party piece, teach hold, teach touch,
       clicker training`,
