@@ -1,7 +1,7 @@
 import { extentOf } from '@pet-friends/core/outline';
 import { chainOf } from './index/census';
 import type { HoursTable } from './index/hours-table';
-import { encodeLabel } from './index/label-code';
+import { encodeLabel, labelJson } from './index/label-code';
 import type { Entry } from './index/rows';
 import { pointOf } from './index/sphere';
 import { encodeTraits } from './index/traits-code';
@@ -45,7 +45,7 @@ export function packVenue(venue: IndexedVenue): PackedVenue {
     venue.number,
     label.lat,
     label.lon,
-    encodeLabel(label, venue.number),
+    labelJson(label),
     encodeTraits(venue.traits),
     extrasJson(venue),
     venue.ratingCount,
@@ -71,7 +71,7 @@ export function entryOf(
     ratingCount,
     chain,
     extentM,
-    label,
+    label: encodeLabel(label, number),
     extras,
   };
 }

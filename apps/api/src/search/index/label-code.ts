@@ -11,8 +11,11 @@ const { photoRefs, ...otherFields } = venueLabel.shape;
 // A venue holds no member data, so it passes its allow-list once, here, for all replies.
 const allowLabel = z.compile(z.object({ photoRefs, ...otherFields }));
 
-export function encodeLabel(label: Label, number: number): string {
-  const json = JSON.stringify(allowLabel.parse(label));
+export function labelJson(label: Label): string {
+  return JSON.stringify(allowLabel.parse(label));
+}
+
+export function encodeLabel(json: string, number: number): string {
   const usualStart = BEFORE_NUMBER + number + AFTER_NUMBER;
   return json.slice(json.startsWith(usualStart) ? usualStart.length : 0, -1);
 }
