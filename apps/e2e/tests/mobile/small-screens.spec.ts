@@ -51,6 +51,7 @@ test.describe('in a town', () => {
     await pin.press('Enter');
     await expect(button(page, 'Directions')).toBeInViewport({ ratio: 1 });
     await expect(notes).toHaveCount(0);
+    await expect(button(page, 'Zoom out')).toHaveCount(0);
     await expect(pin).toBeInViewport({ ratio: 0.95 });
   });
 

@@ -17,13 +17,15 @@ test.describe('with nothing kept on the device', () => {
     }
   });
 
-  test('the map and the emergency list say that they wait for a server that hangs', async ({
-    page,
-  }) => {
+  test('each screen says that it waits for a server that hangs', async ({ page }) => {
     await page.route(VENUE_CALLS, () => undefined);
     for (const path of ['map', 'emergency']) {
       await page.goto(`/app/${path}`);
       await expectText(page, 'The server is slow to answer.');
+    }
+    for (const path of ['discover', 'places/v_1']) {
+      await page.goto(`/app/${path}`);
+      await expectText(page, 'This is taking longer than usual.');
     }
   });
 });

@@ -53,7 +53,7 @@ export function MediaChoiceField({ choice }: { choice: MediaChoice }): ReactNode
           ))}
         </TileGrid>
       )}
-      {choice.isPicking && <LoadingView />}
+      {choice.isPicking && <LoadingView waitsForMember />}
       {!choice.isPicking && addable.length > 0 && (
         <ListGroup footer={hint}>
           {addable.flatMap((type) =>

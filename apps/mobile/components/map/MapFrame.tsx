@@ -6,6 +6,7 @@ import { useAmenities } from '@/hooks/map/use-amenities';
 import { useCamera } from '@/hooks/map/use-camera';
 import { panned, toScreen, type Size } from '@/lib/map/camera';
 import { canDrawMap } from '@/lib/map/can-draw-map';
+import { hasRoomForNotes } from '@/lib/map/crowding';
 import { mapColours } from '@/theme/map-colours';
 import { usePalette } from '@/theme/use-palette';
 import { arrangeMarks } from './arrange-marks';
@@ -49,7 +50,7 @@ function SizedMap({ size, ...props }: AppMapProps & { size: Size }): ReactNode {
         onPressGround={() => props.onPick?.([])}
         onMove={moveTo}
       />
-      {!isStill && (
+      {!isStill && hasRoomForNotes(view, coveredBottom) && (
         <MapButtons
           camera={view}
           hasKey={hasKey}

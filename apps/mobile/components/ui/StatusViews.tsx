@@ -1,8 +1,10 @@
+import { SECOND_MS } from '@pet-friends/core/time';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useIsCramped } from '@/hooks/use-is-narrow';
+import { useIsOverdue } from '@/hooks/use-is-overdue';
 import { describeFailure, isUnreachable } from '@/lib/failure';
 import { corner, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-palette';
@@ -10,11 +12,20 @@ import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 
-export function LoadingView(): ReactNode {
+const USUAL_WAIT_MS = 4 * SECOND_MS;
+
+/** A wait for the member, in a picker or at a prompt, is never called long. */
+export function LoadingView({ waitsForMember }: { waitsForMember?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const isOverdue = useIsOverdue(waitsForMember ? null : 'content', USUAL_WAIT_MS);
   return (
     <View style={styles.centre}>
       <ActivityIndicator aria-label={t('common.loading')} size={28} />
+      {isOverdue && (
+        <AppText variant="detail" tone="secondary" centred>
+          {t('common.stillLoading')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -10,7 +10,8 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useIsOverdue } from '@/hooks/use-is-overdue';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { useQueuedWrites } from '@/hooks/use-queued-writes';
@@ -69,19 +70,6 @@ function useLastInSight<Value>(value: Value, isInSight: boolean): Value {
   return last && !isInSight ? last.value : value;
 }
 
-function useIsOverdue(awaited: string | null): boolean {
-  const [overdue, setOverdue] = useState<string>();
-  useEffect(() => {
-    if (awaited === null) return;
-    const timer = setTimeout(setOverdue, PATIENCE_MS, awaited);
-    return () => {
-      clearTimeout(timer);
-      setOverdue(undefined);
-    };
-  }, [awaited]);
-  return overdue === awaited;
-}
-
 /** The server's answer or, until it comes and where it cannot, the device's. */
 export function useVenueSearch<Asked extends AnyAsked, Answer extends AnyAnswer>(
   question: VenueQuestion<Asked, Answer>,
@@ -105,7 +93,7 @@ export function useVenueSearch<Asked extends AnyAsked, Answer extends AnyAnswer>
   const isPaging = query.isFetchingNextPage || query.isFetchNextPageError;
   const waitingFor =
     isInSight && asked && (!data || isPlaceholderData) ? JSON.stringify(asked) : null;
-  const isOverdue = useIsOverdue(waitingFor);
+  const isOverdue = useIsOverdue(waitingFor, PATIENCE_MS);
   const isOnline = useOnline();
   const store = useVenueStore();
   const votes = useQueuedWrites(voiceWrite);

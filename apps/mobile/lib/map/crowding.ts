@@ -14,7 +14,7 @@ const LEAST_HEIGHT_FOR_NOTES = 220;
 
 export type Group<Item> = [Item, ...Item[]];
 
-/** Whether notes may float over a map whose foot is covered to this height. */
+/** Whether notes and buttons may float over a map whose foot is covered to this height. */
 export function hasRoomForNotes({ height }: Viewport, coveredBottom: number): boolean {
   return coveredBottom === 0 || height - coveredBottom >= LEAST_HEIGHT_FOR_NOTES;
 }

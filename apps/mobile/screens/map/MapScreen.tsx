@@ -43,7 +43,7 @@ export function MapScreen(): ReactNode {
     );
   }
   const nowhere = isLocating ? (
-    <LoadingView />
+    <LoadingView waitsForMember />
   ) : (
     <EmptyPage glyph="crosshairs-off" message={t('map.nowhere')} action={enable} />
   );

@@ -97,7 +97,7 @@ export function WhereSheet({ onClose }: { onClose: () => void }): ReactNode {
 export function WhereNeeded({ help }: { help?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  if (useOrigin().isLocating) return <LoadingView />;
+  if (useOrigin().isLocating) return <LoadingView waitsForMember />;
   return (
     <EmptyPage
       glyph="map-marker-question-outline"

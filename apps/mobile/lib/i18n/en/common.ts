@@ -10,6 +10,7 @@ export const common = {
   delete: 'Delete',
   dismiss: 'Dismiss',
   loading: 'Loading',
+  stillLoading: 'This is taking longer than usual.',
   retry: 'Try again',
   save: 'Save',
   waitingForConnection: 'Waiting for connection',
