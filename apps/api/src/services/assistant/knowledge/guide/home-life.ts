@@ -106,4 +106,54 @@ export const HOME_LIFE: Record<string, GuideEntry> = {
     answer:
       'The Match tab shows dogs near you whose owners would like to meet, and Feed shows what they are up to. The same park at the same hour, or a class, soon brings familiar faces too. Meet for the first time in a public place, for a walk side by side.',
   },
+  'Chips, insurance and the law': {
+    about: 'microchip, chip, id tag, tag, insurance, licence, license, dog tax, law, insure',
+    orElse: 'register',
+    answer:
+      'Many places require a microchip, a tag, a licence or liability insurance; your local authority can say which, and where leads are a must. Put your surname, address and phone number on the tag, and keep the chip’s details current with its register. Compare health insurance by its lifetime cover and exclusions.',
+  },
+  'Flats and moving house': {
+    about: `apartment, small flat, in flat, moving house, move house, new house, new home, new flat,
+      no garden, we moved, just moved, studio, high rise, neighbours below, shared garden, city dog,
+      city living, settle in new`,
+    isSetting: true,
+    answer:
+      'Regular outings and something to do matter more than floor space. When you move, keep the same bed, food and times, set up a quiet corner first, use the lead until the area is familiar, and update the tag and the chip.',
+  },
+  'Using this app': {
+    about: `app, cancel, username, subscription, account, upload, profile, premium, password,
+      change goal, set goal, edit goal, record walk, track walk, add dog, add another dog,
+      add second dog, delete walk, log walk, start walk, notification, daily goal, change photo,
+      log out`,
+    isSetting: true,
+    answer:
+      'Profile, at the top of every tab, holds your dogs, username, plan, settings and account. Walk records walks and sets the daily goal, Discover and Map find places, Match finds friends, and the plus in Feed shares a photo.',
+  },
+  'Choosing a dog': {
+    about: `best breed, good breed, which breed, what breed, breeder, rescue or, boy or girl,
+      male or female, family dog, leave mum, leave mother, leave litter, for first time owner,
+      first time dog owner, good with kid, good with children, for family, good pet, right breed,
+      adopt or, dog should get, smartest breed, breeds, choose between, pick of litter,
+      choose puppy, choose dog`,
+    answer:
+      'Choose by the exercise, grooming and company that you can give every day, not by looks. Meet the mother and ask for the parents’ health tests, or let a shelter match you with an adult whose nature is known. A puppy should stay with its litter until eight weeks.',
+  },
+  'A clean home': {
+    about: `wash bed, wash dog bed, wash bedding, wash toy, clean toy, house smell, smell of dog,
+      hair off, hair out, fur off, fur out, stain, hair on sofa, hair on couch, hair on clothes,
+      smell out carpet, pee smell out, pee out carpet, best vacuum, best hoover, vacuum for,
+      house clean, floors clean, car clean, car smell, sofa smell, clean collar, wash collar,
+      wash harness, wash lead, stinky collar, smelly collar, keep car clean, seat cover,
+      rid pee smell, rid smell, rid hair, sofa clean, couch clean, carpet clean, protect sofa,
+      protect floor`,
+    also: 'sofa, car, carpet, clothes, pee, poo',
+    answer:
+      'Put washable covers on seats and sofas. Wash them, bedding, fabric collars and soft toys weekly, hot and with an unscented detergent, and dry them fully. A damp rubber glove lifts hair from fabric. Use an enzyme cleaner on accidents, since others leave a scent that a dog still finds.',
+  },
+  'A breed’s nature': {
+    about: `temperament, breed traits, bred for, high maintenance, dna test, dna kit, what mix,
+      mixed with`,
+    answer:
+      'What a dog was bred for hints at what it enjoys: herding, scenting, fetching, digging or company. Dogs of one breed still differ a lot, so go by the one in front of you. A breed club can tell you more, and a DNA test gives a fair guess at a mix.',
+  },
 };

@@ -81,4 +81,20 @@ export const OUTINGS: Record<string, GuideEntry> = {
     answer:
       'Check first that dogs are allowed, and on what terms. Walk beforehand, go at a quiet hour, and bring a short lead, water, bags, a mat and treats. Keep the first visit brief, and leave if your dog cannot settle.',
   },
+  Swimming: {
+    about: `swim, beach, pool, life jacket, paddle, beach day, seaside, paddleboard, paddleboarding,
+      paddle board, kayak, canoe, boat, sailing, life vest, like water, waves`,
+    orElse: 'sea, lake, river, stream, pond',
+    answer:
+      'Not every dog can swim, and flat-faced and short-legged ones need a life jacket. Let yours wade in by itself where the water is calm, bring drinking water, and rinse and dry afterwards. Keep out of currents, and of any water with a scum on it.',
+  },
+  'Running and hiking': {
+    about: `run with, running with, jog, hike, hiking, canicross, cycle with, bike with, mountain,
+      5k, 10k, go running, take running, start running, running partner, parkrun, cycling,
+      alongside bike, hill walk, backpacking, marathon`,
+    answer:
+      'Build up over weeks, on soft ground and in the cool of the day, with a harness and water. Let your dog set the pace, and check the paws afterwards. Flat-faced breeds should not run distances.',
+    forPuppy:
+      'Wait with runs, jumps and long hikes until the joints have grown: about a year for a small dog, and eighteen months or more for a large one. Until then, keep to short walks and free play. Flat-faced breeds should not run distances at any age.',
+  },
 };
