@@ -63,12 +63,20 @@ export interface Reading {
 let termFlags = new Uint8Array(0);
 let readingFlags = termFlags;
 let matchFlags = termFlags;
+/** The many ways to split a long word begin with the same few terms, one after another. */
+let lastMissed: string | undefined;
+
+function markTerm(list: Wordlist, term: string, isForgiving = false): boolean {
+  const isFound = (isForgiving || term !== lastMissed) && list.mark(term, isForgiving, termFlags);
+  if (!isFound) lastMissed = term;
+  return isFound;
+}
 
 /** Keeps in `readingFlags` the rows that also meet a term, and says whether any is left. */
 function narrow(list: Wordlist, reading: Reading, at: number): boolean {
   const { text, kinds } = reading.terms[at] as Term;
   const { count } = list;
-  if (!list.mark(text, reading.isForgiving === true, termFlags) && kinds.length === 0) return false;
+  if (!markTerm(list, text, reading.isForgiving) && kinds.length === 0) return false;
   if (at === 0 && kinds.length === 0 && !reading.isName) {
     // The usual case needs no pass over the rows.
     [readingFlags, termFlags] = [termFlags, readingFlags.fill(0)];
@@ -103,6 +111,7 @@ export function matchText(list: Wordlist, readings: Reading[]): Uint8Array | und
     readingFlags = new Uint8Array(count);
     matchFlags = new Uint8Array(count);
   }
+  lastMissed = undefined;
   let isMet = false;
   for (const reading of readings) {
     if (!meetsAll(list, reading)) continue;

@@ -19,8 +19,6 @@ const blockGaps: number[] = [];
 
 class TileWords implements Wordlist {
   readonly count: number;
-  /** The many ways to split a long word begin with the same few terms, one after another. */
-  private lastMissed = '';
 
   constructor(
     private readonly tile: Tile,
@@ -30,10 +28,7 @@ class TileWords implements Wordlist {
   }
 
   mark(term: string, isForgiving: boolean, flags: Uint8Array): boolean {
-    const isFound =
-      (isForgiving || term !== this.lastMissed) && this.tile.words().mark(term, isForgiving, flags);
-    if (!isFound) this.lastMissed = term;
-    return isFound;
+    return this.tile.words().mark(term, isForgiving, flags);
   }
 
   kindAt(row: number): VenueKind | undefined {
