@@ -39,12 +39,8 @@ function writeBytes(bytes: Uint8Array): void {
 }
 
 function writeWholeNumber(value: number): void {
-  const start = end;
-  let last = start;
-  for (let rest = value | 0; rest >= 10; rest = (rest / 10) | 0) last += 1;
-  end = last + 1;
-  for (let rest = value | 0; last >= start; rest = (rest / 10) | 0)
-    slab[last--] = ZERO + (rest % 10);
+  if (value >= 10) writeWholeNumber(Math.floor(value / 10));
+  slab[end++] = ZERO + (value % 10);
 }
 
 function writeLabel(rows: Rows, row: number): void {
